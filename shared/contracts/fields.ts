@@ -1,0 +1,79 @@
+import * as z from "zod";
+
+import { DEAL_CATEGORIES } from "../rules/categories";
+import { TEXT_LIMITS } from "../rules/limits";
+
+export const id = z.string("Give an id.").min(1, "Give an id.").max(64, "That id is too long.");
+export const instant = z.iso.datetime({
+  offset: true,
+  error: "Give a date and time such as 2030-05-01T18:00:00Z.",
+});
+export const count = z.int().nonnegative();
+
+const degrees = (name: string, limit: number) => {
+  const message = `${name} must be a number from -${limit} to ${limit}.`;
+  return z.number(message).min(-limit, message).max(limit, message);
+};
+export const latitude = degrees("Latitude", 90);
+export const longitude = degrees("Longitude", 180);
+
+export const category = z.enum(DEAL_CATEGORIES, `Choose a category: ${DEAL_CATEGORIES.join(", ")}.`);
+
+// PostgreSQL cannot store NUL or half of a surrogate pair, and nobody types the other control codes.
+const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+interface Length {
+  min?: number;
+  max: number;
+}
+
+function typedText(label: string, { min = 0, max }: Length, tidy: (text: string) => string) {
+  return z
+    .string(`${label} is needed.`)
+    .overwrite((text) => tidy(text).trim().normalize("NFC"))
+    .min(min, min > 1 ? `${label} needs at least ${min} characters.` : `${label} is needed.`)
+    .max(max, `${label} can have at most ${max} characters.`)
+    .refine((text) => !UNSTORABLE.test(text), `${label} has a control character in it.`);
+}
+
+export const lineOfText = (label: string, length: Length) =>
+  typedText(label, length, (text) => text.replace(/\s+/g, " "));
+
+export const paragraph = (label: string, length: Length) =>
+  typedText(label, length, (text) => text.replaceAll("\r\n", "\n"));
+
+export const email = z
+  .string("Enter your email address.")
+  .trim()
+  .toLowerCase()
+  .max(254, "That email address is too long.")
+  .pipe(z.email("Enter an email address such as name@school.edu."));
+
+const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
+
+/** A link as people type it: "tacospot.com/menu" gets its https://. Blank means none. */
+export const menuLink = lineOfText("The menu link", TEXT_LIMITS.link)
+  .transform((text) => (text === "" ? null : HAS_SCHEME.test(text) ? text : `https://${text}`))
+  .pipe(
+    z
+      .url({
+        protocol: /^https?$/,
+        hostname: /\./,
+        normalize: true,
+        error: "The menu link must be a web address (http or https).",
+      })
+      .nullable(),
+  )
+  .nullable();
+
+const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Give a time as HH:MM, such as 17:30.");
+const DAYS_MESSAGE = "Days run from 0 (Sunday) to 6 (Saturday).";
+
+export const hours = z.object({
+  days: z
+    .array(z.int(DAYS_MESSAGE).min(0, DAYS_MESSAGE).max(6, DAYS_MESSAGE))
+    .min(1, "Choose at least one day.")
+    .overwrite((days) => [...new Set(days)].sort()),
+  from: timeOfDay,
+  to: timeOfDay,
+});

@@ -1,0 +1,118 @@
+import * as z from "zod";
+
+import { RADII, roundCoordinate } from "../rules/geo";
+import { PAGE_SIZES, TEXT_LIMITS } from "../rules/limits";
+import { endpoint } from "./endpoint";
+import { category, count, id, latitude, lineOfText, longitude } from "./fields";
+import { flagParameter, listParameter, nextCursor, numberParameter, paging } from "./parameters";
+import { deal, listedDeal, restaurant } from "./shapes";
+
+const queryLatitude = numberParameter(latitude.overwrite(roundCoordinate));
+const queryLongitude = numberParameter(longitude.overwrite(roundCoordinate));
+const searchText = lineOfText("The search", TEXT_LIMITS.search);
+
+const dealFilters = z.object({
+  category: listParameter(z.array(z.string().toLowerCase().pipe(category))).optional(),
+  q: searchText.optional(),
+  onNow: flagParameter.optional(),
+});
+
+const areaFilters = dealFilters.extend({
+  lat: queryLatitude,
+  lng: queryLongitude,
+  radius: numberParameter(z.literal(RADII, `The radius must be one of ${RADII.join(", ")}.`)),
+});
+
+const BOX_MESSAGE = "Give the box as west,south,east,north.";
+const box = listParameter(
+  z
+    .tuple([queryLongitude, queryLatitude, queryLongitude, queryLatitude], BOX_MESSAGE)
+    .refine(([, south, , north]) => south <= north, BOX_MESSAGE),
+);
+
+export const SECTION_ORDERS = ["newest", "nearest"] as const;
+export const PLACE_KINDS = ["restaurant", "city", "zip"] as const;
+
+const section = z.object({ restaurant, dealCount: count, deals: z.array(listedDeal) });
+const area = z.object({ lat: z.number(), lng: z.number(), count });
+/** `category` is that of the restaurant's newest visible deal. */
+const pin = area.extend({ restaurantId: id, name: z.string(), category });
+const place = z.object({
+  kind: z.enum(PLACE_KINDS),
+  /** "Taco Spot", "Ann Arbor, MI" or "47907 West Lafayette, IN". */
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  restaurantId: id.nullable(),
+  address: z.string().nullable(),
+});
+
+export type DealFilters = z.output<typeof dealFilters>;
+export type AreaFilters = z.output<typeof areaFilters>;
+export type SectionOrder = (typeof SECTION_ORDERS)[number];
+export type Section = z.output<typeof section>;
+export type Area = z.output<typeof area>;
+export type Pin = z.output<typeof pin>;
+export type Place = z.output<typeof place>;
+
+export const findingApi = {
+  sections: endpoint({
+    method: "get",
+    path: "/deals",
+    summary: "List visible deals, grouped by restaurant",
+    query: areaFilters.extend({
+      ...paging.shape,
+      sort: z.enum(SECTION_ORDERS, "Sort by newest or nearest.").default("newest"),
+    }),
+    response: z.object({ sections: z.array(section), nextCursor }),
+    status: 200,
+  }),
+  pins: endpoint({
+    method: "get",
+    path: "/deals/pins",
+    summary: "One pin per restaurant, or counted areas where there are too many",
+    query: areaFilters.extend({ bbox: box.optional() }),
+    response: z.object({ pins: z.array(pin), areas: z.array(area) }),
+    status: 200,
+  }),
+  leftOut: endpoint({
+    method: "get",
+    path: "/deals/left-out",
+    summary: "Explain an empty result: matches that the viewer hid or blocked, and the nearest visible match",
+    query: areaFilters,
+    response: z.object({ hiddenCount: count, nearest: deal.nullable() }),
+    status: 200,
+  }),
+  lookup: endpoint({
+    method: "get",
+    path: "/deals/lookup",
+    summary:
+      "Current copies of known deals, in any status; deleted, held, hidden and blocked ones are left out",
+    query: z.object({
+      ids: listParameter(z.array(id).max(PAGE_SIZES.lookup, `Ask for at most ${PAGE_SIZES.lookup} deals.`)),
+    }),
+    response: z.object({ deals: z.array(deal) }),
+    status: 200,
+  }),
+  atRestaurant: endpoint({
+    method: "get",
+    path: "/restaurants/:id/deals",
+    summary: "A restaurant's visible deals, newest first",
+    query: dealFilters.extend(paging.shape),
+    response: z.object({ restaurant, deals: z.array(listedDeal), nextCursor }),
+    status: 200,
+  }),
+  places: endpoint({
+    method: "get",
+    path: "/places",
+    summary: "Find restaurants, then cities and ZIP codes, by the start of their words",
+    query: z.object({
+      q: searchText,
+      lat: queryLatitude.optional(),
+      lng: queryLongitude.optional(),
+      kind: listParameter(z.array(z.enum(PLACE_KINDS))).optional(),
+    }),
+    response: z.object({ places: z.array(place) }),
+    status: 200,
+  }),
+};

@@ -1,0 +1,79 @@
+import * as z from "zod";
+
+import { LEVELS } from "../rules/points";
+import { DEAL_STATUSES } from "../rules/status";
+import { category, count, hours, id, instant } from "./fields";
+import { nextCursor } from "./parameters";
+
+export const ROLES = ["student", "restaurant", "moderator"] as const;
+
+/** Only ever sent to the user themself. */
+export const user = z.object({
+  id,
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  email: z.string(),
+  points: count,
+  suspended: z.boolean(),
+  restaurantId: id.nullable(),
+  createdAt: instant,
+});
+
+export const person = z.object({ id, displayName: z.string() });
+
+export const restaurant = z.object({
+  id,
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  address: z.string(),
+  menuUrl: z.string().nullable(),
+  timeZone: z.string(),
+});
+
+export const END_CAUSES = ["votes", "moderator", "expiry", "poster"] as const;
+
+/** A deal as it stands beside its restaurant. */
+export const listedDeal = z.object({
+  id,
+  title: z.string(),
+  description: z.string().nullable(),
+  category,
+  status: z.enum(DEAL_STATUSES),
+  /** Null while the deal is active. */
+  endedBy: z.enum(END_CAUSES).nullable(),
+  /** Held for reports, so that only its poster and moderators see it. */
+  held: z.boolean(),
+  goneCount: count,
+  official: z.boolean(),
+  /** Null when a moderator removed the deal and the viewer may no longer see its photo. */
+  photoKey: z.string().nullable(),
+  createdAt: instant,
+  /** Equals `createdAt` until someone confirms the deal. */
+  lastConfirmedAt: instant,
+  editedAt: instant.nullable(),
+  expiresAt: instant.nullable(),
+  hours: hours.nullable(),
+  poster: person.extend({ level: z.enum(LEVELS.map((level) => level.id)) }),
+});
+
+export const deal = listedDeal.extend({ restaurant });
+export const dealPage = z.object({ deals: z.array(deal), nextCursor });
+
+export const errorBody = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    /** The request field at fault, as a dotted path. */
+    field: z.string().optional(),
+    retryAt: instant.optional(),
+  }),
+});
+
+export type User = z.output<typeof user>;
+export type Role = User["role"];
+export type Person = z.output<typeof person>;
+export type Restaurant = z.output<typeof restaurant>;
+export type ListedDeal = z.output<typeof listedDeal>;
+export type Deal = z.output<typeof deal>;
+export type ErrorBody = z.output<typeof errorBody>;

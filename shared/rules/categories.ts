@@ -1,0 +1,10 @@
+export const DEAL_CATEGORIES = [
+  "food",
+  "coffee",
+  "dessert",
+  "drinks",
+  "alcohol",
+  "grocery",
+  "other",
+] as const;
+export type DealCategory = (typeof DEAL_CATEGORIES)[number];
