@@ -1,0 +1,4 @@
+module.exports = {
+  displayName: "shared",
+  transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2023" } }] },
+};
