@@ -1,0 +1,108 @@
+import { nearestCity, searchTowns } from "./gazetteer";
+
+const names = (query, near?) => searchTowns(query, near).map(({ name }) => name);
+
+describe("searchTowns", () => {
+  test.each([
+    ["st louis", "St. Louis, MO"],
+    ["St. Louis, MO", "St. Louis, MO"],
+    ["saint louis", "St. Louis, MO"],
+    ["saint lou", "St. Louis, MO"],
+    ["st paul", "Saint Paul, MN"],
+    ["Ann Arbor MI", "Ann Arbor, MI"],
+    ["  ANN   arbor, michigan ", "Ann Arbor, MI"],
+    ["ann arbor, mich", "Ann Arbor, MI"],
+    ["ann ar", "Ann Arbor, MI"],
+    ["Ann Arbor, MI 48104, USA", "Ann Arbor, MI"],
+    ["new york", "New York, NY"],
+    ["new york new york", "New York, NY"],
+    ["nyc", "New York, NY"],
+    ["Washington, DC", "Washington, DC"],
+    ["washington d.c.", "Washington, DC"],
+    ["san jose", "San Jose, CA"],
+    ["San José", "San Jose, CA"],
+    ["san f", "San Francisco, CA"],
+    ["ft collins", "Fort Collins, CO"],
+    ["w lafayette", "West Lafayette, IN"],
+    ["winston salem", "Winston-Salem, NC"],
+    ["coeur dalene", "Coeur d'Alene, ID"],
+    ["portland maine", "Portland, ME"],
+    ["charleston west virginia", "Charleston, WV"],
+    ["vegas", "Las Vegas, NV"],
+    ["chic", "Chicago, IL"],
+    ["notre dame", "Notre Dame, IN"],
+    ["mayaguez pr", "Mayagüez, PR"],
+    ["toronto canada", "Toronto, Canada"],
+    ["47907", "47907 West Lafayette, IN"],
+    ["47907-2040", "47907 West Lafayette, IN"],
+    ["479072040", "47907 West Lafayette, IN"],
+    ["47907 West Lafayette, IN", "47907 West Lafayette, IN"],
+    ["02139", "02139 Cambridge, MA"],
+  ])("%j finds %s first", (query, expected) => {
+    expect(names(query)[0]).toBe(expected);
+  });
+
+  test.each(["", "  ", "%", "'", "constructor", "zzzzzz", "00000", "ann arbor tx"])(
+    "%j finds nothing",
+    (query) => {
+      expect(searchTowns(query)).toEqual([]);
+    },
+  );
+
+  test("a result is a place with its position", () => {
+    expect(searchTowns("ann arbor")).toEqual([
+      {
+        kind: "city",
+        name: "Ann Arbor, MI",
+        lat: expect.closeTo(42.28, 1),
+        lng: expect.closeTo(-83.74, 1),
+        restaurantId: null,
+        address: null,
+      },
+    ]);
+    expect(searchTowns("47907")).toMatchObject([{ kind: "zip", lat: 40.4249, lng: -86.9162 }]);
+  });
+
+  test("the start of a ZIP lists eight codes in order", () => {
+    const found = names("479");
+    expect(found).toHaveLength(8);
+    expect(found.every((name) => name.startsWith("479"))).toBe(true);
+    expect(found).toEqual(found.toSorted());
+  });
+
+  test("larger cities come first, and whole names before longer ones", () => {
+    expect(names("springfield").slice(0, 3)).toEqual([
+      "Springfield, MO",
+      "Springfield, MA",
+      "Springfield, IL",
+    ]);
+    expect(names("s")).toHaveLength(8);
+    expect(names("jackson")[0]).toBe("Jackson, MS");
+    expect(names("jacks")[0]).toBe("Jacksonville, FL");
+  });
+
+  test("a nearby namesake comes first", () => {
+    expect(names("springfield", { lat: 44.05, lng: -123.08 })[0]).toBe("Springfield, OR");
+  });
+
+  test("cities abroad follow American ones, and are never crowded out", () => {
+    expect(names("toronto")[0]).toBe("Toronto, OH");
+    expect(names("toronto")).toContain("Toronto, Canada");
+    expect(names("paris")).toHaveLength(8);
+    expect(names("paris").at(-1)).toBe("Paris, France");
+  });
+});
+
+describe("nearestCity", () => {
+  test.each([
+    [42.278, -83.738, "Ann Arbor, MI"],
+    [37.795, -122.407, "San Francisco, CA"],
+    [38.9, -77.036, "Washington, DC"],
+    [43.7, -79.41, "Toronto, Canada"],
+    [-33.87, 151.21, "Sydney, Australia"],
+    [-16.5, -179.99, "Labasa, Fiji"],
+    [90, 0, "Longyearbyen, Svalbard & Jan Mayen"],
+  ])("%d, %d is by %s", (lat, lng, expected) => {
+    expect(nearestCity({ lat, lng })).toBe(expected);
+  });
+});
