@@ -3,12 +3,16 @@ import { mkdirSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { GEO_DIR } from "../src/paths";
+import { buildMapTowns } from "./geo/mapTowns";
+import { buildOutlines } from "./geo/outlines";
 import { buildGazetteer, buildZipIndex } from "./geo/towns";
 
 const gazetteer = buildGazetteer();
 const files = {
   "gazetteer.json": gazetteer,
   "zips.json": buildZipIndex(),
+  "outlines.json": buildOutlines(),
+  "map-towns.json": buildMapTowns(gazetteer.towns),
 };
 
 mkdirSync(GEO_DIR, { recursive: true });

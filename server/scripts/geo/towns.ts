@@ -20,7 +20,7 @@ const RENAMED = new Map([
   ["City of Milford (balance), CT", "Milford"],
 ]);
 /** Hamlets that GeoNames lists with the population of their metropolitan area. */
-const MISCOUNTED = ["Ironville, KY", "Meads, KY"];
+const MISCOUNTED = ["Ironville, KY", "Meads, KY", "West Albany, NY"];
 const NICKNAMES = new Map([
   ["New York, NY", ["NYC", "New York City"]],
   ["Washington, DC", ["DC"]],

@@ -1,0 +1,38 @@
+import { mapTowns, TILE_PX, type Tile } from "./basemapData";
+
+const FONT = "system-ui,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+// No common sans-serif averages more than this share of its size per letter.
+const LETTER_WIDTH = 0.66;
+
+function fontSize(population: number): number {
+  if (population >= 500_000) return 14;
+  if (population >= 80_000) return 13;
+  return population >= 15_000 ? 12 : 11;
+}
+
+/** Half the width and height, in pixels, that a name needs around its town. */
+export function nameReach(name: string, population: number): { across: number; down: number } {
+  const size = fontSize(population);
+  return { across: (name.length * size * LETTER_WIDTH) / 2 + 4, down: size };
+}
+
+const escapeXml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+const touchesTile = (px: number, reach: number) => px > -reach && px < TILE_PX + reach;
+
+/** Names that reach into the tile from a neighbour are drawn too, so that they are whole across its edges. */
+export function townNames({ z, x, y }: Tile): string {
+  const tilesAcross = 2 ** z;
+  let names = "";
+  for (const [townX, townY, population, name, fromZoom] of mapTowns()) {
+    const top = (townY * tilesAcross - y) * TILE_PX;
+    if (fromZoom > z || !touchesTile(top, TILE_PX)) continue;
+    const left = (townX * tilesAcross - x) * TILE_PX;
+    const { across, down } = nameReach(name, population);
+    if (!touchesTile(left, across) || !touchesTile(top, down)) continue;
+    const size = fontSize(population);
+    const weight = size >= 13 ? 600 : 400;
+    names += `<text x="${Math.round(left)}" y="${Math.round(top + size / 3)}" font-size="${size}" font-weight="${weight}">${escapeXml(name)}</text>`;
+  }
+  return `<g font-family="${FONT}" text-anchor="middle" fill="#706e66" stroke="#faf8f2" stroke-opacity=".85" stroke-width="3" stroke-linejoin="round" paint-order="stroke">${names}</g>`;
+}
