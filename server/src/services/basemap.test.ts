@@ -73,11 +73,12 @@ test("names are escaped", () => {
 });
 
 test("a name on an edge is drawn in the same place by both tiles", () => {
-  const { x, y } = locate(34.05, -118.24, 7);
-  const onEdge = namesIn(basemapTile(7, x, y)).filter((name) => Math.abs(name.x - TILE_PX) < 15);
+  const { x, y } = locate(41.88, -87.63, 7);
+  const column = (across) => [0, 1, 2, 3, 4].flatMap((down) => namesIn(basemapTile(7, across, y + down)));
+  const onEdge = column(x).filter((name) => Math.abs(name.x - TILE_PX) < 15);
   expect(onEdge).not.toEqual([]);
   const shifted = onEdge.map((name) => ({ ...name, x: name.x - TILE_PX }));
-  expect(namesIn(basemapTile(7, x + 1, y))).toEqual(expect.arrayContaining(shifted));
+  expect(column(x + 1)).toEqual(expect.arrayContaining(shifted));
 });
 
 test.each([3, 6, 9, 12])("no names overlap around New York at zoom %d", (z) => {
