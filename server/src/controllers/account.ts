@@ -1,0 +1,53 @@
+import type { accountApi, SignUp } from "@student-deals/shared/contracts/account";
+
+import { bearerTokenOf } from "../middlewares/identify";
+import { deleteAccount, readStats, renameUser } from "../models/accounts";
+import { listOwnDeals } from "../models/deals";
+import { serialOf } from "../models/ids";
+import { listPointEvents } from "../models/points";
+import { setMenuLink } from "../models/restaurants";
+import { closeSession, signInVerified } from "../models/sessions";
+import * as links from "../models/signInLinks";
+import type { Viewer } from "../models/visibility";
+import { badInput } from "../services/refusal";
+import type { Controller } from "./types";
+
+type Api = typeof accountApi;
+
+function signUpOf({ role, restaurant }: SignUp): SignUp {
+  if (role !== "restaurant") return {};
+  if (!restaurant) throw badInput("restaurant", "Give your restaurant's name and position.");
+  return { role, restaurant };
+}
+
+export const requestLink: Controller<Api["requestLink"], Viewer> = ({ context, body }) =>
+  links.requestLink(context, body.email, signUpOf(body));
+
+export const spendLink: Controller<Api["spendLink"], Viewer> = ({ context, body }) =>
+  links.spendLink(context, body.token);
+
+export const google: Controller<Api["google"], Viewer> = async ({ context, body }) => {
+  const signUp = signUpOf(body);
+  return signInVerified(context, await context.verifyGoogleToken(body.idToken), signUp);
+};
+
+export const signOut: Controller<Api["signOut"]> = ({ context, request }) =>
+  closeSession(context, bearerTokenOf(request));
+
+export const read: Controller<Api["read"]> = ({ caller }) => ({ user: caller });
+
+export const rename: Controller<Api["rename"]> = ({ context, caller, body }) =>
+  renameUser(context, caller, body.displayName);
+
+export const remove: Controller<Api["delete"]> = ({ context, caller }) => deleteAccount(context, caller);
+
+export const stats: Controller<Api["stats"]> = ({ context, caller }) => readStats(context, caller);
+
+export const deals: Controller<Api["deals"]> = ({ context, caller, query }) =>
+  listOwnDeals(context, caller, query.cursor);
+
+export const points: Controller<Api["points"]> = ({ context, caller, query }) =>
+  listPointEvents(context, caller, query.cursor);
+
+export const setMenu: Controller<Api["setMenu"]> = ({ context, caller, path, body }) =>
+  setMenuLink(context, caller, serialOf("restaurant", path.id), body.menuUrl);

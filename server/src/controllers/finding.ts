@@ -1,0 +1,43 @@
+import { type findingApi, PLACE_KINDS } from "@student-deals/shared/contracts/finding";
+
+import { lookUpDeals } from "../models/deals";
+import { explainLeftOut } from "../models/finding/leftOut";
+import { listPins } from "../models/finding/pins";
+import { searchRestaurants } from "../models/finding/restaurantSearch";
+import { listRestaurantDeals, listSections } from "../models/finding/sections";
+import { serialOf, serialsAmong } from "../models/ids";
+import type { Viewer } from "../models/visibility";
+import { searchTowns } from "../services/gazetteer";
+import type { Controller } from "./types";
+
+type Api = typeof findingApi;
+
+export const sections: Controller<Api["sections"], Viewer> = ({ context, caller, query }) =>
+  listSections(context, caller, query);
+
+export const pins: Controller<Api["pins"], Viewer> = ({ context, caller, query: { bbox, ...filters } }) =>
+  listPins(
+    context,
+    caller,
+    filters,
+    bbox && { west: bbox[0], south: bbox[1], east: bbox[2], north: bbox[3] },
+  );
+
+export const leftOut: Controller<Api["leftOut"], Viewer> = ({ context, caller, query }) =>
+  explainLeftOut(context, caller, query);
+
+export const lookup: Controller<Api["lookup"], Viewer> = ({ context, caller, query }) =>
+  lookUpDeals(context, caller, serialsAmong(query.ids));
+
+export const atRestaurant: Controller<Api["atRestaurant"], Viewer> = ({ context, caller, path, query }) =>
+  listRestaurantDeals(context, caller, serialOf("restaurant", path.id), query);
+
+export const places: Controller<Api["places"], Viewer> = async ({
+  context,
+  query: { q, lat, lng, kind },
+}) => {
+  const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const kinds = new Set(kind?.length ? kind : PLACE_KINDS);
+  const restaurants = kinds.has("restaurant") ? await searchRestaurants(context, q, near) : [];
+  return { places: [...restaurants, ...searchTowns(q, near).filter((town) => kinds.has(town.kind))] };
+};

@@ -1,0 +1,62 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+
+import { MIGRATIONS_DIR } from "../paths";
+import type { Log } from "../services/log";
+import type { DrizzleOptions, OpenDatabase } from "./types";
+
+async function migrateAlone(pool: pg.Pool) {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    // Ending the connection frees the lock.
+    client.release(true);
+  }
+}
+
+export async function openPostgres(url: string, options: DrizzleOptions, log: Log): Promise<OpenDatabase> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // Compiling a list query takes far longer than running it.
+    options: "-c jit=off -c timezone=UTC",
+  });
+  // A lost connection is an event, which would end the process if nothing listened. The pool replaces it.
+  pool.on("connect", (client) =>
+    client.on("error", (err) => log.warn({ err }, "lost a database connection")),
+  );
+  pool.on("error", () => undefined);
+
+  try {
+    await migrateAlone(pool);
+  } catch (error) {
+    await pool.end();
+    throw new Error("Could not prepare the database at DATABASE_URL.", { cause: error });
+  }
+
+  const db = drizzle(pool, options);
+  // Drizzle's own version keeps the connection for good when BEGIN fails, as it does during a restart.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, options)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return { db, close: () => pool.end() };
+}
+
+const OUTAGE_CODE = /^(08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// pg gives these no code.
+const OUTAGE_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
+
+/** Whether an error says that PostgreSQL is out of reach, rather than that a statement is wrong. */
+export function isOutage(error: unknown): boolean {
+  if (typeof error !== "object" || error === null) return false;
+  if ("code" in error && OUTAGE_CODE.test(String(error.code))) return true;
+  if ("message" in error && OUTAGE_MESSAGE.test(String(error.message))) return true;
+  return "cause" in error && isOutage(error.cause);
+}

@@ -1,0 +1,27 @@
+import { extname } from "node:path";
+
+import express, { type RequestHandler } from "express";
+
+const HAS_CONTENT_HASH = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
+
+/** The web build's files, and its one page for every address that the app routes by itself. */
+export function webApp(webDir: string): RequestHandler[] {
+  return [
+    express.static(webDir, {
+      redirect: false,
+      setHeaders: (response, path) =>
+        response.setHeader(
+          "Cache-Control",
+          HAS_CONTENT_HASH.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+        ),
+    }),
+    (request, response, next) => {
+      const isPage =
+        ["GET", "HEAD"].includes(request.method) &&
+        !extname(request.path) &&
+        request.accepts("html", "json") === "html";
+      if (!isPage) return next();
+      response.sendFile("index.html", { root: webDir, headers: { "Cache-Control": "no-cache" } });
+    },
+  ];
+}

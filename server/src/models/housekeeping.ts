@@ -1,0 +1,35 @@
+import { DAY_MS } from "@student-deals/shared/rules/time";
+import { lte } from "drizzle-orm";
+
+import type { Context } from "../context";
+import { dailyUses, firstAnswers, listings, sessions, signInLinks, uploads } from "../db/schema";
+import { after } from "../services/clock";
+import { deleteDiscarded, discard } from "./discards";
+import { write } from "./transactions";
+
+const UNUSED_UPLOAD_MS = DAY_MS;
+// A draft can wait on a phone for weeks before it is sent again.
+const FIRST_ANSWER_MS = 30 * DAY_MS;
+
+/** Frees space. No rule depends on it having run. */
+export async function sweep(context: Context) {
+  await write(context, async (tx, now) => {
+    await tx.delete(sessions).where(lte(sessions.expiresAt, now));
+    await tx.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
+    await tx.delete(dailyUses).where(lte(dailyUses.createdAt, after(now, -DAY_MS)));
+    await tx.delete(firstAnswers).where(lte(firstAnswers.createdAt, after(now, -FIRST_ANSWER_MS)));
+    const unused = await tx
+      .delete(uploads)
+      .where(lte(uploads.createdAt, after(now, -UNUSED_UPLOAD_MS)))
+      .returning();
+    await discard(
+      tx,
+      "photo",
+      unused.map(({ photoKey }) => photoKey),
+      now,
+    );
+    // Lists would otherwise step over every deal that ever expired. An edit lists a deal again.
+    await tx.delete(listings).where(lte(listings.expiresAt, after(now, -DAY_MS)));
+  });
+  await deleteDiscarded(context);
+}

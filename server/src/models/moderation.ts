@@ -1,0 +1,57 @@
+import type { Person, User } from "@student-deals/shared/contracts/shapes";
+import { eq, sql } from "drizzle-orm";
+
+import type { Context } from "../context";
+import { users } from "../db/schema";
+import { notFound } from "../services/refusal";
+import { changeDeal } from "./dealState";
+import { isUuid } from "./ids";
+import { readTimeline } from "./paging";
+import { PERSON_RECORD, readDealPage } from "./records";
+import { lockDeal, write } from "./transactions";
+import { recount, resetGoneVotes } from "./votes";
+
+export function listRemovedDeals(context: Context, moderator: User, cursor?: string) {
+  const list = { from: sql`deals`, where: sql`deals.removed_at is not null`, time: sql`deals.removed_at` };
+  return readDealPage(context, moderator, list, cursor);
+}
+
+export function restoreDeal(context: Context, moderator: User, dealId: number) {
+  return write(context, async (tx, now) => {
+    const { expiresAt } = await lockDeal(tx, moderator, dealId);
+    const lapsed = expiresAt !== null && expiresAt <= now;
+    await resetGoneVotes(tx, dealId);
+    await recount(tx, [dealId]);
+    await changeDeal(tx, dealId, {
+      removedBy: null,
+      removedAt: null,
+      endedByPoster: false,
+      expiresAt: lapsed ? null : expiresAt,
+    });
+  });
+}
+
+export async function listSuspendedUsers({ db }: Context, cursor?: string) {
+  const { items, nextCursor } = await readTimeline<Person>(
+    db,
+    {
+      item: PERSON_RECORD,
+      from: sql`users`,
+      where: sql`users.suspended_at is not null`,
+      time: sql`users.suspended_at`,
+      id: sql`users.id`,
+      isId: isUuid,
+    },
+    cursor,
+  );
+  return { users: items, nextCursor };
+}
+
+export async function unsuspendUser({ db }: Context, userId: string) {
+  const found = await db
+    .update(users)
+    .set({ suspendedAt: null })
+    .where(eq(users.id, userId))
+    .returning({ id: users.id });
+  if (found.length === 0) throw notFound("user");
+}

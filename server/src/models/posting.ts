@@ -1,0 +1,145 @@
+import type { DealContent, dealsApi } from "@student-deals/shared/contracts/deals";
+import type { BodyOf } from "@student-deals/shared/contracts/endpoint";
+import type { User } from "@student-deals/shared/contracts/shapes";
+import { POINTS } from "@student-deals/shared/rules/points";
+import { eq } from "drizzle-orm";
+
+import type { Context } from "../context";
+import { deals, tallies } from "../db/schema";
+import { onlyRow } from "../db/sql";
+import type { Db } from "../db/types";
+import { badInput, Refusal } from "../services/refusal";
+import { spendAllowance } from "./allowances";
+import { changeDeal, statusOf } from "./dealState";
+import { deleteDiscarded, discard } from "./discards";
+import { relist } from "./finding/listings";
+import { serialOf } from "./ids";
+import { claimUpload } from "./photos";
+import { addPoints } from "./points";
+import { showWrittenDeal } from "./records";
+import { findOrAddRestaurant, readRestaurant } from "./restaurants";
+import { answerOnce } from "./retries";
+import { type DealRow, lockDeal, writeAs } from "./transactions";
+
+export type NewDeal = BodyOf<typeof dealsApi.post>;
+
+const LAST_YEAR = 9999;
+
+/** The given fields as they are stored. One that was left out stays undefined. */
+function toColumns({ photoKey, title, category, description, hours, expiresAt }: Partial<DealContent>) {
+  return {
+    photoKey,
+    title,
+    category,
+    hours,
+    description: description === "" ? null : description,
+    expiresAt: typeof expiresAt === "string" ? new Date(expiresAt) : expiresAt,
+  };
+}
+
+function checkExpiry(expiresAt: Date | null | undefined, now: Date) {
+  if (!expiresAt) return;
+  if (expiresAt <= now) throw badInput("expiresAt", "The end time has already passed.");
+  if (expiresAt.getUTCFullYear() > LAST_YEAR) throw badInput("expiresAt", "The end time is too far away.");
+}
+
+async function chooseRestaurant(tx: Db, user: User, { restaurantId, restaurant }: NewDeal, now: Date) {
+  if (restaurantId && restaurant)
+    throw badInput("restaurant", "Give either restaurantId or restaurant, not both.");
+  const ownId = user.role === "restaurant" ? user.restaurantId : null;
+  const chosenId = restaurant
+    ? String(await findOrAddRestaurant(tx, restaurant, now))
+    : (restaurantId ?? ownId);
+  if (!chosenId) throw badInput("restaurant", "Choose a restaurant.");
+  if (user.role === "restaurant" && chosenId !== ownId) {
+    throw new Refusal(
+      403,
+      "not_your_restaurant",
+      "A restaurant account can post only for its own restaurant.",
+    );
+  }
+  const id = serialOf("restaurant", chosenId);
+  await readRestaurant(tx, id);
+  return id;
+}
+
+export function postDeal(context: Context, user: User, draft: NewDeal, idempotencyKey?: string) {
+  return writeAs(context, user, (tx, now) =>
+    answerOnce(tx, { userId: user.id, action: "post", idempotencyKey, now }, async () => {
+      const { photoKey, title, category } = draft;
+      const content = { ...toColumns(draft), photoKey, title, category };
+      checkExpiry(content.expiresAt, now);
+      const restaurantId = await chooseRestaurant(tx, user, draft, now);
+      await spendAllowance(tx, user.id, "posts", now);
+      await claimUpload(tx, user, photoKey);
+
+      const row = {
+        ...content,
+        restaurantId,
+        posterId: user.id,
+        official: user.role === "restaurant",
+        createdAt: now,
+      };
+      const { dealId } = onlyRow(await tx.insert(deals).values(row).returning({ dealId: deals.id }));
+      await tx.insert(tallies).values({ dealId, lastConfirmedAt: now });
+      await relist(tx, dealId);
+      const points = await addPoints(tx, {
+        userId: user.id,
+        amount: POINTS.post,
+        reason: "post",
+        dealId,
+        createdAt: now,
+      });
+      return { deal: await showWrittenDeal(tx, dealId, user, now), pointsAwarded: POINTS.post, points };
+    }),
+  );
+}
+
+async function lockOwnDeal(tx: Db, user: User, dealId: number): Promise<DealRow> {
+  const deal = await lockDeal(tx, user, dealId);
+  if (deal.posterId !== user.id)
+    throw new Refusal(403, "not_your_deal", "Only its poster can change this deal.");
+  return deal;
+}
+
+export async function editDeal(context: Context, user: User, dealId: number, edit: Partial<DealContent>) {
+  const deal = await writeAs(context, user, async (tx, now) => {
+    const stored = await lockOwnDeal(tx, user, dealId);
+    const given = toColumns(edit);
+    // A form sends back the fields that were not touched, an expiry that has passed among them.
+    const changed = (field: keyof typeof given) =>
+      given[field] !== undefined && JSON.stringify(given[field]) !== JSON.stringify(stored[field]);
+
+    if (changed("expiresAt")) checkExpiry(given.expiresAt, now);
+    if (given.photoKey && changed("photoKey")) {
+      await claimUpload(tx, user, given.photoKey);
+      await discard(tx, "photo", [stored.photoKey], now);
+    }
+    if ((Object.keys(given) as (keyof typeof given)[]).some(changed)) {
+      const endedByPoster = stored.endedByPoster && !changed("expiresAt");
+      await changeDeal(tx, dealId, { ...given, endedByPoster, editedAt: now });
+    }
+    return showWrittenDeal(tx, dealId, user, now);
+  });
+  if (edit.photoKey) await deleteDiscarded(context);
+  return { deal };
+}
+
+export function endDeal(context: Context, user: User, dealId: number) {
+  return writeAs(context, user, async (tx, now) => {
+    const status = statusOf(await lockOwnDeal(tx, user, dealId), now);
+    if (status === "removed") throw new Refusal(409, "deal_removed", "This deal has already been removed.");
+    if (status === "active") await changeDeal(tx, dealId, { expiresAt: now, endedByPoster: true });
+    return { deal: await showWrittenDeal(tx, dealId, user, now) };
+  });
+}
+
+export async function deleteDeal(context: Context, user: User, dealId: number) {
+  await writeAs(context, user, async (tx, now) => {
+    const { photoKey } = await lockOwnDeal(tx, user, dealId);
+    await tx.delete(deals).where(eq(deals.id, dealId));
+    await discard(tx, "photo", [photoKey], now);
+    await addPoints(tx, { userId: user.id, amount: -POINTS.post, reason: "post", dealId, createdAt: now });
+  });
+  await deleteDiscarded(context);
+}

@@ -1,0 +1,46 @@
+import type { Session, SignUp } from "@student-deals/shared/contracts/account";
+import { SESSION_LIFETIME_MS } from "@student-deals/shared/rules/limits";
+import { eq, sql } from "drizzle-orm";
+
+import type { Settings } from "../config";
+import type { Context } from "../context";
+import { sessions } from "../db/schema";
+import { moment } from "../db/sql";
+import type { Db } from "../db/types";
+import { after } from "../services/clock";
+import { digest, newToken } from "../services/secrets";
+import { findOrAddUser, findUser } from "./accounts";
+import { write } from "./transactions";
+
+export async function openSession(
+  tx: Db,
+  settings: Settings,
+  email: string,
+  signUp: SignUp,
+  now: Date,
+): Promise<Session> {
+  const user = await findOrAddUser(tx, settings, email, signUp, now);
+  const token = newToken();
+  await tx
+    .insert(sessions)
+    .values({ tokenHash: digest(token), userId: user.id, expiresAt: after(now, SESSION_LIFETIME_MS) });
+  return { token, user };
+}
+
+/** For an email address whose owner is already proven. */
+export function signInVerified(context: Context, email: string, signUp: SignUp = {}): Promise<Session> {
+  return write(context, (tx, now) => openSession(tx, context.settings, email, signUp, now));
+}
+
+export function findSessionUser({ db, settings, clock }: Context, token: string) {
+  return findUser(
+    db,
+    settings,
+    sql`users.id = (select user_id from sessions
+      where token_hash = ${digest(token)} and expires_at > ${moment(clock.now())})`,
+  );
+}
+
+export async function closeSession({ db }: Context, token: string) {
+  await db.delete(sessions).where(eq(sessions.tokenHash, digest(token)));
+}

@@ -1,0 +1,51 @@
+// Who may see which deal, as SQL that every read shares.
+import type { User } from "@student-deals/shared/contracts/shapes";
+import { type SQL, sql } from "drizzle-orm";
+
+import { moment } from "../db/sql";
+
+/** Whoever is asking: a user, a guest known by a device id, or neither. */
+export interface Viewer {
+  user: User | null;
+  deviceId: string | null;
+}
+
+export const asViewer = (user: User): Viewer => ({ user, deviceId: null });
+
+/** Picks the viewer's rows of `hides`. */
+export function ownsHide({ user, deviceId }: Viewer): SQL {
+  if (user) return sql`hides.user_id = ${user.id}`;
+  return deviceId ? sql`hides.device_id = ${deviceId}` : sql`false`;
+}
+
+export const isHidden = (viewer: Viewer, dealId: SQL) =>
+  sql`exists (select from hides where ${ownsHide(viewer)} and hides.deal_id = ${dealId})`;
+
+export const isBlocked = ({ user }: Viewer, posterId: SQL) =>
+  user
+    ? sql`exists (select from blocks where blocker_id = ${user.id} and blocked_id = ${posterId})`
+    : sql`false`;
+
+/** Neither hidden by the viewer nor posted by someone they blocked. */
+export function isWanted(viewer: Viewer, dealId: SQL, posterId: SQL): SQL {
+  if (!viewer.user && !viewer.deviceId) return sql`true`;
+  return sql`(not ${isHidden(viewer, dealId)} and not ${isBlocked(viewer, posterId)})`;
+}
+
+/** For a row of `listings`, which removed and held deals do not have. */
+export const isLive = (now: Date) =>
+  sql`(listings.expires_at is null or listings.expires_at > ${moment(now)})`;
+
+/** The one test of whether a deal shows on the map and in lists. */
+export const isVisible = (viewer: Viewer, now: Date) =>
+  sql`(${isLive(now)} and ${isWanted(viewer, sql`listings.deal_id`, sql`listings.poster_id`)})`;
+
+/** A deal's poster and the moderators see what reports and moderation keep from everyone else. */
+export const isInsider = (user: User | null, posterId: string) =>
+  user?.role === "moderator" || user?.id === posterId;
+
+/** For a row of `deals`: a held deal does not exist for outsiders. */
+export function isReadable({ user }: Viewer): SQL {
+  if (user?.role === "moderator") return sql`true`;
+  return user ? sql`(not deals.held or deals.poster_id = ${user.id})` : sql`not deals.held`;
+}

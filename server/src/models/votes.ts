@@ -1,0 +1,111 @@
+import { type dealsApi, WOULD_REMOVE } from "@student-deals/shared/contracts/deals";
+import type { BodyOf, ResponseOf } from "@student-deals/shared/contracts/endpoint";
+import type { User } from "@student-deals/shared/contracts/shapes";
+import { POINTS, VOTE_PAY_GAP_MS } from "@student-deals/shared/rules/points";
+import { GONE_VOTES_TO_REMOVE } from "@student-deals/shared/rules/status";
+import { and, eq, sql } from "drizzle-orm";
+
+import type { Context } from "../context";
+import { tallies, users, votes } from "../db/schema";
+import { integers, onlyRow } from "../db/sql";
+import type { Db } from "../db/types";
+import { after } from "../services/clock";
+import { Refusal } from "../services/refusal";
+import { spendAllowance } from "./allowances";
+import { changeDeal, statusOf } from "./dealState";
+import { addPoints } from "./points";
+import { answerOnce } from "./retries";
+import { type DealRow, lockDeal, writeAs } from "./transactions";
+
+type Ballot = BodyOf<typeof dealsApi.vote>;
+type Outcome = ResponseOf<typeof dealsApi.vote>;
+
+export const paysAgainAt = (votedAt: Date) => after(votedAt, VOTE_PAY_GAP_MS);
+
+/** Gone votes cast so far stop counting, whatever later becomes of the cause of the reset. */
+export async function resetGoneVotes(tx: Db, dealId: number) {
+  await tx
+    .update(votes)
+    .set({ counted: false })
+    .where(and(eq(votes.dealId, dealId), eq(votes.counted, true)));
+}
+
+/** The one rule for `goneCount`: the standing Gone votes cast since the last reset. */
+export function recount(tx: Db, dealIds: number[], lastConfirmedAt?: Date) {
+  const goneCount = sql`(select count(*) from votes where votes.deal_id = tallies.deal_id and votes.counted)`;
+  return tx
+    .update(tallies)
+    .set({ goneCount, lastConfirmedAt })
+    .where(sql`deal_id = any(${integers(dealIds)})`)
+    .returning();
+}
+
+function checkOpenTo(user: User, deal: DealRow, now: Date) {
+  if (deal.posterId === user.id) throw new Refusal(403, "own_deal", "You can't vote on your own deal.");
+  const status = statusOf(deal, now);
+  if (status === "removed")
+    throw new Refusal(409, "deal_removed", "This deal is gone, so voting has closed.");
+  if (status === "expired")
+    throw new Refusal(409, "deal_expired", "This deal has expired, so voting has closed.");
+}
+
+/** Replaces the user's standing vote, and tells whether the new one pays. */
+async function replaceVote(tx: Db, vote: typeof votes.$inferSelect): Promise<boolean> {
+  const [earlier] = await tx
+    .select()
+    .from(votes)
+    .where(and(eq(votes.dealId, vote.dealId), eq(votes.userId, vote.userId)));
+  await tx
+    .insert(votes)
+    .values(vote)
+    .onConflictDoUpdate({ target: [votes.dealId, votes.userId], set: vote });
+  await tx
+    .update(users)
+    .set({ votesCast: sql`${users.votesCast} + 1` })
+    .where(eq(users.id, vote.userId));
+  return !earlier || paysAgainAt(earlier.createdAt) <= vote.createdAt;
+}
+
+export function castVote(
+  context: Context,
+  user: User,
+  dealId: number,
+  ballot: Ballot,
+  idempotencyKey?: string,
+) {
+  const { kind, unlessRemoving } = ballot;
+  const userId = user.id;
+  return writeAs(context, user, (tx, now) =>
+    answerOnce(tx, { userId, action: `vote ${dealId}`, idempotencyKey, now }, async (): Promise<Outcome> => {
+      checkOpenTo(user, await lockDeal(tx, user, dealId), now);
+      await spendAllowance(tx, userId, "votes", now);
+
+      const pays = await replaceVote(tx, { dealId, userId, kind, counted: kind === "gone", createdAt: now });
+      if (kind === "still") await resetGoneVotes(tx, dealId);
+      const { goneCount, lastConfirmedAt } = onlyRow(
+        await recount(tx, [dealId], kind === "still" ? now : undefined),
+      );
+
+      const removes = goneCount >= GONE_VOTES_TO_REMOVE;
+      if (removes && unlessRemoving)
+        throw new Refusal(409, WOULD_REMOVE, "Your vote would remove this deal for everyone.");
+      if (removes) await changeDeal(tx, dealId, { removedBy: "votes", removedAt: now });
+
+      const pointsAwarded = pays ? POINTS.vote : 0;
+      return {
+        goneCount,
+        status: removes ? "removed" : "active",
+        lastConfirmedAt: lastConfirmedAt.toISOString(),
+        pointsAwarded,
+        points: await addPoints(tx, {
+          userId,
+          amount: pointsAwarded,
+          reason: "vote",
+          dealId,
+          createdAt: now,
+        }),
+        earnsAt: paysAgainAt(now).toISOString(),
+      };
+    }),
+  );
+}

@@ -1,0 +1,77 @@
+import { accountApi } from "@student-deals/shared/contracts/account";
+import { dealsApi } from "@student-deals/shared/contracts/deals";
+import { findingApi } from "@student-deals/shared/contracts/finding";
+import { marksApi } from "@student-deals/shared/contracts/marks";
+import { moderationApi } from "@student-deals/shared/contracts/moderation";
+import { serviceApi } from "@student-deals/shared/contracts/service";
+import { Router } from "express";
+
+import type { Context } from "../context";
+import * as account from "../controllers/account";
+import * as deals from "../controllers/deals";
+import * as finding from "../controllers/finding";
+import * as marks from "../controllers/marks";
+import * as moderation from "../controllers/moderation";
+import * as service from "../controllers/service";
+import { limitByAddress } from "../middlewares/addressLimits";
+import { anyone, inGoodStanding, moderator, signedIn, userOrDevice, voter } from "../middlewares/guards";
+import { mounter } from "./mount";
+
+export function apiRoutes(context: Context): Router {
+  const router = Router();
+  const mount = mounter(router, context);
+
+  // These come first, or `/deals/:id` would take `/deals/pins`.
+  mount(findingApi.sections, anyone, finding.sections);
+  mount(findingApi.pins, anyone, finding.pins);
+  mount(findingApi.leftOut, anyone, finding.leftOut);
+  mount(findingApi.lookup, anyone, finding.lookup);
+  mount(findingApi.atRestaurant, anyone, finding.atRestaurant);
+  mount(findingApi.places, anyone, finding.places);
+
+  mount(dealsApi.read, anyone, deals.read);
+  mount(dealsApi.post, inGoodStanding, deals.post);
+  mount(dealsApi.edit, inGoodStanding, deals.edit);
+  mount(dealsApi.end, inGoodStanding, deals.end);
+  mount(dealsApi.delete, signedIn, deals.remove);
+  mount(dealsApi.vote, voter, deals.vote);
+  mount(dealsApi.uploadPhoto, inGoodStanding, deals.upload, limitByAddress(context, "uploads"));
+  mount(dealsApi.photo, anyone, deals.photo);
+
+  mount(marksApi.save, signedIn, marks.save);
+  mount(marksApi.unsave, signedIn, marks.unsave);
+  mount(marksApi.favorites, signedIn, marks.favorites);
+  mount(marksApi.hide, userOrDevice, marks.hide, limitByAddress(context, "hides"));
+  mount(marksApi.unhide, userOrDevice, marks.unhide);
+  mount(marksApi.hides, userOrDevice, marks.hides);
+  mount(marksApi.block, signedIn, marks.block);
+  mount(marksApi.unblock, signedIn, marks.unblock);
+  mount(marksApi.blocks, signedIn, marks.blocks);
+  mount(marksApi.adoptGuest, signedIn, marks.adoptGuest);
+
+  mount(accountApi.requestLink, anyone, account.requestLink, limitByAddress(context, "mails"));
+  mount(accountApi.spendLink, anyone, account.spendLink);
+  mount(accountApi.google, anyone, account.google);
+  mount(accountApi.signOut, signedIn, account.signOut);
+  mount(accountApi.read, signedIn, account.read);
+  mount(accountApi.rename, inGoodStanding, account.rename);
+  mount(accountApi.delete, signedIn, account.remove);
+  mount(accountApi.stats, signedIn, account.stats);
+  mount(accountApi.deals, signedIn, account.deals);
+  mount(accountApi.points, signedIn, account.points);
+  mount(accountApi.setMenu, inGoodStanding, account.setMenu);
+
+  mount(moderationApi.report, inGoodStanding, moderation.report);
+  mount(moderationApi.queue, moderator, moderation.queue);
+  mount(moderationApi.act, moderator, moderation.act);
+  mount(moderationApi.removedDeals, moderator, moderation.removedDeals);
+  mount(moderationApi.restore, moderator, moderation.restore);
+  mount(moderationApi.suspendedUsers, moderator, moderation.suspendedUsers);
+  mount(moderationApi.unsuspend, moderator, moderation.unsuspend);
+
+  mount(serviceApi.health, anyone, service.health);
+  mount(serviceApi.settings, anyone, service.settings);
+  mount(serviceApi.basemap, anyone, service.basemap);
+
+  return router;
+}

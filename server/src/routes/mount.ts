@@ -1,0 +1,42 @@
+import type { Endpoint } from "@student-deals/shared/contracts/endpoint";
+import type { RequestHandler, Router } from "express";
+import type * as z from "zod";
+
+import type { Context } from "../context";
+import type { Call, Controller } from "../controllers/types";
+import { readJsonBody } from "../middlewares/bodies";
+import type { Guard } from "../middlewares/guards";
+import { identify } from "../middlewares/identify";
+import { badInput } from "../services/refusal";
+
+function parse(schema: z.ZodType, input: unknown): unknown {
+  const { data, error } = schema.safeParse(input);
+  const issue = error?.issues[0];
+  if (issue) throw badInput(issue.path.join(".") || undefined, issue.message);
+  return data;
+}
+
+/** Gives the function that serves an endpoint: it admits the caller, checks the input and sends the reply. */
+export function mounter(router: Router, context: Context) {
+  return <E extends Endpoint, Caller>(
+    endpoint: E,
+    guard: Guard<Caller>,
+    controller: Controller<E, Caller>,
+    ...limits: RequestHandler[]
+  ) => {
+    router[endpoint.method](endpoint.path, ...limits, async (request, response) => {
+      const caller = guard(await identify(context, request));
+      const query = endpoint.query && parse(endpoint.query, request.query);
+      const body = endpoint.body && parse(endpoint.body, await readJsonBody(request, response));
+      // Express adds the ETag, so a GET whose answer has not changed costs a 304.
+      response
+        .status(endpoint.status)
+        .set("Cache-Control", endpoint.method === "get" ? "private, no-cache" : "no-store");
+
+      const call = { context, caller, path: request.params, query, body, request, response };
+      const reply = await controller(call as Call<E, Caller>);
+      if (endpoint.response) response.json(reply);
+      else if (endpoint.status === 204) response.end();
+    });
+  };
+}

@@ -1,0 +1,45 @@
+import { PHOTO_LIMITS } from "@student-deals/shared/rules/limits";
+import sharp from "sharp";
+
+import { Refusal } from "./refusal";
+
+const MAX_MEGAPIXELS = 50;
+const THUMB_LONG_SIDE_PX = 400;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
+// No image is read twice, so libvips' cache would only hold memory.
+sharp.cache(false);
+
+export interface Renditions {
+  full: Buffer;
+  thumb: Buffer;
+}
+
+const badPhoto = (message: string) => new Refusal(400, "bad_photo", message, { field: "photo" });
+
+function damaged(): never {
+  throw badPhoto("That JPEG is damaged. Try another photo.");
+}
+
+/** Sharp writes no metadata unless it is asked to. Many phones' JPEGs raise harmless warnings. */
+const fitInto = (jpeg: Buffer, side: number) =>
+  sharp(jpeg, { failOn: "error", autoOrient: true })
+    .resize(side, side, { fit: "inside", withoutEnlargement: true })
+    .jpeg({ quality: 80 })
+    .toBuffer();
+
+/** Checks an upload by its bytes, and makes upright copies with no metadata. */
+export async function renderPhoto(bytes: Buffer): Promise<Renditions> {
+  if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE))
+    throw badPhoto("The photo must be a JPEG.");
+  const { width, height } = await sharp(bytes, { failOn: "error", limitInputPixels: false })
+    .metadata()
+    .catch(damaged);
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal(413, "too_large", `The photo can have at most ${MAX_MEGAPIXELS} megapixels.`, {
+      field: "photo",
+    });
+  }
+  const full = await fitInto(bytes, PHOTO_LIMITS.longSidePx).catch(damaged);
+  return { full, thumb: await fitInto(full, THUMB_LONG_SIDE_PX) };
+}

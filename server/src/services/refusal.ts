@@ -1,0 +1,25 @@
+interface Details extends ErrorOptions {
+  field?: string;
+  retryAt?: Date;
+}
+
+/** An answer other than success. Its message is shown to the user. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503,
+    readonly code: string,
+    message: string,
+    readonly details: Details = {},
+  ) {
+    super(message, details);
+  }
+}
+
+export const badInput = (field: string | undefined, message: string) =>
+  new Refusal(400, "bad_input", message, { field });
+
+export type Thing = "deal" | "restaurant" | "user" | "report" | "photo" | "page" | "tile";
+
+export const notFound = (thing: Thing) => new Refusal(404, "not_found", `We couldn't find that ${thing}.`);
+
+export const sessionEnded = () => new Refusal(401, "session_ended", "You've been signed out. Sign in again.");
