@@ -1,0 +1,11 @@
+import { join } from "node:path";
+
+import { run } from "../run";
+import { type BuildStep, DIST } from "./step";
+
+export const geography: BuildStep = {
+  name: "geography",
+  inputs: ["server/scripts/**", "server/src/services/{gazetteer,basemap}*"],
+  output: join(DIST, "geo"),
+  make: () => run(process.execPath, ["--import=tsx", "server/scripts/build-geo.ts"]),
+};

@@ -1,0 +1,37 @@
+import { chmod, rename } from "node:fs/promises";
+import { join } from "node:path";
+
+import manifest from "../../package.json";
+import { ROOT } from "../run";
+import { type BuildStep, DIST, WORK_DIR } from "./step";
+
+const output = join(DIST, "server.mjs");
+
+// The bundled CommonJS packages call `require`, which an ES module lacks.
+const PREAMBLE = `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from "node:module";
+const require = createBundleRequire(import.meta.url);`;
+
+export const server: BuildStep = {
+  name: "server",
+  inputs: ["server/src/**", "package.json"],
+  output,
+  async make() {
+    const { build } = await import("esbuild");
+    const aside = join(WORK_DIR, "server.mjs");
+    await build({
+      absWorkingDir: ROOT,
+      entryPoints: ["server/src/main.ts"],
+      outfile: aside,
+      bundle: true,
+      platform: "node",
+      format: "esm",
+      target: "node20",
+      banner: { js: PREAMBLE },
+      // These carry native code or WebAssembly, so they are installed beside the bundle.
+      external: Object.keys(manifest.dependencies),
+    });
+    await chmod(aside, 0o755);
+    await rename(aside, output);
+  },
+};

@@ -1,0 +1,40 @@
+import { join } from "node:path";
+
+import { DAY_MS } from "@student-deals/shared/rules/time";
+
+import { ENDPOINTS } from "../endpoints";
+
+/** Workbox tests these against the path and the query. */
+const API_PATHS = ENDPOINTS.map(({ path }) => new RegExp(`^${path.replace(/:\w+/g, "[^/]+")}(\\?|$)`));
+
+/** Lets the web app open offline. The app caches API answers itself, by account, so none is kept here. */
+export async function writeServiceWorker(webDir: string) {
+  const { generateSW } = await import("workbox-build");
+  const { warnings } = await generateSW({
+    globDirectory: webDir,
+    globPatterns: ["**/*"],
+    // The default leaves out node_modules, which is where Expo puts the icon font.
+    globIgnores: ["metadata.json"],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    swDest: join(webDir, "sw.js"),
+    navigateFallback: "/index.html",
+    navigateFallbackDenylist: API_PATHS,
+    runtimeCaching: [
+      {
+        urlPattern: /\/basemap\/\d+\/\d+\/\d+/,
+        handler: "CacheFirst",
+        options: {
+          cacheName: "basemap",
+          expiration: { maxEntries: 200, maxAgeSeconds: (30 * DAY_MS) / 1000, purgeOnQuotaError: true },
+        },
+      },
+    ],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: "production",
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+}

@@ -1,0 +1,30 @@
+import { mkdir, rm } from "node:fs/promises";
+import { join } from "node:path";
+
+import { swap } from "fs-native-extensions";
+
+import { run } from "../run";
+import { writeServiceWorker } from "./serviceWorker";
+import { type BuildStep, DIST, WORK_DIR } from "./step";
+
+const output = join(DIST, "web");
+
+export const web: BuildStep = {
+  name: "web",
+  inputs: ["client/**", "client/.env*", "!client/{android,ios,dist}/**", "!client/{jest.*,expo-env.d.ts}"],
+  // Expo writes these into the bundle.
+  settings: Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_")),
+  output,
+  async make() {
+    // Exported aside, so that a running server never serves half a build.
+    const aside = join(WORK_DIR, "web");
+    run("npm", ["run", "export:web", "--workspace=client", "--global=false", "--", "--output-dir", aside], {
+      // Under NODE_ENV=test, Babel would compile the app for Jest.
+      env: { ...process.env, NODE_ENV: "production" },
+    });
+    await writeServiceWorker(aside);
+    await mkdir(output, { recursive: true });
+    await swap(aside, output);
+    await rm(aside, { recursive: true });
+  },
+};
