@@ -68,8 +68,8 @@ function isByGreatLakes([shore = []]: Position[][]): boolean {
 
 function polygonsOf(atlas: Topology, collection: GeometryCollection): Position[][][] {
   return feature(atlas, collection).features.flatMap(({ geometry }) => {
-    if (geometry?.type === "Polygon") return [geometry.coordinates];
-    return geometry?.type === "MultiPolygon" ? geometry.coordinates : [];
+    if (geometry.type === "Polygon") return [geometry.coordinates];
+    return geometry.type === "MultiPolygon" ? geometry.coordinates : [];
   });
 }
 
@@ -108,7 +108,7 @@ function toPath({ type, geometry }: geojsonvt.Feature): string {
         return `${x - fromX} ${y - fromY}`;
       });
       const [start, ...rest] = steps;
-      return `M${start}l${rest.join(" ")}${Number(type) === POLYGON ? "z" : ""}`.replaceAll(" -", "-");
+      return `M${start}l${rest.join(" ")}${type.valueOf() === POLYGON ? "z" : ""}`.replaceAll(" -", "-");
     })
     .join("");
 }

@@ -47,6 +47,7 @@ export interface Gazetteer {
 }
 
 /** Returns a function that reads a file written by scripts/build-geo.ts on first use, and keeps it. */
+// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- the build vouches for the shape
 export function lazyGeoFile<Contents>(name: string): () => Contents {
   let contents: Contents | undefined;
   return () => (contents ??= JSON.parse(readFileSync(path.join(GEO_DIR, name), "utf8")) as Contents);
