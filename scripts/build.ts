@@ -3,12 +3,15 @@ import { geography } from "./build/geography";
 import { server } from "./build/server";
 import { ensureBuilt } from "./build/step";
 import { web } from "./build/web";
+import { exitWithReason } from "./run";
 
 const STEPS = [geography, server, web];
-const names = STEPS.map((step) => step.name);
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : names;
+const NAMES = STEPS.map((step) => step.name);
 
-const unknown = wanted.find((name) => !names.includes(name));
-if (unknown) throw new Error(`There is no build step "${unknown}". The steps are ${names.join(", ")}.`);
+async function build(names: string[]) {
+  const unknown = names.find((name) => !NAMES.includes(name));
+  if (unknown) throw new Error(`There is no build step "${unknown}". The steps are ${NAMES.join(", ")}.`);
+  for (const step of STEPS) if (names.includes(step.name)) await ensureBuilt(step);
+}
 
-for (const step of STEPS) if (wanted.includes(step.name)) await ensureBuilt(step);
+build(process.argv.length > 2 ? process.argv.slice(2) : NAMES).catch(exitWithReason);

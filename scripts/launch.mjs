@@ -3,6 +3,7 @@
 // the exit code need no relaying. It is plain JavaScript because it runs before anything is installed.
 import { spawnSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
 const root = new URL("..", import.meta.url);
@@ -50,8 +51,10 @@ if (process.argv[1] === "--build") {
 }
 
 const entry = new URL(process.argv[1], root);
+const isTypeScript = entry.pathname.endsWith(".ts");
 process.argv[1] = fileURLToPath(entry);
-if (entry.pathname.endsWith(".ts")) await import("tsx");
+if (isTypeScript) await import("tsx");
 // npm moved to the package's folder, but paths such as DATA_DIR are meant from where the user stands.
 process.chdir(process.env.INIT_CWD ?? ".");
-await import(entry.href);
+if (isTypeScript) createRequire(root)(process.argv[1]);
+else await import(entry.href);

@@ -1,11 +1,7 @@
 import { join } from "node:path";
 
+import { ENDPOINTS, pathPattern } from "@student-deals/shared/contracts/everyEndpoint";
 import { DAY_MS } from "@student-deals/shared/rules/time";
-
-import { ENDPOINTS } from "../endpoints";
-
-/** Workbox tests these against the path and the query. */
-const API_PATHS = ENDPOINTS.map(({ path }) => new RegExp(`^${path.replace(/:\w+/g, "[^/]+")}(\\?|$)`));
 
 /** Lets the web app open offline. The app caches API answers itself, by account, so none is kept here. */
 export async function writeServiceWorker(webDir: string) {
@@ -18,7 +14,7 @@ export async function writeServiceWorker(webDir: string) {
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     swDest: join(webDir, "sw.js"),
     navigateFallback: "/index.html",
-    navigateFallbackDenylist: API_PATHS,
+    navigateFallbackDenylist: ENDPOINTS.map(pathPattern),
     runtimeCaching: [
       {
         urlPattern: /\/basemap\/\d+\/\d+\/\d+/,

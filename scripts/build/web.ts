@@ -20,7 +20,7 @@ export const web: BuildStep = {
     const aside = join(WORK_DIR, "web");
     run("npm", ["run", "export:web", "--workspace=client", "--global=false", "--", "--output-dir", aside], {
       // Under NODE_ENV=test, Babel would compile the app for Jest.
-      env: { ...process.env, NODE_ENV: "production" },
+      env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     });
     await writeServiceWorker(aside);
     await mkdir(output, { recursive: true });

@@ -53,6 +53,7 @@ export default defineConfig(
     extends: [imports.flatConfigs.recommended, imports.flatConfigs.typescript],
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
     settings: {
+      "import/ignore": ["node_modules"],
       "import/internal-regex": "^@/",
       "import/resolver": { typescript: { project: `${import.meta.dirname}/client/tsconfig.json` } },
     },

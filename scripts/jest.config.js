@@ -1,0 +1,3 @@
+const shared = require("../shared/jest.config");
+
+module.exports = { ...shared, displayName: "scripts" };
