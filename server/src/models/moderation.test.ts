@@ -1,0 +1,123 @@
+import { HOUR_MS } from "@student-deals/shared/rules/time";
+
+import { CAMPUS } from "../testing/client";
+import { startTestServer } from "../testing/testServer";
+
+let server;
+let poster;
+let moderator;
+let students;
+let deal;
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+  await server.reset();
+  [poster, ...students] = await server.signInMany(6);
+  moderator = await server.signInModerator();
+  deal = await poster.postDeal({ description: "Rude words" });
+});
+
+const queue = async () => (await moderator.read("/moderation/reports")).reports;
+const act = (report, action) => moderator.post(`/moderation/reports/${report.id}/actions`, { action });
+const isListed = async () =>
+  (await server.guest.read("/deals/pins", { ...CAMPUS, radius: 1 })).pins.length > 0;
+const statusesAt = (path) =>
+  Promise.all(
+    [server.guest, students[0], poster, moderator].map(async (client) => (await client.get(path)).status),
+  );
+
+test("the queue is oldest first, flags what is over 24 hours old, and ignores blocks", async () => {
+  await students[0].report(deal, "first").expect(204);
+  server.clock.advance(HOUR_MS);
+  await students[1].report(deal, " ").expect(204);
+  await students[0].report(deal, "reworded").expect(204);
+  await moderator.post("/blocks", { userId: poster.id }).expect(204);
+  server.clock.advance(24 * HOUR_MS);
+  expect(await queue()).toMatchObject([
+    { note: "reworded", overdue: true, deal: { id: deal.id } },
+    { note: null, overdue: false },
+  ]);
+});
+
+test("five people hold a deal, one cannot, and a dismissal frees it", async () => {
+  await students[0].put(`/favorites/${deal.id}`).expect(204);
+  for (let time = 0; time < 5; time++) await students[0].report(deal).expect(204);
+  expect(await isListed()).toBe(true);
+  await Promise.all(students.slice(1).map((student) => student.report(deal).expect(204)));
+
+  expect(await isListed()).toBe(false);
+  expect(await statusesAt(`/deals/${deal.id}`)).toEqual([404, 404, 200, 200]);
+  expect(await statusesAt(`/photos/${deal.photoKey}?size=thumb`)).toEqual([404, 404, 200, 200]);
+  await students[0].vote(deal, "still").expect(404);
+  await students[0].delete(`/deals/${deal.id}`).expect(404);
+  for (const path of ["/favorites", `/deals/lookup?ids=${deal.id}`])
+    expect((await students[0].read(path)).deals).toEqual([]);
+  expect((await poster.patch(`/deals/${deal.id}`, { title: "Edited" }).expect(200)).body.deal.held).toBe(
+    true,
+  );
+  expect(await isListed()).toBe(false);
+
+  const [first, second] = await queue();
+  await act(first, "dismiss").expect(204);
+  await act(second, "remove").expect(409);
+  expect([await queue(), await isListed()]).toEqual([[], true]);
+});
+
+test("a removed deal keeps its photo and description from outsiders until it is restored", async () => {
+  await poster
+    .patch(`/deals/${deal.id}`, { expiresAt: new Date(server.clock.now().getTime() + HOUR_MS) })
+    .expect(200);
+  await students[0].vote(deal, "gone").expect(200);
+  for (const student of students.slice(0, 2)) await student.report(deal).expect(204);
+  await act((await queue())[0], "remove").expect(204);
+
+  const seenBy = async (client) => (await client.read(`/deals/${deal.id}`)).deal;
+  expect([await queue(), await isListed()]).toEqual([[], false]);
+  expect(await seenBy(students[0])).toMatchObject({
+    status: "removed",
+    endedBy: "moderator",
+    photoKey: null,
+    description: null,
+  });
+  expect(await seenBy(poster)).toMatchObject({ photoKey: deal.photoKey, description: "Rude words" });
+  expect(await statusesAt(`/photos/${deal.photoKey}`)).toEqual([404, 404, 200, 200]);
+  await poster.get(`/photos/${deal.photoKey}`).expect("Cache-Control", "no-store");
+  expect((await poster.read("/me")).user.points).toBe(25);
+  expect((await moderator.read("/moderation/deals")).deals).toMatchObject([{ id: deal.id }]);
+
+  server.clock.advance(2 * HOUR_MS);
+  await moderator.post(`/moderation/deals/${deal.id}/restore`).expect(204);
+  expect(await seenBy(server.guest)).toMatchObject({
+    status: "active",
+    goneCount: 0,
+    expiresAt: null,
+    description: "Rude words",
+  });
+  expect([(await moderator.read("/moderation/deals")).deals, await isListed()]).toEqual([[], true]);
+});
+
+test("a suspension leaves the reports open, and can be lifted", async () => {
+  const spare = await poster.postDeal();
+  await students[0].report(deal).expect(204);
+  await act((await queue())[0], "suspend").expect(204);
+  expect(await queue()).toMatchObject([{ posterSuspended: true }]);
+  expect((await moderator.read("/moderation/users")).users).toMatchObject([{ id: poster.id }]);
+  expect((await poster.patch(`/deals/${deal.id}`, { title: "Edited" }).expect(403)).body.error.code).toBe(
+    "suspended",
+  );
+  await poster.delete(`/deals/${spare.id}`).expect(204);
+
+  await moderator.post(`/moderation/users/${poster.id}/unsuspend`).expect(204);
+  expect((await poster.read("/me")).user.suspended).toBe(false);
+});
+
+test("a moderator cannot lock themself out", async () => {
+  await students[0].report(await moderator.postDeal()).expect(204);
+  await act((await queue())[0], "suspend").expect(409);
+});
+
+test("the settings decide who moderates, on each request", async () => {
+  server.context.settings.moderatorEmails = [poster.user.email];
+  await moderator.get("/moderation/reports").expect(403);
+  expect((await poster.read("/me")).user.role).toBe("moderator");
+});

@@ -1,0 +1,128 @@
+import { generateKeyPairSync, sign } from "node:crypto";
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { createServer } from "node:http";
+import { join } from "node:path";
+import { text } from "node:stream/consumers";
+
+import { SMTPServer } from "smtp-server";
+
+import { CAMPUS } from "../testing/client";
+import { linkInMail } from "../testing/mail";
+import { startTestServer } from "../testing/testServer";
+
+const newKeys = () => generateKeyPairSync("rsa", { modulusLength: 2048 });
+const googleKeys = newKeys();
+const inbox = [];
+const down = { smtp: false, google: false };
+
+const smtp = new SMTPServer({
+  disabledCommands: ["AUTH", "STARTTLS"],
+  disableReverseLookup: true,
+  onConnect: (_session, done) => done(down.smtp ? new Error("Closed for repairs") : null),
+  onRcptTo: ({ address }, _session, done) =>
+    done(address.startsWith("nobody") ? new Error(`No ${address} here`) : null),
+  async onData(stream, { envelope }, done) {
+    inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+    done();
+  },
+});
+const keyServer = createServer((_request, response) => {
+  response.writeHead(down.google ? 404 : 200, { "Content-Type": "application/json" });
+  response.end(JSON.stringify({ local: googleKeys.publicKey.export({ type: "spki", format: "pem" }) }));
+});
+
+let server;
+beforeAll(async () => {
+  await Promise.all([smtp, keyServer].map((each) => once(each.listen(0, "127.0.0.1"), "listening")));
+  server = await startTestServer({
+    googleKeysUrl: `http://127.0.0.1:${keyServer.address().port}`,
+    env: {
+      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+      MAIL_FROM: "Deals <deals@school.example>",
+      PUBLIC_URL: "https://deals.school.example",
+      GOOGLE_CLIENT_IDS: "web-client, phone-client",
+    },
+  });
+});
+afterAll(async () => {
+  await server.close();
+  await Promise.all([smtp, keyServer].map((each) => new Promise((resolve) => each.close(resolve))));
+});
+afterEach(() => {
+  Object.assign(down, { smtp: false, google: false });
+  expect(server.logLines.join()).not.toMatch(/@school\.example|token=|eyJ/);
+});
+
+describe("SMTP", () => {
+  const askForLink = (email) => server.guest.post("/auth/email-link", { email });
+
+  test("the link arrives by mail and signs in", async () => {
+    await askForLink("Sam@School.example").expect(202);
+    expect(inbox).toMatchObject([
+      { to: ["sam@school.example"], raw: expect.stringContaining("From: Deals <deals@school.example>") },
+    ]);
+    const link = linkInMail(inbox[0].raw);
+    expect(link.origin).toBe("https://deals.school.example");
+    await server.guest.post("/auth/email-link/verify", { token: link.searchParams.get("token") }).expect(200);
+    expect(existsSync(join(server.dataDir, "outbox"))).toBe(false);
+  });
+
+  test("an outage is a 503 that uses up none of the five links", async () => {
+    down.smtp = true;
+    for (let time = 0; time < 6; time++) await askForLink("patient@school.example").expect(503);
+    expect(server.logLines).toHaveLength(6);
+    down.smtp = false;
+    await askForLink("patient@school.example").expect(202);
+  });
+
+  test("an address that the mail server refuses is a 400", async () => {
+    expect((await askForLink("nobody@school.example").expect(400)).body.error.field).toBe("email");
+  });
+});
+
+describe("Google", () => {
+  function idToken(claims, key = googleKeys.privateKey) {
+    const now = Math.floor(Date.now() / 1000);
+    const valid = {
+      iss: "https://accounts.google.com",
+      aud: "phone-client",
+      sub: "1",
+      iat: now - 1000,
+      exp: now + 1000,
+    };
+    const signed = [
+      { alg: "RS256", kid: "local" },
+      { ...valid, email: "Gia@School.example", email_verified: true, ...claims },
+    ]
+      .map((part) => Buffer.from(JSON.stringify(part)).toString("base64url"))
+      .join(".");
+    return `${signed}.${sign("sha256", Buffer.from(signed), key).toString("base64url")}`;
+  }
+  const signIn = (token, signUp) => server.guest.post("/auth/google", { idToken: token, ...signUp });
+
+  test("a verified email joins its existing account, or makes one", async () => {
+    const { user } = await server.signIn("gia@school.example");
+    expect((await signIn(idToken()).expect(200)).body.user).toEqual(user);
+    const asOwner = { role: "restaurant", restaurant: { name: "Taco Spot", ...CAMPUS } };
+    expect(
+      (await signIn(idToken({ email: "owner@school.example" }), asOwner).expect(200)).body.user.role,
+    ).toBe("restaurant");
+    expect((await server.guest.read("/app-settings")).googleClientId).toBe("web-client");
+  });
+
+  test.each([
+    ["another key", () => idToken({}, newKeys().privateKey)],
+    ["another audience", () => idToken({ aud: "other-app" })],
+    ["another issuer", () => idToken({ iss: "https://login.example" })],
+    ["a past expiry", () => idToken({ exp: Math.floor(Date.now() / 1000) - 900 })],
+    ["an unverified email", () => idToken({ email_verified: false })],
+    ["no email", () => idToken({ email: undefined })],
+    ["no form at all", () => "nonsense"],
+  ])("a token with %s is refused", (_fault, token) => signIn(token()).expect(401));
+
+  test("keys that cannot be fetched are a 503", async () => {
+    down.google = true;
+    await signIn(idToken()).expect(503);
+  });
+});
