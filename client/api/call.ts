@@ -1,0 +1,77 @@
+import type { BodyOf, Endpoint, PathOf, QueryOf, ResponseOf } from "@student-deals/shared/contracts/endpoint";
+
+import { timing } from "@/config";
+import { countSlowCall } from "@/stores/connection";
+
+import { CallFailure } from "./failure";
+import { http } from "./http";
+
+export interface CallInput<E extends Endpoint> {
+  path?: PathOf<E>;
+  query?: QueryOf<E>;
+  body?: BodyOf<E> | FormData;
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+}
+
+export function urlOf<E extends Endpoint>(endpoint: E, { path, query }: CallInput<E>): string {
+  const pathValues: Record<string, string> = path ?? {};
+  const route = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(pathValues[name] ?? ""),
+  );
+  // Reading the query by its contract is what rounds every coordinate before it leaves the device.
+  const pairs = Object.entries(endpoint.query?.parse(query ?? {}) ?? {})
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]): [string, string] => [name, String(value)]);
+  return pairs.length > 0 ? `${route}?${new URLSearchParams(pairs).toString()}` : route;
+}
+
+function watchForSlowness(): () => void {
+  let isSlow = false;
+  const timer = setTimeout(() => {
+    isSlow = true;
+    countSlowCall(1);
+  }, timing.slowCallMs);
+  return () => {
+    clearTimeout(timer);
+    if (isSlow) countSlowCall(-1);
+  };
+}
+
+/** Calls one route and checks the answer against its contract. */
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E> = {},
+): Promise<ResponseOf<E>> {
+  const url = urlOf(endpoint, input);
+  const isUpload = input.body instanceof FormData;
+  const stopWatching = endpoint.method === "get" ? watchForSlowness() : undefined;
+  const { data, status } = await http
+    .request<unknown>({
+      method: endpoint.method,
+      url,
+      data: input.body,
+      signal: input.signal,
+      timeout: isUpload ? timing.uploadTimeoutMs : timing.callTimeoutMs,
+      headers: {
+        "Idempotency-Key": input.idempotencyKey,
+        ...(isUpload && { "Content-Type": "multipart/form-data" }),
+      },
+    })
+    .finally(stopWatching);
+  const answer = endpoint.response?.safeParse(data);
+  if (status !== endpoint.status || answer?.success === false) {
+    throw new CallFailure(
+      "The server's answer could not be read. Try again, or update the app.",
+      "unreadable",
+      null,
+    );
+  }
+  return answer?.data as ResponseOf<E>;
+}
+
+/** Stamps an answer with when it was asked for, to tell which hides and blocks it already reflects. */
+export async function stamped<Answer extends object>(request: () => Promise<Answer>) {
+  const askedAt = Date.now();
+  return { ...(await request()), askedAt };
+}

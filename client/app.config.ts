@@ -1,0 +1,62 @@
+// Lets this file import TypeScript.
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { APP_NAME, APP_SCHEME, palette } from "./config";
+
+const applicationId = process.env.APP_ID ?? "org.studentdeals.app";
+
+const config: ExpoConfig = {
+  name: APP_NAME,
+  slug: "student-deals",
+  version: "1.0.0",
+  // Google's sign-in returns to the application id.
+  scheme: [APP_SCHEME, applicationId],
+  orientation: "portrait",
+  userInterfaceStyle: "light",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: applicationId, supportsTablet: true },
+  android: {
+    package: applicationId,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.band },
+    // The system photo picker needs no storage permission.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png", themeColor: palette.band },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: palette.band },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Your location finds the deals near you. It is never stored with your account.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "The camera takes a photo of the deal that you post.",
+        photosPermission: "Choose a photo of the deal that you post.",
+        microphonePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+    "@react-native-community/datetimepicker",
+    "expo-web-browser",
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { TabsFrame as default } from "@/components/screens/TabsFrame";

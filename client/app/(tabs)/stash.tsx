@@ -1,0 +1,1 @@
+export { StashScreen as default } from "@/components/screens/StashScreen";

@@ -1,0 +1,3 @@
+import "@/global.css";
+
+export { AppRoot as default, CrashScreen as ErrorBoundary } from "@/components/screens/AppRoot";

@@ -1,0 +1,1 @@
+export { EditScreen as default } from "@/components/screens/deal/EditScreen";

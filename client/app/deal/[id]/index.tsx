@@ -1,0 +1,1 @@
+export { DealScreen as default } from "@/components/screens/deal/DealScreen";

@@ -1,0 +1,1 @@
+export { HiddenScreen as default } from "@/components/screens/settings/HiddenScreen";

@@ -1,0 +1,1 @@
+export { SignInLinkScreen as default } from "@/components/screens/SignInLinkScreen";

@@ -1,0 +1,56 @@
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { palette } from "@/config";
+
+import { Glyph, type GlyphName } from "./Glyph";
+import { Tap, type TapProps } from "./Tap";
+import { Words } from "./Words";
+
+interface ChipProps extends Omit<TapProps, "children"> {
+  label: string;
+  role: "checkbox" | "radio";
+  chosen: boolean;
+  icon?: GlyphName;
+  color?: string;
+}
+
+export function Chip({ label, chosen, icon, color = palette.accent, ...props }: ChipProps) {
+  return (
+    <Tap aria-label={label} aria-checked={chosen} {...props}>
+      <View
+        className="min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3"
+        style={{ backgroundColor: chosen ? color : palette.card, borderColor: chosen ? color : palette.line }}
+      >
+        {icon && <Glyph name={icon} size={16} color={chosen ? palette.card : color} />}
+        <Words look="label" className={twMerge(chosen && "text-card")}>
+          {label}
+        </Words>
+      </View>
+    </Tap>
+  );
+}
+
+interface ChipChoiceProps<Value> {
+  label: string;
+  options: { value: Value; label: string; icon?: GlyphName; color?: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few. */
+export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoiceProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      {options.map(({ value: option, ...look }) => (
+        <Chip
+          key={look.label}
+          role="radio"
+          {...look}
+          chosen={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+}

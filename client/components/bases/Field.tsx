@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { palette } from "@/config";
+
+import { Words } from "./Words";
+
+const COUNTER_FROM = 0.8;
+
+interface FieldProps {
+  label: string;
+  error?: string | undefined;
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+export function Field({ label, error, aside, children }: FieldProps) {
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row justify-between gap-2">
+        <Words look="label" className="shrink">
+          {label}
+        </Words>
+        {aside}
+      </View>
+      {children}
+      {error ? (
+        <Words role="alert" look="label" className="text-danger">
+          {error}
+        </Words>
+      ) : null}
+    </View>
+  );
+}
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  error?: string | undefined;
+  /** Shows a counter near the limit. Longer text can still be typed, so that a paste is never cut. */
+  limit?: number;
+}
+
+export function TextField({ label, error, limit, ...input }: TextFieldProps) {
+  const { length } = input.value;
+  const counter = limit !== undefined && length >= limit * COUNTER_FROM && (
+    <Words look="note" className={twMerge(length > limit && "text-danger")}>{`${length}/${limit}`}</Words>
+  );
+  return (
+    <Field label={label} error={error} aside={counter}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={palette.muted}
+        textAlignVertical={input.multiline ? "top" : "center"}
+        {...input}
+        className={twMerge(
+          "min-h-12 rounded-xl border border-line bg-page px-3 py-2.5 text-[16px] text-ink",
+          input.multiline && "min-h-24",
+          error && "border-danger",
+        )}
+      />
+    </Field>
+  );
+}

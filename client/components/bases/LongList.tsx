@@ -1,0 +1,75 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Waiting } from "./Blank";
+import { Button } from "./Button";
+
+export interface ListSource {
+  error: Error | null;
+  hasMore?: boolean;
+  reload: () => Promise<unknown>;
+  loadMore?: () => Promise<unknown>;
+}
+
+interface LongListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "onViewableItemsChanged"> {
+  /** Undefined until the first answer. */
+  items: Item[] | undefined;
+  keyOf: (item: Item) => string;
+  draw: (item: Item) => ReactElement;
+  source: ListSource;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: ReactNode;
+}
+
+const InColumn = ({ children }: { children: ReactNode }) => (
+  <View className="w-full max-w-column self-center px-4 pb-2">{children}</View>
+);
+
+/** A virtualised list with paging, pull to refresh, and its loading, empty and error states. */
+export function LongList<Item>({
+  items,
+  keyOf,
+  draw,
+  source,
+  header,
+  footer,
+  empty,
+  ...list
+}: LongListProps<Item>) {
+  const [isPulling, setPulling] = useState(false);
+  const { bottom } = useSafeAreaInsets();
+  const { error, hasMore, reload, loadMore } = source;
+
+  function ending() {
+    if (!items) return <Waiting error={error} onRetry={reload} />;
+    if (hasMore && loadMore)
+      return <Button look="bare" label={error ? "Try again" : "Show more"} onPress={loadMore} />;
+    return items.length === 0 ? empty : footer;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <InColumn>{draw(item)}</InColumn>}
+      ListHeaderComponent={<InColumn>{header ?? <View className="h-2" />}</InColumn>}
+      ListFooterComponent={<InColumn>{ending()}</InColumn>}
+      contentContainerStyle={{ paddingBottom: 16 + bottom }}
+      // New deals go on top, where they should be seen rather than scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={2}
+      onEndReached={() => void loadMore?.()}
+      refreshing={isPulling}
+      onRefresh={() => {
+        setPulling(true);
+        void reload().finally(() => setPulling(false));
+      }}
+      {...list}
+    />
+  );
+}

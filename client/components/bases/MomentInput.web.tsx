@@ -1,0 +1,19 @@
+import dayjs from "dayjs";
+
+import type { MomentInputProps } from "./MomentInput";
+
+export function MomentInput({ label, mode, value, onChange }: MomentInputProps) {
+  const isTime = mode === "time";
+  return (
+    <input
+      aria-label={label}
+      type={isTime ? "time" : "datetime-local"}
+      className="min-h-12 w-full rounded-xl border border-line bg-page px-3 text-base text-ink"
+      value={dayjs(value).format(isTime ? "HH:mm" : "YYYY-MM-DDTHH:mm")}
+      onChange={({ target }) => {
+        const typed = dayjs(isTime ? `${dayjs(value).format("YYYY-MM-DD")}T${target.value}` : target.value);
+        if (target.value && typed.isValid()) onChange(typed.toDate());
+      }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from "react-native";
+
+import { palette } from "@/config";
+
+import { Glyph, type GlyphName } from "./Glyph";
+import { Words } from "./Words";
+
+export const TONES = {
+  new: { color: palette.you, tint: palette.youTint },
+  good: { color: palette.band, tint: palette.bandTint },
+  warning: { color: palette.accent, tint: palette.accentTint },
+  bad: { color: palette.danger, tint: palette.dangerTint },
+  quiet: { color: palette.muted, tint: palette.page },
+  points: { color: palette.points, tint: palette.pointsTint },
+  action: { color: palette.action, tint: palette.actionTint },
+};
+
+export type Tone = keyof typeof TONES;
+
+export function Pill({ text, tone, icon }: { text: string; tone: Tone; icon?: GlyphName }) {
+  const { color, tint } = TONES[tone];
+  return (
+    <View
+      className="shrink flex-row items-center gap-1 rounded-xl px-2 py-1"
+      style={{ backgroundColor: tint }}
+    >
+      {icon && <Glyph name={icon} size={13} color={color} />}
+      <Words look="tiny" className="shrink" style={{ color }}>
+        {text}
+      </Words>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Deal } from "@student-deals/shared/contracts/shapes";
+import type { Point } from "@student-deals/shared/rules/geo";
+import { statusAt } from "@student-deals/shared/rules/status";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { categoryLooks } from "@/config";
+import { distanceText } from "@/utils/distanceText";
+import { hoursText } from "@/utils/hoursText";
+import { statusText } from "@/utils/statusText";
+import { ageText } from "@/utils/timeText";
+
+import { CategoryLine } from "../badges/CategoryLine";
+import { DealPills } from "../badges/DealPills";
+import { GlyphButton } from "../bases/Button";
+import { Card } from "../bases/Card";
+import { Tap } from "../bases/Tap";
+import { Words } from "../bases/Words";
+import { DealPhoto } from "./DealPhoto";
+
+interface DealCardProps {
+  deal: Deal;
+  now: number;
+  onOpen: (deal: Deal) => void;
+  onMenu?: (deal: Deal) => unknown;
+  /** Given when the card stands without its restaurant's heading: it then names the place and the distance. */
+  centre?: Point | null;
+  /** Buttons under the card's content. */
+  children?: ReactNode;
+}
+
+export const DealCard = memo(function DealCard({
+  deal,
+  now,
+  onOpen,
+  onMenu,
+  centre,
+  children,
+}: DealCardProps) {
+  const isOver = statusAt(deal, now) !== "active";
+  const distance = distanceText(centre ?? null, deal.restaurant);
+  const spoken = [
+    deal.title,
+    deal.restaurant.name,
+    categoryLooks[deal.category].label,
+    statusText(deal, now).text,
+    !isOver && deal.hours && hoursText(deal.hours, deal.restaurant.timeZone, now).text,
+    deal.official && "Official",
+    `posted ${ageText(deal.createdAt, now)}`,
+    distance?.miles,
+  ];
+  return (
+    <Card testID="deal-card" className={twMerge(isOver && "bg-page")}>
+      <Tap
+        role="link"
+        aria-label={spoken.filter(Boolean).join(", ")}
+        onPress={() => onOpen(deal)}
+        className="flex-row gap-3 p-2"
+      >
+        <DealPhoto
+          deal={deal}
+          size="thumb"
+          className={twMerge("min-h-20 w-20 rounded-lg", isOver && "opacity-40")}
+        />
+        <View className="flex-1 justify-center gap-1">
+          <Words
+            look="strong"
+            numberOfLines={3}
+            className={twMerge("leading-5", onMenu && "pr-8", isOver && "text-muted")}
+          >
+            {deal.title}
+          </Words>
+          {centre !== undefined && (
+            <View className="flex-row gap-2 pr-1">
+              <Words look="note" numberOfLines={1} className="flex-1 text-ink">
+                {deal.restaurant.name}
+              </Words>
+              {distance && <Words look="label">{distance.miles}</Words>}
+            </View>
+          )}
+          <CategoryLine deal={deal} now={now} />
+          <DealPills deal={deal} now={now} />
+        </View>
+      </Tap>
+      {onMenu && (
+        <GlyphButton
+          icon="ellipsis-horizontal"
+          label={`Options for ${deal.title}`}
+          onPress={() => onMenu(deal)}
+          className="absolute -top-1 right-0"
+        />
+      )}
+      {children}
+    </Card>
+  );
+});

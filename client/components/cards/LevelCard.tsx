@@ -1,0 +1,38 @@
+import type { User } from "@student-deals/shared/contracts/shapes";
+import { levelProgress } from "@student-deals/shared/rules/points";
+import { View } from "react-native";
+
+import { numberText } from "@/utils/countText";
+
+import { LevelMedal } from "../badges/LevelMedal";
+import { Card } from "../bases/Card";
+import { Words } from "../bases/Words";
+
+export function LevelCard({ user: { displayName, points } }: { user: Pick<User, "displayName" | "points"> }) {
+  const { level, next, pointsToNext, fraction } = levelProgress(points);
+  const progress = next ? `${numberText(pointsToNext)} to ${next.name}` : "Top level reached";
+  return (
+    <Card className="items-center gap-1 p-4">
+      <LevelMedal level={level.id} size={72} />
+      <Words look="title" level={2} className="mt-1 text-center">
+        {displayName}
+      </Words>
+      <Words look="strong" className="text-muted">
+        {level.name}
+      </Words>
+      <Words look="hero" className="my-1 text-points">{`${numberText(points)} points`}</Words>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={progress}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.floor(fraction * 100)}
+        className="h-3 self-stretch overflow-hidden rounded-full bg-pointsTint"
+      >
+        <View className="h-full rounded-full bg-points" style={{ width: `${fraction * 100}%` }} />
+      </View>
+      <Words look="note">{progress}</Words>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { DAILY_LIMITS } from "@student-deals/shared/rules/limits";
+import { levelFor, LEVELS, POINTS, VOTE_PAY_GAP_MS } from "@student-deals/shared/rules/points";
+import { HOUR_MS } from "@student-deals/shared/rules/time";
+import { View } from "react-native";
+
+import { numberText } from "@/utils/countText";
+
+import { LevelMedal } from "../badges/LevelMedal";
+import { Card } from "../bases/Card";
+import { Pill } from "../bases/Pill";
+import { Words } from "../bases/Words";
+
+const WAYS = [
+  [`+${POINTS.post}`, `Post a deal, up to ${DAILY_LIMITS.posts} a day.`],
+  [
+    `+${POINTS.vote}`,
+    `Vote, up to ${DAILY_LIMITS.votes} a day. A deal pays again ${VOTE_PAY_GAP_MS / HOUR_MS} hours after your last vote on it.`,
+  ],
+  [`−${POINTS.post}`, "Delete a deal of yours. One that ends or is voted gone keeps its points."],
+];
+
+/** How points work, and all the levels. `points` is null for a guest. */
+export function LevelLadder({ points }: { points: number | null }) {
+  return (
+    <Card className="gap-3 p-4">
+      <Words look="heading" level={2}>
+        How points work
+      </Words>
+      {WAYS.map(([amount, way]) => (
+        <View key={amount} className="flex-row gap-3">
+          <Words look="strong" className="min-w-9 text-points">
+            {amount}
+          </Words>
+          <Words look="note" className="flex-1 pt-0.5 text-ink">
+            {way}
+          </Words>
+        </View>
+      ))}
+      <View className="h-px bg-line" />
+      {LEVELS.map((level) => (
+        <View key={level.id} className="flex-row items-center gap-3">
+          <LevelMedal level={level.id} size={36} isReached={points === null || points >= level.from} />
+          <Words className="shrink">{level.name}</Words>
+          {points !== null && level === levelFor(points) && <Pill tone="points" text="You" />}
+          <Words look="note" className="grow text-right">{`${numberText(level.from)}+`}</Words>
+        </View>
+      ))}
+    </Card>
+  );
+}

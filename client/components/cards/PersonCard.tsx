@@ -1,0 +1,33 @@
+import type { Person } from "@student-deals/shared/contracts/shapes";
+
+import { palette } from "@/config";
+
+import { Button } from "../bases/Button";
+import { Card } from "../bases/Card";
+import { Glyph } from "../bases/Glyph";
+import { Words } from "../bases/Words";
+
+interface PersonCardProps {
+  person: Person;
+  action: string;
+  busy?: boolean;
+  onAction: () => void;
+}
+
+export function PersonCard({ person: { displayName }, action, busy, onAction }: PersonCardProps) {
+  return (
+    <Card className="flex-row items-center gap-3 py-1 pl-4">
+      <Glyph name="person-circle-outline" size={28} color={palette.muted} />
+      <Words look="strong" className="flex-1">
+        {displayName}
+      </Words>
+      <Button
+        look="bare"
+        label={action}
+        aria-label={`${action} ${displayName}`}
+        busy={busy}
+        onPress={onAction}
+      />
+    </Card>
+  );
+}

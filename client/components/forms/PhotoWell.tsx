@@ -1,0 +1,72 @@
+import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { useMutation } from "@tanstack/react-query";
+import { Image } from "expo-image";
+import { StyleSheet, View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { palette } from "@/config";
+import { type PhotoSource, pickPhoto } from "@/services/photoPicker";
+
+import { Button } from "../bases/Button";
+import { Field } from "../bases/Field";
+import { Glyph } from "../bases/Glyph";
+import { DealPhoto } from "../cards/DealPhoto";
+
+const SOURCES = [
+  { source: "camera", label: "Camera", icon: "camera-outline" },
+  { source: "library", label: "Library", icon: "images-outline" },
+] as const;
+
+interface PhotoWellProps {
+  uri: string | null;
+  /** Its photo shows until another is chosen. */
+  posted?: Deal;
+  error: string | undefined;
+  onPick: (uri: string) => Promise<void> | void;
+}
+
+export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
+  const picking = useMutation({
+    mutationFn: async (source: PhotoSource) => {
+      const picked = await pickPhoto(source);
+      if (picked) await onPick(picked);
+    },
+  });
+  const problem = picking.error?.message ?? error;
+  return (
+    <Field label="Photo" error={problem}>
+      <View
+        className={twMerge(
+          "h-48 justify-end overflow-hidden rounded-xl border border-dashed border-muted/40 bg-page",
+          problem && "border-danger",
+        )}
+      >
+        <View className="flex-1 items-center justify-center">
+          <Glyph name="image-outline" size={48} color={palette.muted} />
+        </View>
+        {uri ? (
+          <Image
+            source={{ uri }}
+            accessibilityLabel="Your photo"
+            cachePolicy="none"
+            contentFit="cover"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          posted && <DealPhoto deal={posted} className="absolute inset-0" />
+        )}
+        <View className="flex-row justify-center gap-2 p-3">
+          {SOURCES.map(({ source, ...look }) => (
+            <Button
+              key={source}
+              look="plain"
+              {...look}
+              busy={picking.isPending && picking.variables === source}
+              onPress={() => picking.mutate(source)}
+            />
+          ))}
+        </View>
+      </View>
+    </Field>
+  );
+}

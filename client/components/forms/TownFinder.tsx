@@ -1,0 +1,48 @@
+import type { Place } from "@student-deals/shared/contracts/finding";
+import { useEffect, useEffectEvent, useState } from "react";
+import { View } from "react-native";
+
+import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
+
+import { Button } from "../bases/Button";
+import { Card } from "../bases/Card";
+import { TextField } from "../bases/Field";
+import { PlaceRows } from "../cards/PlaceRows";
+
+export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
+  const [typed, setTyped] = useState("");
+  const [submitted, setSubmitted] = useState<string>();
+  const { places, isSettled, error, reload } = usePlaces(typed, TOWN_KINDS);
+
+  // Enter takes the best match, also when it is pressed before the matches are in.
+  const best = isSettled && submitted === typed ? places[0] : undefined;
+  const pick = useEffectEvent(onPick);
+  useEffect(() => {
+    if (best) pick(best);
+  }, [best]);
+
+  const notFound =
+    isSettled && places.length === 0
+      ? "No city or ZIP code matches that. Check the spelling, or try a larger town nearby."
+      : undefined;
+  return (
+    <View className="gap-2">
+      <TextField
+        label="City or ZIP code"
+        placeholder="Ann Arbor MI, or 47907"
+        value={typed}
+        error={error?.message ?? notFound}
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={setTyped}
+        onSubmitEditing={() => setSubmitted(typed)}
+      />
+      {error && <Button look="plain" label="Try again" onPress={reload} />}
+      {places.length > 0 && (
+        <Card>
+          <PlaceRows places={places} onPick={onPick} />
+        </Card>
+      )}
+    </View>
+  );
+}

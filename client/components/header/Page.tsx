@@ -1,0 +1,38 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { Words } from "../bases/Words";
+import { Band } from "./Band";
+
+/** On the web the other tabs stay in the document, where the keyboard could reach them. */
+export function Surface({ isWhite = false, children }: { isWhite?: boolean; children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <View className={twMerge("flex-1 bg-page", isWhite && "bg-card", !isFocused && "web:invisible")}>
+      {children}
+    </View>
+  );
+}
+
+interface PageProps {
+  title: string;
+  isTab?: boolean;
+  /** For forms, whose fields are grey. */
+  isWhite?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ title, isTab = false, isWhite, children }: PageProps) {
+  return (
+    <Surface isWhite={isWhite}>
+      <Band hasBack={!isTab}>
+        <Words look="heading" level={1} numberOfLines={1} className="flex-1 text-xl text-card">
+          {title}
+        </Words>
+      </Band>
+      {children}
+    </Surface>
+  );
+}

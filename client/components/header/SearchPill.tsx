@@ -1,0 +1,51 @@
+import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
+import { Keyboard, TextInput, View } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
+
+import { palette, timing } from "@/config";
+import { useFilters } from "@/stores/filters";
+import { cleanSearch } from "@/utils/cleanSearch";
+
+import { GlyphButton } from "../bases/Button";
+import { Glyph } from "../bases/Glyph";
+
+export const clearSearch = () => useFilters.setState({ typed: "", search: "" });
+
+/** `onSuggesting` tells when towns should be offered for what is typed. */
+export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: boolean) => void }) {
+  const typed = useFilters((filters) => filters.typed);
+  const search = useDebouncedCallback(
+    () => useFilters.setState((filters) => ({ search: cleanSearch(filters.typed) })),
+    timing.typingSettleMs,
+  );
+  return (
+    <View className="flex-1 flex-row items-center gap-2 pl-3">
+      <View className="absolute inset-x-0 inset-y-1 rounded-full bg-card" />
+      <Glyph name="search-outline" size={18} color={palette.muted} />
+      <TextInput
+        role="searchbox"
+        aria-label="Search deals or places"
+        placeholder="Deals or places"
+        placeholderTextColor={palette.muted}
+        value={typed}
+        maxLength={TEXT_LIMITS.search.max}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        maxFontSizeMultiplier={1.3}
+        onChangeText={(text) => {
+          useFilters.setState({ typed: text });
+          onSuggesting(true);
+          search();
+        }}
+        onSubmitEditing={() => {
+          search.flush();
+          onSuggesting(false);
+          Keyboard.dismiss();
+        }}
+        className="z-10 min-h-11 min-w-0 flex-1 text-[16px] text-ink web:outline-none"
+      />
+      {typed !== "" && <GlyphButton icon="close-circle" label="Clear search" onPress={clearSearch} />}
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import { METRES_PER_MILE, type Point, wrapLongitude } from "@student-deals/shared/rules/geo";
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import MapView, { Circle, type MapMarkerProps, Marker, type Region } from "react-native-maps";
+
+import { palette } from "@/config";
+import { boxInView, type Camera, degreesAcross, type Size, zoomShowing } from "@/utils/camera";
+import { MARKER_POINTS, NAME_SIZE } from "@/utils/clusters";
+
+import type { CanvasProps } from "./canvasProps";
+import { CentreDot, faceOf, MarkerFace, markerLabel } from "./MarkerFace";
+
+const MOVE_MS = 300;
+// Long enough for the icon font to draw.
+const DRAWN_AFTER_MS = 500;
+
+const coordinateOf = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
+
+function regionOf(camera: Camera, size: Size): Region {
+  const [, south, , north] = boxInView(camera, size);
+  return {
+    ...coordinateOf(camera),
+    latitudeDelta: north - south,
+    longitudeDelta: degreesAcross(size.width, camera.zoom),
+  };
+}
+
+interface StillMarkerProps extends MapMarkerProps {
+  /** Changes when the children look different. */
+  look: string;
+  children: ReactNode;
+}
+
+/** Tracking a custom view redraws it every frame, so it is on only until the present look is drawn. */
+function StillMarker({ look, ...marker }: StillMarkerProps) {
+  const [drawnLook, setDrawnLook] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnLook(look), DRAWN_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [look]);
+  return <Marker {...marker} tracksViewChanges={drawnLook !== look} />;
+}
+
+export function MapCanvas({
+  ref,
+  size,
+  initialCamera,
+  markers,
+  selectedKey,
+  search,
+  ...events
+}: CanvasProps) {
+  const map = useRef<MapView>(null);
+  useImperativeHandle(ref, () => ({
+    moveTo: (camera) => map.current?.animateToRegion(regionOf(camera, size), MOVE_MS),
+  }));
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={regionOf(initialCamera, size)}
+      userInterfaceStyle="light"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
+        events.onSettle({
+          lat: latitude,
+          lng: wrapLongitude(longitude),
+          // Across the date line the span can be reported as negative.
+          zoom: zoomShowing(longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360, size.width),
+        })
+      }
+      onPress={({ nativeEvent }) => nativeEvent.action !== "marker-press" && events.onBackgroundPress?.()}
+    >
+      {search && search.radius !== "all" && (
+        <Circle
+          center={coordinateOf(search.centre)}
+          radius={search.radius * METRES_PER_MILE}
+          strokeColor={palette.band}
+          strokeWidth={1.5}
+        />
+      )}
+      {search && (
+        <StillMarker
+          look={String(search.isDevice)}
+          coordinate={coordinateOf(search.centre)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          aria-label="Search centre"
+        >
+          <CentreDot isDevice={search.isDevice} />
+        </StillMarker>
+      )}
+      {markers.map((marker) => {
+        const face = faceOf(marker, marker.key === selectedKey);
+        const nameHeight = marker.showsName ? NAME_SIZE.height : 0;
+        return (
+          <StillMarker
+            key={marker.key}
+            look={JSON.stringify(face)}
+            coordinate={coordinateOf(marker)}
+            // Google's map reads `anchor` and Apple's reads `centerOffset`.
+            anchor={{ x: 0.5, y: MARKER_POINTS / 2 / (MARKER_POINTS + nameHeight) }}
+            centerOffset={{ x: 0, y: nameHeight / 2 }}
+            zIndex={1}
+            stopPropagation
+            accessibilityRole="button"
+            accessibilityLabel={markerLabel(marker)}
+            onPress={() => events.onMarkerPress?.(marker)}
+          >
+            <MarkerFace {...face} />
+          </StillMarker>
+        );
+      })}
+    </MapView>
+  );
+}

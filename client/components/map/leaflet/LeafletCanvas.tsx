@@ -1,0 +1,123 @@
+import "leaflet/dist/leaflet.css";
+
+import { BASEMAP_TILE_PX } from "@student-deals/shared/contracts/service";
+import { wrapLongitude } from "@student-deals/shared/rules/geo";
+import { map as createMap, type Map as LeafletMap, tileLayer } from "leaflet";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+
+import { palette } from "@/config";
+import { serverUrl } from "@/services/serverUrl";
+import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@/utils/camera";
+
+import type { CanvasProps } from "../canvasProps";
+import { CentreDot, faceOf, MarkerFace, markerLabel } from "../MarkerFace";
+import { DistanceRings } from "./DistanceRings";
+import { LeafletMarker, nearestCopy } from "./LeafletMarker";
+
+function tilesFrom(tileUrl: string | null | undefined) {
+  return tileUrl
+    ? tileLayer(tileUrl, { maxZoom: MAX_ZOOM })
+    : tileLayer(`${serverUrl}/basemap/{z}/{x}/{y}`, {
+        maxZoom: MAX_ZOOM,
+        tileSize: BASEMAP_TILE_PX,
+        zoomOffset: -1,
+      });
+}
+
+export function LeafletCanvas({
+  ref,
+  size,
+  initialCamera,
+  markers,
+  selectedKey,
+  search,
+  tileUrl,
+  ...events
+}: CanvasProps) {
+  const container = useRef<HTMLDivElement>(null);
+  // Not wrapped: past the date line, Leaflet's longitudes keep counting.
+  const [view, setView] = useState<{ map: LeafletMap; camera: Camera }>();
+  const map = view?.map;
+
+  const start = useEffectEvent((created: LeafletMap) => {
+    created.setView(initialCamera, initialCamera.zoom);
+    setView({ map: created, camera: initialCamera });
+  });
+  const settle = useEffectEvent((moved: LeafletMap) => {
+    const camera = { ...moved.getCenter(), zoom: moved.getZoom() };
+    setView({ map: moved, camera });
+    events.onSettle({ ...camera, lng: wrapLongitude(camera.lng) });
+  });
+  const pressBackground = useEffectEvent(() => events.onBackgroundPress?.());
+
+  useEffect(() => {
+    if (!container.current) return;
+    const created = createMap(container.current, {
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      zoomControl: false,
+      attributionControl: false,
+      // The size comes as a prop; Leaflet would measure nothing while another screen covers this one.
+      trackResize: false,
+    });
+    start(created);
+    created.on("moveend", () => settle(created)).on("click", () => pressBackground());
+    return () => {
+      // Leaflet's zoom animation ends on a timer that `remove` does not cancel.
+      Object.assign(created, { _animatingZoom: false }).remove();
+    };
+  }, []);
+
+  useEffect(() => void map?.invalidateSize(), [map, size]);
+
+  useEffect(() => {
+    if (!map) return;
+    const tiles = tilesFrom(tileUrl).addTo(map);
+    return () => void tiles.remove();
+  }, [map, tileUrl]);
+
+  useImperativeHandle(ref, () => ({
+    moveTo(camera) {
+      const move = () => map?.setView(nearestCopy(camera, map.getCenter().lng), camera.zoom);
+      // A move asked for during a zoom animation would be dropped.
+      if (container.current?.querySelector(".leaflet-zoom-anim"))
+        map?.once("zoomend", () => setTimeout(move));
+      else move();
+    },
+  }));
+
+  return (
+    <>
+      <div
+        ref={container}
+        role="group"
+        aria-label="Map"
+        style={{ position: "absolute", inset: 0, zIndex: 0, background: palette.page }}
+      />
+      {view && search && (
+        <>
+          <DistanceRings
+            {...view}
+            centre={nearestCopy(search.centre, view.camera.lng)}
+            radius={search.radius}
+          />
+          <LeafletMarker map={view.map} at={nearestCopy(search.centre, view.camera.lng)}>
+            <CentreDot isDevice={search.isDevice} />
+          </LeafletMarker>
+        </>
+      )}
+      {view &&
+        markers.map((marker) => (
+          <LeafletMarker
+            key={marker.key}
+            map={view.map}
+            at={nearestCopy(marker, view.camera.lng)}
+            label={markerLabel(marker)}
+            onPress={() => events.onMarkerPress?.(marker)}
+          >
+            <MarkerFace {...faceOf(marker, marker.key === selectedKey)} />
+          </LeafletMarker>
+        ))}
+    </>
+  );
+}

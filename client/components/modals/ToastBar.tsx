@@ -1,0 +1,67 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { twMerge } from "tailwind-merge";
+
+import { shadows } from "@/config";
+import { showToast, useOverlays } from "@/stores/overlays";
+
+import { Tap } from "../bases/Tap";
+import { Words } from "../bases/Words";
+
+const SHOWN_MS = { brief: 4000, toActOn: 8000 };
+// Clears the tab bar, and the vote bar of a deal.
+const RAISED_BY = 112;
+
+export function ToastBar() {
+  const toast = useOverlays((overlays) => overlays.toast);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    // iOS has no live regions.
+    if (Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibility(
+        `${toast.award ? `Plus ${toast.award} points. ` : ""}${toast.message}`,
+      );
+    const timer = setTimeout(
+      () => showToast(null),
+      toast.undo || toast.isError ? SHOWN_MS.toActOn : SHOWN_MS.brief,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: bottom + RAISED_BY }}
+    >
+      {toast && (
+        <View
+          pointerEvents={toast.undo ? "auto" : "none"}
+          className={twMerge(
+            "min-h-12 max-w-full flex-row items-center gap-3 rounded-2xl bg-ink px-4",
+            toast.isError && "bg-danger",
+            Boolean(toast.award) && "bg-points",
+          )}
+          style={shadows.raised}
+        >
+          {toast.award ? <Words look="title" className="text-card">{`+${toast.award}`}</Words> : null}
+          <Words look="label" className="shrink py-3 text-card">
+            {toast.message}
+          </Words>
+          {toast.undo && (
+            <Tap onPress={toast.undo} className="items-center">
+              <Words look="strong" className="text-card underline">
+                Undo
+              </Words>
+            </Tap>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

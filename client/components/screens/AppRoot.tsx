@@ -1,0 +1,66 @@
+import { useIsRestoring } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { type ErrorBoundaryProps, SplashScreen, Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { persistOptions } from "@/hooks/cache/offlineCache";
+import { queryClient } from "@/hooks/cache/queryClient";
+import { useUpkeep } from "@/hooks/useUpkeep";
+import { loadStoredStores } from "@/stores/storedStore";
+
+import { Blank } from "../bases/Blank";
+import { Button } from "../bases/Button";
+import { GestureRoot } from "../bases/GestureRoot";
+import { LevelUpDialog } from "../modals/LevelUpDialog";
+import { QuestionDialog } from "../modals/QuestionDialog";
+import { ToastBar } from "../modals/ToastBar";
+
+void SplashScreen.preventAutoHideAsync();
+
+function RunningApp() {
+  useUpkeep();
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <View role="main" className="flex-1">
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false }} />
+      <ToastBar />
+      <QuestionDialog />
+      <LevelUpDialog />
+    </View>
+  );
+}
+
+/** Nothing is drawn until what the device stores has been read, so that no screen starts out as a guest's. */
+function WhenRestored() {
+  const isRestoringCache = useIsRestoring();
+  const [areStoresLoaded, setStoresLoaded] = useState(false);
+  useEffect(() => void loadStoredStores().then(() => setStoresLoaded(true)), []);
+  return areStoresLoaded && !isRestoringCache ? <RunningApp /> : null;
+}
+
+export function AppRoot() {
+  return (
+    <GestureRoot style={{ flex: 1 }}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <WhenRestored />
+      </PersistQueryClientProvider>
+    </GestureRoot>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <View className="flex-1 justify-center bg-page">
+      <Blank
+        icon="construct-outline"
+        title="Something went wrong"
+        message="Your saved deals and your draft are safe."
+      >
+        <Button label="Try again" onPress={retry} />
+      </Blank>
+    </View>
+  );
+}

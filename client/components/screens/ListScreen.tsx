@@ -1,0 +1,57 @@
+import type { SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { Point } from "@student-deals/shared/rules/geo";
+import { hashKey } from "@tanstack/react-query";
+import { View } from "react-native";
+
+import { palette } from "@/config";
+import { useOnRefocus } from "@/hooks/device/useForeground";
+import { useAreaFilters } from "@/hooks/finding/useSearchFilters";
+import { useSections } from "@/hooks/finding/useSections";
+import { useFilters } from "@/stores/filters";
+
+import { Blank } from "../bases/Blank";
+import { GlyphButton } from "../bases/Button";
+import { ChipChoice } from "../bases/Chip";
+import { NoDealsActions, noDealsText } from "../finding/NoDeals";
+import { SectionList } from "../finding/SectionList";
+import { FinderPage } from "../header/FinderPage";
+
+const ORDERS: { value: SectionOrder; label: string; color: string }[] = [
+  { value: "newest", label: "Newest first", color: palette.ink },
+  { value: "nearest", label: "Nearest first", color: palette.ink },
+];
+
+function DealList({ centre }: { centre: Point }) {
+  const filters = useAreaFilters(centre);
+  const { groups, order, ...source } = useSections(filters);
+  useOnRefocus(source.reloadIfShallow);
+  return (
+    <SectionList
+      // Another search starts from the top.
+      key={hashKey([filters, order])}
+      groups={groups}
+      centre={centre}
+      source={source}
+      header={
+        <View className="-mb-3 flex-row items-center justify-between pt-1">
+          <ChipChoice
+            label="Order"
+            options={ORDERS}
+            value={order}
+            onChange={(chosen) => useFilters.setState({ order: chosen })}
+          />
+          <GlyphButton icon="refresh-outline" label="Refresh" onPress={source.reload} />
+        </View>
+      }
+      empty={
+        <Blank icon="search-outline" title={noDealsText(filters)}>
+          <NoDealsActions filters={filters} centre={centre} />
+        </Blank>
+      }
+    />
+  );
+}
+
+export const ListScreen = () => (
+  <FinderPage title="Deals list">{(centre) => <DealList centre={centre} />}</FinderPage>
+);

@@ -1,0 +1,32 @@
+import type { User } from "@student-deals/shared/contracts/shapes";
+import { usePathname } from "expo-router";
+import { Fragment, type ReactNode } from "react";
+
+import { goSignIn } from "@/hooks/account/useSignIn";
+import { useViewer } from "@/stores/account";
+
+import { Blank } from "../bases/Blank";
+import { Button } from "../bases/Button";
+
+interface MembersOnlyProps {
+  /** Completes "Sign in to…". */
+  to: string;
+  message?: string;
+  children: (user: User) => ReactNode;
+}
+
+/** Asks a guest to sign in and come back. Nothing inside outlives a change of account. */
+export function MembersOnly({
+  to,
+  message = "It's free, and there's no password.",
+  children,
+}: MembersOnlyProps) {
+  const user = useViewer();
+  const here = usePathname();
+  if (user) return <Fragment key={user.id}>{children(user)}</Fragment>;
+  return (
+    <Blank icon="person-outline" title={`Sign in to ${to}`} message={message}>
+      <Button label="Sign in" onPress={() => goSignIn(here)} />
+    </Blank>
+  );
+}

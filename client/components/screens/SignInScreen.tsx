@@ -1,0 +1,165 @@
+import { email as emailSchema } from "@student-deals/shared/contracts/fields";
+import { SIGN_IN_LINK } from "@student-deals/shared/rules/limits";
+import { MINUTE_MS } from "@student-deals/shared/rules/time";
+import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
+import { useRef } from "react";
+import { Platform } from "react-native";
+
+import { googlePhoneClientIds } from "@/config";
+import { useGoogleSignIn, useLeaveWhen, useRequestLink } from "@/hooks/account/useSignIn";
+import { useAppSettings } from "@/hooks/useAppSettings";
+import { useViewer } from "@/stores/account";
+import { showFailure } from "@/stores/overlays";
+import { asFormErrors, firstProblem, problemWith } from "@/utils/problems";
+import { BLANK_SIGN_IN, signUpOf, signUpProblems } from "@/utils/signInForm";
+
+import { Blank } from "../bases/Blank";
+import { Button } from "../bases/Button";
+import { FailureNote } from "../bases/Callout";
+import { ChipChoice } from "../bases/Chip";
+import { Column } from "../bases/Column";
+import { Field, TextField } from "../bases/Field";
+import { Words } from "../bases/Words";
+import { GoogleButton } from "../buttons/GoogleButton";
+import { RestaurantFields } from "../forms/RestaurantFields";
+import { Page } from "../header/Page";
+
+const ROLES = [
+  { value: "student", label: "Student", icon: "school-outline" },
+  { value: "restaurant", label: "Restaurant", icon: "storefront-outline" },
+] as const;
+
+/** Google gives each platform a client id of its own; the server's says that it accepts Google at all. */
+function useGoogleClientId() {
+  const web = useAppSettings().data?.googleClientId;
+  return web && Platform.select({ ...googlePhoneClientIds, web });
+}
+
+export function SignInScreen() {
+  const link = useRequestLink();
+  const google = useGoogleSignIn();
+  const googleClientId = useGoogleClientId();
+  const method = useRef<"email" | "google">("email");
+  useLeaveWhen(useViewer() !== null);
+
+  const form = useForm({
+    defaultValues: BLANK_SIGN_IN,
+    canSubmitWhenInvalid: true,
+    validationLogic: revalidateLogic(),
+    validators: {
+      onDynamic: ({ value }) =>
+        asFormErrors({
+          ...signUpProblems(value),
+          email: method.current === "email" ? problemWith(emailSchema, value.email) : undefined,
+        }),
+    },
+    onSubmit: ({ value }) =>
+      method.current === "email" && link.mutate({ ...signUpOf(value), email: value.email.trim() }),
+  });
+  const values = useStore(form.store, (state) => state.values);
+
+  function submitBy(chosen: typeof method.current) {
+    method.current = chosen;
+    void form.handleSubmit();
+    return !asFormErrors(signUpProblems(values));
+  }
+
+  if (link.isSuccess) {
+    const minutes = SIGN_IN_LINK.lifetimeMs / MINUTE_MS;
+    return (
+      <Page title="Sign in" isWhite>
+        <Blank
+          icon="mail-unread-outline"
+          title="Check your email"
+          message={`We sent a link to ${link.variables.email}. It works once, for ${minutes} minutes.`}
+        >
+          <Button look="plain" label="Send again or change address" onPress={link.reset} />
+        </Blank>
+      </Page>
+    );
+  }
+
+  return (
+    <Page title="Sign in" isWhite>
+      <Column className="max-w-md">
+        <Words className="text-muted">
+          No password needed. New here? Signing in makes your free account.
+        </Words>
+        <form.Field name="role">
+          {(field) => (
+            <Field label="New account type">
+              <ChipChoice
+                label="New account type"
+                options={[...ROLES]}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
+            </Field>
+          )}
+        </form.Field>
+        {values.role === "restaurant" && (
+          <>
+            <form.Field name="restaurant">
+              {({ state: { value, meta }, handleChange }) => (
+                <RestaurantFields
+                  value={value}
+                  showsProblems={!meta.isValid}
+                  addressLabel="Address"
+                  onChange={handleChange}
+                  onPickExisting={({ name, address, lat, lng }) =>
+                    handleChange({ id: null, name, address: address ?? "", position: { lat, lng } })
+                  }
+                />
+              )}
+            </form.Field>
+            <form.Field name="menuUrl">
+              {(field) => (
+                <TextField
+                  label="Menu link (optional)"
+                  inputMode="url"
+                  autoCapitalize="none"
+                  autoCorrect={false}
+                  value={field.state.value}
+                  error={firstProblem(field)}
+                  onChangeText={field.handleChange}
+                />
+              )}
+            </form.Field>
+          </>
+        )}
+        <form.Field name="email">
+          {(field) => (
+            <TextField
+              label="Email"
+              placeholder="name@school.edu"
+              inputMode="email"
+              autoComplete="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              value={field.state.value}
+              error={firstProblem(field)}
+              onChangeText={field.handleChange}
+              onSubmitEditing={() => submitBy("email")}
+            />
+          )}
+        </form.Field>
+        <FailureNote error={link.error ?? google.error} />
+        <Button
+          icon="mail-outline"
+          label="Email me a link"
+          busy={link.isPending}
+          onPress={() => submitBy("email")}
+        />
+        {googleClientId ? (
+          <GoogleButton
+            clientId={googleClientId}
+            busy={google.isPending}
+            mayStart={() => submitBy("google")}
+            onToken={(idToken) => google.mutate({ ...signUpOf(values), idToken })}
+            onFailure={showFailure}
+          />
+        ) : null}
+      </Column>
+    </Page>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useState } from "react";
+
+import { editDeal } from "@/hooks/deals/ownDeal";
+import { goBack } from "@/hooks/navigation";
+import { useViewer } from "@/stores/account";
+import { confirmFirst } from "@/stores/overlays";
+import { formValuesOf } from "@/utils/dealForm";
+
+import { Blank } from "../../bases/Blank";
+import { DealForm } from "../../forms/DealForm";
+import { Page } from "../../header/Page";
+import { WithRoutedDeal } from "./WithRoutedDeal";
+
+function EditForm({ deal }: { deal: Deal }) {
+  const [initial] = useState(() => formValuesOf(deal));
+  const [progress, setProgress] = useState<"untouched" | "changed" | "saved">("untouched");
+  const navigation = useNavigation();
+
+  usePreventRemove(progress === "changed", ({ data }) => {
+    void confirmFirst("Discard your changes?", "They haven't been saved.", "Discard").then(
+      (isSure) => isSure && navigation.dispatch(data.action),
+    );
+  });
+  useEffect(() => {
+    if (progress === "saved") goBack();
+  }, [progress]);
+
+  return (
+    <DealForm
+      initial={initial}
+      posted={deal}
+      submitLabel="Save changes"
+      onChange={() => setProgress("changed")}
+      onSubmit={async (values) => {
+        await editDeal(deal, values);
+        setProgress("saved");
+      }}
+    />
+  );
+}
+
+export function EditScreen() {
+  const userId = useViewer()?.id;
+  return (
+    <Page title="Edit deal" isWhite>
+      <WithRoutedDeal>
+        {({ deal }) =>
+          deal.poster.id === userId ? (
+            <EditForm deal={deal} />
+          ) : (
+            <Blank icon="lock-closed-outline" title="Only its poster can edit a deal" />
+          )
+        }
+      </WithRoutedDeal>
+    </Page>
+  );
+}

@@ -1,0 +1,115 @@
+import type { Pin } from "@student-deals/shared/contracts/finding";
+import type { Point } from "@student-deals/shared/rules/geo";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { Keyboard, View } from "react-native";
+
+import { useSearchNearMe } from "@/hooks/device/useLocate";
+import { useMapCamera } from "@/hooks/finding/useMapCamera";
+import { usePins } from "@/hooks/finding/usePins";
+import { useAreaFilters } from "@/hooks/finding/useSearchFilters";
+import { useAppSettings } from "@/hooks/useAppSettings";
+import { showFailure } from "@/stores/overlays";
+import { searchAround, useWhereabouts } from "@/stores/whereabouts";
+import { type Camera, cameraBelow, screenOffset, type Size } from "@/utils/camera";
+import { indexPins, type MapMarker, markersInView, tapOutcome } from "@/utils/clusters";
+
+import type { CanvasHandle } from "../../map/canvasProps";
+import { LoadingDisc, NearMeButton, SearchAreaButton, ZoomButtons } from "../../map/MapButtons";
+import { MapCanvas } from "../../map/MapCanvas";
+import { MapMessage } from "./MapMessage";
+import { PinSheet, SHEET_SHARE } from "./PinSheet";
+
+export function DealMap({ centre, size }: { centre: Point; size: Size }) {
+  const canvas = useRef<CanvasHandle>(null);
+  const moveTo = (to: Camera) => canvas.current?.moveTo(to);
+  const filters = useAreaFilters(centre);
+  const { camera, box, pans, isAwayFromCentre, settle, closeInOn } = useMapCamera(
+    centre,
+    filters.radius,
+    size,
+    moveTo,
+  );
+  const { points, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
+  const isDevice = useWhereabouts(({ place }) => place === null);
+  const tileUrl = useAppSettings().data?.mapTileUrl;
+  const nearMe = useSearchNearMe();
+
+  // A pan within the same box has no new query of its own, so it asks the old one again.
+  const afterPan = useEffectEvent(reload);
+  useEffect(() => afterPan(), [pans]);
+  const afterAnswer = useEffectEvent(() => isCurrent && closeInOn(points));
+  useEffect(() => void afterAnswer(), [isCurrent, points]);
+
+  const index = useMemo(() => indexPins(points), [points]);
+  const markers = useMemo(() => markersInView(index, camera, size), [index, camera, size]);
+
+  const [opened, setOpened] = useState<{ key: string; pins: Pin[]; filters: typeof filters }>();
+  const selection = opened?.filters === filters ? opened : undefined;
+
+  function pressMarker(marker: MapMarker) {
+    Keyboard.dismiss();
+    const outcome = tapOutcome(index, marker, camera.zoom);
+    if ("zoom" in outcome) {
+      setOpened(undefined);
+      return moveTo({ lat: marker.lat, lng: marker.lng, zoom: outcome.zoom });
+    }
+    setOpened({ key: marker.key, pins: outcome.pins, filters });
+    const clearOfSheet = (size.height * SHEET_SHARE) / 2;
+    if (screenOffset(camera, marker).y > -clearOfSheet / 2)
+      moveTo(cameraBelow(marker, camera.zoom, clearOfSheet));
+  }
+
+  return (
+    <>
+      <MapCanvas
+        ref={canvas}
+        size={size}
+        initialCamera={camera}
+        markers={markers}
+        selectedKey={selection?.key}
+        search={{ centre, radius: filters.radius, isDevice }}
+        tileUrl={tileUrl}
+        onSettle={settle}
+        onMarkerPress={pressMarker}
+        onBackgroundPress={() => {
+          Keyboard.dismiss();
+          setOpened(undefined);
+        }}
+      />
+      {selection ? (
+        <PinSheet
+          key={selection.key}
+          opened={selection.pins}
+          points={points}
+          centre={centre}
+          mapHeight={size.height}
+          onClose={() => setOpened(undefined)}
+        />
+      ) : (
+        <View pointerEvents="box-none" className="absolute inset-0 justify-between gap-2 p-3">
+          <View pointerEvents="box-none" className="items-center gap-2">
+            {isAwayFromCentre && (
+              <SearchAreaButton onPress={() => searchAround({ ...camera, name: "this area" })} />
+            )}
+            {!isCurrent && !error && points.length === 0 && <LoadingDisc />}
+            <MapMessage
+              filters={filters}
+              centre={centre}
+              isEmpty={hasNoDeals}
+              error={isCurrent ? null : error}
+              hasPins={points.length > 0}
+              onRetry={reload}
+            />
+          </View>
+          <View pointerEvents="box-none" className="items-end gap-2">
+            <ZoomButtons onZoom={(steps) => moveTo({ ...camera, zoom: Math.round(camera.zoom) + steps })} />
+            <NearMeButton
+              busy={nearMe.isPending}
+              onPress={() => nearMe.mutate(undefined, { onError: showFailure })}
+            />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { AreaFilters } from "@student-deals/shared/contracts/finding";
+import type { Point } from "@student-deals/shared/rules/geo";
+
+import { isUnreachable } from "@/api/failure";
+import { shadows } from "@/config";
+
+import { Button } from "../../bases/Button";
+import { Card } from "../../bases/Card";
+import { Words } from "../../bases/Words";
+import { NoDealsActions, noDealsText } from "../../finding/NoDeals";
+
+interface MapMessageProps {
+  filters: AreaFilters;
+  centre: Point;
+  isEmpty: boolean;
+  hasPins: boolean;
+  error: Error | null;
+  onRetry: () => void;
+}
+
+/** The map's empty and error states. Offline with pins to show, the banner says enough. */
+export function MapMessage({ filters, centre, isEmpty, hasPins, error, onRetry }: MapMessageProps) {
+  const failure = hasPins && isUnreachable(error) ? null : error;
+  if (!failure && (hasPins || !isEmpty)) return null;
+  return (
+    <Card className="z-10 w-full max-w-sm gap-2 p-4" style={shadows.raised}>
+      <Words look="strong" className="mb-1 text-center">
+        {failure?.message ?? noDealsText(filters)}
+      </Words>
+      {failure ? (
+        <Button label="Try again" onPress={onRetry} />
+      ) : (
+        <NoDealsActions filters={filters} centre={centre} />
+      )}
+    </Card>
+  );
+}

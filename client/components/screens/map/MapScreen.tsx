@@ -1,0 +1,11 @@
+import { FinderPage } from "../../header/FinderPage";
+import { MapFrame } from "../../map/MapFrame";
+import { DealMap } from "./DealMap";
+
+export function MapScreen() {
+  return (
+    <FinderPage title="Deals map">
+      {(centre) => <MapFrame>{(size) => <DealMap centre={centre} size={size} />}</MapFrame>}
+    </FinderPage>
+  );
+}

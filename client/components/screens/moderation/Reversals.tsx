@@ -1,0 +1,60 @@
+import type { Deal, Person } from "@student-deals/shared/contracts/shapes";
+
+import { useDecide, useRemovedDeals, useSuspendedUsers } from "@/hooks/deals/useModeration";
+import { useNow } from "@/hooks/device/useNow";
+import { openDeal } from "@/hooks/navigation";
+
+import { Blank } from "../../bases/Blank";
+import { Button } from "../../bases/Button";
+import { LongList } from "../../bases/LongList";
+import { DealCard } from "../../cards/DealCard";
+import { PersonCard } from "../../cards/PersonCard";
+
+function RemovedDeal({ deal }: { deal: Deal }) {
+  const { mutate, isPending } = useDecide(deal.id);
+  return (
+    <DealCard deal={deal} now={useNow()} centre={null} onOpen={openDeal}>
+      <Button
+        look="plain"
+        label="Restore"
+        aria-label={`Restore ${deal.title}`}
+        busy={isPending}
+        onPress={() => mutate("restore")}
+        className="m-2 mt-0"
+      />
+    </DealCard>
+  );
+}
+
+export function RemovedDeals() {
+  const { pages, ...source } = useRemovedDeals();
+  return (
+    <LongList
+      items={pages?.flatMap(({ deals }) => deals)}
+      keyOf={({ id }) => id}
+      draw={(deal) => <RemovedDeal deal={deal} />}
+      source={source}
+      empty={<Blank icon="checkmark-done-outline" title="No removed deals" />}
+    />
+  );
+}
+
+function SuspendedUser({ person }: { person: Person }) {
+  const { mutate, isPending } = useDecide(person.id);
+  return (
+    <PersonCard person={person} action="Unsuspend" busy={isPending} onAction={() => mutate("unsuspend")} />
+  );
+}
+
+export function SuspendedUsers() {
+  const { pages, ...source } = useSuspendedUsers();
+  return (
+    <LongList
+      items={pages?.flatMap(({ users }) => users)}
+      keyOf={({ id }) => id}
+      draw={(person) => <SuspendedUser person={person} />}
+      source={source}
+      empty={<Blank icon="checkmark-done-outline" title="No suspended users" />}
+    />
+  );
+}

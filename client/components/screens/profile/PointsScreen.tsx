@@ -1,0 +1,76 @@
+import type { PointEvent } from "@student-deals/shared/contracts/account";
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { usePointEvents } from "@/hooks/account/useProfile";
+import { useNow } from "@/hooks/device/useNow";
+import { openDeal } from "@/hooks/navigation";
+import { ageText } from "@/utils/timeText";
+
+import { Blank } from "../../bases/Blank";
+import { Card } from "../../bases/Card";
+import { LongList } from "../../bases/LongList";
+import { Tap } from "../../bases/Tap";
+import { Words } from "../../bases/Words";
+import { Page } from "../../header/Page";
+import { MembersOnly } from "../MembersOnly";
+
+const ROW = "flex-row items-center gap-3 px-4 py-3";
+
+function EventCard({ event: { amount, reason, dealId, dealTitle, createdAt } }: { event: PointEvent }) {
+  const action = amount < 0 ? "Deleted" : reason === "post" ? "Posted" : "Voted";
+  const content = (
+    <>
+      <View className="flex-1">
+        <Words look="strong" className={twMerge(dealTitle === null && "text-muted")}>
+          {dealTitle ?? "Deleted deal"}
+        </Words>
+        <Words look="note">{`${action} ${ageText(createdAt, useNow())}`}</Words>
+      </View>
+      <Words
+        look="heading"
+        className={amount < 0 ? "text-danger" : "text-points"}
+      >{`${amount < 0 ? "−" : "+"}${Math.abs(amount)}`}</Words>
+    </>
+  );
+  return (
+    <Card>
+      {dealId && dealTitle ? (
+        <Tap role="link" onPress={() => openDeal({ id: dealId })} className={ROW}>
+          {content}
+        </Tap>
+      ) : (
+        <View accessible className={ROW}>
+          {content}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function History() {
+  const { pages, ...source } = usePointEvents();
+  return (
+    <LongList
+      items={pages?.flatMap(({ events }) => events)}
+      keyOf={({ id }) => id}
+      draw={(event) => <EventCard event={event} />}
+      source={source}
+      empty={
+        <Blank
+          icon="sparkles-outline"
+          title="No points yet"
+          message="Post a deal, or vote on one, to earn your first."
+        />
+      }
+    />
+  );
+}
+
+export function PointsScreen() {
+  return (
+    <Page title="Points history">
+      <MembersOnly to="see your points">{() => <History />}</MembersOnly>
+    </Page>
+  );
+}

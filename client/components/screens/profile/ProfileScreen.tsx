@@ -1,0 +1,45 @@
+import { POINTS } from "@student-deals/shared/rules/points";
+import { router } from "expo-router";
+
+import { goSignIn } from "@/hooks/account/useSignIn";
+import { useViewer } from "@/stores/account";
+
+import { LevelMedal } from "../../badges/LevelMedal";
+import { Button } from "../../bases/Button";
+import { Card } from "../../bases/Card";
+import { Column } from "../../bases/Column";
+import { MenuRow } from "../../bases/MenuRow";
+import { Words } from "../../bases/Words";
+import { LevelLadder } from "../../cards/LevelLadder";
+import { Page } from "../../header/Page";
+import { ScoutProfile } from "./ScoutProfile";
+
+function GuestProfile() {
+  return (
+    <Column>
+      <Card className="items-center gap-2 p-4">
+        <LevelMedal level="legend" size={72} />
+        <Words look="title" level={2} className="text-center">
+          Become a scout
+        </Words>
+        <Words className="mb-2 text-center text-muted">
+          {`Sign in to earn ${POINTS.post} points for each deal that you post and ${POINTS.vote} for each vote, and to keep your Stash on every device.`}
+        </Words>
+        <Button label="Sign in" onPress={() => goSignIn("/profile")} className="self-stretch" />
+      </Card>
+      <Card>
+        <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
+      </Card>
+      <LevelLadder points={null} />
+    </Column>
+  );
+}
+
+export function ProfileScreen() {
+  const user = useViewer();
+  return (
+    <Page title="Profile" isTab>
+      {user ? <ScoutProfile key={user.id} user={user} /> : <GuestProfile />}
+    </Page>
+  );
+}

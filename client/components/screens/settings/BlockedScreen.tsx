@@ -1,0 +1,37 @@
+import { unblockPoster } from "@/hooks/marks/markActions";
+import { useBlockedPosters } from "@/hooks/marks/useMarkedOut";
+
+import { Blank } from "../../bases/Blank";
+import { LongList } from "../../bases/LongList";
+import { PersonCard } from "../../cards/PersonCard";
+import { Page } from "../../header/Page";
+import { MembersOnly } from "../MembersOnly";
+
+function BlockedPosters() {
+  const { posters, ...source } = useBlockedPosters();
+  return (
+    <LongList
+      items={posters}
+      keyOf={({ id }) => id}
+      source={source}
+      draw={(person) => (
+        <PersonCard person={person} action="Unblock" onAction={() => unblockPoster(person)} />
+      )}
+      empty={
+        <Blank
+          icon="people-outline"
+          title="No blocked users"
+          message="Block a poster from one of their deals, and they are listed here."
+        />
+      }
+    />
+  );
+}
+
+export function BlockedScreen() {
+  return (
+    <Page title="Blocked users">
+      <MembersOnly to="block posters">{() => <BlockedPosters />}</MembersOnly>
+    </Page>
+  );
+}

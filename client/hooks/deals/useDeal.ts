@@ -1,0 +1,52 @@
+import { dealsApi, type DealViewer } from "@student-deals/shared/contracts/deals";
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import { call, stamped } from "@/api/call";
+import { isRefusal } from "@/api/failure";
+import { timing } from "@/config";
+import { useStash } from "@/stores/stash";
+
+import { type DealDetail, knownDeals, rewriteListedDeals } from "../cache/cachedDeals";
+import { useKey } from "../cache/queryClient";
+import { useMarkIndex } from "../finding/useOutlook";
+
+const NO_STANDING: DealViewer = {
+  vote: null,
+  earnsAt: null,
+  nextVoteAt: null,
+  saved: false,
+  hidden: false,
+  blocked: false,
+};
+
+function copyOnDevice(id: string): DealDetail | undefined {
+  const { saved, askedAt } = useStash.getState();
+  const stashed = saved.find(({ deal, absent }) => deal.id === id && !absent);
+  const copy = knownDeals().get(id) ?? (stashed && { deal: stashed.deal, askedAt });
+  return copy && { ...copy, viewer: NO_STANDING };
+}
+
+/** Opens at once on the copy that a list already holds, which also serves when offline. */
+export function useDeal(id: string) {
+  const marks = useMarkIndex();
+  const isFocused = useIsFocused();
+  const { data, error, refetch } = useQuery({
+    queryKey: useKey("deal", id),
+    queryFn: async ({ signal }): Promise<DealDetail> => {
+      const detail = await stamped(() => call(dealsApi.read, { path: { id }, signal }));
+      rewriteListedDeals((listed) => (listed.id === id ? detail.deal : listed));
+      return detail;
+    },
+    refetchInterval: isFocused && timing.liveRefreshMs,
+  });
+
+  const isMissing = isRefusal(error) && error.status === 404;
+  const detail = isMissing ? undefined : (data ?? copyOnDevice(id));
+  if (!detail) return { detail, isMissing, error, reload: refetch };
+
+  const { deal, viewer, askedAt } = detail;
+  const hidden = marks.newerState("hide", deal.id, askedAt) ?? viewer.hidden;
+  const blocked = marks.newerState("block", deal.poster.id, askedAt) ?? viewer.blocked;
+  return { detail: { deal, viewer: { ...viewer, hidden, blocked } }, isMissing, error, reload: refetch };
+}

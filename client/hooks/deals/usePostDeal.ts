@@ -1,0 +1,69 @@
+import { dealsApi } from "@student-deals/shared/contracts/deals";
+import type { User } from "@student-deals/shared/contracts/shapes";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState } from "react";
+
+import { call } from "@/api/call";
+import { isRefusal } from "@/api/failure";
+import { openDraftPhoto, photoFormData } from "@/services/photoFiles";
+import { updateViewer } from "@/stores/account";
+import { discardDraft, keepDraft, updateDraft, useDraft } from "@/stores/draft";
+import { showToast } from "@/stores/overlays";
+import { BLANK_DEAL, contentOf, type DealFormValues } from "@/utils/dealForm";
+
+import { refreshDeals } from "../cache/cachedDeals";
+import { refresh } from "../cache/queryClient";
+
+export async function uploadPhoto(uri: string): Promise<string> {
+  return (await call(dealsApi.uploadPhoto, { body: await photoFormData(uri) })).photoKey;
+}
+
+/** The draft that was left unposted, or a blank one. Undefined while its photo is being read. */
+export function useDraftValues(): DealFormValues | undefined {
+  const [values, setValues] = useState<DealFormValues>();
+  useEffect(() => {
+    const kept = useDraft.getState().draft?.values;
+    const photo = kept?.photoUri ? openDraftPhoto().catch(() => null) : Promise.resolve(null);
+    void photo.then((photoUri) => setValues({ ...(kept ?? BLANK_DEAL), photoUri }));
+  }, []);
+  return values;
+}
+
+async function sendDraft(values: DealFormValues, idempotencyKey: string) {
+  const uploadedBefore = useDraft.getState().draft?.photoKey;
+  const photoKey = uploadedBefore ?? (await uploadPhoto(values.photoUri ?? ""));
+  updateDraft({ photoKey });
+  const { id, name, address, position } = values.restaurant;
+  const place = id ? { restaurantId: id } : { restaurant: position && { name, address, ...position } };
+  try {
+    return await call(dealsApi.post, { body: { ...contentOf(values), ...place, photoKey }, idempotencyKey });
+  } catch (error) {
+    // The server clears out uploads that wait too long.
+    if (!uploadedBefore || !isRefusal(error) || error.field !== "photoKey") throw error;
+    updateDraft({ photoKey: null });
+    return sendDraft(values, idempotencyKey);
+  }
+}
+
+/** Resolves with the deal's id. Until then the draft stays on the device. */
+export async function postDeal(user: User, values: DealFormValues): Promise<string> {
+  keepDraft(user.id, values);
+  const earlierKey = useDraft.getState().draft?.idempotencyKey;
+  const idempotencyKey = earlierKey ?? randomUUID();
+  updateDraft({ idempotencyKey });
+  const { deal, points, pointsAwarded } = await sendDraft(values, idempotencyKey);
+
+  // If an earlier try got through unnoticed, the answer is that one's; what was changed since must not be lost.
+  const content = { ...contentOf(values), photoKey: useDraft.getState().draft?.photoKey ?? undefined };
+  const wasChanged = Object.entries(content).some(
+    ([field, value]) => JSON.stringify(value || null) !== JSON.stringify(deal[field as keyof typeof content]),
+  );
+  if (earlierKey && wasChanged) await call(dealsApi.edit, { path: { id: deal.id }, body: content });
+
+  await discardDraft();
+  updateViewer({ id: user.id, points });
+  showToast({ award: pointsAwarded, message: "Your deal is on the map." });
+  refreshDeals("any");
+  void refresh("me", "stats", "points");
+  return deal.id;
+}

@@ -1,0 +1,34 @@
+import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/finding";
+import { useQuery } from "@tanstack/react-query";
+
+import { call } from "@/api/call";
+import { useMarks } from "@/stores/marks";
+import { isInRadius, matchesFilters } from "@/utils/visibility";
+
+import { useKey } from "../cache/queryClient";
+import { useOutlook } from "./useOutlook";
+
+/** Why a search is empty: how many matches are hidden, and the nearest one beyond the radius. */
+export function useLeftOut(filters: AreaFilters) {
+  const { data } = useQuery({
+    queryKey: useKey("leftOut", filters),
+    queryFn: ({ signal }) => call(findingApi.leftOut, { query: filters, signal }),
+    gcTime: 0,
+  });
+  const { marks, now } = useOutlook();
+  const unsentHides = useMarks((state) => state.marks).filter(
+    ({ kind, on, syncedAt, deal }) =>
+      kind === "hide" &&
+      on &&
+      syncedAt === null &&
+      deal &&
+      isInRadius(deal.restaurant, filters) &&
+      matchesFilters(deal, filters, now),
+  );
+  const nearest = data?.nearest;
+  return {
+    hiddenCount: (data?.hiddenCount ?? 0) + unsentHides.length,
+    nearest:
+      nearest && !marks.isMarkedOut(nearest) && !isInRadius(nearest.restaurant, filters) ? nearest : null,
+  };
+}

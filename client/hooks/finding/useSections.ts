@@ -1,0 +1,54 @@
+import { findingApi } from "@student-deals/shared/contracts/finding";
+import type { AreaFilters, SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { InfiniteData } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import { call } from "@/api/call";
+import { isUnreachable } from "@/api/failure";
+import { useFilters } from "@/stores/filters";
+import { type DealPage, groupDeals, narrowPages } from "@/utils/visibility";
+
+import { cachedAnswers, useKey } from "../cache/queryClient";
+import { usePages } from "../cache/usePages";
+import { useOutlook } from "./useOutlook";
+
+async function fetchSections(
+  filters: AreaFilters,
+  sort: SectionOrder,
+  cursor: string | undefined,
+  signal: AbortSignal,
+) {
+  const { sections, nextCursor } = await call(findingApi.sections, {
+    query: { ...filters, sort, cursor },
+    signal,
+  });
+  return {
+    deals: sections.flatMap(({ restaurant, deals }) => deals.map((deal) => ({ ...deal, restaurant }))),
+    unlisted: Object.fromEntries(
+      sections.map(({ restaurant, dealCount, deals }) => [restaurant.id, dealCount - deals.length]),
+    ),
+    nextCursor,
+  };
+}
+
+/** The list's restaurant sections. Until its own answer is in, it shows what matches from an earlier one. */
+export function useSections(filters: AreaFilters) {
+  const order = useFilters((state) => state.order);
+  const outlook = useOutlook();
+  const prefix = useKey("sections");
+  const [kind, account] = prefix;
+  const { pages, ...paging } = usePages([...prefix, filters, order], (cursor, signal) =>
+    fetchSections(filters, order, cursor, signal),
+  );
+  const mayStandIn = !paging.error || isUnreachable(paging.error);
+
+  const groups = useMemo(() => {
+    if (pages) return groupDeals(pages, outlook, order, filters);
+    if (!mayStandIn) return undefined;
+    return cachedAnswers<InfiniteData<DealPage>>([kind, account])
+      .map(({ data }) => groupDeals(narrowPages(data.pages, filters, outlook.now), outlook, order, filters))
+      .find((standIn) => standIn.length > 0);
+  }, [pages, outlook, order, filters, mayStandIn, kind, account]);
+
+  return { groups, order, ...paging };
+}

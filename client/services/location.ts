@@ -1,0 +1,46 @@
+import type { Point } from "@student-deals/shared/rules/geo";
+import * as Location from "expo-location";
+
+import { timing } from "@/config";
+
+export interface Fix extends Point {
+  at: number;
+}
+
+export type LocationResult = Fix | "denied" | "no-fix";
+
+interface LocateOptions {
+  /** May show the system's permission question. */
+  ask: boolean;
+  /** For placing a restaurant: a fresh, accurate fix instead of a quick one. */
+  exact?: boolean;
+}
+
+async function readPosition(exact: boolean): Promise<Fix> {
+  const lastKnown = exact
+    ? null
+    : await Location.getLastKnownPositionAsync({ maxAge: timing.locationStaleMs });
+  // On the web, expo-location accepts a position of any age unless `maximumAge` is passed through.
+  const options = { accuracy: exact ? Location.Accuracy.High : Location.Accuracy.Balanced, maximumAge: 0 };
+  const { coords, timestamp } = lastKnown ?? (await Location.getCurrentPositionAsync(options));
+  return { lat: coords.latitude, lng: coords.longitude, at: timestamp };
+}
+
+/** Always settles: the platform's own call can wait forever. */
+export function locateDevice({ ask, exact = false }: LocateOptions): Promise<LocationResult> {
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<LocationResult>((resolve) => {
+    const giveUpIn = (ms: number) => {
+      clearTimeout(timer);
+      timer = setTimeout(() => resolve("no-fix"), ms);
+    };
+    // Longer at first, because a person may be reading the permission question.
+    giveUpIn(2 * timing.locationTimeoutMs);
+    (ask ? Location.requestForegroundPermissionsAsync() : Location.getForegroundPermissionsAsync())
+      .then<LocationResult>(({ status }) => {
+        giveUpIn(timing.locationTimeoutMs);
+        return status === Location.PermissionStatus.GRANTED ? readPosition(exact) : "denied";
+      })
+      .then(resolve, () => resolve("no-fix"));
+  }).finally(() => clearTimeout(timer));
+}

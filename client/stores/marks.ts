@@ -1,0 +1,76 @@
+import { randomUUID } from "expo-crypto";
+
+import { timing } from "@/config";
+import type { Mark } from "@/utils/marks";
+
+import { storedStore } from "./storedStore";
+
+interface Marks {
+  /** Oldest first, one per target. Those not yet synced are sent in this order. */
+  marks: Mark[];
+  /** Made when a guest first hides something. */
+  deviceId: string | null;
+  /** Set from sign-in until the guest's marks are safely in the account. */
+  movePending: boolean;
+}
+
+const NO_MARKS: Marks = { marks: [], deviceId: null, movePending: false };
+const SNAPSHOTS_KEPT = 100;
+
+export const useMarks = storedStore("marks", NO_MARKS);
+
+export const eraseMarks = () => useMarks.setState(NO_MARKS);
+
+/** A synced mark matters only while an answer from before it may be cached, but a guest keeps every hide. */
+function prune(marks: Mark[], isGuest: boolean): Mark[] {
+  const oldestCached = Date.now() - timing.cacheLifetimeMs;
+  return marks
+    .filter(({ on, syncedAt }) => syncedAt === null || syncedAt > oldestCached || (isGuest && on))
+    .map((mark, index, kept) =>
+      mark.syncedAt === null || index >= kept.length - SNAPSHOTS_KEPT ? mark : { ...mark, deal: undefined },
+    );
+}
+
+export function addMark(change: Omit<Mark, "id" | "syncedAt">, isGuest: boolean): void {
+  useMarks.setState(({ marks, deviceId }) => {
+    const others = marks.filter(({ kind, targetId }) => kind !== change.kind || targetId !== change.targetId);
+    return {
+      marks: [...prune(others, isGuest), { ...change, id: randomUUID(), syncedAt: null }],
+      deviceId: deviceId ?? (isGuest ? randomUUID() : null),
+    };
+  });
+}
+
+/** The account has yet to hear of the guest's marks, so they all wait to be sent again. */
+export function startMove(savedIds: string[]): void {
+  useMarks.setState(({ marks }) => {
+    const hides = marks.filter(({ on, syncedAt }) => on || syncedAt === null);
+    const saves = savedIds.map((targetId) => ({
+      id: randomUUID(),
+      kind: "save" as const,
+      targetId,
+      on: true,
+    }));
+    const moved = [...hides, ...saves].map((mark) => ({ ...mark, syncedAt: null }));
+    return { marks: moved, movePending: moved.length > 0 };
+  });
+}
+
+/** For a refused token. Hides that were still on their way into the account stay the guest's. */
+export function dropAccountMarks(): void {
+  useMarks.setState(({ marks, deviceId, movePending }) =>
+    movePending && deviceId
+      ? { marks: marks.filter(({ kind }) => kind === "hide"), movePending: false }
+      : NO_MARKS,
+  );
+}
+
+export function settleMarks(settled: Mark[], outcome: "synced" | "refused"): void {
+  const ids = new Set(settled.map(({ id }) => id));
+  useMarks.setState(({ marks }) => ({
+    marks: marks.flatMap((mark) => {
+      if (!ids.has(mark.id)) return mark;
+      return outcome === "synced" ? { ...mark, syncedAt: Date.now() } : [];
+    }),
+  }));
+}

@@ -1,0 +1,19 @@
+import type { Radius } from "@student-deals/shared/rules/geo";
+
+import { storedStore } from "./storedStore";
+
+interface Preferences {
+  defaultRadius: Radius;
+  noticesOn: boolean;
+  /** When each expiry notice was, or will be, raised. */
+  noticeTimes: Record<string, number>;
+  /** Stored, because the sign-in link may open in a new tab or after a restart. */
+  afterSignIn: string;
+}
+
+export const usePreferences = storedStore<Preferences>("preferences", {
+  defaultRadius: 5,
+  noticesOn: false,
+  noticeTimes: {},
+  afterSignIn: "/",
+});

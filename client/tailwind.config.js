@@ -1,0 +1,8 @@
+const { palette } = require("./config");
+
+module.exports = {
+  content: ["./components/**/*.tsx"],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: { extend: { colors: palette, maxWidth: { column: "680px" } } },
+};

@@ -1,0 +1,14 @@
+const grouped = new Intl.NumberFormat("en-US");
+
+export const numberText = (count: number) => grouped.format(count);
+
+export const counted = (count: number, noun: string) =>
+  `${numberText(count)} ${noun}${count === 1 ? "" : "s"}`;
+
+/** Fits inside a map marker: 950, 1.2k, 48k, 1M. */
+export function shortCount(count: number): string {
+  if (count < 1000) return String(count);
+  const [divisor, suffix] = count < 1_000_000 ? [1000, "k"] : [1_000_000, "M"];
+  const scaled = count / divisor;
+  return `${scaled < 10 ? Math.floor(scaled * 10) / 10 : Math.floor(scaled)}${suffix}`;
+}

@@ -1,0 +1,56 @@
+import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
+import { GONE_VOTES_TO_REMOVE, statusAt } from "@student-deals/shared/rules/status";
+import { DAY_MS, HOUR_MS } from "@student-deals/shared/rules/time";
+
+import { ageText, spanText } from "./timeText";
+
+export type StatusTone = "new" | "good" | "warning" | "bad" | "quiet";
+
+const ENDING_SOON_MS = 3 * HOUR_MS;
+const NEW_FOR_MS = 2 * DAY_MS;
+const CONFIRMATION_HOLDS_MS = 14 * DAY_MS;
+
+export const EDITED_TEXT = "Edited since last confirmed";
+
+export const wasConfirmed = (deal: ListedDeal) =>
+  Date.parse(deal.lastConfirmedAt) > Date.parse(deal.createdAt);
+
+export const editedSinceConfirmed = (deal: ListedDeal) =>
+  wasConfirmed(deal) &&
+  deal.editedAt !== null &&
+  Date.parse(deal.editedAt) > Date.parse(deal.lastConfirmedAt);
+
+/** The one wording of a deal's status. What a student most needs to know before walking there comes first. */
+export function statusText(deal: ListedDeal, now: number): { text: string; tone: StatusTone } {
+  const status = statusAt(deal, now);
+  if (status === "removed") return { text: "Gone", tone: "bad" };
+  if (status === "expired") return { text: "Expired", tone: "quiet" };
+  if (deal.held) return { text: "Held for review", tone: "warning" };
+  if (deal.goneCount > 0)
+    return { text: `${deal.goneCount} of ${GONE_VOTES_TO_REMOVE} say gone`, tone: "warning" };
+
+  const timeLeft = deal.expiresAt ? Date.parse(deal.expiresAt) - now : Infinity;
+  if (timeLeft < ENDING_SOON_MS) return { text: `Ends in ${spanText(timeLeft)}`, tone: "warning" };
+  if (editedSinceConfirmed(deal)) return { text: EDITED_TEXT, tone: "quiet" };
+
+  const unconfirmedFor = now - Date.parse(deal.lastConfirmedAt);
+  if (wasConfirmed(deal) && unconfirmedFor < CONFIRMATION_HOLDS_MS) {
+    return { text: `Confirmed ${ageText(deal.lastConfirmedAt, now)}`, tone: "good" };
+  }
+  if (unconfirmedFor < NEW_FOR_MS) return { text: "New", tone: "new" };
+  return { text: `Unconfirmed for ${spanText(unconfirmedFor)}`, tone: "quiet" };
+}
+
+const END_TEXTS = {
+  votes: `${GONE_VOTES_TO_REMOVE} people voted it gone`,
+  moderator: "a moderator removed it",
+  expiry: "it expired",
+  poster: "its poster ended it",
+};
+
+/** Null while the deal is on. */
+export function whyEndedText(deal: ListedDeal, now: number, isOwn: boolean): string | null {
+  if (statusAt(deal, now) === "active") return null;
+  const cause = isOwn && deal.endedBy === "poster" ? "you ended it" : END_TEXTS[deal.endedBy ?? "expiry"];
+  return `This deal is over: ${cause}.`;
+}

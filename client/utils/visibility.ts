@@ -1,0 +1,112 @@
+// The server filters each answer. These apply what has changed since to answers already on the device.
+import type { AreaFilters, DealFilters, Pin, SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { Deal, Restaurant } from "@student-deals/shared/contracts/shapes";
+import { milesBetween, type Point } from "@student-deals/shared/rules/geo";
+import { isOnAt } from "@student-deals/shared/rules/hours";
+import { statusAt } from "@student-deals/shared/rules/status";
+import { matchesSearch } from "@student-deals/shared/rules/text";
+
+import type { MarkIndex } from "./marks";
+
+export interface DealPage {
+  deals: Deal[];
+  nextCursor: string | null;
+  askedAt: number;
+  /** By restaurant id: how many more deals it has than this page lists. */
+  unlisted?: Record<string, number>;
+}
+
+export interface DealGroup {
+  restaurant: Restaurant;
+  deals: Deal[];
+  dealCount: number;
+}
+
+export interface Outlook {
+  marks: MarkIndex;
+  now: number;
+}
+
+export function matchesFilters(deal: Deal, { category, q, onNow }: DealFilters, at: number): boolean {
+  return (
+    (!category || category.includes(deal.category)) &&
+    (!q || matchesSearch(`${deal.title} ${deal.description ?? ""} ${deal.restaurant.name}`, q)) &&
+    (!onNow || isOnAt(deal.hours, deal.restaurant.timeZone, at))
+  );
+}
+
+export const isInRadius = (point: Point, filters: AreaFilters) =>
+  filters.radius === "all" || milesBetween(filters, point) <= filters.radius;
+
+const isVisible = (deal: Deal, askedAt: number, { marks, now }: Outlook) =>
+  statusAt(deal, now) === "active" && !deal.held && !marks.excludes(deal, askedAt);
+
+export function visibleDeals(pages: DealPage[], outlook: Outlook): Deal[] {
+  const deals = pages.flatMap((page) => page.deals.filter((deal) => isVisible(deal, page.askedAt, outlook)));
+  // A restaurant can move between pages while they are being fetched.
+  return [...new Map(deals.map((deal) => [deal.id, deal])).values()];
+}
+
+/** For an answer to other filters, shown while the right one is on its way or out of reach. */
+export function narrowPages(pages: DealPage[], filters: AreaFilters, now: number): DealPage[] {
+  return pages.map((page) => ({
+    ...page,
+    unlisted: {},
+    deals: page.deals.filter(
+      (deal) => isInRadius(deal.restaurant, filters) && matchesFilters(deal, filters, now),
+    ),
+  }));
+}
+
+export function groupDeals(
+  pages: DealPage[],
+  outlook: Outlook,
+  order: SectionOrder,
+  centre: Point,
+): DealGroup[] {
+  const unlisted = new Map(pages.flatMap((page) => Object.entries(page.unlisted ?? {})));
+  const groups = new Map<string, DealGroup & { rank: number }>();
+  for (const deal of visibleDeals(pages, outlook)) {
+    const { restaurant } = deal;
+    const group = groups.get(restaurant.id) ?? {
+      restaurant,
+      deals: [],
+      dealCount: unlisted.get(restaurant.id) ?? 0,
+      // Deals arrive newest first, so this one is its restaurant's newest visible deal.
+      rank: order === "newest" ? -Date.parse(deal.createdAt) : milesBetween(centre, restaurant),
+    };
+    group.deals.push(deal);
+    group.dealCount += 1;
+    groups.set(restaurant.id, group);
+  }
+  return [...groups.values()].sort((a, b) => a.rank - b.rank);
+}
+
+export function pinsOfGroups(groups: DealGroup[]): Pin[] {
+  return groups.flatMap(({ restaurant: { id, name, lat, lng }, deals: [newest], dealCount }) =>
+    newest ? { restaurantId: id, name, lat, lng, count: dealCount, category: newest.category } : [],
+  );
+}
+
+/** Pins carry only counts. This takes off the known deals that were counted then and are not visible now. */
+export function discountPins(
+  { pins, askedAt }: { pins: Pin[]; askedAt: number },
+  knownDeals: Deal[],
+  filters: DealFilters,
+  outlook: Outlook,
+): Pin[] {
+  const wasCounted = (deal: Deal) =>
+    statusAt(deal, askedAt) === "active" &&
+    !deal.held &&
+    !outlook.marks.wasExcluded(deal, askedAt) &&
+    matchesFilters(deal, filters, askedAt);
+  const lost = new Map<string, number>();
+  for (const deal of knownDeals) {
+    if (isVisible(deal, askedAt, outlook) || !wasCounted(deal)) continue;
+    lost.set(deal.restaurant.id, (lost.get(deal.restaurant.id) ?? 0) + 1);
+  }
+  if (lost.size === 0) return pins;
+  return pins
+    .map((pin) => ({ ...pin, count: pin.count - (lost.get(pin.restaurantId) ?? 0) }))
+    .filter(({ count }) => count > 0);
+}
