@@ -14,7 +14,9 @@ function fail(error: unknown) {
 export function runUntilStopped(start: () => Promise<RunningServer>) {
   start().then((server) => {
     let closing: Promise<void> | undefined;
-    const stop = () => (closing ??= server.close().then(() => process.exit(0), fail));
+    const stop = () => {
+      closing ??= server.close().then(() => process.exit(0), fail);
+    };
     process.on("SIGTERM", stop).on("SIGINT", stop);
     console.log(`Student Deals is running at ${server.context.publicUrl}`);
   }, fail);

@@ -44,9 +44,9 @@ const variables = z.object({
 
 const NEEDED_IN_PRODUCTION = ["DATABASE_URL", "SMTP_URL", "MAIL_FROM", "PUBLIC_URL"] as const;
 
-const environment = variables.superRefine((values, { addIssue }) => {
+const environment = variables.superRefine((values, check) => {
   const need = (name: keyof typeof values, when: string) => {
-    if (!values[name]) addIssue({ code: "custom", path: [name], message: `is needed ${when}` });
+    if (!values[name]) check.addIssue({ code: "custom", path: [name], message: `is needed ${when}` });
   };
   if (values.NODE_ENV === "production") NEEDED_IN_PRODUCTION.forEach((name) => need(name, "in production"));
   else if (values.SMTP_URL) need("MAIL_FROM", "with SMTP_URL");

@@ -26,6 +26,8 @@ const KEEP_ALIVE_MS = 125_000;
 export interface Overrides {
   clock?: Clock;
   log?: Log;
+  /** Shows the sign-in link when there is no SMTP. */
+  print?: (line: string) => void;
   /** Keeps the embedded database in memory. */
   inMemory?: boolean;
   webDir?: string;
@@ -37,7 +39,7 @@ export interface RunningServer {
   url: string;
   context: Context;
   /** Finishes the requests in flight, then closes the database. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 function openDatabase({ databaseUrl, dataDir }: Settings, { inMemory, onStatement }: Overrides, log: Log) {
@@ -76,7 +78,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
     db: database.db,
     clock: overrides.clock ?? systemClock,
     log,
-    mailer: createMailer(settings, log),
+    mailer: createMailer(settings, overrides.print ?? console.log),
     photos: createPhotoStore(settings.dataDir),
     verifyGoogleToken: createGoogleVerifier(settings.googleClientIds, overrides.googleKeysUrl),
   };
@@ -84,7 +86,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
 
   const sweepSafely = () => sweep(context).catch((err: unknown) => log.error({ err }, "the sweep failed"));
   let sweeping = sweepSafely();
-  const sweeper = setInterval(() => (sweeping = sweepSafely()), HOUR_MS).unref();
+  const sweeper = setInterval(() => void (sweeping = sweepSafely()), HOUR_MS).unref();
   await sweeping;
 
   return {

@@ -15,9 +15,8 @@ export interface Call<E extends Endpoint, Caller> {
   response: Response;
 }
 
-type Reply<E extends Endpoint> = ResponseOf<E> extends undefined ? void : ResponseOf<E>;
+type Reply<E extends Endpoint> =
+  ResponseOf<E> extends undefined ? Promise<void> | undefined : ResponseOf<E> | Promise<ResponseOf<E>>;
 
 /** Gives the contract's response. One that answers with a file sends it by itself. */
-export type Controller<E extends Endpoint, Caller = User> = (
-  call: Call<E, Caller>,
-) => Reply<E> | Promise<Reply<E>>;
+export type Controller<E extends Endpoint, Caller = User> = (call: Call<E, Caller>) => Reply<E>;

@@ -3,6 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 
 import { MIGRATIONS_DIR } from "../paths";
+import { fieldsOf } from "../services/fieldsOf";
 import type { Log } from "../services/log";
 import type { DrizzleOptions, OpenDatabase } from "./types";
 
@@ -55,8 +56,8 @@ const OUTAGE_MESSAGE = /^(Connection terminated|Client has encountered a connect
 
 /** Whether an error says that PostgreSQL is out of reach, rather than that a statement is wrong. */
 export function isOutage(error: unknown): boolean {
-  if (typeof error !== "object" || error === null) return false;
-  if ("code" in error && OUTAGE_CODE.test(String(error.code))) return true;
-  if ("message" in error && OUTAGE_MESSAGE.test(String(error.message))) return true;
-  return "cause" in error && isOutage(error.cause);
+  const { code, message, cause } = fieldsOf(error);
+  return (
+    OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(String(message)) || (!!cause && isOutage(cause))
+  );
 }

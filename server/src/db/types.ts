@@ -10,7 +10,7 @@ export type Db = PgDatabase<Rows>;
 
 export interface OpenDatabase {
   db: Db;
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 export interface DrizzleOptions {

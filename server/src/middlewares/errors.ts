@@ -3,6 +3,7 @@ import type { ErrorRequestHandler, RequestHandler } from "express";
 
 import type { Context } from "../context";
 import { isOutage } from "../db/postgres";
+import { fieldsOf } from "../services/fieldsOf";
 import { badInput, notFound, Refusal } from "../services/refusal";
 
 export const noSuchRoute: RequestHandler = () => {
@@ -15,7 +16,7 @@ function toRefusal(error: unknown): Refusal | null {
     return new Refusal(503, "database_down", "We're having trouble right now. Try again in a minute.");
   }
   // Express gives a status to what it refuses by itself, such as a bad escape in a path or a missing file.
-  const { status }: Record<string, unknown> = Object(error);
+  const { status } = fieldsOf(error);
   if (status === 404) return notFound("page");
   if (typeof status === "number" && status < 500)
     return badInput(undefined, "The request's address or headers are malformed.");
@@ -32,7 +33,7 @@ export function answerErrors({ log, clock }: Context): ErrorRequestHandler {
     const refusal = toRefusal(err);
     // The route's pattern, never the URL, which holds coordinates and tokens.
     if (!refusal || refusal.status >= 500)
-      log.error({ err, method: request.method, route: request.route?.path }, "a request failed");
+      log.error({ err, method: request.method, route: fieldsOf(request.route).path }, "a request failed");
     if (response.headersSent) return void response.destroy();
 
     response.set("Cache-Control", "no-store").type("json");

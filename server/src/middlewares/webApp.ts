@@ -20,8 +20,8 @@ export function webApp(webDir: string): RequestHandler[] {
         ["GET", "HEAD"].includes(request.method) &&
         !extname(request.path) &&
         request.accepts("html", "json") === "html";
-      if (!isPage) return next();
-      response.sendFile("index.html", { root: webDir, headers: { "Cache-Control": "no-cache" } });
+      if (isPage) response.sendFile("index.html", { root: webDir, headers: { "Cache-Control": "no-cache" } });
+      else next();
     },
   ];
 }

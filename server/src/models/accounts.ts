@@ -6,7 +6,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import type { Settings } from "../config";
 import type { Context } from "../context";
 import { deals, reports, restaurants, signInLinks, uploads, users, votes } from "../db/schema";
-import { isoTime, lockName, onlyRow, queryRows } from "../db/sql";
+import { isoTime, lockName, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { inventDisplayName } from "../services/displayNames";
 import { mailboxOf } from "../services/mail";

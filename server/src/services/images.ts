@@ -3,7 +3,8 @@ import sharp from "sharp";
 
 import { Refusal } from "./refusal";
 
-const MAX_MEGAPIXELS = 50;
+// A baseline JPEG shrinks as it is read, but a progressive one is held whole in memory.
+const MAX_MEGAPIXELS = { baseline: 50, progressive: 16 };
 const THUMB_LONG_SIDE_PX = 400;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -32,11 +33,12 @@ const fitInto = (jpeg: Buffer, side: number) =>
 export async function renderPhoto(bytes: Buffer): Promise<Renditions> {
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE))
     throw badPhoto("The photo must be a JPEG.");
-  const { width, height } = await sharp(bytes, { failOn: "error", limitInputPixels: false })
+  const { width, height, isProgressive } = await sharp(bytes, { failOn: "error", limitInputPixels: false })
     .metadata()
     .catch(damaged);
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    throw new Refusal(413, "too_large", `The photo can have at most ${MAX_MEGAPIXELS} megapixels.`, {
+  const megapixels = MAX_MEGAPIXELS[isProgressive ? "progressive" : "baseline"];
+  if (width * height > megapixels * 1e6) {
+    throw new Refusal(413, "too_large", `The photo can have at most ${megapixels} megapixels.`, {
       field: "photo",
     });
   }

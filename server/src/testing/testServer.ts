@@ -44,6 +44,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       ...overrides,
       clock,
       inMemory: true,
+      print: (line) => logLines.push(line),
       log: createLog({ write: (line) => logLines.push(line) }),
       onStatement: (statement) => statements.push(statement),
     },

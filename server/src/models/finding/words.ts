@@ -5,7 +5,8 @@ import { type SQL, sql } from "drizzle-orm";
 /** A lexeme holds under 2 KB, and a character takes up to four bytes. */
 const MAX_WORD_LENGTH = 500;
 
-const quote = (word: string) => `'${[...word].slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
+const quote = (word: string) =>
+  `'${Array.from(word).slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
 
 /** A `tsvector` literal. */
 export const wordsOf = (text: string) => searchableWords(text).map(quote).join(" ");
