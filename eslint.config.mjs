@@ -31,13 +31,14 @@ const IMPORT_ZONES = [
   ...downwardOnly("client", [
     ["app"],
     ["components/screens"],
+    ["components/finding", "components/forms"],
     ["components/header", "components/modals"],
     VIEWS,
     ["components/bases"],
     ["hooks"],
     ["api"],
     ["stores"],
-    ["services"],
+    ["services", "utils"],
   ]),
   {
     target: [...VIEWS, "components/bases"].map((folder) => `client/${folder}`),

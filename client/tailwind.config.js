@@ -4,5 +4,12 @@ module.exports = {
   content: ["./components/**/*.tsx"],
   presets: [require("nativewind/preset")],
   darkMode: "class",
-  theme: { extend: { colors: palette, maxWidth: { column: "680px" } } },
+  theme: {
+    extend: {
+      colors: palette,
+      maxWidth: { column: "680px" },
+      keyframes: { rise: { from: { transform: "translateY(100%)" } } },
+      animation: { rise: "rise 180ms ease-out" },
+    },
+  },
 };

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/require-await -- async, to match the web twin */
 import { File, Paths } from "expo-file-system";
 
 // The picker's own file is in the cache, which the system may empty at any time.

@@ -26,7 +26,12 @@ export const useOverlays = create<Overlays>(() => ({ toast: null, question: null
 
 export const showToast = (toast: Toast | null) => useOverlays.setState({ toast });
 
-export const showFailure = (error: Error) => showToast({ message: error.message, isError: true });
+export function showFailure(error: unknown): void {
+  showToast({
+    message: error instanceof Error ? error.message : "That didn't work. Try again.",
+    isError: true,
+  });
+}
 
 export const celebrate = (reachedLevel: Level | null) => useOverlays.setState({ reachedLevel });
 

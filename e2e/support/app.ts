@@ -106,7 +106,7 @@ export function setUpApp(options: TestServerOptions = {}) {
     async signInOn(page: Page, email: string) {
       await server.guest.post("/auth/email-link", { email }).expect(202);
       await page.goto((await server.newestLink(email)).href);
-      await page.getByRole("button", { name: /^sign in/i }).click();
+      await page.getByRole("button", { name: "Finish signing in" }).click();
       await page.waitForURL((url) => !url.pathname.startsWith("/sign-in"));
       return server.signIn(email);
     },

@@ -3,8 +3,8 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { photoSource } from "@/hooks/deals/photoSource";
 import { categoryLooks } from "@/config";
+import { photoSource } from "@/hooks/deals/photoSource";
 
 import { Glyph } from "../bases/Glyph";
 

@@ -1,7 +1,7 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
-import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
+import { revalidateLogic, useForm, useSelector } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
@@ -57,8 +57,8 @@ export function DealForm({
     listeners: { onChange: ({ formApi }) => events.onChange(formApi.state.values) },
     onSubmit: ({ value }) => sending.mutate(value),
   });
-  const title = useStore(form.store, ({ values }) => titleOf(values));
-  const hasProblems = useStore(form.store, ({ isValid }) => !isValid);
+  const title = useSelector(form.store, ({ values }) => titleOf(values));
+  const hasProblems = useSelector(form.store, ({ isValid }) => !isValid);
 
   return (
     <Column>

@@ -1,5 +1,5 @@
 import { METRES_PER_MILE, type Point, wrapLongitude } from "@student-deals/shared/rules/geo";
-import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Circle, type MapMarkerProps, Marker, type Region } from "react-native-maps";
 
@@ -41,25 +41,21 @@ function StillMarker({ look, ...marker }: StillMarkerProps) {
   return <Marker {...marker} tracksViewChanges={drawnLook !== look} />;
 }
 
-export function MapCanvas({
-  ref,
-  size,
-  initialCamera,
-  markers,
-  selectedKey,
-  search,
-  ...events
-}: CanvasProps) {
+export function MapCanvas({ size, destination, markers, selectedKey, search, ...events }: CanvasProps) {
   const map = useRef<MapView>(null);
-  useImperativeHandle(ref, () => ({
-    moveTo: (camera) => map.current?.animateToRegion(regionOf(camera, size), MOVE_MS),
-  }));
+  const [initialRegion] = useState(() => regionOf(destination, size));
+  const [isReady, setReady] = useState(false);
+  const travel = useEffectEvent(() => map.current?.animateToRegion(regionOf(destination, size), MOVE_MS));
+  useEffect(() => {
+    if (isReady) travel();
+  }, [destination, isReady]);
 
   return (
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={regionOf(initialCamera, size)}
+      initialRegion={initialRegion}
+      onMapReady={() => setReady(true)}
       userInterfaceStyle="light"
       rotateEnabled={false}
       pitchEnabled={false}

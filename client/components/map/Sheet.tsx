@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { palette, shadows } from "@/config";
 
-interface SheetProps {
+export interface SheetProps {
   label: string;
   maxHeight: number;
   onClose: () => void;

@@ -1,5 +1,5 @@
 import type { Point } from "@student-deals/shared/rules/geo";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,7 +11,6 @@ import type { Camera } from "@/utils/camera";
 import { Button } from "../bases/Button";
 import { Glyph } from "../bases/Glyph";
 import { Words } from "../bases/Words";
-import type { CanvasHandle } from "../map/canvasProps";
 import { ZoomButtons } from "../map/MapButtons";
 import { MapCanvas } from "../map/MapCanvas";
 import { MapFrame } from "../map/MapFrame";
@@ -28,10 +27,10 @@ interface PinPlacerProps {
 
 /** The pin stays in the middle and the map moves under it. */
 export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
-  const [camera, setCamera] = useState(
+  const [destination, moveTo] = useState(
     start ? { lat: start.lat, lng: start.lng, zoom: STREET_ZOOM } : WHOLE_COUNTRY,
   );
-  const canvas = useRef<CanvasHandle>(null);
+  const [camera, setCamera] = useState(destination);
   const { top, bottom } = useSafeAreaInsets();
   const tileUrl = useAppSettings().data?.mapTileUrl;
   const { place, device } = useWhereabouts();
@@ -47,9 +46,8 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
         {(size) => (
           <>
             <MapCanvas
-              ref={canvas}
               size={size}
-              initialCamera={camera}
+              destination={destination}
               markers={[]}
               search={centre ? { centre, radius: "all", isDevice: !place } : undefined}
               tileUrl={tileUrl}
@@ -63,9 +61,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
               <Glyph name="location-sharp" size={PIN_POINTS} color={palette.accent} />
             </View>
             <View className="absolute bottom-4 right-4">
-              <ZoomButtons
-                onZoom={(steps) => canvas.current?.moveTo({ ...camera, zoom: camera.zoom + steps })}
-              />
+              <ZoomButtons onZoom={(steps) => moveTo({ ...camera, zoom: camera.zoom + steps })} />
             </View>
           </>
         )}

@@ -1,7 +1,7 @@
 import { email as emailSchema } from "@student-deals/shared/contracts/fields";
 import { SIGN_IN_LINK } from "@student-deals/shared/rules/limits";
 import { MINUTE_MS } from "@student-deals/shared/rules/time";
-import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
+import { revalidateLogic, useForm, useSelector } from "@tanstack/react-form";
 import { useRef } from "react";
 import { Platform } from "react-native";
 
@@ -56,7 +56,7 @@ export function SignInScreen() {
     onSubmit: ({ value }) =>
       method.current === "email" && link.mutate({ ...signUpOf(value), email: value.email.trim() }),
   });
-  const values = useStore(form.store, (state) => state.values);
+  const values = useSelector(form.store, (state) => state.values);
 
   function submitBy(chosen: typeof method.current) {
     method.current = chosen;

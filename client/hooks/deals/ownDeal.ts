@@ -45,18 +45,16 @@ function deletionWarning(points: number): string {
 export async function deleteDeal({ id }: Deal): Promise<boolean> {
   const warning = deletionWarning(useAccount.getState().user?.points ?? 0);
   if (!(await confirmFirst("Delete this deal?", warning, "Delete deal"))) return false;
-  return call(dealsApi.delete, { path: { id } }).then(
-    () => {
-      rewriteListedDeals((deal) => (deal.id === id ? null : deal));
-      removeFromStash(id);
-      refreshDeals("fewer");
-      void refresh("me", "stats", "points");
-      showToast({ message: `Deal deleted. −${POINTS.post} points.` });
-      return true;
-    },
-    (error: Error) => {
-      showFailure(error);
-      return false;
-    },
-  );
+  try {
+    await call(dealsApi.delete, { path: { id } });
+  } catch (error) {
+    showFailure(error);
+    return false;
+  }
+  rewriteListedDeals((deal) => (deal.id === id ? null : deal));
+  removeFromStash(id);
+  refreshDeals("fewer");
+  void refresh("me", "stats", "points");
+  showToast({ message: `Deal deleted. −${POINTS.post} points.` });
+  return true;
 }

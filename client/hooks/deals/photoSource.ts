@@ -1,10 +1,9 @@
 import { dealsApi } from "@student-deals/shared/contracts/deals";
 import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
 
-import { serverUrl } from "@/services/serverUrl";
-
 import { urlOf } from "@/api/call";
 import { identityHeaders } from "@/api/http";
+import { serverUrl } from "@/services/serverUrl";
 
 export function photoSource({ photoKey, held, endedBy }: ListedDeal, size?: "thumb") {
   if (!photoKey) return null;

@@ -84,7 +84,10 @@ export function useVote(deal: Deal) {
   });
 
   function vote(kind: VoteKind) {
-    if (!user) return goSignIn(`/deal/${deal.id}`);
+    if (!user) {
+      goSignIn(`/deal/${deal.id}`);
+      return;
+    }
     const tappedAt = Date.now();
     if (tappedAt < ignoreTapsUntil.current) return;
     ignoreTapsUntil.current = Infinity;

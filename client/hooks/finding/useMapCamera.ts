@@ -1,82 +1,78 @@
 import { milesBetween, type Point, type Radius } from "@student-deals/shared/rules/geo";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
 import { timing } from "@/config";
-import { type Box, boxToQuery, type Camera, cameraAround, screenOffset, type Size } from "@/utils/camera";
+import { boxToQuery, type Camera, cameraAround, screenOffset, type Size } from "@/utils/camera";
 
 const WIDEST_MILES = 25;
 const CLOSEST_MILES = 0.2;
+/** A fresh fix this near the last one does not disturb the map. */
+const DRIFT_MILES = 0.25;
 /** Past this many restaurants, a new search opens on the nearest ones instead of on one big cluster. */
 const RESTAURANTS_IN_FIRST_VIEW = 25;
-const AWAY_POINTS = 80;
+const OFF_CENTRE_POINTS = 80;
 
-/** Where the map looks, and the box that it asks pins for once a pan has rested. */
-export function useMapCamera(
-  centre: Point,
-  radius: Radius,
-  size: Size,
-  moveCanvas: (camera: Camera) => void,
-) {
+function pointsApart(camera: Camera, point: Point): number {
+  const { x, y } = screenOffset(camera, point);
+  return Math.hypot(x, y);
+}
+
+/** Where the map looks, where it is sent, and the box that it asks pins for once a pan has rested. */
+export function useMapCamera(centre: Point, radius: Radius, size: Size) {
   const wholeRadius = () => cameraAround(centre, radius === "all" ? WIDEST_MILES : radius, size);
-  const [camera, setCamera] = useState(wholeRadius);
-  const [rested, setRested] = useState<{ box: Box; pans: number }>(() => ({
-    box: boxToQuery(camera, size),
-    pans: 0,
-  }));
-  const mayCloseIn = useRef(true);
+  const [destination, moveTo] = useState(wholeRadius);
+  const [camera, setCamera] = useState(destination);
+  const [rested, setRested] = useState(() => ({ box: boxToQuery(camera, size), pans: 0 }));
+  const [mayCloseIn, setMayCloseIn] = useState(true);
+  const [search, setSearch] = useState({ centre, radius });
+
+  const driftMiles = milesBetween(search.centre, centre);
+  if (driftMiles > 0 || search.radius !== radius) {
+    setSearch({ centre, radius });
+    const isInPlace = driftMiles < DRIFT_MILES || pointsApart(camera, centre) < 1;
+    if (search.radius !== radius || !isInPlace) {
+      const whole = wholeRadius();
+      moveTo(whole);
+      // Asked for at once, without waiting for the map to get there.
+      setRested({ ...rested, box: boxToQuery(whole, size) });
+      setMayCloseIn(search.radius === radius);
+    }
+  }
 
   const rest = useDebouncedCallback(
     (at: Camera) => setRested(({ pans }) => ({ box: boxToQuery(at, size), pans: pans + 1 })),
     timing.panSettleMs,
   );
 
-  const isAwayFrom = (point: Point, from: Camera, points: number) => {
-    const { x, y } = screenOffset(from, point);
-    return Math.hypot(x, y) > points;
-  };
-
-  // A new search asks for its own box at once, without waiting for the map to get there.
-  const [search, setSearch] = useState({ centre, radius, target: camera });
-  if (search.centre !== centre || search.radius !== radius) {
-    const staysPut = search.radius === radius && !isAwayFrom(centre, camera, 2);
-    const target = staysPut ? camera : wholeRadius();
-    setSearch({ centre, radius, target });
-    setRested({ box: boxToQuery(target, size), pans: rested.pans });
-  }
-  const searched = useRef(search);
-  const follow = useEffectEvent(() => {
-    if (searched.current === search) return;
-    const moves = search.target !== camera;
-    mayCloseIn.current = moves && searched.current.radius === search.radius;
-    searched.current = search;
-    rest.cancel();
-    if (moves) moveCanvas(search.target);
-  });
-  useEffect(() => follow(), [search]);
-
   return {
     camera,
+    destination,
+    moveTo,
     ...rested,
-    isAwayFromCentre: isAwayFrom(centre, camera, AWAY_POINTS),
+    isOffCentre: pointsApart(camera, centre) > OFF_CENTRE_POINTS,
     settle: (at: Camera) => {
       // The phone's map also reports where it starts, and a resize reports without moving.
-      if (Math.abs(at.zoom - camera.zoom) < 0.1 && !isAwayFrom(at, camera, 1)) return;
-      if (Math.abs(at.zoom - search.target.zoom) > 0.5 || isAwayFrom(at, search.target, 8))
-        mayCloseIn.current = false;
+      if (Math.abs(at.zoom - camera.zoom) < 0.1 && pointsApart(camera, at) < 1) return;
+      if (Math.abs(at.zoom - destination.zoom) > 0.5 || pointsApart(destination, at) > 8)
+        setMayCloseIn(false);
       setCamera(at);
       rest(at);
     },
-    /** Call with a search's first pins. Does nothing once the student has moved the map. */
+    /** For "Near me" when the search was there already, so that nothing else would move the map. */
+    comeBackTo: ({ lat, lng }: Point) => {
+      if (milesBetween(centre, { lat, lng }) < DRIFT_MILES)
+        moveTo({ lat, lng, zoom: Math.max(camera.zoom, wholeRadius().zoom) });
+    },
+    /** Takes a search's first pins. Does nothing once the student has moved the map. */
     closeInOn: (points: Point[]) => {
-      if (!mayCloseIn.current) return;
-      mayCloseIn.current = false;
+      if (!mayCloseIn) return;
+      setMayCloseIn(false);
       const miles = points.map((point) => milesBetween(centre, point)).sort((a, b) => a - b)[
         RESTAURANTS_IN_FIRST_VIEW
       ];
-      const closer =
-        miles === undefined ? search.target : cameraAround(centre, Math.max(miles, CLOSEST_MILES), size);
-      if (closer.zoom > search.target.zoom) moveCanvas(closer);
+      const closer = miles !== undefined && cameraAround(centre, Math.max(miles, CLOSEST_MILES), size);
+      if (closer && closer.zoom > destination.zoom) moveTo(closer);
     },
   };
 }

@@ -61,9 +61,8 @@ export function toggleSaved(deal: Deal): void {
   const ownerId = viewerId();
   if (!on) removeFromStash(deal.id);
   else if (!addToStash({ deal, ownerId })) {
-    return showFailure(
-      new Error(`Your Stash holds ${HOLDING_LIMITS.favorites} deals. Remove one to save another.`),
-    );
+    showFailure(new Error(`Your Stash holds ${HOLDING_LIMITS.favorites} deals. Remove one to save another.`));
+    return;
   }
   // A guest's favorites stay on the device.
   if (ownerId) mark({ kind: "save", targetId: deal.id, on, deal });

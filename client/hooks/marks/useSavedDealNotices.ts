@@ -15,9 +15,10 @@ const WARN_BEFORE_MS = HOUR_MS;
 
 export async function switchNotices(on: boolean): Promise<void> {
   if (on && !(await localPush.register())) {
-    return showFailure(
+    showFailure(
       new Error("Notifications are switched off for this app. Allow them in your device's settings."),
     );
+    return;
   }
   usePreferences.setState({ noticesOn: on, noticeTimes: {} });
   if (!on) await localPush.unregister();

@@ -3,7 +3,7 @@ import "leaflet/dist/leaflet.css";
 import { BASEMAP_TILE_PX } from "@student-deals/shared/contracts/service";
 import { wrapLongitude } from "@student-deals/shared/rules/geo";
 import { map as createMap, type Map as LeafletMap, tileLayer } from "leaflet";
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { palette } from "@/config";
 import { serverUrl } from "@/services/serverUrl";
@@ -25,9 +25,8 @@ function tilesFrom(tileUrl: string | null | undefined) {
 }
 
 export function LeafletCanvas({
-  ref,
   size,
-  initialCamera,
+  destination,
   markers,
   selectedKey,
   search,
@@ -39,14 +38,15 @@ export function LeafletCanvas({
   const [view, setView] = useState<{ map: LeafletMap; camera: Camera }>();
   const map = view?.map;
 
-  const start = useEffectEvent((created: LeafletMap) => {
-    created.setView(initialCamera, initialCamera.zoom);
-    setView({ map: created, camera: initialCamera });
-  });
   const settle = useEffectEvent((moved: LeafletMap) => {
-    const camera = { ...moved.getCenter(), zoom: moved.getZoom() };
+    const { lat, lng } = moved.getCenter();
+    const camera = { lat, lng, zoom: moved.getZoom() };
     setView({ map: moved, camera });
     events.onSettle({ ...camera, lng: wrapLongitude(camera.lng) });
+  });
+  const start = useEffectEvent((created: LeafletMap) => {
+    created.setView(destination, destination.zoom);
+    settle(created);
   });
   const pressBackground = useEffectEvent(() => events.onBackgroundPress?.());
 
@@ -76,15 +76,14 @@ export function LeafletCanvas({
     return () => void tiles.remove();
   }, [map, tileUrl]);
 
-  useImperativeHandle(ref, () => ({
-    moveTo(camera) {
-      const move = () => map?.setView(nearestCopy(camera, map.getCenter().lng), camera.zoom);
-      // A move asked for during a zoom animation would be dropped.
-      if (container.current?.querySelector(".leaflet-zoom-anim"))
-        map?.once("zoomend", () => setTimeout(move));
-      else move();
-    },
-  }));
+  useEffect(() => {
+    if (!map) return;
+    const move = () => map.setView(nearestCopy(destination, map.getCenter().lng), destination.zoom);
+    // A move asked for during a zoom animation would be dropped.
+    if (container.current?.querySelector(".leaflet-zoom-anim")) map.once("moveend", move);
+    else move();
+    return () => void map.off("moveend", move);
+  }, [map, destination]);
 
   return (
     <>

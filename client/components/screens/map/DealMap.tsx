@@ -1,6 +1,6 @@
 import type { Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { useSearchNearMe } from "@/hooks/device/useLocate";
@@ -10,24 +10,20 @@ import { useAreaFilters } from "@/hooks/finding/useSearchFilters";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { showFailure } from "@/stores/overlays";
 import { searchAround, useWhereabouts } from "@/stores/whereabouts";
-import { type Camera, cameraBelow, screenOffset, type Size } from "@/utils/camera";
+import { cameraBelow, screenOffset, type Size } from "@/utils/camera";
 import { indexPins, type MapMarker, markersInView, tapOutcome } from "@/utils/clusters";
 
-import type { CanvasHandle } from "../../map/canvasProps";
 import { LoadingDisc, NearMeButton, SearchAreaButton, ZoomButtons } from "../../map/MapButtons";
 import { MapCanvas } from "../../map/MapCanvas";
 import { MapMessage } from "./MapMessage";
 import { PinSheet, SHEET_SHARE } from "./PinSheet";
 
 export function DealMap({ centre, size }: { centre: Point; size: Size }) {
-  const canvas = useRef<CanvasHandle>(null);
-  const moveTo = (to: Camera) => canvas.current?.moveTo(to);
   const filters = useAreaFilters(centre);
-  const { camera, box, pans, isAwayFromCentre, settle, closeInOn } = useMapCamera(
+  const { camera, destination, moveTo, box, pans, isOffCentre, settle, comeBackTo, closeInOn } = useMapCamera(
     centre,
     filters.radius,
     size,
-    moveTo,
   );
   const { points, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
   const isDevice = useWhereabouts(({ place }) => place === null);
@@ -51,7 +47,8 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
     const outcome = tapOutcome(index, marker, camera.zoom);
     if ("zoom" in outcome) {
       setOpened(undefined);
-      return moveTo({ lat: marker.lat, lng: marker.lng, zoom: outcome.zoom });
+      moveTo({ lat: marker.lat, lng: marker.lng, zoom: outcome.zoom });
+      return;
     }
     setOpened({ key: marker.key, pins: outcome.pins, filters });
     const clearOfSheet = (size.height * SHEET_SHARE) / 2;
@@ -62,9 +59,8 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   return (
     <>
       <MapCanvas
-        ref={canvas}
         size={size}
-        initialCamera={camera}
+        destination={destination}
         markers={markers}
         selectedKey={selection?.key}
         search={{ centre, radius: filters.radius, isDevice }}
@@ -88,7 +84,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
       ) : (
         <View pointerEvents="box-none" className="absolute inset-0 justify-between gap-2 p-3">
           <View pointerEvents="box-none" className="items-center gap-2">
-            {isAwayFromCentre && (
+            {isOffCentre && (
               <SearchAreaButton onPress={() => searchAround({ ...camera, name: "this area" })} />
             )}
             {!isCurrent && !error && points.length === 0 && <LoadingDisc />}
@@ -105,7 +101,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
             <ZoomButtons onZoom={(steps) => moveTo({ ...camera, zoom: Math.round(camera.zoom) + steps })} />
             <NearMeButton
               busy={nearMe.isPending}
-              onPress={() => nearMe.mutate(undefined, { onError: showFailure })}
+              onPress={() => nearMe.mutate(undefined, { onSuccess: comeBackTo, onError: showFailure })}
             />
           </View>
         </View>

@@ -1,5 +1,7 @@
 import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
+import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -12,8 +14,6 @@ import { openDealMenu } from "@/hooks/marks/markActions";
 import { openDeal, openRestaurant } from "@/hooks/navigation";
 import { isPin } from "@/utils/clusters";
 import { counted } from "@/utils/countText";
-import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
-import { useIsFocused } from "expo-router";
 
 import { Waiting } from "../../bases/Blank";
 import { Button, GlyphButton } from "../../bases/Button";

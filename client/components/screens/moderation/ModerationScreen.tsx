@@ -5,8 +5,8 @@ import { Blank } from "../../bases/Blank";
 import { ChipChoice } from "../../bases/Chip";
 import { Page } from "../../header/Page";
 import { MembersOnly } from "../MembersOnly";
-import { RemovedDeals, SuspendedUsers } from "./Reversals";
 import { ReportQueue } from "./ReportQueue";
+import { RemovedDeals, SuspendedUsers } from "./Reversals";
 
 const LISTS = { Reports: <ReportQueue />, Removed: <RemovedDeals />, Suspended: <SuspendedUsers /> };
 const OPTIONS = (["Reports", "Removed", "Suspended"] as const).map((name) => ({ value: name, label: name }));

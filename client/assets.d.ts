@@ -1,5 +1,0 @@
-declare module "*.css";
-declare module "*.png" {
-  const asset: number;
-  export default asset;
-}
