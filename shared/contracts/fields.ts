@@ -12,7 +12,9 @@ export const count = z.int().nonnegative();
 
 const degrees = (name: string, limit: number) => {
   const message = `${name} must be a number from -${limit} to ${limit}.`;
-  return z.number(message).min(-limit, message).max(limit, message);
+  // PostgreSQL raises an underflow error on distances as small as 1e-200 degrees.
+  const zeroIfTiny = (value: number) => (Math.abs(value) < 1e-9 ? 0 : value);
+  return z.number(message).min(-limit, message).max(limit, message).overwrite(zeroIfTiny);
 };
 export const latitude = degrees("Latitude", 90);
 export const longitude = degrees("Longitude", 180);
