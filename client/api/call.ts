@@ -20,7 +20,8 @@ export function urlOf<E extends Endpoint>(endpoint: E, { path, query }: CallInpu
     encodeURIComponent(pathValues[name] ?? ""),
   );
   // Reading the query by its contract is what rounds every coordinate before it leaves the device.
-  const pairs = Object.entries(endpoint.query?.parse({ ...query }) ?? {})
+  const given: unknown = query;
+  const pairs = Object.entries(endpoint.query?.parse(given ?? {}) ?? {})
     .filter(([, value]) => value !== undefined)
     .map(([name, value]): [string, string] => [name, String(value)]);
   return pairs.length > 0 ? `${route}?${new URLSearchParams(pairs).toString()}` : route;

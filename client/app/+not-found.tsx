@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from "@/components/screens/NotFoundScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("NotFoundScreen");

@@ -1,1 +1,3 @@
-export { AboutScreen as default } from "@/components/screens/settings/AboutScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("AboutScreen");

@@ -1,1 +1,3 @@
-export { ModerationScreen as default } from "@/components/screens/moderation/ModerationScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("ModerationScreen");

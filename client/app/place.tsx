@@ -1,1 +1,3 @@
-export { PlaceScreen as default } from "@/components/screens/PlaceScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("PlaceScreen");

@@ -1,1 +1,3 @@
-export { PointsScreen as default } from "@/components/screens/profile/PointsScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("PointsScreen");

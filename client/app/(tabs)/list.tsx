@@ -1,1 +1,3 @@
-export { ListScreen as default } from "@/components/screens/ListScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("ListScreen");

@@ -1,1 +1,3 @@
-export { PostScreen as default } from "@/components/screens/PostScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("PostScreen");

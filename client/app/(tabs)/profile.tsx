@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from "@/components/screens/profile/ProfileScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("ProfileScreen");

@@ -1,1 +1,3 @@
-export { StashScreen as default } from "@/components/screens/StashScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("StashScreen");

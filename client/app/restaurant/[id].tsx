@@ -1,1 +1,3 @@
-export { RestaurantScreen as default } from "@/components/screens/RestaurantScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("RestaurantScreen");

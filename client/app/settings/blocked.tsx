@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from "@/components/screens/settings/BlockedScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("BlockedScreen");

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from "@/components/screens/settings/DeleteAccountScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("DeleteAccountScreen");

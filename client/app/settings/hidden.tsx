@@ -1,1 +1,3 @@
-export { HiddenScreen as default } from "@/components/screens/settings/HiddenScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("HiddenScreen");

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@/components/screens/settings/SettingsScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("SettingsScreen");

@@ -1,1 +1,3 @@
-export { SignInScreen as default } from "@/components/screens/SignInScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("SignInScreen");

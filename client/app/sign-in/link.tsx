@@ -1,1 +1,3 @@
-export { SignInLinkScreen as default } from "@/components/screens/SignInLinkScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("SignInLinkScreen");

@@ -1,15 +1,6 @@
-import { lazy, Suspense } from "react";
+import { loadedLater } from "../bases/loadedLater";
 
-import type { CanvasProps } from "./canvasProps";
+const leaflet = loadedLater(() => import("./leaflet/LeafletCanvas"));
+leaflet.preload();
 
-const LeafletCanvas = lazy(async () => ({
-  default: (await import("./leaflet/LeafletCanvas")).LeafletCanvas,
-}));
-
-export function MapCanvas(props: CanvasProps) {
-  return (
-    <Suspense>
-      <LeafletCanvas {...props} />
-    </Suspense>
-  );
-}
+export const MapCanvas = leaflet.component(({ LeafletCanvas }) => LeafletCanvas);

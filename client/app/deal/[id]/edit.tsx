@@ -1,1 +1,3 @@
-export { EditScreen as default } from "@/components/screens/deal/EditScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("EditScreen");

@@ -1,1 +1,3 @@
-export { DealScreen as default } from "@/components/screens/deal/DealScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("DealScreen");

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from "@/components/screens/deal/ReportScreen";
+import { laterScreen } from "@/components/screens/laterScreen";
+
+export default laterScreen("ReportScreen");

@@ -1,0 +1,20 @@
+// The screens that the first map does not need. On the web they are one download of their own.
+export { DealScreen } from "./deal/DealScreen";
+export { EditScreen } from "./deal/EditScreen";
+export { ReportScreen } from "./deal/ReportScreen";
+export { ListScreen } from "./ListScreen";
+export { ModerationScreen } from "./moderation/ModerationScreen";
+export { NotFoundScreen } from "./NotFoundScreen";
+export { PlaceScreen } from "./PlaceScreen";
+export { PostScreen } from "./PostScreen";
+export { PointsScreen } from "./profile/PointsScreen";
+export { ProfileScreen } from "./profile/ProfileScreen";
+export { RestaurantScreen } from "./RestaurantScreen";
+export { AboutScreen } from "./settings/AboutScreen";
+export { BlockedScreen } from "./settings/BlockedScreen";
+export { DeleteAccountScreen } from "./settings/DeleteAccountScreen";
+export { HiddenScreen } from "./settings/HiddenScreen";
+export { SettingsScreen } from "./settings/SettingsScreen";
+export { SignInLinkScreen } from "./SignInLinkScreen";
+export { SignInScreen } from "./SignInScreen";
+export { StashScreen } from "./StashScreen";
