@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from "react-native";
 
 import { shadows } from "@/config";
 
@@ -9,16 +9,38 @@ interface DialogProps {
   children: ReactNode;
 }
 
+/** iOS cannot present a modal while the last one is closing, so there a dialog is a view over the app's root. */
+function Layer({ label, onDismiss, children }: DialogProps) {
+  useEffect(() => {
+    if (Platform.OS === "ios") Keyboard.dismiss();
+  }, []);
+  return Platform.OS === "ios" ? (
+    <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} className="absolute inset-0">
+      {children}
+    </View>
+  ) : (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      {children}
+    </Modal>
+  );
+}
+
 /** A centred panel over a dimmed page. */
 export function Dialog({ label, onDismiss, children }: DialogProps) {
   return (
-    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+    <Layer label={label} onDismiss={onDismiss}>
       <View className="flex-1 items-center justify-center bg-black/50 px-6 py-12">
         <View className="z-10 max-h-full w-full max-w-sm rounded-2xl bg-card" style={shadows.raised}>
           <ScrollView contentContainerClassName="gap-2 p-6">{children}</ScrollView>
         </View>
         <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
       </View>
-    </Modal>
+    </Layer>
   );
 }
