@@ -13,11 +13,8 @@ interface Part {
 }
 
 // PGlite imports its WebAssembly at run time, which Jest allows only under this flag.
-const JEST = [
-  "--experimental-vm-modules",
-  "--disable-warning=ExperimentalWarning",
-  "node_modules/jest/bin/jest.js",
-];
+// The client goes without, or Jest would refuse the ES modules that Babel has converted.
+const VM_MODULES = ["--experimental-vm-modules", "--disable-warning=ExperimentalWarning"];
 
 const PARTS: Part[] = [
   { name: "shared", folder: "shared", needs: [] },
@@ -32,7 +29,8 @@ async function passes({ name, folder, needs }: Part, jestArguments: string[]) {
   for (const step of needs) await ensureBuilt(step);
   if (name === "e2e") ensureBrowser();
   console.error(`\nTesting ${name}`);
-  return succeeds(process.execPath, [...JEST, `--config=${folder}/jest.config.js`, ...jestArguments], {
+  const jest = [...(name === "client" ? [] : VM_MODULES), "node_modules/jest/bin/jest.js"];
+  return succeeds(process.execPath, [...jest, `--config=${folder}/jest.config.js`, ...jestArguments], {
     stdio: "inherit",
     env: { ...process.env, NODE_ENV: "test" },
   });

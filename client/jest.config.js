@@ -1,0 +1,30 @@
+const ESM_PACKAGES = "supercluster|kdbush|@shopify/flash-list|";
+
+function project(platform, testMatch) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    rootDir: __dirname,
+    displayName: platform,
+    testMatch,
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/testing/phone/styles.ts",
+      "^@/(.*)$": "<rootDir>/$1",
+      ...preset.moduleNameMapper,
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${ESM_PACKAGES}`),
+    ),
+    setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],
+    // Timers move only when a test says so, while the server's answers still arrive.
+    fakeTimers: { doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] },
+  };
+}
+
+// Screens (.tsx) are tested as both phones, and plain logic (.ts) as one.
+module.exports = {
+  projects: [project("ios", ["**/*.test.tsx"]), project("android", ["**/*.test.ts?(x)"])],
+  globalSetup: "<rootDir>/testing/server/start.js",
+  globalTeardown: "<rootDir>/testing/server/stop.js",
+  testTimeout: 120_000,
+};

@@ -1,0 +1,109 @@
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Session } from "@student-deals/shared/contracts/account";
+import type { Point } from "@student-deals/shared/rules/geo";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
+
+import { queryClient } from "@/hooks/cache/queryClient";
+import { openAccount } from "@/stores/account";
+import { searchAround } from "@/stores/whereabouts";
+
+import { eraseFiles } from "./phone/files";
+import { keychain } from "./phone/keychain";
+import { network } from "./phone/network";
+import { workUnderWay } from "./phone/work";
+
+export const MAP_SIZE = { width: 390, height: 600 };
+
+const QUIET_TURNS = 4;
+const client = join(require.resolve("../package.json"), "..");
+const stores = readdirSync(join(client, "stores"))
+  .filter((name) => !name.includes(".test."))
+  .flatMap((name) => Object.values(require(`../stores/${name}`)))
+  .filter((exported) => exported.getInitialState);
+
+/** Moves the clock by `ms`, then waits until the server has answered everything and the screen is still. */
+export async function settle(ms = 0) {
+  await act(async () => void jest.advanceTimersByTime(ms));
+  for (let quiet = 0; quiet < QUIET_TURNS; quiet++) {
+    await act(async () => {
+      if (workUnderWay.size > 0) quiet = 0;
+      await Promise.all(workUnderWay);
+      await new Promise(setImmediate);
+      jest.advanceTimersByTime(1);
+    });
+  }
+}
+
+async function render(initialUrl: string) {
+  renderRouter(join(client, "app"), { initialUrl });
+  await settle();
+  const frame = screen.queryByTestId("map-frame");
+  if (!frame) return;
+  fireEvent(frame, "layout", { nativeEvent: { layout: MAP_SIZE } });
+  await settle();
+}
+
+/** Starts the app on its real routes, as someone who chose `near` and signed in earlier. */
+export async function openApp(url: string, { near, session }: { near?: Point; session?: Session } = {}) {
+  if (near) searchAround({ name: "Campus", ...near });
+  if (session) openAccount(session);
+  await render(url);
+}
+
+function forgetMemory() {
+  queryClient.clear();
+  stores.forEach((store) => store.setState(store.getInitialState(), true));
+}
+
+/** Only what the phone has stored is left. */
+export async function restartApp(url: string) {
+  screen.unmount();
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const secrets = [...keychain];
+  forgetMemory();
+  await AsyncStorage.multiSet(stored);
+  secrets.forEach(([key, value]) => keychain.set(key, value));
+  await render(url);
+}
+
+export async function press(name: string | RegExp, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle(1000);
+}
+
+export async function returnToApp() {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([name]) => name === "change");
+  act(() => listeners.forEach(([, listener]) => listener("active")));
+  await settle();
+}
+
+/** Every view that takes a tap, yet is hidden from no screen reader and lacks a role or a label. */
+export function unlabelledControls() {
+  const controls = screen.root.findAll(
+    ({ type: host, props }) => typeof host === "string" && props.onClick && !props["aria-hidden"],
+  );
+  expect(controls.length).toBeGreaterThan(5);
+  return controls
+    .map(({ props }) => ({ role: props.role, label: props.accessibilityLabel }))
+    .filter(({ role, label }) => !role || !label);
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+afterEach(async () => {
+  await Promise.all(workUnderWay);
+  act(forgetMemory);
+  await AsyncStorage.clear();
+  keychain.clear();
+  eraseFiles();
+  Object.assign(network, { isUp: true, requests: [] });
+});
