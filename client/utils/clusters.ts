@@ -8,7 +8,7 @@ export const MAX_MARKERS = 150;
 export const MARKER_POINTS = 44;
 export const NAME_SIZE = { width: 104, height: 16 };
 
-const CLUSTER_RADIUS_POINTS = 48;
+const CLUSTER_RADIUS_POINTS = MARKER_POINTS;
 const OFFSCREEN_MARGINS = [TILE_POINTS / 2, MARKER_POINTS / 2];
 const NAMES_FROM_ZOOM = 14;
 const NAME_CHARACTER_POINTS = 6.5;

@@ -38,12 +38,12 @@ export function HoursPicker({ value, error, onChange }: HoursPickerProps) {
       />
       {value && (
         <>
-          <View className="flex-row flex-wrap gap-x-1.5">
+          <View className="flex-row flex-wrap gap-x-1">
             {WEEKDAYS.map((name, day) => (
               <Chip
                 key={name}
                 role="checkbox"
-                label={name}
+                label={name.slice(0, 2)}
                 aria-label={DAY_NAMES[day]}
                 chosen={value.days.includes(day)}
                 onPress={() =>

@@ -10,7 +10,7 @@ const CLOSEST_MILES = 0.2;
 /** A fresh fix this near the last one does not disturb the map. */
 const DRIFT_MILES = 0.25;
 /** Past this many restaurants, a new search opens on the nearest ones instead of on one big cluster. */
-const RESTAURANTS_IN_FIRST_VIEW = 25;
+const RESTAURANTS_IN_FIRST_VIEW = 20;
 const OFF_CENTRE_POINTS = 80;
 
 function pointsApart(camera: Camera, point: Point): number {

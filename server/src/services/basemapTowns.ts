@@ -3,6 +3,8 @@ import { mapTowns, TILE_PX, type Tile } from "./basemapData";
 const FONT = "system-ui,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 // No common sans-serif averages more than this share of its size per letter.
 const LETTER_WIDTH = 0.66;
+// A search around a town puts a marker on its very point, so close up its name stands above that.
+const RAISED = { fromZoom: 8, px: 32 };
 
 function fontSize(population: number): number {
   if (population >= 500_000) return 14;
@@ -25,7 +27,7 @@ export function townNames({ z, x, y }: Tile): string {
   const tilesAcross = 2 ** z;
   let names = "";
   for (const [townX, townY, population, name, fromZoom] of mapTowns()) {
-    const top = (townY * tilesAcross - y) * TILE_PX;
+    const top = (townY * tilesAcross - y) * TILE_PX - (z >= RAISED.fromZoom ? RAISED.px : 0);
     if (fromZoom > z || !touchesTile(top, TILE_PX)) continue;
     const left = (townX * tilesAcross - x) * TILE_PX;
     const { across, down } = nameReach(name, population);

@@ -30,7 +30,7 @@ function Ring({ map, centre: { lat, lng }, miles, isEdge }: RingProps) {
       weight: isEdge ? 2 : 1,
       opacity: isEdge ? 0.7 : 0.45,
       dashArray: isEdge ? undefined : "4 5",
-      fillOpacity: 0.035,
+      fill: false,
     }).addTo(map);
     return () => void ring.remove();
   }, [map, lat, lng, miles, isEdge]);

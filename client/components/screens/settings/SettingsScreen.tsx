@@ -84,7 +84,7 @@ export function SettingsScreen() {
             <Switch
               aria-label="Notifications"
               value={noticesOn}
-              trackColor={{ true: palette.action }}
+              trackColor={{ false: palette.muted, true: palette.action }}
               onValueChange={(on) => switchNotices(on).catch(showFailure)}
             />
           </View>
