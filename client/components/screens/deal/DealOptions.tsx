@@ -49,7 +49,7 @@ export function DealOptions({ deal }: { deal: Deal }) {
             <MenuRow
               icon="stop-circle-outline"
               label="End deal"
-              disabled={isOffline}
+              disabled={isOffline || user.suspended}
               onPress={() => endDeal(deal)}
             />
           )}
