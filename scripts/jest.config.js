@@ -1,3 +1,3 @@
 const shared = require("../shared/jest.config");
 
-module.exports = { ...shared, displayName: "scripts" };
+module.exports = { ...shared, displayName: "scripts", testMatch: ["**/*.test.ts"] };
