@@ -102,7 +102,6 @@ CREATE TABLE "restaurants" (
 	"words" "tsvector" NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"cell" integer NOT NULL,
 	"address" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"menu_url" text,
@@ -196,7 +195,8 @@ CREATE UNIQUE INDEX "reports_deal_id_reporter_id_index" ON "reports" USING btree
 CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "reports_deal_id_index" ON "reports" USING btree ("deal_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
-CREATE INDEX "restaurants_cell_index" ON "restaurants" USING btree ("cell");--> statement-breakpoint
+CREATE INDEX "restaurants_by_position" ON "restaurants" USING gist (point(lng, lat));--> statement-breakpoint
+CREATE INDEX "restaurants_by_name_length" ON "restaurants" USING btree (length(name),"id");--> statement-breakpoint
 CREATE INDEX "restaurants_words_index" ON "restaurants" USING gin ("words");--> statement-breakpoint
 CREATE UNIQUE INDEX "restaurants_owner_id_index" ON "restaurants" USING btree ("owner_id") WHERE owner_id is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

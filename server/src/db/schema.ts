@@ -86,7 +86,6 @@ export const restaurants = pgTable(
     words: tsvector().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
-    cell: integer().notNull(),
     address: text().notNull(),
     timeZone: text().notNull(),
     menuUrl: text(),
@@ -94,7 +93,8 @@ export const restaurants = pgTable(
     createdAt: instant().notNull(),
   },
   (t) => [
-    index().on(t.cell),
+    index("restaurants_by_position").using("gist", sql`point(lng, lat)`),
+    index("restaurants_by_name_length").on(sql`length(name)`, t.id),
     index().using("gin", t.words),
     uniqueIndex()
       .on(t.ownerId)

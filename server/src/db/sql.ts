@@ -1,12 +1,28 @@
+import { hash } from "node:crypto";
+
 import { type SQL, sql } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
 
 import type { Db } from "./types";
 
-/** The two drivers read bigint and timestamps differently, so select counts as `::int` and times with `isoTime`. */
+const dialect = new PgDialect({ casing: "snake_case" });
+
+/**
+ * Planning costs as much as running, so each connection keeps the statement and its plan. Its text must
+ * therefore not grow with its input: pass a list as one array.
+ * The two drivers read bigint and timestamps differently, so select counts as `::int` and times with `isoTime`.
+ */
 export async function queryRows<Row>(db: Db, statement: SQL): Promise<Row[]> {
-  const { rows } = await db.execute(statement);
-  return rows as Row[];
+  const query = dialect.sqlToQuery(statement);
+  const name = hash("sha1", query.sql);
+  const { rows } = (await db._.session.prepareQuery(query, undefined, name, false).execute()) as {
+    rows: Row[];
+  };
+  return rows;
 }
+
+/** A number of the code's own, written into the statement where a kept plan can see it. */
+export const constant = (value: number) => sql.raw(String(value));
 
 /** The row of a statement that always gives one. */
 export function onlyRow<Row>([row]: Row[]): Row {
@@ -23,6 +39,13 @@ export const integers = (values: number[]) => sql`${sql.param(values)}::int[]`;
 
 export const allOf = (...conditions: (SQL | false | null | undefined)[]) =>
   sql`(${sql.join([sql`true`, ...conditions.filter((condition) => !!condition)], sql` and `)})`;
+
+/**
+ * Tests each row that the rest of the statement reaches. The planner cannot see into it, so it neither
+ * reaches for another index nor guesses how few rows will pass.
+ */
+export const rowByRow = (...conditions: Parameters<typeof allOf>) =>
+  sql`coalesce(${allOf(...conditions)}, false)`;
 
 /** Makes transactions that name the same thing take turns, in every server process. */
 export async function lockName(tx: Db, kind: "email" | "restaurant" | "device", name: string) {

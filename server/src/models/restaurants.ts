@@ -1,7 +1,7 @@
 import tzLookup from "@photostructure/tz-lookup";
 import type { NewRestaurant } from "@student-deals/shared/contracts/deals";
 import type { Restaurant, User } from "@student-deals/shared/contracts/shapes";
-import { boundsAround, METRES_PER_MILE } from "@student-deals/shared/rules/geo";
+import { METRES_PER_MILE } from "@student-deals/shared/rules/geo";
 import { SAME_RESTAURANT_METRES } from "@student-deals/shared/rules/limits";
 import { nameKey } from "@student-deals/shared/rules/text";
 import { and, eq, isNull, sql } from "drizzle-orm";
@@ -12,7 +12,7 @@ import { lockName, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { nearestCity } from "../services/gazetteer";
 import { notFound, Refusal } from "../services/refusal";
-import { cellOf, cellsIn, inCells, milesFrom, withinMiles } from "./finding/geometry";
+import { boxAround, milesFrom, standsIn, withinMiles } from "./finding/geometry";
 import { wordsOf } from "./finding/words";
 import { restaurantRecord } from "./records";
 import { writeAs } from "./transactions";
@@ -34,7 +34,7 @@ export async function findOrAddRestaurant(tx: Db, given: NewRestaurant, now: Dat
   const [match] = await queryRows<{ id: number }>(
     tx,
     sql`select id from restaurants
-      where name_key = ${key} and ${inCells(cellsIn(boundsAround(given, SAME_RESTAURANT_MILES)))}
+      where name_key = ${key} and ${standsIn(boxAround(given, SAME_RESTAURANT_MILES))}
         and ${withinMiles(given, SAME_RESTAURANT_MILES)}
       order by ${milesFrom(given)}, id limit 1`,
   );
@@ -47,7 +47,6 @@ export async function findOrAddRestaurant(tx: Db, given: NewRestaurant, now: Dat
       words: wordsOf(name),
       lat,
       lng,
-      cell: cellOf(given),
       address: address || nearestCity(given),
       timeZone: tzLookup(lat, lng),
       createdAt: now,

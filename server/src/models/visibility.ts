@@ -18,13 +18,18 @@ export function ownsHide({ user, deviceId }: Viewer): SQL {
   return deviceId ? sql`hides.device_id = ${deviceId}` : sql`false`;
 }
 
-export const isHidden = (viewer: Viewer, dealId: SQL) =>
-  sql`exists (select from hides where ${ownsHide(viewer)} and hides.deal_id = ${dealId})`;
+const hiddenDealIds = (viewer: Viewer) => sql`select hides.deal_id from hides where ${ownsHide(viewer)}`;
 
-export const isBlocked = ({ user }: Viewer, posterId: SQL) =>
-  user
-    ? sql`exists (select from blocks where blocker_id = ${user.id} and blocked_id = ${posterId})`
-    : sql`false`;
+const blockedUserIds = ({ user }: Viewer) =>
+  sql`select blocked_id from blocks where ${user ? sql`blocker_id = ${user.id}` : sql`false`}`;
+
+// Written with `in`, the viewer's marks are read once into a hash rather than looked up for each deal.
+export const isHidden = (viewer: Viewer, dealId: SQL) => sql`(${dealId} in (${hiddenDealIds(viewer)}))`;
+export const isBlocked = (viewer: Viewer, posterId: SQL) => sql`(${posterId} in (${blockedUserIds(viewer)}))`;
+
+/** The deals that `isWanted` refuses, found from the viewer's side. */
+export const unwantedDealIds = (viewer: Viewer) =>
+  sql`${hiddenDealIds(viewer)} union all select id from deals where poster_id = any(array(${blockedUserIds(viewer)}))`;
 
 /** Neither hidden by the viewer nor posted by someone they blocked. */
 export function isWanted(viewer: Viewer, dealId: SQL, posterId: SQL): SQL {

@@ -11,12 +11,16 @@ import { newPhotoKey } from "../../services/photoStore";
 import { readAllPages } from "../../testing/client";
 import { startTestServer } from "../../testing/testServer";
 import { deleteDeal, editDeal, endDeal, postDeal } from "../posting";
+import { areRare } from "./words";
 
 // Low enough for this small world to be drawn as areas too.
 jest.mock("@student-deals/shared/rules/limits", () => ({
   ...jest.requireActual("@student-deals/shared/rules/limits"),
   MAX_PINS: 40,
 }));
+
+// Each search is told whether its words count as rare, since both ways must give the same answer.
+jest.mock("./words", () => ({ ...jest.requireActual("./words"), areRare: jest.fn() }));
 
 const SEED = 20300310;
 // Clocks in the United States go forward at 2 AM on this day.
@@ -30,6 +34,7 @@ const SITES = [
   { lat: 78.2, lng: 15.6, spread: [0.3, 1.5] },
   { lat: 89.85, lng: 0, spread: [0.15, 180] },
 ];
+const ANYWHERE = { lat: 0, lng: 0, spread: [90, 180] };
 const WORDS = [
   "taco",
   "Tacos",
@@ -104,6 +109,7 @@ let server;
 let viewers;
 /** What the server should be showing, kept apart from it. */
 const world = [];
+const restaurants = new Map();
 
 async function plant() {
   const { context, clock } = server;
@@ -123,6 +129,7 @@ async function plant() {
     const restaurant = { name: `${names[place]} ${place}`, ...points[place], address: "1 Main St" };
     let { deal } = await postDeal(context, user, { ...content, photoKey, restaurant });
     const id = Number(deal.id);
+    restaurants.set(deal.restaurant.id, deal.restaurant);
     if (fate === "removed") for (const voter of crowd.slice(0, 3)) await voter.vote(deal, "gone").expect(200);
     if (fate === "held") for (const reporter of crowd) await reporter.report(deal).expect(204);
     if (fate === "ended") await endDeal(context, user, id);
@@ -154,17 +161,19 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const search = fc.record({
-  centre: anyPoint,
-  radius: fc.constantFrom(...RADII),
+  centre: fc.oneof({ weight: 9, arbitrary: anyPoint }, { weight: 1, arbitrary: pointAt(ANYWHERE) }),
+  radius: fc.constantFrom(...RADII, "all"),
   categories: maybe(fc.subarray([...DEAL_CATEGORIES], { minLength: 1 })),
-  q: maybe(fc.constantFrom(...SEARCHES)),
+  q: fc.option(fc.constantFrom(...SEARCHES), { nil: undefined, freq: 2 }),
+  isRare: fc.boolean(),
   onNow: fc.boolean(),
   viewerIndex: fc.nat(2),
   now: fc.nat(96).map((halfHours) => DAYLIGHT_SAVING_DAY + halfHours * 30 * MINUTE_MS),
 });
 
 /** Moves the clock to the search's moment, and answers the search by looking at every deal. */
-function scan({ centre, radius, categories, q, onNow, viewerIndex, now }) {
+function scan({ centre, radius, categories, q, isRare, onNow, viewerIndex, now }) {
+  areRare.mockResolvedValue(isRare);
   server.clock.set(new Date(now));
   const { client, hidden, blocked } = viewers[viewerIndex];
   const miles = ({ restaurant }) => milesBetween(roundPoint(centre), restaurant);
@@ -201,7 +210,7 @@ const check = (numRuns, ...property) =>
 
 test("list pages equal a brute-force scan, in both orders", async () => {
   const seen = { laterPages: 0, longSections: 0 };
-  await check(100, search, fc.constantFrom("newest", "nearest"), async (asked, sort) => {
+  await check(150, search, fc.constantFrom("newest", "nearest"), async (asked, sort) => {
     const { client, query, miles, visible } = scan(asked);
     const groups = byRestaurant(visible);
     if (sort === "nearest")
@@ -278,4 +287,19 @@ test("what is left out, and a restaurant's deals, equal a brute-force scan", () 
     expect(deals.map(({ id }) => id)).toEqual(
       anywhere.filter((deal) => deal.restaurant.id === restaurant.id).map(({ id }) => id),
     );
+  }));
+
+test("the restaurants among places equal a brute-force scan, with and without a centre", () =>
+  check(80, search, fc.constantFrom(...SEARCHES), fc.boolean(), async (asked, q, hasCentre) => {
+    const { client, miles } = scan(asked);
+    const rank = (restaurant) => (hasCentre ? miles({ restaurant }) : [...restaurant.name].length);
+    const expected = [...restaurants.values()]
+      .filter(({ name }) => matchesSearch(name, q))
+      .sort((a, b) => rank(a) - rank(b) || a.id - b.id);
+    const { places } = await client.read("/places", {
+      q,
+      kind: "restaurant",
+      ...(hasCentre && asked.centre),
+    });
+    expect(places.map(({ restaurantId }) => restaurantId)).toEqual(expected.slice(0, 8).map(({ id }) => id));
   }));

@@ -18,30 +18,63 @@ const MAX_CELLS = 2000;
 const SLACK_MILES = 1e-9;
 
 const rowOf = (lat: number) => Math.floor((lat + 90) * CELLS_PER_DEGREE);
-const columnOf = (lng: number) => Math.floor((lng + 180) * CELLS_PER_DEGREE);
+const columnOf = (lng: number) => Math.min(COLUMNS - 1, Math.floor((lng + 180) * CELLS_PER_DEGREE));
 
 /** The number of the 0.1° square that holds a point. */
-export const cellOf = ({ lat, lng }: Point) => rowOf(lat) * COLUMNS + (columnOf(lng) % COLUMNS);
-
-/** The cells that a box touches, or null when they are too many to be of use. */
-export function cellsIn({ west, south, east, north }: Bounds): number[] | null {
-  const rows = rowOf(north) - rowOf(south) + 1;
-  const columns = columnOf(east) - columnOf(west) + 1 + (west > east ? COLUMNS : 0);
-  if (rows * columns > MAX_CELLS) return null;
-  return Array.from({ length: rows * columns }, (_, index) => {
-    const row = rowOf(south) + Math.floor(index / columns);
-    return row * COLUMNS + ((columnOf(west) + (index % columns)) % COLUMNS);
-  });
-}
+export const cellOf = ({ lat, lng }: Point) => rowOf(lat) * COLUMNS + columnOf(lng);
 
 export interface Circle extends Point {
   radius: Radius;
 }
 
-export const cellsAround = (circle: Circle) =>
-  circle.radius === "all" ? null : cellsIn(boundsAround(circle, circle.radius + SLACK_MILES));
+const GLOBE: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
-export const inCells = (cells: number[] | null) => (cells ? sql`cell = any(${integers(cells)})` : sql`true`);
+export const boundsOf = (circle: Circle) =>
+  circle.radius === "all" ? GLOBE : boundsAround(circle, circle.radius + SLACK_MILES);
+
+const upTo = (first: number, last: number) =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+/** The cells that a box touches, as runs of consecutive numbers: one for each row, or two at the date line. */
+function stripsIn({ west, south, east, north }: Bounds) {
+  const [from, to] = [columnOf(west), columnOf(east)];
+  const wrapped =
+    from > to + 1 ? [[from, COLUMNS - 1] as const, [0, to] as const] : [[0, COLUMNS - 1] as const];
+  const spans = west > east ? wrapped : [[from, to] as const];
+  return upTo(rowOf(south), rowOf(north)).flatMap((row) =>
+    spans.map(([first, last]) => ({ first: row * COLUMNS + first, last: row * COLUMNS + last })),
+  );
+}
+
+export const countCellsIn = (box: Bounds) =>
+  stripsIn(box).reduce((sum, { first, last }) => sum + last - first + 1, 0);
+
+/** Runs a query once for each strip of a box's cells, and gives all the rows as a table. */
+export function inEachStrip(box: Bounds, query: (inStrip: SQL) => SQL) {
+  const strips = stripsIn(box);
+  return sql`(
+    select found.*
+    from unnest(${integers(strips.map(({ first }) => first))}, ${integers(strips.map(({ last }) => last))})
+      strip(first, last),
+    lateral (${query(sql`cell between strip.first and strip.last`)} offset 0) found)`;
+}
+
+/** The same for each single cell. A box with too many gets one run with no condition. */
+export function inEachCell(box: Bounds, query: (inCell: SQL) => SQL) {
+  if (box === GLOBE || countCellsIn(box) > MAX_CELLS) return sql`(${query(sql`true`)})`;
+  const cells = stripsIn(box).flatMap(({ first, last }) => upTo(first, last));
+  return sql`(
+    select found.* from unnest(${integers(cells)}) nearby(number), lateral (${query(sql`cell = nearby.number`)}) found)`;
+}
+
+/** A PostgreSQL `box`, which cannot wrap: across the date line it takes every longitude. */
+export function boxAround(centre: Point, miles: number) {
+  const { west, south, east, north } = boundsAround(centre, miles + SLACK_MILES);
+  return west > east ? `(-180,${south}),(180,${north})` : `(${west},${south}),(${east},${north})`;
+}
+
+/** For a row of `restaurants`, whose index answers it. */
+export const standsIn = (box: SQL | string) => sql`point(lng, lat) <@ ${box}::box`;
 
 /** The same haversine as `milesBetween`. */
 export const milesFrom = ({ lat, lng }: Point) => sql`(${2 * EARTH_RADIUS_MILES}::float8 * asin(least(1, sqrt(

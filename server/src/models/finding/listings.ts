@@ -4,9 +4,10 @@ import { eq } from "drizzle-orm";
 import { deals, listings, restaurants } from "../../db/schema";
 import { onlyRow } from "../../db/sql";
 import type { Db } from "../../db/types";
+import { cellOf } from "./geometry";
 import { wordsOf } from "./words";
 
-const toMultirange = (hours: Hours) =>
+export const toMultirange = (hours: Hours) =>
   `{${weeklyWindows(hours)
     .map(({ start, end }) => `[${start},${end})`)
     .join()}}`;
@@ -16,7 +17,7 @@ export function listingOf(
   restaurant: typeof restaurants.$inferSelect,
 ): typeof listings.$inferSelect {
   const { restaurantId, posterId, category, createdAt, expiresAt } = deal;
-  const { lat, lng, cell, timeZone } = restaurant;
+  const { lat, lng, timeZone } = restaurant;
   return {
     dealId: deal.id,
     restaurantId,
@@ -26,7 +27,7 @@ export function listingOf(
     expiresAt,
     lat,
     lng,
-    cell,
+    cell: cellOf(restaurant),
     timeZone,
     onMinutes: deal.hours && toMultirange(deal.hours),
     words: wordsOf([deal.title, deal.description, restaurant.name].join("\n")),

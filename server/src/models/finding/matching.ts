@@ -1,10 +1,11 @@
-import type { DealFilters } from "@student-deals/shared/contracts/finding";
+import type { AreaFilters, DealFilters } from "@student-deals/shared/contracts/finding";
 import { MINUTES_PER_DAY } from "@student-deals/shared/rules/hours";
 import { type SQL, sql } from "drizzle-orm";
 
-import { allOf, moment } from "../../db/sql";
+import { allOf, moment, rowByRow } from "../../db/sql";
+import type { Db } from "../../db/types";
 import { isVisible, type Viewer } from "../visibility";
-import { hasWordsStarting } from "./words";
+import { areRare, hasWordsStarting } from "./words";
 
 function isOnAt(now: Date): SQL {
   const wallClock = sql`(${moment(now)} at time zone time_zone)`;
@@ -15,11 +16,33 @@ function isOnAt(now: Date): SQL {
 /** Tests a row of `listings`. */
 export const passesFilters = ({ category, q, onNow }: DealFilters, now: Date) =>
   allOf(
-    !!category?.length && sql`category in ${category}`,
-    q ? hasWordsStarting(q) : null,
+    !!category?.length && sql`category = any(${`{${category.join()}}`}::deal_category[])`,
+    hasWordsStarting(q),
     onNow && isOnAt(now),
   );
 
 /** The listings that the viewer can see and the filters let through, as a table. */
-export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date) =>
-  sql`(select * from listings where ${isVisible(viewer, now)} and ${passesFilters(filters, now)})`;
+export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date, among = sql`listings`) =>
+  sql`(select * from ${among} where ${rowByRow(passesFilters(filters, now), isVisible(viewer, now))})`;
+
+/** Fetched from the index of words, to stand in for `listings`. */
+export const listingsWith = (hasWords: SQL) =>
+  sql`(select * from listings where ${hasWords} offset 0) listings`;
+
+/** What an order has to work with. */
+export interface Matches {
+  /** A table, to be entered by cell, age or restaurant. */
+  all: SQL;
+  /** The same rows, when rare words make them few enough to be fetched at once. */
+  few: SQL | null;
+}
+
+/** Within a radius there are only so many deals to look through, so only a search of everywhere needs `few`. */
+export async function findMatches(db: Db, viewer: Viewer, filters: AreaFilters, now: Date): Promise<Matches> {
+  const hasWords = filters.radius === "all" && hasWordsStarting(filters.q);
+  const isRare = hasWords && (await areRare(db, "listings", hasWords));
+  return {
+    all: matchingListings(viewer, filters, now),
+    few: isRare ? matchingListings(viewer, filters, now, listingsWith(hasWords)) : null,
+  };
+}

@@ -3,20 +3,27 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { queryRows } from "../../db/sql";
-import { milesFrom } from "./geometry";
-import { hasWordsStarting } from "./words";
+import { constant, queryRows, rowByRow } from "../../db/sql";
+import { nearestRestaurants } from "./nearest";
+import { areRare, hasWordsStarting } from "./words";
 
 const MAX_RESTAURANTS = 8;
 
 /** Nearest first; with no point to measure from, the shortest and so the closest names. */
 export async function searchRestaurants({ db }: Context, query: string, near?: Point): Promise<Place[]> {
-  const matches = hasWordsStarting(query);
-  if (!matches) return [];
+  const hasWords = hasWordsStarting(query);
+  if (!hasWords) return [];
+  const isWanted = rowByRow(hasWords);
+  const few = (await areRare(db, "restaurants", hasWords))
+    ? sql`(select * from restaurants where ${hasWords} offset 0)`
+    : null;
+  const found = near
+    ? sql`${nearestRestaurants({ circle: { ...near, radius: "all" }, limit: MAX_RESTAURANTS, isWanted, few })} nearest
+        join restaurants using (id) order by miles, id`
+    : sql`${few ?? sql`restaurants`} named where ${isWanted}
+        order by length(name), id limit ${constant(MAX_RESTAURANTS)}`;
   return queryRows<Place>(
     db,
-    sql`select 'restaurant' as kind, name, lat, lng, id::text as "restaurantId", address
-      from restaurants where ${matches}
-      order by ${near ? milesFrom(near) : sql`length(name)`}, id limit ${MAX_RESTAURANTS}`,
+    sql`select 'restaurant' as kind, name, lat, lng, id::text as "restaurantId", address from ${found}`,
   );
 }

@@ -2,8 +2,13 @@
 import { searchableWords, searchTerms } from "@student-deals/shared/rules/text";
 import { type SQL, sql } from "drizzle-orm";
 
+import { constant, queryRows } from "../../db/sql";
+import type { Db } from "../../db/types";
+
 /** A lexeme holds under 2 KB, and a character takes up to four bytes. */
 const MAX_WORD_LENGTH = 500;
+/** A search is rare when a sample of this many rows holds fewer matches than this. */
+const RARITY = { rows: 2000, matches: 5 };
 
 const quote = (word: string) =>
   `'${Array.from(word).slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
@@ -12,7 +17,20 @@ const quote = (word: string) =>
 export const wordsOf = (text: string) => searchableWords(text).map(quote).join(" ");
 
 /** Tests the column `words`. Null when the query holds nothing to look for. */
-export function hasWordsStarting(query: string): SQL | null {
+export function hasWordsStarting(query = ""): SQL | null {
   const prefixes = searchTerms(query).map((term) => `${quote(term)}:*`);
   return prefixes.length > 0 ? sql`words @@ ${prefixes.join(" & ")}::tsquery` : null;
+}
+
+/**
+ * Rare words are best fetched from their index. Common ones are not, since it would fetch them from the whole
+ * country, while a walk through the wanted order soon meets enough. The planner cannot tell the two apart.
+ */
+export async function areRare(db: Db, table: "listings" | "restaurants", hasWords: SQL) {
+  const matches = await queryRows(
+    db,
+    sql`select from (select words from ${sql.identifier(table)} limit ${constant(RARITY.rows)}) sample
+      where ${hasWords} limit ${constant(RARITY.matches)}`,
+  );
+  return matches.length < RARITY.matches;
 }

@@ -1,0 +1,56 @@
+// The orders of the list. Neither reads much more than the page that it fills.
+import type { SectionOrder } from "@student-deals/shared/contracts/finding";
+import { type SQL, sql } from "drizzle-orm";
+
+import { constant, isoTime, rowByRow } from "../../db/sql";
+import { isSerial } from "../ids";
+import { BY_TIME, type CursorForm, readCursor } from "../paging";
+import { boundsOf, type Circle, inCircle, inEachCell } from "./geometry";
+import type { Matches } from "./matching";
+import { nearestRestaurants } from "./nearest";
+
+const BY_DISTANCE: CursorForm = {
+  isRank: (text) => /^\d{1,5}(\.\d+)?(e-\d\d)?$/.test(text),
+  isTiebreak: isSerial,
+};
+
+/** Gives a page's restaurants as `restaurant_id`, `rank`, `tiebreak` and their `position`. */
+export type Order = (matches: Matches, circle: Circle, cursor: string | undefined, limit: number) => SQL;
+
+/** A restaurant stands where its newest match does, so each cell is read only until it has filled a page. */
+const newestFirst: Order = ({ all, few }, circle, cursor, limit) => {
+  const last = readCursor(cursor, BY_TIME);
+  const isOnPage = last
+    ? sql`(created_at, deal_id) < (${last.rank}::timestamptz, ${last.tiebreak})`
+    : sql`true`;
+  const isNewestHere = sql`not exists (
+    select from ${all} newer where newer.restaurant_id = head.restaurant_id
+      and (newer.created_at, newer.deal_id) > (head.created_at, head.deal_id))`;
+  const heads = (inCell: SQL) => sql`
+    select restaurant_id, created_at, deal_id
+    from (
+      select restaurant_id, created_at, deal_id from ${few ?? all} match
+      where ${inCell} and ${isOnPage} and ${rowByRow(inCircle(circle))}
+      order by created_at desc, deal_id desc offset 0) head
+    where ${rowByRow(isNewestHere)} limit ${constant(limit)}`;
+  return sql`select restaurant_id, ${isoTime(sql`created_at`)} as rank, deal_id::text as tiebreak,
+      row_number() over (order by created_at desc, deal_id desc) as position
+    from (
+      select * from ${inEachCell(boundsOf(circle), heads)} heads
+      order by created_at desc, deal_id desc limit ${constant(limit)}) page`;
+};
+
+const nearestFirst: Order = ({ all, few }, circle, cursor, limit) => {
+  const nearest = nearestRestaurants({
+    circle,
+    limit,
+    last: readCursor(cursor, BY_DISTANCE),
+    isWanted: sql`exists (select from ${all} match where match.restaurant_id = restaurants.id offset 0)`,
+    few: few && sql`(select distinct restaurant_id as id, lat, lng from ${few} match)`,
+  });
+  return sql`select id as restaurant_id, miles::text as rank, id::text as tiebreak,
+      row_number() over (order by miles, id) as position
+    from ${nearest} nearest`;
+};
+
+export const ORDERS: Record<SectionOrder, Order> = { newest: newestFirst, nearest: nearestFirst };
