@@ -4,9 +4,10 @@ import { createJSONStorage, persist, type StateStorage } from "zustand/middlewar
 
 import { onStoredByOtherTab } from "@/services/browser";
 
-const loaders: (() => Promise<void> | void)[] = [];
-
-/** A store that lives on the device. Each has a key of its own, so none can outgrow the others' room. */
+/**
+ * A store that lives on the device, once it is listed in `loadStoredStores`.
+ * Each has a key of its own, so none can outgrow the others' room.
+ */
 export function storedStore<State extends object>(
   name: string,
   initial: State,
@@ -20,12 +21,6 @@ export function storedStore<State extends object>(
       storage: createJSONStorage(() => storage),
     }),
   );
-  loaders.push(() => store.persist.rehydrate());
   onStoredByOtherTab(name, () => void store.persist.rehydrate());
   return store;
-}
-
-/** Nothing may be written before this settles, or it would replace what is stored. */
-export async function loadStoredStores(): Promise<void> {
-  await Promise.all(loaders.map(async (load) => load()));
 }

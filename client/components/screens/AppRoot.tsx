@@ -3,12 +3,12 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { type ErrorBoundaryProps, SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { persistOptions } from "@/hooks/cache/offlineCache";
 import { queryClient } from "@/hooks/cache/queryClient";
 import { useUpkeep } from "@/hooks/useUpkeep";
-import { loadStoredStores } from "@/stores/storedStore";
+import { loadStoredStores } from "@/stores/loadStoredStores";
 
 import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
@@ -19,13 +19,16 @@ import { ToastBar } from "../modals/ToastBar";
 
 void SplashScreen.preventAutoHideAsync();
 
+// On the web a covered screen would lose its layout, and a list its place with it. It hides itself instead.
+const presentation = Platform.OS === "web" ? "transparentModal" : "card";
+
 function RunningApp() {
   useUpkeep();
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <View role="main" className="flex-1">
       <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, presentation }} />
       <ToastBar />
       <QuestionDialog />
       <LevelUpDialog />
