@@ -52,7 +52,7 @@ export function LongList<Item>({
 
   return (
     <FlashList
-      data={items}
+      data={items ?? []}
       keyExtractor={keyOf}
       renderItem={({ item }) => <InColumn>{draw(item)}</InColumn>}
       ListHeaderComponent={<InColumn>{header ?? <View className="h-2" />}</InColumn>}
