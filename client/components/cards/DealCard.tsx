@@ -40,15 +40,17 @@ export const DealCard = memo(function DealCard({
 }: DealCardProps) {
   const isOver = statusAt(deal, now) !== "active";
   const distance = distanceText(centre ?? null, deal.restaurant);
+  // In the order shown, so that voice control matches what is read off the card.
   const spoken = [
     deal.title,
-    deal.restaurant.name,
+    centre !== undefined && deal.restaurant.name,
+    distance?.miles,
     categoryLooks[deal.category].label,
+    ageText(deal.createdAt, now),
     statusText(deal, now).text,
     !isOver && deal.hours && hoursText(deal.hours, deal.restaurant.timeZone, now).text,
     deal.official && "Official",
-    `posted ${ageText(deal.createdAt, now)}`,
-    distance?.miles,
+    centre === undefined && `at ${deal.restaurant.name}`,
   ];
   return (
     <Card testID="deal-card" className={twMerge(isOver && "bg-page")}>
