@@ -1,4 +1,4 @@
-import { isOnAt, weeklyWindows } from "./hours";
+import { isOnAt, weeklyWindows, minuteOfWeek } from "./hours";
 
 test("a window past Saturday midnight wraps to the start of the week", () => {
   expect(weeklyWindows({ days: [6], from: "23:00", to: "01:00" })).toEqual([
@@ -35,3 +35,16 @@ test("hours follow the wall clock when it jumps forward", () => {
 });
 
 test("a deal with no hours is always on", () => expect(isOnAt(null, "UTC", 0)).toBe(true));
+
+test.each([
+  ["Mon 17:05", 17 * 60 + 5],
+  ["Mon, 05:05\u202fPM", 17 * 60 + 5],
+  ["12:05 AM Mon", 5],
+  ["Mon 12:05 PM", 12 * 60 + 5],
+  ["Mon 24:05", 5],
+])("reads the wall clock from a phone that writes it as %s", (shown, minute) => {
+  const format = jest.spyOn(Intl.DateTimeFormat.prototype, "format", "get").mockReturnValue(() => shown);
+  const read = minuteOfWeek(0, "UTC");
+  format.mockRestore();
+  expect(read).toBe(24 * 60 + minute);
+});

@@ -44,7 +44,12 @@ export function minuteOfWeek(nowMs: number, timeZone: string): number {
     });
   wallClocks.set(timeZone, wallClock);
   const shown = wallClock.format(nowMs);
-  return WEEKDAYS.findIndex((day) => shown.startsWith(day)) * MINUTES_PER_DAY + minuteOfDay(shown.slice(-5));
+  // Hermes leaves the pattern to the phone, so neither the order nor the hour cycle is relied on.
+  const [, hour, minute] = /(\d+):(\d+)/.exec(shown) ?? [];
+  const hourOfDay = /[AP]M/.test(shown)
+    ? (Number(hour) % 12) + (shown.includes("PM") ? 12 : 0)
+    : Number(hour) % 24;
+  return WEEKDAYS.findIndex((day) => shown.includes(day)) * MINUTES_PER_DAY + hourOfDay * 60 + Number(minute);
 }
 
 /** A deal with no hours is always on. */
