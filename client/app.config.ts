@@ -2,6 +2,7 @@
 import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 
 import { APP_NAME, APP_SCHEME, palette } from "./config";
 
@@ -16,7 +17,12 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: applicationId, supportsTablet: true },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    // Plain http reaches only a server on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: applicationId,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.band },
@@ -59,4 +65,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications always asks for remote push. Local notices don't need it, and a free Apple team can't sign it.
+export default withEntitlementsPlist(config, (withEntitlements) => {
+  delete withEntitlements.modResults["aps-environment"];
+  return withEntitlements;
+});
