@@ -50,7 +50,8 @@ export const isPin = (point: object): point is Pin => "restaurantId" in point;
 
 /** Gives up the off-screen margin first, then detail, until the markers are few enough. */
 function clustersInView(index: ClusterIndex, camera: Camera, size: Size) {
-  for (let zoom = Math.round(camera.zoom); zoom >= MIN_ZOOM; zoom--) {
+  // A pinch on a phone can go past MAX_ZOOM, where the index would pile up places that share a coordinate.
+  for (let zoom = Math.min(MAX_ZOOM, Math.round(camera.zoom)); zoom >= MIN_ZOOM; zoom--) {
     for (const margin of OFFSCREEN_MARGINS) {
       const clusters = index.getClusters(boxInView(camera, size, margin), zoom);
       if (clusters.length <= MAX_MARKERS) return clusters;

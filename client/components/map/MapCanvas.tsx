@@ -1,22 +1,34 @@
 import { METRES_PER_MILE, type Point, wrapLongitude } from "@student-deals/shared/rules/geo";
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
-import MapView, { Circle, type MapMarkerProps, Marker, type Region } from "react-native-maps";
+import { StyleSheet, View } from "react-native";
+import MapView, { Circle, type MapMarker, type MapMarkerProps, Marker, type Region } from "react-native-maps";
 
 import { palette } from "@/config";
-import { boxInView, type Camera, degreesAcross, type Size, zoomShowing } from "@/utils/camera";
+import {
+  boxInView,
+  type Camera,
+  degreesAcross,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type Size,
+  zoomShowing,
+} from "@/utils/camera";
 import { MARKER_POINTS, NAME_SIZE } from "@/utils/clusters";
 
 import type { CanvasProps } from "./canvasProps";
 import { CentreDot, faceOf, MarkerFace, markerLabel } from "./MarkerFace";
 
 const MOVE_MS = 300;
+const WIDEST_DEGREES = 300;
 // Long enough for the icon font to draw.
 const DRAWN_AFTER_MS = 500;
 
 const coordinateOf = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 
-function regionOf(camera: Camera, size: Size): Region {
+function regionOf(asked: Camera, size: Size): Region {
+  // No region can be wider than the world, which a tablet's width would otherwise ask for.
+  const widest = Math.max(MIN_ZOOM, zoomShowing(WIDEST_DEGREES, size.width));
+  const camera = { ...asked, zoom: Math.min(MAX_ZOOM, Math.max(widest, asked.zoom)) };
   const [, south, , north] = boxInView(camera, size);
   return {
     ...coordinateOf(camera),
@@ -32,13 +44,28 @@ interface StillMarkerProps extends MapMarkerProps {
 }
 
 /** Tracking a custom view redraws it every frame, so it is on only until the present look is drawn. */
-function StillMarker({ look, ...marker }: StillMarkerProps) {
+function StillMarker({ look, children, ...props }: StillMarkerProps) {
+  const marker = useRef<MapMarker>(null);
   const [drawnLook, setDrawnLook] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setDrawnLook(look), DRAWN_AFTER_MS);
     return () => clearTimeout(timer);
   }, [look]);
-  return <Marker {...marker} tracksViewChanges={drawnLook !== look} />;
+  // Android's tracking notices only changes of layout, so a new colour or figure must be asked for.
+  useEffect(() => marker.current?.redraw(), [look, drawnLook]);
+  return (
+    <Marker ref={marker} {...props} tracksViewChanges={drawnLook !== look}>
+      {/* Android sizes the picture by the first native child, so that must hold all of it. */}
+      <View
+        collapsable={false}
+        accessible
+        accessibilityRole={props.accessibilityRole}
+        accessibilityLabel={props.accessibilityLabel}
+      >
+        {children}
+      </View>
+    </Marker>
+  );
 }
 
 export function MapCanvas({ size, destination, markers, selectedKey, search, ...events }: CanvasProps) {
@@ -77,6 +104,7 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
           radius={search.radius * METRES_PER_MILE}
           strokeColor={palette.band}
           strokeWidth={1.5}
+          fillColor="transparent"
         />
       )}
       {search && (
@@ -84,7 +112,7 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
           look={String(search.isDevice)}
           coordinate={coordinateOf(search.centre)}
           anchor={{ x: 0.5, y: 0.5 }}
-          aria-label="Search centre"
+          accessibilityLabel="Search centre"
         >
           <CentreDot isDevice={search.isDevice} />
         </StillMarker>

@@ -17,7 +17,7 @@ export default function MapView({ ref, ...props }) {
 }
 
 export function Marker({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ redraw: () => map.redrawn.push(props.accessibilityLabel) }));
+  useImperativeHandle(ref, () => ({ redraw: () => void map.redrawn.push(props.accessibilityLabel) }));
   return <View testID="marker" {...props} />;
 }
 
