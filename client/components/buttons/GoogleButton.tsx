@@ -1,11 +1,27 @@
-import { useIdTokenAuthRequest } from "expo-auth-session/providers/google";
+import { type AuthRequest, type AuthSessionResult, exchangeCodeAsync } from "expo-auth-session";
+import { discovery, useIdTokenAuthRequest } from "expo-auth-session/providers/google";
 import { maybeCompleteAuthSession } from "expo-web-browser";
-import { useEffect, useEffectEvent } from "react";
+import { useState } from "react";
 
 import { Button } from "../bases/Button";
 
 // On the web, Google's popup comes back to this same screen, which hands its answer to the opener.
 maybeCompleteAuthSession();
+
+/** Null when the user backs out. The web is given the token, and a phone a code to exchange for it. */
+async function idTokenFrom(result: AuthSessionResult, request: AuthRequest): Promise<string | null> {
+  if (result.type === "error") throw new Error("Google refused.");
+  if (result.type !== "success") return null;
+  const { id_token: given, code = "" } = result.params;
+  if (given) return given;
+  const { clientId, redirectUri, codeVerifier = "" } = request;
+  const { idToken } = await exchangeCodeAsync(
+    { clientId, redirectUri, code, extraParams: { code_verifier: codeVerifier } },
+    discovery,
+  );
+  if (!idToken) throw new Error("Google gave no ID token.");
+  return idToken;
+}
 
 interface GoogleButtonProps {
   /** The hook throws without one, so the button is mounted only when there is one. */
@@ -18,18 +34,24 @@ interface GoogleButtonProps {
 }
 
 export function GoogleButton({ clientId, busy, mayStart, onToken, onFailure }: GoogleButtonProps) {
-  const [request, response, prompt] = useIdTokenAuthRequest(
-    { clientId, selectAccount: true },
+  const [isAsking, setAsking] = useState(false);
+  const [request, , prompt] = useIdTokenAuthRequest(
+    // The hook's own exchange never reports a failure.
+    { clientId, selectAccount: true, shouldAutoExchangeCode: false },
     { path: "sign-in" },
   );
 
-  // On phones the token comes with a later response, once the code has been exchanged.
-  const report = useEffectEvent(() => {
-    if (response?.type === "success" && response.params.id_token) onToken(response.params.id_token);
-    if (response?.type === "error")
-      onFailure(new Error("Google sign-in didn't work. Try again, or use an email link."));
-  });
-  useEffect(() => report(), [response]);
+  async function signIn() {
+    if (!request || !mayStart()) return;
+    setAsking(true);
+    try {
+      const idToken = await idTokenFrom(await prompt(), request);
+      if (idToken) onToken(idToken);
+    } catch (cause) {
+      onFailure(new Error("Google sign-in didn't work. Try again, or use an email link.", { cause }));
+    }
+    setAsking(false);
+  }
 
   return (
     <Button
@@ -37,8 +59,8 @@ export function GoogleButton({ clientId, busy, mayStart, onToken, onFailure }: G
       icon="logo-google"
       label="Continue with Google"
       disabled={!request}
-      busy={busy}
-      onPress={() => mayStart() && prompt().catch(onFailure)}
+      busy={busy || isAsking}
+      onPress={signIn}
     />
   );
 }
