@@ -15,7 +15,7 @@ export function MomentInput({ label, mode, value, onChange }: MomentInputProps) 
   if (Platform.OS === "ios") {
     return (
       <DateTimePicker
-        aria-label={label}
+        accessibilityLabel={label}
         mode={mode}
         value={value}
         onValueChange={(_, date) => onChange(date)}
