@@ -15,28 +15,43 @@ const parseForm = promisify(
   multer({ limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 10, fieldSize: 1024 } }).single("photo"),
 );
 
-export async function readJsonBody(request: Request, response: Response): Promise<unknown> {
-  await parseJson(request, response).catch((error: unknown) => {
-    throw fieldsOf(error).status === 413
-      ? new Refusal(413, "too_large", `The request can be at most ${MAX_JSON_KB} KB.`)
-      : badInput(undefined, "The request's body is not valid JSON.");
-  });
-  if (request.body === undefined)
-    throw badInput(undefined, "Send a JSON body, with Content-Type: application/json.");
-  return request.body;
-}
-
+const jsonTooLarge = () => new Refusal(413, "too_large", `The request can be at most ${MAX_JSON_KB} KB.`);
 const photoTooLarge = () =>
   new Refusal(413, "too_large", `The photo can be at most ${PHOTO_LIMITS.bytes / 2 ** 20} MB.`, {
     field: "photo",
   });
 const noPhoto = () => badInput("photo", 'Send one JPEG in the multipart field "photo".');
 
+/** Rejects as soon as the body passes the limit. Both parsers would first read it to its end. */
+const overflow = (request: Request, maxBytes: number, tooLarge: () => Refusal) =>
+  new Promise<never>((_resolve, reject) => {
+    if (Number(request.get("Content-Length")) > maxBytes) reject(tooLarge());
+    let bytes = 0;
+    request.on("data", function count(chunk: Buffer) {
+      bytes += chunk.length;
+      if (bytes <= maxBytes) return;
+      request.off("data", count);
+      reject(tooLarge());
+    });
+  });
+
+export async function readJsonBody(request: Request, response: Response): Promise<unknown> {
+  const parsing = parseJson(request, response).catch((error: unknown) => {
+    throw fieldsOf(error).status === 413
+      ? jsonTooLarge()
+      : badInput(undefined, "The request's body is not valid JSON.");
+  });
+  await Promise.race([parsing, overflow(request, MAX_JSON_KB * 1024, jsonTooLarge)]);
+  if (request.body === undefined)
+    throw badInput(undefined, "Send a JSON body, with Content-Type: application/json.");
+  return request.body;
+}
+
 export async function readPhotoBody(request: Request, response: Response): Promise<Buffer> {
-  if (Number(request.get("Content-Length")) > PHOTO_LIMITS.bytes + FORM_OVERHEAD_BYTES) throw photoTooLarge();
-  await parseForm(request, response).catch((error: unknown) => {
+  const parsing = parseForm(request, response).catch((error: unknown) => {
     throw error instanceof MulterError && error.code === "LIMIT_FILE_SIZE" ? photoTooLarge() : noPhoto();
   });
+  await Promise.race([parsing, overflow(request, PHOTO_LIMITS.bytes + FORM_OVERHEAD_BYTES, photoTooLarge)]);
   if (!request.file) throw noPhoto();
   return request.file.buffer;
 }
