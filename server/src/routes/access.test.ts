@@ -1,5 +1,6 @@
+import { ENDPOINTS } from "@student-deals/shared/contracts/everyEndpoint";
+
 import { blankImage, CAMPUS } from "../testing/client";
-import { ENDPOINTS } from "../testing/endpoints";
 import { startTestServer } from "../testing/testServer";
 
 const CALLERS = ["guest", "poster", "student", "owner", "suspended", "moderator"];
