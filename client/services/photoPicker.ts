@@ -7,15 +7,15 @@ export type PhotoSource = "camera" | "library";
 const QUALITIES = [0.8, 0.6, 0.35];
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
+function unreadable(): never {
+  throw new Error(
+    "That photo's format can't be read here. Most browsers can't open iPhone HEIC photos: choose a JPEG or PNG, or a screenshot of it.",
+  );
+}
+
 /** Always re-encodes, so that the result is an upright JPEG whatever the camera wrote. */
 async function toUploadableJpeg(uri: string): Promise<string> {
-  const original = await ImageManipulator.manipulate(uri)
-    .renderAsync()
-    .catch(() => {
-      throw new Error(
-        "That photo's format can't be read here. Most browsers can't open iPhone HEIC photos: choose a JPEG or PNG, or a screenshot of it.",
-      );
-    });
+  const original = await ImageManipulator.manipulate(uri).renderAsync().catch(unreadable);
   const longSide = original.width >= original.height ? "width" : "height";
   const image =
     original[longSide] > PHOTO_LIMITS.longSidePx
@@ -36,6 +36,7 @@ export async function pickPhoto(source: PhotoSource): Promise<string | null> {
     throw new Error("The camera is switched off for this app. Allow it in Settings, or choose a photo.");
   }
   const launch = source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const picked = (await launch({ mediaTypes: "images" })).assets?.[0];
+  // The picker itself refuses a file whose type the system does not know, as HEIC on Windows and Linux.
+  const picked = (await launch({ mediaTypes: "images" }).catch(unreadable)).assets?.[0];
   return picked ? toUploadableJpeg(picked.uri) : null;
 }

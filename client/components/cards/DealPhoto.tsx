@@ -11,11 +11,13 @@ import { Glyph } from "../bases/Glyph";
 interface DealPhotoProps {
   deal: ListedDeal;
   size?: "thumb";
+  /** Shows all of the photo instead of filling the frame. */
+  isWhole?: boolean;
   className: string;
 }
 
 /** The category's icon stands behind the photo, for while it loads and for when there is none. */
-export function DealPhoto({ deal, size, className }: DealPhotoProps) {
+export function DealPhoto({ deal, size, isWhole = false, className }: DealPhotoProps) {
   const { icon, color } = categoryLooks[deal.category];
   const source = photoSource(deal, size);
   return (
@@ -29,7 +31,7 @@ export function DealPhoto({ deal, size, className }: DealPhotoProps) {
           source={source}
           recyclingKey={deal.photoKey}
           accessibilityLabel={`Photo of ${deal.title}`}
-          contentFit="cover"
+          contentFit={isWhole ? "contain" : "cover"}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -19,7 +19,7 @@ import { Column } from "../../bases/Column";
 import { Words } from "../../bases/Words";
 import { ActionTile } from "../../buttons/ActionTile";
 import { DealFacts } from "../../cards/DealFacts";
-import { DealPhoto } from "../../cards/DealPhoto";
+import { HeroPhoto } from "../../cards/HeroPhoto";
 import { RestaurantHeading } from "../../cards/RestaurantHeading";
 import { DealOptions } from "./DealOptions";
 import { VoteBar } from "./VoteBar";
@@ -38,7 +38,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
   return (
     <>
       <Column className="pt-0">
-        <DealPhoto deal={deal} className="-mx-4 aspect-[16/10] max-h-80" />
+        <HeroPhoto deal={deal} />
         <View className="gap-1.5">
           <Words look="title" level={2} selectable>
             {deal.title}
