@@ -9,7 +9,6 @@ export async function writeServiceWorker(webDir: string) {
   const { warnings } = await generateSW({
     globDirectory: webDir,
     globPatterns: ["**/*"],
-    // The default leaves out node_modules, which is where Expo puts the icon font.
     globIgnores: ["metadata.json"],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     swDest: join(webDir, "sw.js"),

@@ -1,0 +1,73 @@
+import { once } from "node:events";
+import { readFileSync } from "node:fs";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
+
+import { blankImage } from "../../server/src/testing/client";
+import { newStorage, startProcess } from "./support/processes";
+
+const MB = 2 ** 20;
+const FORM_START = '--edge\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
+const BODIES = [
+  { path: "/deals", type: "application/json", start: '{"title":"' },
+  { path: "/photos", type: "multipart/form-data; boundary=edge", start: FORM_START },
+];
+
+/** Sends the start of a body that never ends, so only a server that stops reading can answer. */
+async function sendEndlessBody(url, token, { path, type, start }, length) {
+  const headers = {
+    Authorization: `Bearer ${token}`,
+    "Content-Type": type,
+    ...(length && { "Content-Length": length }),
+  };
+  const sending = request(url + path, { method: "POST", headers, signal: AbortSignal.timeout(30_000) });
+  sending.write(start + "x".repeat(3 * MB));
+  const [response] = await once(sending, "response");
+  const { error } = await json(response);
+  sending.on("error", () => undefined).destroy();
+  return [response.statusCode, error.message];
+}
+
+/** A tiny JPEG whose header claims other dimensions. */
+async function jpegClaiming(side) {
+  const jpeg = await blankImage().jpeg().toBuffer();
+  const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  jpeg.writeUInt16BE(side, frame + 5);
+  jpeg.writeUInt16BE(side, frame + 7);
+  return jpeg;
+}
+
+const peakMemory = ({ child }) =>
+  Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, "utf8"))[1]) * 1024;
+
+test("an oversized body is refused before it has all arrived, with or without a length", async () => {
+  const server = await startProcess(await newStorage());
+  const student = await server.signIn();
+  for (const body of BODIES) {
+    for (const length of [4096 * MB, undefined]) {
+      expect(await sendEndlessBody(server.url, student.token, body, length)).toEqual([
+        413,
+        expect.stringMatching(/at most/),
+      ]);
+    }
+  }
+  await student.postDeal();
+});
+
+test("many huge images at once are refused without being decoded", async () => {
+  const storage = await newStorage();
+  // The very first start has a peak of its own, which would hide this one.
+  await (await startProcess(storage)).stop("SIGTERM");
+  const server = await startProcess(storage);
+  const student = await server.signIn();
+  await student.postDeal();
+  const onLinux = process.platform === "linux";
+  const before = onLinux && peakMemory(server);
+
+  const sides = Array.from({ length: 24 }, (_, index) => 8000 + index * 2500);
+  const answers = await Promise.all(
+    sides.map(async (side) => student.upload(await jpegClaiming(side)).expect(413)),
+  );
+  for (const { body } of answers) expect(body.error.message).toMatch(/megapixels/);
+  if (onLinux) expect(peakMemory(server) - before).toBeLessThan(150 * MB);
+});

@@ -1,0 +1,51 @@
+// Data that a release stored must open whole after every later migration. storedData/make.ts says how it was made.
+import { readdirSync } from "node:fs";
+import { cp, readFile } from "node:fs/promises";
+import { join } from "node:path";
+
+import { PGlite } from "@electric-sql/pglite";
+import pg from "pg";
+
+import { readSettings } from "../../server/src/config";
+import { startServer } from "../../server/src/server";
+import { createClient } from "../../server/src/testing/client";
+import { movableClock } from "../../server/src/testing/clock";
+import { testOnEachDatabase } from "./support/needs";
+import { afterTest, newStorage } from "./support/processes";
+
+const STORED = join(__dirname, "storedData");
+const RELEASES = readdirSync(STORED).filter((name) => /^\d/.test(name));
+
+async function load(sql, { DATA_DIR, DATABASE_URL }) {
+  if (DATABASE_URL) {
+    const client = new pg.Client(DATABASE_URL);
+    await client.connect();
+    await client.query(sql).finally(() => client.end());
+  } else {
+    const embedded = await PGlite.create(join(DATA_DIR, "database"));
+    await embedded.exec(sql).finally(() => embedded.close());
+  }
+}
+
+describe.each(RELEASES)("the data of release %s", (release) => {
+  testOnEachDatabase("gives the same answers, and takes new posts", async (kind) => {
+    const read = (name) => readFile(join(STORED, release, name), "utf8");
+    const { now, moderatorEmail, answers } = JSON.parse(await read("answers.json"));
+    const storage = await newStorage(kind);
+    await load(await read("database.sql"), storage);
+    await cp(join(STORED, release, "photos"), join(storage.DATA_DIR, "photos"), { recursive: true });
+
+    // In this process, because the clock must stand where it stood.
+    const settings = readSettings({ ...storage, PORT: "0", MODERATOR_EMAILS: moderatorEmail });
+    const { url, close } = await startServer(settings, { clock: movableClock(now) });
+    afterTest(close);
+
+    for (const { headers, path, body } of answers) {
+      expect({ path, body: await createClient(url, headers).read(path) }).toMatchObject({ path, body });
+    }
+    const { headers, body } = answers.find(({ path }) => path === "/me/deals");
+    const poster = createClient(url, headers);
+    for (const { photoKey } of body.deals) await poster.get(`/photos/${photoKey}`).expect(200);
+    await poster.postDeal();
+  });
+});
