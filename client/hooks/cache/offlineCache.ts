@@ -33,6 +33,19 @@ function withFirstPages(query: StoredQuery): StoredQuery {
   return { ...query, state: { ...state, status: "success" } };
 }
 
+// The cache is saved after every call, and most answers in it have not changed since the last time.
+const encodings = new WeakMap<object, { queryHash: string; json: string; bytes: number }>();
+
+function encode(query: StoredQuery) {
+  const data = query.state.data as object;
+  const known = encodings.get(data);
+  if (known?.queryHash === query.queryHash) return known;
+  const json = JSON.stringify(withFirstPages(query));
+  const encoding = { queryHash: query.queryHash, json, bytes: new TextEncoder().encode(json).length };
+  encodings.set(data, encoding);
+  return encoding;
+}
+
 /** Keeps the latest answer of each kind, then the second latest of each, and so on while they fit. */
 export function serializeCache(client: PersistedClient): string {
   const latestFirst = [...client.clientState.queries].sort(
@@ -43,18 +56,19 @@ export function serializeCache(client: PersistedClient): string {
       latestFirst
         .filter(({ queryKey }) => queryKey[0] === kind)
         .slice(0, kept)
-        .map((query, rank) => ({ query: withFirstPages(query), rank })),
+        .map((query, rank) => ({ ...encode(query), rank })),
     )
     .sort((a, b) => a.rank - b.rank);
 
   let room = CACHE_BYTES;
-  const queries = ranked.flatMap(({ query }) => {
-    const bytes = new TextEncoder().encode(JSON.stringify(query)).length;
+  const queries = ranked.flatMap(({ json, bytes }) => {
     if (bytes > room) return [];
     room -= bytes;
-    return query;
+    return json;
   });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const { buster, timestamp } = client;
+  const clientState = `{"mutations":[],"queries":[${queries.join(",")}]}`;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${clientState}}`;
 }
 
 const persister = createAsyncStoragePersister({

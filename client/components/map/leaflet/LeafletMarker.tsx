@@ -1,7 +1,6 @@
 import type { Point } from "@student-deals/shared/rules/geo";
-import { divIcon, type Map as LeafletMap, marker as createMarker } from "leaflet";
-import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
-import { createPortal } from "react-dom";
+import { divIcon, type Map as LeafletMap, type Marker, marker as createMarker } from "leaflet";
+import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from "react";
 
 import { MARKER_POINTS } from "@/utils/clusters";
 
@@ -20,36 +19,48 @@ interface LeafletMarkerProps {
   children: ReactNode;
 }
 
-/** Draws React children as a Leaflet marker, so that both maps share one marker face. */
+/**
+ * Draws React children as a Leaflet marker, so that both maps share one marker face. React renders the face
+ * here and Leaflet carries it off: a portal for each would add over a hundred listeners to each.
+ */
 export function LeafletMarker({ map, at: { lat, lng }, label, onPress, children }: LeafletMarkerProps) {
-  const [{ marker, content }] = useState(() => {
-    const html = document.createElement("div");
-    html.className = "pointer-events-none absolute left-1/2 top-0 w-max -translate-x-1/2";
-    html.ariaHidden = "true";
+  const face = useRef<HTMLDivElement>(null);
+  const marker = useRef<Marker>(null);
+  const press = useEffectEvent(() => onPress?.());
+  const create = useEffectEvent((html: HTMLElement) => {
     const interactive = label !== undefined;
-    const icon = divIcon({ html, className: "", iconSize: [MARKER_POINTS, MARKER_POINTS] });
-    const options = {
-      icon,
+    return createMarker([lat, lng], {
+      icon: divIcon({ html, className: "", iconSize: [MARKER_POINTS, MARKER_POINTS] }),
       interactive,
       keyboard: interactive,
       autoPanOnFocus: false,
       zIndexOffset: interactive ? 0 : -9999,
-    };
-    return { marker: createMarker([lat, lng], options), content: html };
+    });
   });
-  const press = useEffectEvent(() => onPress?.());
 
   useLayoutEffect(() => {
-    marker
+    if (!face.current) return;
+    const added = create(face.current)
       .on("click", () => press())
       .on("keypress", ({ originalEvent }) => ["Enter", " "].includes(originalEvent.key) && press())
       .addTo(map);
-    return () => void marker.off("click keypress").remove();
-  }, [map, marker]);
-  useLayoutEffect(() => void marker.setLatLng([lat, lng]), [marker, lat, lng]);
-  useEffect(() => {
-    if (label) marker.getElement()?.setAttribute("aria-label", label);
-  }, [marker, label]);
+    marker.current = added;
+    return () => void added.remove();
+  }, [map]);
+  useLayoutEffect(() => void marker.current?.setLatLng([lat, lng]), [lat, lng]);
+  useLayoutEffect(() => {
+    if (label) marker.current?.getElement()?.setAttribute("aria-label", label);
+  }, [map, label]);
 
-  return createPortal(children, content);
+  return (
+    <div hidden>
+      <div
+        ref={face}
+        aria-hidden
+        className="pointer-events-none absolute left-1/2 top-0 w-max -translate-x-1/2"
+      >
+        {children}
+      </div>
+    </div>
+  );
 }

@@ -1,6 +1,6 @@
 import type { Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { useSearchNearMe } from "@/hooks/device/useLocate";
@@ -36,8 +36,11 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   const afterAnswer = useEffectEvent(() => isCurrent && closeInOn(points));
   useEffect(() => void afterAnswer(), [isCurrent, points]);
 
-  const index = useMemo(() => indexPins(points), [points]);
-  const markers = useMemo(() => markersInView(index, camera, size), [index, camera, size]);
+  // Deferred, so that drawing many markers gives way to the student's next touch.
+  const drawnPoints = useDeferredValue(points);
+  const drawnCamera = useDeferredValue(camera);
+  const index = useMemo(() => indexPins(drawnPoints), [drawnPoints]);
+  const markers = useMemo(() => markersInView(index, drawnCamera, size), [index, drawnCamera, size]);
 
   const [opened, setOpened] = useState<{ key: string; pins: Pin[]; filters: typeof filters }>();
   const selection = opened?.filters === filters ? opened : undefined;
