@@ -6,7 +6,7 @@ import { twMerge } from "tailwind-merge";
 import { Words } from "../bases/Words";
 import { Band } from "./Band";
 
-/** On the web the other tabs stay in the document, where the keyboard could reach them. */
+/** On the web other tabs and covered screens stay in the document, where the keyboard could reach them. */
 export function Surface({ isWhite = false, children }: { isWhite?: boolean; children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
