@@ -1,3 +1,4 @@
+import "@/api/withoutEval";
 import "@/global.css";
 
 export { AppRoot as default, CrashScreen as ErrorBoundary } from "@/components/screens/AppRoot";
