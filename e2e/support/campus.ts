@@ -98,10 +98,12 @@ export function setUpCampus() {
     /** Posts them in order, so the last is the newest. */
     async postDeals(count: number, describe: (number: number) => DealOptions & { title: string }) {
       const posters = await app.server.signInMany(Math.ceil(count / 10));
+      const deals = [];
       for (let index = 0; index < count; index++) {
         const { title, ...options } = describe(index + 1);
-        await postDeal(title, { by: posters[index % posters.length], ...options });
+        deals.push(await postDeal(title, { by: posters[index % posters.length], ...options }));
       }
+      return deals;
     },
 
     async voteGone(deal: { id: string }, voters: number) {

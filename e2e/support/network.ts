@@ -1,16 +1,17 @@
-// Ways in which the line between a phone and the server goes wrong. A call is named like "POST /deals".
+// Ways in which the line between a phone and the server goes wrong. A call is named like "POST /deals"; "*" is any.
 import type { Request, Route } from "playwright-core";
 
 import type { Phone } from "./phone";
 
 const isCall = (request: Request, call: string) =>
-  request.resourceType() === "xhr" && `${request.method()} ${new URL(request.url()).pathname}` === call;
+  request.resourceType() === "xhr" &&
+  ["*", `${request.method()} ${new URL(request.url()).pathname}`].includes(call);
 
 /** Takes over a call, until the returned function is called. */
 export async function intercept({ page }: Phone, call: string, handle: (route: Route) => Promise<unknown>) {
   let isOn = true;
   await page.route(
-    ({ pathname }) => call.endsWith(` ${pathname}`),
+    ({ pathname }) => call === "*" || call.endsWith(` ${pathname}`),
     (route) => (isOn && isCall(route.request(), call) ? handle(route).catch(() => {}) : route.fallback()),
   );
   return () => void (isOn = false);

@@ -1,6 +1,6 @@
 import type { Page } from "playwright-core";
 
-import { eventually } from "./eventually";
+import { eventually, PATIENCE_MS } from "./eventually";
 
 type Name = string | RegExp;
 
@@ -29,6 +29,11 @@ export function phoneShowing(page: Page) {
           .map((row) => row.ariaLabel?.split(", ")[0] ?? `# ${row.textContent}`),
       );
   const markerLabels = () => markers.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel ?? "").sort());
+
+  async function scroll(by: number) {
+    await page.mouse.move(150, 500);
+    await page.mouse.wheel(0, by);
+  }
 
   return {
     page,
@@ -74,18 +79,25 @@ export function phoneShowing(page: Page) {
       await chooser.setFiles({ name, mimeType, buffer });
     },
     /** Drags a map, and rests before letting go so that it does not glide on. */
-    async drag(x: number, y: number, on = map) {
-      const box = (await on.boundingBox())!;
+    async drag(x: number, y: number, rest = () => page.waitForTimeout(80)) {
+      const box = (await map.last().boundingBox())!;
       const from = { x: box.x + box.width / 2 - x / 2, y: box.y + box.height / 2 - y / 2 + 60 };
       await page.mouse.move(from.x, from.y);
       await page.mouse.down();
       await page.mouse.move(from.x + x, from.y + y, { steps: 4 });
-      await page.waitForTimeout(80);
+      await rest();
       await page.mouse.up();
     },
-    async scroll(by: number) {
-      await page.mouse.move(150, 500);
-      await page.mouse.wheel(0, by);
+    scroll,
+    /** Scrolls down until this deal's row is there, and gives every row that went by. */
+    async scrollTo(title: string) {
+      const seen = new Set<string>();
+      await eventually(async () => {
+        for (const row of await rows()) seen.add(row);
+        if (!seen.has(title)) await scroll(500);
+        expect(seen).toContain(title);
+      }, 3 * PATIENCE_MS);
+      return [...seen];
     },
     /** Switches to another app, and back. */
     leaveAndReturn: () =>

@@ -1,0 +1,140 @@
+import axe from "axe-core";
+
+import { type Account, setUpCampus } from "./support/campus";
+import type { Phone } from "./support/phone";
+
+const campus = setUpCampus();
+
+/** What a view is called, how it is reached from the one before, and words that show it has loaded. */
+type Stop = [name: string, go: (phone: Phone) => Promise<unknown>, words: string | RegExp];
+
+const inTurn =
+  (...steps: Stop[1][]) =>
+  async (phone: Phone) => {
+    for (const step of steps) await step(phone);
+  };
+const tap = (name: string | RegExp) => (phone: Phone) => phone.tap(name);
+const answer = (name: string) => (phone: Phone) => phone.answer(name);
+const choose = (name: string) => (phone: Phone) => phone.radio(name).click();
+const type = (label: string, text: string) => (phone: Phone) => phone.field(label).fill(text);
+const tab = (name: Parameters<Phone["openTab"]>[0]) => (phone: Phone) => phone.openTab(name);
+const open = (title: string) => (phone: Phone) => phone.openDeal(title);
+const visit = (path: string) => (phone: Phone) => phone.page.goto(path);
+const back = tap("Back");
+const cancel = answer("Cancel");
+
+const GUEST: Stop[] = [
+  ["welcome", visit("/"), "Use my location"],
+  ["welcome, towns", type("City or ZIP code", "ann arbor"), "Ann Arbor, MI"],
+  ["map", inTurn(tap("Use my location"), (phone) => phone.pin("Taco Spot").waitFor()), "Near me"],
+  ["places on one spot", tap(/^Cluster/), "2 places here"],
+  ["pin card", inTurn(tap("Close"), tap(/^Taco Spot, /)), "Two tacos"],
+  ["list", tab("List"), "Two tacos"],
+  ["deal menu", tap("Options for Two tacos"), "Hide this deal"],
+  ["deal", inTurn(answer("Save to Stash"), open("Two tacos")), "Directions"],
+  ["sign in to block", tap("Block poster"), "Sign in to block"],
+  ["restaurant", inTurn(cancel, tap("All deals at this restaurant")), "Restaurant"],
+  ["stash", inTurn(back, back, tab("Stash")), "Two tacos"],
+  ["empty search", inTurn(tab("List"), type("Search deals or places", "chicago")), /^No deals within/],
+  ["empty map", tab("Map"), /^No deals within/],
+  ["change place", tap(/Change place$/), "Search near"],
+  ["post", inTurn(back, tab("Post")), "Sign in to post a deal"],
+  ["profile", tab("Profile"), "Become a scout"],
+  ["sign in", inTurn(tap("Sign in"), choose("Restaurant"), tap("Email me a link")), /is needed/],
+  ["link sent", inTurn(choose("Student"), type("Email", "a@b.example"), tap("Email me a link")), /^We sent/],
+  ["settings", inTurn(back, tap("Settings")), "Default radius"],
+  ["about", tap("Privacy and posting rules"), "What is stored"],
+  ["bad link", inTurn(visit("/sign-in/link?token=spent"), tap("Finish signing in")), "Get a new link"],
+  ["not found", visit("/nowhere"), "There's no page here"],
+];
+
+const SCOUT: Stop[] = [
+  ["deal", inTurn(visit("/list"), open("Two tacos")), /^Been there/],
+  ["removal question", tap("Gone now"), "Yes, remove it"],
+  ["level reached", answer("Yes, remove it"), "Keep scouting"],
+  ["ended deal", answer("Keep scouting"), /^This deal is over/],
+  ["report", inTurn(back, open("Soup"), tap("Report"), tap("Send report")), "Choose a reason."],
+  ["offer to hide", inTurn(choose("Fake"), tap("Send report")), "Thanks for reporting"],
+  ["hidden deal, with Undo", answer("Hide this deal"), "You hid this deal"],
+  ["block question", inTurn(back, open("Salad"), tap("Block poster")), /They won't be told/],
+  ["post, with errors", inTurn(answer("Block"), tab("Post"), tap("Post deal")), /^Add a photo/],
+  [
+    "post, unfolded",
+    inTurn(
+      type("Restaurant name", "Ann"),
+      tap(/^Add description/),
+      choose("Set days and hours"),
+      choose("Tonight"),
+    ),
+    "Ann Arbor, MI",
+  ],
+  ["pin placer", tap("Place a pin"), "Use this spot"],
+  ["profile", inTurn(cancel, tab("Profile")), /left today/],
+  ["delete question", tap("Delete Mine"), "Delete this deal?"],
+  ["edit", inTurn(cancel, tap("Edit Mine")), "Save changes"],
+  ["points", inTurn(back, tap("Points history")), "+25"],
+  ["hidden deals", inTurn(back, tap("Settings"), tap("Hidden deals")), "Unhide"],
+  ["blocked users", inTurn(back, tap("Blocked users")), "Unblock"],
+  ["delete account", inTurn(back, tap("Delete account")), "Delete my account"],
+  [
+    "offline",
+    inTurn(back, back, tab("List"), ({ device }) => device.setOffline(true), tap("Refresh")),
+    "Offline",
+  ],
+];
+
+const OWNER: Stop[] = [
+  ["post", visit("/post"), "Already posted here."],
+  ["own deal", open("Mine"), "End deal"],
+  ["profile", inTurn(back, tab("Profile")), /left today/],
+  ["settings", tap("Settings"), "Menu link"],
+];
+
+const MODERATOR: Stop[] = [
+  ["reports", visit("/moderation"), "Dismiss"],
+  ["removed deals", inTurn(tap("Suspend poster"), tap("Remove deal"), choose("Removed")), "Restore"],
+  ["suspended users", choose("Suspended"), "Unsuspend"],
+];
+
+async function violations({ page }: Phone) {
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  const results: axe.AxeResults = await page.evaluate(`axe.run({ resultTypes: ["violations"] })`);
+  return results.violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id} in ${html.slice(0, 200)}`),
+  );
+}
+
+const ROLES: { role: string; stops: Stop[]; signIn?: () => Promise<Account> }[] = [
+  { role: "a guest", stops: GUEST },
+  { role: "a scout", stops: SCOUT, signIn: () => campus.server.signIn() },
+  { role: "an owner", stops: OWNER, signIn: () => campus.server.signInOwner({ menuUrl: "diner.example" }) },
+  { role: "a moderator", stops: MODERATOR, signIn: () => campus.server.signInModerator() },
+];
+
+test.each(ROLES)(
+  "axe finds no violation on any screen or dialog of $role",
+  async ({ stops, signIn }) => {
+    const account = await signIn?.();
+    if (account) {
+      await account.postDeal({ title: "Mine", ...(account.user.restaurantId && { restaurant: null }) });
+      // One vote short of a level.
+      await campus.server.query(`update users set points = 95`);
+    }
+    await campus.postDeal("Salad", { at: "Salad Bar", north: -2 });
+    await (
+      await campus.server.signIn()
+    ).report(await campus.postDeal("Soup", { at: "Soup Stop", north: -2 }));
+    const hours = { days: [0, 1, 2, 3, 4, 5, 6], from: "00:00", to: "00:00" };
+    await campus.voteGone(await campus.postDeal("Two tacos", { north: 2, hours }), 2);
+    const phone = await campus.openPhone("about:blank", { as: account, isNew: !account });
+
+    const found: string[] = [];
+    for (const [name, go, words] of stops) {
+      await go(phone);
+      await expect(phone.text(words)).toBeVisible();
+      found.push(...(await violations(phone)).map((violation) => `${name}: ${violation}`));
+    }
+    expect(found).toEqual([]);
+  },
+  240_000,
+);

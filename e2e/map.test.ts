@@ -1,0 +1,140 @@
+import { setUpCampus } from "./support/campus";
+import { eventually } from "./support/eventually";
+import { delayAnswers, failCalls, record } from "./support/network";
+
+const campus = setUpCampus();
+
+test("a cluster zooms in, a pin opens its card, and a cluster that cannot split opens a list", async () => {
+  await campus.postDeal("Two tacos", { north: 2 });
+  await campus.postDeal("Free churro", { north: 2, category: "dessert" });
+  await campus.postDeal("Cheap latte", { at: "Bean Bar", north: 2.1, category: "coffee" });
+  await campus.postDeals(4, (number) => ({ title: `Special ${number}`, at: `Stall ${number}`, north: -2 }));
+  const phone = await campus.openPhone("/");
+  await phone.seesMarkers("Cluster of 3 deals", "Cluster of 4 deals");
+
+  await phone.tap("Cluster of 4 deals");
+  await expect(phone.sheet).toContainText("4 places here");
+  await phone.tap("Stall 2, 1 deal");
+  await phone.seesRows("# Stall 2", "Special 2");
+  await phone.tap("Back to all places here");
+  await phone.tap("Stall 4, 1 deal");
+  await phone.seesRows("# Stall 4", "Special 4");
+  await phone.tap("Close");
+
+  await phone.tap("Cluster of 3 deals");
+  await phone.seesMarkers("Taco Spot, Dessert, 2 deals", "Bean Bar, Coffee, 1 deal");
+  await phone.pin("Taco Spot").click();
+  await phone.seesRows("# Taco Spot", "Free churro", "Two tacos");
+  await expect(phone.sheet).toContainText("2.0 mi");
+  await phone.openDeal("Two tacos");
+  await expect(phone.button("Directions")).toBeVisible();
+  await phone.back();
+  await expect(phone.sheet).toBeVisible();
+});
+
+test("a pan asks once, 500 ms after it ends, with rounded coordinates, and redraws no marker", async () => {
+  await campus.postDeal("Two tacos");
+  const phone = await campus.openPhone("/", { at: { lat: 42.2781234, lng: -83.7386789 }, skipsTime: true });
+  await phone.seesMarkers("Taco Spot, Food, 1 deal");
+  const marker = (await phone.pin("Taco Spot").elementHandle())!;
+  const { clock } = phone.device;
+  await clock.pauseAt((await phone.page.evaluate(() => Date.now())) + 5000);
+  const asked = record(phone, "GET /deals/pins");
+  // Once this has made its round trip, any earlier call has been seen.
+  const flush = () => phone.page.evaluate(() => fetch("/health").then(() => {}));
+
+  await phone.drag(60, 0, () => clock.runFor(100));
+  await clock.runFor(300);
+  await phone.drag(60, 0, () => clock.runFor(100));
+  await clock.runFor(480);
+  await flush();
+  expect(asked).toEqual([]);
+
+  await clock.runFor(60);
+  await eventually(() => expect(asked).toHaveLength(1));
+  await clock.runFor(3000);
+  await flush();
+  expect(asked).toHaveLength(1);
+  expect(Object.fromEntries(asked[0].searchParams)).toMatchObject({
+    lat: "42.278",
+    lng: "-83.739",
+    bbox: expect.stringMatching(/^(-?\d+(\.\d{1,3})?(,|$)){4}$/),
+  });
+  expect(await marker.evaluate((element) => element.isConnected)).toBe(true);
+});
+
+test("old pins stay while new ones load, and a late answer never overwrites a newer one", async () => {
+  await campus.postDeal("Two tacos");
+  const phone = await campus.openPhone("/");
+  await phone.seesMarkers("Taco Spot, Food, 1 deal");
+
+  const late = await delayAnswers(phone, "GET /deals/pins");
+  await phone.tap("Zoom in");
+  await eventually(() => expect(late.held).not.toEqual([]));
+  late.stop();
+  await phone.seesMarkers("Taco Spot, Food, 1 deal");
+
+  await campus.postDeal("Three tacos");
+  await phone.tap("Zoom in");
+  await phone.seesMarkers("Taco Spot, Food, 2 deals");
+  await late.release();
+  await phone.page.evaluate(() => fetch("/health").then(() => new Promise(requestAnimationFrame)));
+  expect(await phone.markerLabels()).toEqual(["Taco Spot, Food, 2 deals"]);
+});
+
+test("a pan keeps the centre, Search this area moves it for both tabs, and Near me brings it back", async () => {
+  await campus.postDeal("Campus tacos");
+  await campus.postDeal("Uptown pie", { at: "Pie Place", north: 8 });
+  const phone = await campus.openPhone("/");
+  await phone.seesMarkers("Taco Spot, Food, 1 deal");
+
+  await phone.drag(0, 230);
+  await expect(phone.button("Search this area")).toBeVisible();
+  await expect(phone.text("Near you")).toBeVisible();
+  await phone.tap("Search this area");
+  await phone.seesMarkers("Pie Place, Food, 1 deal");
+  await phone.openTab("List");
+  await expect(phone.text("Near this area")).toBeVisible();
+  await phone.seesDeals("Uptown pie");
+
+  await phone.openTab("Map");
+  const stopFailing = await failCalls(phone, "GET /deals/pins", 500, "Something broke on our side.");
+  await phone.tap("Near me");
+  await expect(phone.text("Near you")).toBeVisible();
+  await expect(phone.button("Search this area")).toBeHidden();
+  await phone.chip("Food").click();
+  await expect(phone.text("Something broke on our side.")).toBeVisible();
+  stopFailing();
+  await phone.tap("Try again");
+  await phone.seesMarkers("Taco Spot, Food, 1 deal");
+});
+
+test("at most 150 markers are drawn, and they still count every deal", async () => {
+  // Two zooms in on a large screen, each of these would have room for a pin of its own.
+  await campus.postDeals(156, (number) => ({
+    title: `Special ${number}`,
+    at: `Stall ${number}`,
+    north: ((number % 12) - 5.5) * 0.23,
+    east: (Math.floor((number - 1) / 12) - 6) * 0.23,
+  }));
+  const phone = await campus.openPhone("/", { viewport: { width: 1280, height: 1000 } });
+  await expect(phone.markers).toBeVisible();
+  await phone.radio("1 mile").click();
+  await phone.radio("5 miles").click();
+  const census = async () => {
+    const counts = (await phone.markerLabels()).map((label) => Number(/(\d+) deals?$/.exec(label)![1]));
+    return { markers: counts.length, deals: counts.reduce((sum, count) => sum + count, 0) };
+  };
+
+  const asked = record(phone, "GET /deals/pins");
+  for (let step = 0; step < 2; step++) {
+    await eventually(async () => expect((await census()).deals).toBe(156));
+    const before = asked.length;
+    await phone.tap("Zoom in");
+    await eventually(() => expect(asked.length).toBeGreaterThan(before));
+  }
+  const { markers, deals } = await census();
+  expect(deals).toBe(156);
+  expect(markers).toBeGreaterThan(20);
+  expect(markers).toBeLessThanOrEqual(150);
+});
