@@ -34,7 +34,9 @@ export function Blank({ icon, title, message, children }: BlankProps) {
 /** For content that is not here yet: on its way, or failed. */
 export function Waiting({ error, onRetry }: { error?: Error | null; onRetry?: () => unknown }) {
   if (!error)
-    return <ActivityIndicator aria-label="Loading" size="large" color={palette.band} className="py-12" />;
+    return (
+      <ActivityIndicator accessibilityLabel="Loading" size="large" color={palette.band} className="py-12" />
+    );
   return (
     <Blank icon="cloud-offline-outline" title="That didn't load" message={error.message}>
       {onRetry && <Button label="Try again" onPress={onRetry} />}

@@ -42,7 +42,7 @@ export function SearchAreaButton({ onPress }: { onPress: () => void }) {
 export function LoadingDisc() {
   return (
     <View className="rounded-full bg-card p-2" style={shadows.raised}>
-      <ActivityIndicator aria-label="Loading deals" color={palette.band} />
+      <ActivityIndicator accessibilityLabel="Loading deals" color={palette.band} />
     </View>
   );
 }

@@ -82,7 +82,7 @@ export function SettingsScreen() {
               <Words look="note">When a saved deal is about to end, or is gone.</Words>
             </View>
             <Switch
-              aria-label="Notifications"
+              accessibilityLabel="Notifications"
               value={noticesOn}
               trackColor={{ false: palette.muted, true: palette.action }}
               onValueChange={(on) => switchNotices(on).catch(showFailure)}
