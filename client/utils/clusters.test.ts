@@ -61,7 +61,7 @@ test("44 places on one coordinate open as a list, at any zoom", () => {
   const index = indexPins(Array.from({ length: 44 }, (_, id) => pin(id, CENTRE.lat, CENTRE.lng)));
   for (const zoom of [3, 12, MAX_ZOOM, 21]) {
     const [marker] = markersInView(index, { ...CENTRE, zoom }, PHONE);
-    expect(tapOutcome(index, marker, zoom).pins).toHaveLength(44);
+    expect(tapOutcome(marker, zoom).pins).toHaveLength(44);
   }
 });
 
@@ -74,7 +74,7 @@ test("tapping on and on always ends at a restaurant", () => {
       let camera = { ...CENTRE, zoom: 10 };
       for (;;) {
         const [marker] = markersInView(index, camera, PHONE).sort((a, b) => b.count - a.count);
-        const outcome = tapOutcome(index, marker, camera.zoom);
+        const outcome = tapOutcome(marker, camera.zoom);
         if ("pins" in outcome) return expect(total(outcome.pins)).toBe(marker.count);
         expect(outcome.zoom).toBeGreaterThan(camera.zoom);
         camera = { lat: marker.lat, lng: marker.lng, zoom: outcome.zoom };
@@ -87,5 +87,5 @@ test("tapping on and on always ends at a restaurant", () => {
 test("a counted area has no list, so a tap zooms in", () => {
   const index = indexPins([{ ...CENTRE, count: 9000 }]);
   const [marker] = markersInView(index, { ...CENTRE, zoom: 5 }, PHONE);
-  expect(tapOutcome(index, marker, 5)).toEqual({ zoom: 7 });
+  expect(tapOutcome(marker, 5)).toEqual({ zoom: 7 });
 });

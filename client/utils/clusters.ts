@@ -2,13 +2,23 @@ import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import Supercluster from "supercluster";
 
-import { boxInView, type Camera, MAX_ZOOM, MIN_ZOOM, screenOffset, type Size, TILE_POINTS } from "./camera";
+import {
+  type Box,
+  boxInView,
+  type Camera,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  screenOffset,
+  type Size,
+  TILE_POINTS,
+} from "./camera";
 
 export const MAX_MARKERS = 150;
 export const MARKER_POINTS = 44;
 export const NAME_SIZE = { width: 104, height: 16 };
 
-const CLUSTER_RADIUS_POINTS = MARKER_POINTS;
+export const CLUSTER_RADIUS_POINTS = MARKER_POINTS;
+const WHOLE_WORLD: Box = [-180, -90, 180, 90];
 const OFFSCREEN_MARGINS = [TILE_POINTS / 2, MARKER_POINTS / 2];
 const NAMES_FROM_ZOOM = 14;
 const NAME_CHARACTER_POINTS = 6.5;
@@ -20,17 +30,20 @@ export interface MapMarker extends Point {
   count: number;
   /** Set when the marker is a single restaurant. */
   pin?: Pin;
-  clusterId?: number;
+  /** Set when it is a cluster. */
+  members?: () => (Pin | Area)[];
   showsName?: boolean;
 }
 
-export type ClusterIndex = Supercluster<Pin | Area, { count: number }>;
+export const isPin = (point: object): point is Pin => "restaurantId" in point;
 
-/** One point per restaurant rather than per deal: building the index is what costs. */
-export function indexPins(points: (Pin | Area)[]): ClusterIndex {
+/** Gives the markers in a box, at a whole zoom. */
+type ClusterIndex = (zoom: number, box: Box) => MapMarker[];
+
+function clusterAt(zoom: number, points: (Pin | Area)[]) {
   return new Supercluster<Pin | Area, { count: number }>({
-    minZoom: MIN_ZOOM - 1,
-    maxZoom: MAX_ZOOM,
+    minZoom: zoom,
+    maxZoom: zoom,
     radius: CLUSTER_RADIUS_POINTS,
     extent: TILE_POINTS,
     map: ({ count }) => ({ count }),
@@ -46,18 +59,34 @@ export function indexPins(points: (Pin | Area)[]): ClusterIndex {
   );
 }
 
-export const isPin = (point: object): point is Pin => "restaurantId" in point;
+/** Building is what costs, so it takes one point per restaurant, and clusters a zoom only once it is shown. */
+export function indexPins(points: (Pin | Area)[]): ClusterIndex {
+  const byZoom: Partial<Record<number, ReturnType<typeof clusterAt>>> = {};
+  return (zoom, box) => {
+    const clusters = (byZoom[zoom] ??= clusterAt(zoom, points));
+    return clusters.getClusters(box, zoom).map(({ geometry, properties }): MapMarker => {
+      const [lng = 0, lat = 0] = geometry.coordinates;
+      const marker = { key: `${lat.toFixed(6)},${lng.toFixed(6)}`, lat, lng, count: properties.count };
+      if ("cluster_id" in properties) {
+        const members = () =>
+          clusters.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties);
+        return { ...marker, members };
+      }
+      return isPin(properties) ? { ...marker, key: properties.restaurantId, pin: properties } : marker;
+    });
+  };
+}
 
 /** Gives up the off-screen margin first, then detail, until the markers are few enough. */
-function clustersInView(index: ClusterIndex, camera: Camera, size: Size) {
-  // A pinch on a phone can go past MAX_ZOOM, where the index would pile up places that share a coordinate.
+function fewEnoughMarkers(index: ClusterIndex, camera: Camera, size: Size) {
+  // A pinch on a phone can go past MAX_ZOOM.
   for (let zoom = Math.min(MAX_ZOOM, Math.round(camera.zoom)); zoom >= MIN_ZOOM; zoom--) {
     for (const margin of OFFSCREEN_MARGINS) {
-      const clusters = index.getClusters(boxInView(camera, size, margin), zoom);
-      if (clusters.length <= MAX_MARKERS) return clusters;
+      const markers = index(zoom, boxInView(camera, size, margin));
+      if (markers.length <= MAX_MARKERS) return markers;
     }
   }
-  return index.getClusters(boxInView(camera, size), MIN_ZOOM - 1);
+  return index(MIN_ZOOM - 1, boxInView(camera, size));
 }
 
 /** Names the restaurants whose label would cover no marker and no other label. */
@@ -84,28 +113,18 @@ function withNames(markers: MapMarker[], camera: Camera): MapMarker[] {
 }
 
 export function markersInView(index: ClusterIndex, camera: Camera, size: Size): MapMarker[] {
-  const markers = clustersInView(index, camera, size).map(({ geometry, properties }): MapMarker => {
-    const [lng = 0, lat = 0] = geometry.coordinates;
-    const { count } = properties;
-    if (isPin(properties)) return { key: properties.restaurantId, lat, lng, count, pin: properties };
-    const clusterId = "cluster_id" in properties ? properties.cluster_id : undefined;
-    return { key: `${lat.toFixed(6)},${lng.toFixed(6)}`, lat, lng, count, clusterId };
-  });
+  const markers = fewEnoughMarkers(index, camera, size);
   return camera.zoom >= NAMES_FROM_ZOOM ? withNames(markers, camera) : markers;
 }
 
 /** A tap opens a restaurant, zooms into a cluster, or lists a cluster that no zoom would split. */
-export function tapOutcome(
-  index: ClusterIndex,
-  marker: MapMarker,
-  zoom: number,
-): { pins: Pin[] } | { zoom: number } {
+export function tapOutcome(marker: MapMarker, zoom: number): { pins: Pin[] } | { zoom: number } {
   if (marker.pin) return { pins: [marker.pin] };
-  const closer = (target: number) => ({ zoom: Math.min(MAX_ZOOM, Math.max(target, Math.round(zoom) + 1)) });
-  if (marker.clusterId === undefined) return closer(Math.round(zoom) + 2);
-
-  const splitsAt = index.getClusterExpansionZoom(marker.clusterId);
-  if (splitsAt <= MAX_ZOOM && Math.round(zoom) < MAX_ZOOM) return closer(splitsAt);
-  const pins = index.getLeaves(marker.clusterId, Infinity).map(({ properties }) => properties);
-  return { pins: pins.filter(isPin).sort((a, b) => a.name.localeCompare(b.name)) };
+  if (!marker.members) return { zoom: Math.min(MAX_ZOOM, Math.round(zoom) + 2) };
+  const members = marker.members();
+  const index = indexPins(members);
+  for (let closer = Math.round(zoom) + 1; closer <= MAX_ZOOM; closer++) {
+    if (index(closer, WHOLE_WORLD).length > 1) return { zoom: closer };
+  }
+  return { pins: members.filter(isPin).sort((a, b) => a.name.localeCompare(b.name)) };
 }

@@ -47,7 +47,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
 
   function pressMarker(marker: MapMarker) {
     Keyboard.dismiss();
-    const outcome = tapOutcome(index, marker, camera.zoom);
+    const outcome = tapOutcome(marker, camera.zoom);
     if ("zoom" in outcome) {
       setOpened(undefined);
       moveTo({ lat: marker.lat, lng: marker.lng, zoom: outcome.zoom });
