@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_MILES, type Point } from "@student-deals/shared/rules/geo";
+import { MILES_PER_DEGREE, type Point } from "@student-deals/shared/rules/geo";
 import type { BrowserContextOptions } from "playwright-core";
 
 import { CAMPUS, type Client } from "../../server/src/testing/client";
@@ -8,11 +8,9 @@ import { type Phone, phoneShowing } from "./phone";
 
 export type Account = Awaited<ReturnType<TestServer["signIn"]>>;
 
-const DEGREES_PER_MILE = 180 / Math.PI / EARTH_RADIUS_MILES;
-
 export const fromCampus = (milesNorth: number, milesEast = 0): Point => ({
-  lat: CAMPUS.lat + milesNorth * DEGREES_PER_MILE,
-  lng: CAMPUS.lng + (milesEast * DEGREES_PER_MILE) / Math.cos((CAMPUS.lat * Math.PI) / 180),
+  lat: CAMPUS.lat + milesNorth / MILES_PER_DEGREE,
+  lng: CAMPUS.lng + milesEast / MILES_PER_DEGREE / Math.cos((CAMPUS.lat * Math.PI) / 180),
 });
 
 interface DealOptions {

@@ -11,6 +11,7 @@ test("text is tidied before it is measured", () => {
 test.each([
   [undefined, "The title is needed."],
   ["  ab  ", "The title needs at least 3 characters."],
+  ["\u200b\u202e\u200b", "The title needs at least 3 characters."],
   ["x".repeat(11), "The title can have at most 10 characters."],
   ["abc\0", "The title has a control character in it."],
   ["abc\ud83c", "The title has a control character in it."],

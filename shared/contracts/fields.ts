@@ -24,6 +24,9 @@ export const category = z.enum(DEAL_CATEGORIES, `Choose a category: ${DEAL_CATEG
 // PostgreSQL cannot store NUL or half of a surrogate pair, and nobody types the other control codes.
 const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
+// Zero-width spaces and changes of direction, which come along with a paste and can make text look blank or false.
+const INVISIBLE = /[\u200b\u202a-\u202e\u2060\u2066-\u2069]/g;
+
 interface Length {
   min?: number;
   max: number;
@@ -32,7 +35,7 @@ interface Length {
 function typedText(label: string, { min = 0, max }: Length, tidy: (text: string) => string) {
   return z
     .string(`${label} is needed.`)
-    .overwrite((text) => tidy(text).trim().normalize("NFC"))
+    .overwrite((text) => tidy(text.replace(INVISIBLE, "")).trim().normalize("NFC"))
     .min(min, min > 1 ? `${label} needs at least ${min} characters.` : `${label} is needed.`)
     .max(max, `${label} can have at most ${max} characters.`)
     .refine((text) => !UNSTORABLE.test(text), `${label} has a control character in it.`);

@@ -71,7 +71,6 @@ export const errorBody = z.object({
 });
 
 export type User = z.output<typeof user>;
-export type Role = User["role"];
 export type Person = z.output<typeof person>;
 export type Restaurant = z.output<typeof restaurant>;
 export type ListedDeal = z.output<typeof listedDeal>;

@@ -15,6 +15,7 @@ export const RADII = [1, 5, 10, 25, "all"] as const;
 export type Radius = (typeof RADII)[number];
 
 export const EARTH_RADIUS_MILES = 3958.7613;
+export const MILES_PER_DEGREE = (EARTH_RADIUS_MILES * Math.PI) / 180;
 export const METRES_PER_MILE = 1609.344;
 const WALKING_MINUTES_PER_MILE = 20;
 

@@ -7,6 +7,11 @@ test.each([
   ["Straße", "STRASSE"],
   ["ＴＡＣＯ", "taco"],
   ["Пицца", "ПИЦЦА"],
+  ["Taco Bell™", "Taco Bell®"],
+  ["Salt + Pepper", "Salt & Pepper"],
+  ["Joeʼs Bar | Grill", "Joe's Bar Grill"],
+  ["مَطْعَم", "مطعم"],
+  ["פָלָאפֶל", "פלאפל"],
 ])("%s and %s are one name", (first, second) => expect(nameKey(first)).toBe(nameKey(second)));
 
 test.each([
@@ -32,3 +37,13 @@ test.each([
 ])("a search for %j: %s", (query, found) => {
   expect(matchesSearch("Half-price Crêpes, 50% off at Joe’s 寿司", query)).toBe(found);
 });
+
+test.each([
+  ["mac and cheese", "Mac & Cheese"],
+  ["ben & jerry's", "Ben and Jerry's"],
+  ["a and w", "A&W"],
+  ["chickfila", "Chick-fil-A"],
+  ["chick fil a", "Chick-fil-A"],
+  ["wifi", "Free Wi-Fi"],
+  ["ラーメン", "とんこつラーメン半額"],
+])("a search for %j finds %j", (query, text) => expect(matchesSearch(text, query)).toBe(true));

@@ -1,4 +1,4 @@
-// Letters whose stroke or ligature Unicode does not count as an accent, and typographic quotes.
+// Letters whose stroke or ligature Unicode does not count as an accent, typographic quotes and trade marks.
 const PLAIN_FORMS: Record<string, string> = {
   ø: "o",
   đ: "d",
@@ -11,36 +11,42 @@ const PLAIN_FORMS: Record<string, string> = {
   "‘": "'",
   "’": "'",
   ʻ: "'",
+  ʼ: "'",
   "´": "'",
   "`": "'",
   "“": '"',
   "”": '"',
+  "™": "",
+  "℠": "",
+  "®": "",
+  "©": "",
 };
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g");
 
-/** Drops case and accents. Marks that carry meaning, such as Hindi vowel signs, stay. */
+/** Drops case, accents and the optional vowel points of Hebrew and Arabic. Marks such as Hindi's stay. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character] ?? character)
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|\p{Cf}|\ufe0f/gu, "")
+    .replace(/[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]|\p{Cf}|\ufe0f/gu, "")
     .normalize("NFC");
 }
 
 /** Equal for two names that differ only in case, accents, spacing, punctuation or `&`/`and`. */
 export function nameKey(name: string): string {
-  const unspaced = foldText(name).replaceAll("&", "and").replace(/\s/g, "");
-  return unspaced.replace(/\p{P}/gu, "") || unspaced;
+  const unspaced = foldText(name).replace(/[&+]/g, "and").replace(/\s/g, "");
+  return unspaced.replace(/[\p{P}|~]/gu, "") || unspaced;
 }
 
-// Chinese characters are written without spaces, so each one starts a word.
-const WORD_OR_SYMBOL = /(?:(?![\u3400-\u9fff])[\p{L}\p{N}\p{M}])+|\S/gu;
-const SENTENCE_MARK = /^[.,;:!?()/–—-]$/;
+// Chinese and Japanese have no spaces, so each Chinese character starts a word, as does a run of katakana.
+const WORD_OR_SYMBOL = /[\u30a1-\u30fa\u30fc]+|(?:(?![\u30a1-\u30fa\u3400-\u9fff])[\p{L}\p{N}\p{M}])+|\S/gu;
+const HYPHENATED = /\p{L}+(?:-\p{L}+)+/gu;
+const FILLER = /^(?:[.,;:!?()/–—&-]|and)$/;
 
-/** The words that a text can be found by. Each symbol is a word of its own, and "Joe's" is "joes". */
-export function searchableWords(text: string): string[] {
+/** Each symbol is a word of its own, and "Joe's" is "joes". */
+export function wordsIn(text: string): string[] {
   return (
     foldText(text)
       .replace(/([\p{L}\p{N}])'(?=\p{L})/gu, "$1")
@@ -48,11 +54,17 @@ export function searchableWords(text: string): string[] {
   );
 }
 
+/** The words that a text can be found by. "Wi-Fi" is also "wifi". */
+export function searchableWords(text: string): string[] {
+  const joined = text.match(HYPHENATED)?.join(" ").replaceAll("-", "") ?? "";
+  return wordsIn(`${text} ${joined}`);
+}
+
 /** What a search asks for: a deal matches when each term starts one of its searchable words. */
 export function searchTerms(query: string): string[] {
   // The apostrophe of a half-typed "Joe's" is not a term.
-  const words = [...new Set(searchableWords(query.replace(/(\p{L})['’]$/u, "$1")))];
-  const meaningful = words.filter((word) => !SENTENCE_MARK.test(word));
+  const words = [...new Set(wordsIn(query.replace(/(\p{L})['’]$/u, "$1")))];
+  const meaningful = words.filter((word) => !FILLER.test(word));
   return meaningful.length > 0 ? meaningful : words;
 }
 

@@ -13,7 +13,10 @@ describe("searchTowns", () => {
     ["  ANN   arbor, michigan ", "Ann Arbor, MI"],
     ["ann arbor, mich", "Ann Arbor, MI"],
     ["ann ar", "Ann Arbor, MI"],
-    ["Ann Arbor, MI 48104, USA", "Ann Arbor, MI"],
+    ["Ann Arbor, MI 481", "Ann Arbor, MI"],
+    ["Ann Arbor, MI, USA", "Ann Arbor, MI"],
+    ["MI 48104", "48104 Ann Arbor, MI"],
+    ["12345 Main St, Ann Arbor, MI 48104-1234, USA", "48104 Ann Arbor, MI"],
     ["new york", "New York, NY"],
     ["new york new york", "New York, NY"],
     ["nyc", "New York, NY"],
@@ -85,11 +88,10 @@ describe("searchTowns", () => {
     expect(names("springfield", { lat: 44.05, lng: -123.08 })[0]).toBe("Springfield, OR");
   });
 
-  test("cities abroad follow American ones, and are never crowded out", () => {
-    expect(names("toronto")[0]).toBe("Toronto, OH");
-    expect(names("toronto")).toContain("Toronto, Canada");
-    expect(names("paris")).toHaveLength(8);
-    expect(names("paris").at(-1)).toBe("Paris, France");
+  test("only the largest cities abroad come before American ones, and the rest are never crowded out", () => {
+    expect(names("toronto").slice(0, 2)).toEqual(["Toronto, Canada", "Toronto, OH"]);
+    expect(names("oxford")).toHaveLength(8);
+    expect(names("oxford").at(-1)).toBe("Oxford, United Kingdom");
   });
 });
 
@@ -97,6 +99,9 @@ describe("nearestCity", () => {
   test.each([
     [42.278, -83.738, "Ann Arbor, MI"],
     [37.795, -122.407, "San Francisco, CA"],
+    [40.758, -73.9855, "New York, NY"],
+    [34.0689, -118.4452, "Los Angeles, CA"],
+    [38.9076, -77.0723, "Washington, DC"],
     [38.9, -77.036, "Washington, DC"],
     [43.7, -79.41, "Toronto, Canada"],
     [-33.87, 151.21, "Sydney, Australia"],

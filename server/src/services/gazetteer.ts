@@ -1,15 +1,16 @@
 import type { Place } from "@student-deals/shared/contracts/finding";
-import { EARTH_RADIUS_MILES, milesBetween, type Point } from "@student-deals/shared/rules/geo";
+import { MILES_PER_DEGREE, milesBetween, type Point } from "@student-deals/shared/rules/geo";
 
 import { gazetteer, zipIndex, type NameIndex, type Region, type Town } from "./gazetteerData";
 import { placeKeys, placeWords } from "./gazetteerKeys";
 
 const MAX_RESULTS = 8;
 const NEARBY_MILES = 50;
-const MILES_PER_DEGREE = (EARTH_RADIUS_MILES * Math.PI) / 180;
+/** A city abroad of this size ranks with its American namesakes. */
+const WORLD_CITY = 1_000_000;
 
-// "479", "47907-2040", or a result's own name: "47907 West Lafayette, IN".
-const ZIP_QUERY = /^(\d{1,4}$|\d{5})/;
+// "479", "47907-2040", a result's own name ("47907 West Lafayette, IN"), or the end of an address.
+const ZIP_QUERY = /^(?:\d{1,4}$|.* (\d{5})(?: \d{4})?(?: usa?| united states.*)?$|\d{5})/;
 // What follows the state in a pasted address.
 const ADDRESS_TAIL = /( \d{1,5}( \d{1,4})?)?( usa?| united states( of america)?)?$/;
 
@@ -25,23 +26,31 @@ interface Match {
 /** Cities, or ZIP codes for digits. Of towns with the very name typed, those close to `near` come first. */
 export function searchTowns(query: string, near?: Point): Place[] {
   const text = placeWords(query).join(" ");
-  const zip = ZIP_QUERY.exec(text)?.[0];
+  const [whole, zip = whole] = ZIP_QUERY.exec(text) ?? [];
   if (zip) return searchZips(zip);
   const words = placeWords(text.replace(ADDRESS_TAIL, ""));
   return bestTowns(findMatches(words, near)).map((town) => place("city", fullName(town), town));
 }
 
-/** "Ann Arbor, MI" or "Toronto, Canada": the town whose centre is closest. */
+/**
+ * "Ann Arbor, MI" or "Toronto, Canada": the town with the closest centre or ZIP code. By centres alone,
+ * Times Square would be in New Jersey.
+ */
 export function nearestCity(point: Point): string {
-  let nearest: Town | undefined;
-  let nearestMiles = Infinity;
-  for (const town of gazetteer().towns) {
-    if (town.isMinor || Math.abs(town.lat - point.lat) * MILES_PER_DEGREE >= nearestMiles) continue;
-    const miles = milesBetween(point, town);
-    if (miles < nearestMiles) [nearest, nearestMiles] = [town, miles];
-  }
-  if (!nearest) throw new RangeError("The point is not on Earth.");
-  return fullName(nearest);
+  let nearest = { miles: Infinity, name: "" };
+  const consider = (lat: number, lng: number, name: () => string) => {
+    if (Math.abs(lat - point.lat) * MILES_PER_DEGREE >= nearest.miles) return;
+    const miles = milesBetween(point, { lat, lng });
+    if (miles < nearest.miles) nearest = { miles, name: name() };
+  };
+  for (const town of gazetteer().towns) if (!town.isMinor) consider(town.lat, town.lng, () => fullName(town));
+  const { names, coordinates } = zipIndex();
+  names.forEach((name, index) =>
+    consider(coordinates[2 * index] ?? NaN, coordinates[2 * index + 1] ?? NaN, () =>
+      name.replace(/^\d+ /, ""),
+    ),
+  );
+  return nearest.name;
 }
 
 function searchZips(digits: string): Place[] {
@@ -69,7 +78,8 @@ function findMatches(words: string[], near?: Point): Match[] {
       let fit: number = index === wholeNames ? FIT.startOfName : FIT.laterWord;
       if (isWhole)
         fit = near && milesBetween(near, town) <= NEARBY_MILES ? FIT.nearbyNamesake : FIT.wholeName;
-      matches.push({ town, rank: region.isUs ? fit : ABROAD + fit });
+      const isWellKnown = region.isUs || (isWhole && town.population >= WORLD_CITY);
+      matches.push({ town, rank: isWellKnown ? fit : ABROAD + fit });
     }
   }
 
@@ -93,7 +103,7 @@ const byRankThenSize = (a: Match, b: Match) => a.rank - b.rank || b.town.populat
 
 function bestTowns(matches: Match[]): Town[] {
   const best = topMatches(matches).map(({ town }) => town);
-  // Eight small American namesakes must not crowd Paris or London out altogether.
+  // Eight small American namesakes must not crowd Oxford or Manchester out altogether.
   const [abroad] = topMatches(matches.filter(({ rank }) => rank >= ABROAD && rank <= ABROAD + FIT.wholeName));
   if (abroad && best.every((town) => town.population < abroad.town.population)) {
     best[MAX_RESULTS - 1] = abroad.town;

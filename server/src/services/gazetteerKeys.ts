@@ -1,4 +1,4 @@
-import { searchableWords } from "@student-deals/shared/rules/text";
+import { wordsIn } from "@student-deals/shared/rules/text";
 
 const SPELLED_OUT = new Map([
   ["st", "saint"],
@@ -14,8 +14,7 @@ const SPELLED_OUT = new Map([
 ]);
 
 /** The words of a place name, without case, accents or punctuation. */
-export const placeWords = (text: string) =>
-  searchableWords(text).filter((word) => /[\p{L}\p{N}]/u.test(word));
+export const placeWords = (text: string) => wordsIn(text).filter((word) => /[\p{L}\p{N}]/u.test(word));
 
 /** The keys of a name: as written, and spelled out. Keys have no spaces, so "La Crosse" is "LaCrosse". */
 export function placeKeys(words: string[]): string[] {
