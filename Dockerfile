@@ -17,6 +17,8 @@ COPY --from=build /app/server/migrations server/migrations
 COPY --from=build /app/dist dist
 RUN install -d -o node -g node /data /data/photos
 USER node
+# As sharp advises: glibc would otherwise keep a decoded photo's memory for each thread.
+ENV MALLOC_ARENA_MAX=2
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATA_DIR=/data
 VOLUME /data
 EXPOSE 3000

@@ -54,20 +54,34 @@ test("an oversized body is refused before it has all arrived, with or without a 
   await student.postDeal();
 });
 
-test("many huge images at once are refused without being decoded", async () => {
+/** A server set up as in production, and how far its peak memory has risen since. Only Linux tells the peak. */
+async function watchedServer() {
   const storage = await newStorage();
-  // The very first start has a peak of its own, which would hide this one.
+  // The very first start has a peak of its own, which would hide later ones.
   await (await startProcess(storage)).stop("SIGTERM");
-  const server = await startProcess(storage);
+  const server = await startProcess({ ...storage, MALLOC_ARENA_MAX: "2" });
   const student = await server.signIn();
   await student.postDeal();
-  const onLinux = process.platform === "linux";
-  const before = onLinux && peakMemory(server);
+  const peak = () => (process.platform === "linux" ? peakMemory(server) : 0);
+  const before = peak();
+  return { student, rise: () => peak() - before };
+}
 
+test("many huge images at once are refused without being decoded", async () => {
+  const { student, rise } = await watchedServer();
   const sides = Array.from({ length: 24 }, (_, index) => 8000 + index * 2500);
   const answers = await Promise.all(
     sides.map(async (side) => student.upload(await jpegClaiming(side)).expect(413)),
   );
   for (const { body } of answers) expect(body.error.message).toMatch(/megapixels/);
-  if (onLinux) expect(peakMemory(server) - before).toBeLessThan(150 * MB);
+  expect(rise()).toBeLessThan(150 * MB);
+});
+
+test("many of the costliest images that are allowed, all at once, keep memory capped", async () => {
+  const { student, rise } = await watchedServer();
+  const jpeg = await blankImage(4000, 2000)
+    .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+    .toBuffer();
+  await Promise.all(Array.from({ length: 20 }, () => student.upload(jpeg).expect(201)));
+  expect(rise()).toBeLessThan(300 * MB);
 });

@@ -12,25 +12,29 @@ const PREAMBLE = `#!/usr/bin/env node
 import { createRequire as createBundleRequire } from "node:module";
 const require = createBundleRequire(import.meta.url);`;
 
+export async function bundleServer(entry: string, outfile: string) {
+  const { build } = await import("esbuild");
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: [entry],
+    outfile,
+    bundle: true,
+    platform: "node",
+    format: "esm",
+    target: "node20",
+    banner: { js: PREAMBLE },
+    // These carry native code or WebAssembly, so they are installed beside the bundle.
+    external: Object.keys(manifest.dependencies),
+  });
+}
+
 export const server: BuildStep = {
   name: "server",
   inputs: ["server/src/**", "package.json"],
   output,
   async make() {
-    const { build } = await import("esbuild");
     const aside = join(WORK_DIR, "server.mjs");
-    await build({
-      absWorkingDir: ROOT,
-      entryPoints: ["server/src/main.ts"],
-      outfile: aside,
-      bundle: true,
-      platform: "node",
-      format: "esm",
-      target: "node20",
-      banner: { js: PREAMBLE },
-      // These carry native code or WebAssembly, so they are installed beside the bundle.
-      external: Object.keys(manifest.dependencies),
-    });
+    await bundleServer("server/src/main.ts", aside);
     await chmod(aside, 0o755);
     await rename(aside, output);
   },

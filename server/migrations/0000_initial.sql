@@ -27,6 +27,8 @@ CREATE TABLE "deals" (
 	"removed_by" text,
 	"removed_at" timestamp (3) with time zone,
 	"held" boolean DEFAULT false NOT NULL,
+	"gone_count" smallint DEFAULT 0 NOT NULL,
+	"last_confirmed_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"edited_at" timestamp (3) with time zone
 );
@@ -104,6 +106,8 @@ CREATE TABLE "restaurants" (
 	"lng" double precision NOT NULL,
 	"address" text NOT NULL,
 	"time_zone" text NOT NULL,
+	"suggested" boolean DEFAULT true NOT NULL,
+	"owner_address" text,
 	"menu_url" text,
 	"owner_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -121,12 +125,6 @@ CREATE TABLE "sign_in_links" (
 	"sign_up" json NOT NULL,
 	"spent" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "tallies" (
-	"deal_id" integer PRIMARY KEY NOT NULL,
-	"gone_count" smallint DEFAULT 0 NOT NULL,
-	"last_confirmed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "uploads" (
@@ -173,7 +171,6 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_deal_id_deals_id_fk" FOREIGN KEY (
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "restaurants" ADD CONSTRAINT "restaurants_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tallies" ADD CONSTRAINT "tallies_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

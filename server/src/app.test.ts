@@ -53,6 +53,10 @@ test("the page may run on plain http and load the operator's tiles, and other or
   });
 });
 
+test("a mistyped route of the API is a 404, not the app's page", async () => {
+  await server.guest.get("/deals/1/nope").accept("*/*").expect(404);
+});
+
 test("malformed requests are 4xx", async () => {
   const post = (body) => server.guest.post("/auth/email-link/verify").type("json").send(body);
   for (const body of ["{", "[]", "null", '{"token": {"a": 1}}', ""]) await post(body).expect(400);

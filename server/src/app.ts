@@ -11,6 +11,6 @@ import { apiRoutes } from "./routes";
 export function createApp(context: Context): Express {
   return express()
     .set("trust proxy", context.settings.trustProxy)
-    .use(browserPolicies(context), limitByAddress(context, "requests"), compression())
-    .use(apiRoutes(context), webApp(context.webDir), noSuchRoute, answerErrors(context));
+    .use(browserPolicies(context), limitByAddress(context, "requests"))
+    .use(apiRoutes(context), compression(), webApp(context.webDir), noSuchRoute, answerErrors(context));
 }

@@ -1,3 +1,4 @@
+import { METRES_PER_MILE } from "./geo";
 import { DAY_MS, MINUTE_MS } from "./time";
 
 /** How many of each a user may make in any 24 hours. */
@@ -24,7 +25,7 @@ export const PAGE_SIZES = { sections: 20, dealsPerSection: 10, items: 50, lookup
 /** Past this many restaurants the map gets counted areas. */
 export const MAX_PINS = 5000;
 
-export const SAME_RESTAURANT_METRES = 100;
+export const SAME_RESTAURANT_MILES = 100 / METRES_PER_MILE;
 
 export const SIGN_IN_LINK = { lifetimeMs: 15 * MINUTE_MS, perLifetime: 5 } as const;
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;

@@ -88,6 +88,10 @@ export const restaurants = pgTable(
     lng: doublePrecision().notNull(),
     address: text().notNull(),
     timeZone: text().notNull(),
+    /** False once a moderator removes its last deal, until it has another. */
+    suggested: boolean().notNull().default(true),
+    /** What the owner gave. Both are shown only while the owner is in good standing. */
+    ownerAddress: text(),
     menuUrl: text(),
     ownerId: uuid().references(() => users.id),
     createdAt: instant().notNull(),
@@ -121,6 +125,8 @@ export const deals = pgTable(
     removedBy: text({ enum: ["votes", "moderator"] }),
     removedAt: instant(),
     held: boolean().notNull().default(false),
+    goneCount: smallint().notNull().default(0),
+    lastConfirmedAt: instant().notNull(),
     createdAt: instant().notNull(),
     editedAt: instant(),
   },
@@ -176,13 +182,6 @@ export const listings = pgTable(
     index().using("gin", t.words),
   ],
 );
-
-/** What votes keep changing, kept apart so that they leave the rows above alone. */
-export const tallies = pgTable("tallies", {
-  dealId: dealReference().primaryKey(),
-  goneCount: smallint().notNull().default(0),
-  lastConfirmedAt: instant().notNull(),
-});
 
 /** Each user's one standing vote on a deal. */
 export const votes = pgTable(

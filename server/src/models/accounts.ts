@@ -98,7 +98,10 @@ export async function deleteAccount(context: Context, { id, email }: User) {
     );
 
     await tx.update(reports).set({ reporterId: null, note: null }).where(eq(reports.reporterId, id));
-    await tx.update(restaurants).set({ ownerId: null, menuUrl: null }).where(eq(restaurants.ownerId, id));
+    await tx
+      .update(restaurants)
+      .set({ ownerId: null, ownerAddress: null, menuUrl: null })
+      .where(eq(restaurants.ownerId, id));
     await tx.delete(signInLinks).where(eq(signInLinks.email, email));
     // The rest of the user's rows follow by cascade.
     await tx.delete(users).where(eq(users.id, id));

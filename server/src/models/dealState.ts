@@ -4,9 +4,13 @@ import { eq } from "drizzle-orm";
 import { deals } from "../db/schema";
 import type { Db } from "../db/types";
 import { relist } from "./finding/listings";
-import type { DealRow } from "./transactions";
 
-export const statusOf = ({ removedBy, expiresAt }: DealRow, now: Date) =>
+interface Fate {
+  removedBy: string | null;
+  expiresAt: Date | string | null;
+}
+
+export const statusOf = ({ removedBy, expiresAt }: Fate, now: Date) =>
   statusAt({ status: removedBy ? "removed" : "active", expiresAt }, now.getTime());
 
 /** The only way that a locked deal changes, so that its listing cannot fall behind. */

@@ -34,7 +34,8 @@ async function mark(tx: Db, kind: Kind, { user, deviceId }: Viewer, condition: S
 export function markDeal(context: Context, kind: Kind, viewer: Viewer, dealId: number) {
   const work = async (tx: Db, now: Date) => {
     if (viewer.deviceId) await lockName(tx, "device", viewer.deviceId);
-    const found = await mark(tx, kind, viewer, sql`deals.id = ${dealId} and ${isReadable(viewer)}`, now);
+    // A held deal too: it may have been held since it was seen, even by this viewer's report.
+    const found = await mark(tx, kind, viewer, sql`deals.id = ${dealId}`, now);
     if (found === 0) throw notFound("deal");
   };
   return viewer.user ? writeAs(context, viewer.user, work) : write(context, work);

@@ -50,6 +50,8 @@ test("five people hold a deal, one cannot, and a dismissal frees it", async () =
   expect(await statusesAt(`/photos/${deal.photoKey}?size=thumb`)).toEqual([404, 404, 200, 200]);
   await students[0].vote(deal, "still").expect(404);
   await students[0].delete(`/deals/${deal.id}`).expect(404);
+  await students[0].put(`/favorites/${deal.id}`).expect(204);
+  await students[4].post("/hides", { dealId: deal.id }).expect(204);
   for (const path of ["/favorites", `/deals/lookup?ids=${deal.id}`])
     expect((await students[0].read(path)).deals).toEqual([]);
   expect((await poster.patch(`/deals/${deal.id}`, { title: "Edited" }).expect(200)).body.deal.held).toBe(
@@ -120,4 +122,31 @@ test("the settings decide who moderates, on each request", async () => {
   server.context.settings.moderatorEmails = [poster.user.email];
   await moderator.get("/moderation/reports").expect(403);
   expect((await poster.read("/me")).user.role).toBe("moderator");
+});
+
+test("a restaurant whose last deal a moderator removed is not suggested until it has one again", async () => {
+  const restaurant = { name: "Rude Name", ...CAMPUS };
+  const suggestions = async () => (await server.guest.read("/places", { q: "rude name" })).places.length;
+  const posted = [await poster.postDeal({ restaurant }), await poster.postDeal({ restaurant })];
+  for (const [index, offensive] of posted.entries()) {
+    await students[0].report(offensive).expect(204);
+    await act((await queue())[0], "remove").expect(204);
+    expect(await suggestions()).toBe(1 - index);
+  }
+  await moderator.post(`/moderation/deals/${posted[0].id}/restore`).expect(204);
+  expect(await suggestions()).toBe(1);
+});
+
+test("the address from a claim shows only while its owner is in good standing", async () => {
+  const { id } = await poster.postDeal({
+    restaurant: { name: "Taco Spot", ...CAMPUS, address: "1 Main St" },
+  });
+  const addresses = async () => [
+    (await server.guest.read(`/deals/${id}`)).deal.restaurant.address,
+    (await server.guest.read("/places", { q: "taco spot" })).places[0].address,
+  ];
+  const claimant = await server.signInOwner({ name: "Taco Spot", address: "Closed" });
+  expect(await addresses()).toEqual(["Closed", "Closed"]);
+  await server.suspend(claimant.id);
+  expect(await addresses()).toEqual(["1 Main St", "1 Main St"]);
 });

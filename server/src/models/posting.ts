@@ -5,7 +5,7 @@ import { POINTS } from "@student-deals/shared/rules/points";
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { deals, tallies } from "../db/schema";
+import { deals } from "../db/schema";
 import { onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
 import { badInput, Refusal } from "../services/refusal";
@@ -78,10 +78,10 @@ export function postDeal(context: Context, user: User, draft: NewDeal, idempoten
         restaurantId,
         posterId: user.id,
         official: user.role === "restaurant",
+        lastConfirmedAt: now,
         createdAt: now,
       };
       const { dealId } = onlyRow(await tx.insert(deals).values(row).returning({ dealId: deals.id }));
-      await tx.insert(tallies).values({ dealId, lastConfirmedAt: now });
       await relist(tx, dealId);
       const points = await addPoints(tx, {
         userId: user.id,

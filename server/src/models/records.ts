@@ -1,68 +1,86 @@
-// How deals and restaurants leave the database: SQL gathers each into one JSON value.
+// How deals and restaurants leave the database.
 import type { Deal, ListedDeal, Restaurant, User } from "@student-deals/shared/contracts/shapes";
 import { levelFor } from "@student-deals/shared/rules/points";
-import { statusAt } from "@student-deals/shared/rules/status";
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { isoTime, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
+import { statusOf } from "./dealState";
 import { readTimeline, type Timeline } from "./paging";
 import { isInsider } from "./visibility";
 
 export interface ListedDealRecord extends Omit<ListedDeal, "status" | "endedBy" | "poster"> {
   removedBy: "votes" | "moderator" | null;
   endedByPoster: boolean;
-  poster: { id: string; displayName: string; points: number };
+  posterId: string;
+  posterName: string;
+  posterPoints: number;
 }
 
 export interface DealRecord extends ListedDealRecord {
   restaurant: Restaurant;
 }
 
-/** A `Restaurant`. A suspended owner's menu link is not shown. */
+/** For a row `r` of `restaurants`. What a suspended owner gave is not shown. */
+const fromOwner = (column: "menu_url" | "owner_address") =>
+  sql.raw(`case when r.${column} is not null then
+    (select r.${column} from users o where o.id = r.owner_id and o.suspended_at is null) end`);
+
+export const SHOWN_ADDRESS = sql`coalesce(${fromOwner("owner_address")}, r.address)`;
+
+/** A `Restaurant`. */
 export const restaurantRecord = (restaurantId: SQL) => sql`(
   select json_build_object(
-    'id', r.id::text, 'name', r.name, 'lat', r.lat, 'lng', r.lng, 'address', r.address, 'timeZone', r.time_zone,
-    'menuUrl', case when r.menu_url is not null then
-      (select r.menu_url from users o where o.id = r.owner_id and o.suspended_at is null) end)
+    'id', r.id::text, 'name', r.name, 'lat', r.lat, 'lng', r.lng, 'address', ${SHOWN_ADDRESS},
+    'timeZone', r.time_zone, 'menuUrl', ${fromOwner("menu_url")})
   from restaurants r where r.id = ${restaurantId})`;
 
-const DEAL_FIELDS = sql`
-  'id', d.id::text, 'title', d.title, 'description', d.description, 'category', d.category,
-  'photoKey', d.photo_key, 'hours', d.hours, 'held', d.held, 'goneCount', t.gone_count,
-  'official', d.official and p.suspended_at is null, 'removedBy', d.removed_by, 'endedByPoster', d.ended_by_poster,
-  'createdAt', ${isoTime(sql`d.created_at`)}, 'lastConfirmedAt', ${isoTime(sql`t.last_confirmed_at`)},
-  'editedAt', ${isoTime(sql`d.edited_at`)}, 'expiresAt', ${isoTime(sql`d.expires_at`)},
-  'poster', json_build_object('id', p.id, 'displayName', p.display_name, 'points', p.points)`;
+const DEAL_COLUMNS = sql`
+  d.id::text, d.title, d.description, d.category, d.photo_key as "photoKey", d.hours, d.held,
+  d.gone_count as "goneCount", d.official and p.suspended_at is null as official,
+  d.removed_by as "removedBy", d.ended_by_poster as "endedByPoster",
+  ${isoTime(sql`d.created_at`)} as "createdAt", ${isoTime(sql`d.last_confirmed_at`)} as "lastConfirmedAt",
+  ${isoTime(sql`d.edited_at`)} as "editedAt", ${isoTime(sql`d.expires_at`)} as "expiresAt",
+  p.id as "posterId", p.display_name as "posterName", p.points as "posterPoints"`;
 
-const gather = (fields: SQL, dealId: SQL) => sql`(
-  select json_build_object(${fields})
-  from deals d join tallies t on t.deal_id = d.id join users p on p.id = d.poster_id
-  where d.id = ${dealId})`;
+/** A table of one `ListedDealRecord`. Plain columns cost PostgreSQL far less than JSON does. */
+export const listedDealRow = (dealId: SQL, columns = DEAL_COLUMNS) =>
+  sql`(select ${columns} from deals d join users p on p.id = d.poster_id where d.id = ${dealId} offset 0)`;
 
-export const listedDealRecord = (dealId: SQL) => gather(DEAL_FIELDS, dealId);
+const asJson = (row: SQL) => sql`(select to_json(record) from ${row} record)`;
+
+export const listedDealRecord = (dealId: SQL) => asJson(listedDealRow(dealId));
 
 export const dealRecord = (dealId: SQL) =>
-  gather(sql`${DEAL_FIELDS}, 'restaurant', ${restaurantRecord(sql`d.restaurant_id`)}`, dealId);
+  asJson(
+    listedDealRow(dealId, sql`${DEAL_COLUMNS}, ${restaurantRecord(sql`d.restaurant_id`)} as restaurant`),
+  );
 
 /** A `Person`, from a row of `users`. */
 export const PERSON_RECORD = sql`json_build_object('id', users.id, 'displayName', users.display_name)`;
 
 /** The deal as this user sees it at this moment. */
 export function showListedDeal(record: ListedDealRecord, user: User | null, now: Date): ListedDeal {
-  const { removedBy, endedByPoster, poster, ...fields } = record;
-  const status = statusAt(
-    { status: removedBy ? "removed" : "active", expiresAt: record.expiresAt },
-    now.getTime(),
-  );
-  const withheld = removedBy === "moderator" && !isInsider(user, poster.id);
+  const status = statusOf(record, now);
+  const withheld = record.removedBy === "moderator" && !isInsider(user, record.posterId);
   return {
-    ...fields,
-    ...(withheld && { photoKey: null, description: null }),
+    id: record.id,
+    title: record.title,
+    description: withheld ? null : record.description,
+    category: record.category,
     status,
-    endedBy: status === "expired" ? (endedByPoster ? "poster" : "expiry") : removedBy,
-    poster: { id: poster.id, displayName: poster.displayName, level: levelFor(poster.points).id },
+    endedBy: status === "expired" ? (record.endedByPoster ? "poster" : "expiry") : record.removedBy,
+    held: record.held,
+    goneCount: record.goneCount,
+    official: record.official,
+    photoKey: withheld ? null : record.photoKey,
+    createdAt: record.createdAt,
+    lastConfirmedAt: record.lastConfirmedAt,
+    editedAt: record.editedAt,
+    expiresAt: record.expiresAt,
+    hours: record.hours,
+    poster: { id: record.posterId, displayName: record.posterName, level: levelFor(record.posterPoints).id },
   };
 }
 

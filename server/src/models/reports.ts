@@ -12,6 +12,7 @@ import { spendAllowance } from "./allowances";
 import { changeDeal } from "./dealState";
 import { readTimeline } from "./paging";
 import { type DealRecord, dealRecord, showDeal } from "./records";
+import { stopSuggestingIfBare } from "./restaurants";
 import { lockDeal, write, writeAs } from "./transactions";
 
 const openOn = (dealId: number) => and(eq(reports.dealId, dealId), eq(reports.state, "open"));
@@ -87,7 +88,7 @@ export function actOnReport(context: Context, moderator: User, reportId: number,
         .where(and(eq(users.id, posterId), isNull(users.suspendedAt)));
       return;
     }
-    await lockDeal(tx, moderator, dealId);
+    const { restaurantId } = await lockDeal(tx, moderator, dealId);
     // Another moderator may have decided while this one waited for the lock.
     await readOpenReport(tx, reportId);
     const removes = action === "remove";
@@ -96,5 +97,6 @@ export function actOnReport(context: Context, moderator: User, reportId: number,
       .set({ state: removes ? "actioned" : "dismissed", resolvedAt: now })
       .where(openOn(dealId));
     await changeDeal(tx, dealId, { held: false, ...(removes && { removedBy: "moderator", removedAt: now }) });
+    if (removes) await stopSuggestingIfBare(tx, restaurantId);
   });
 }

@@ -1,13 +1,12 @@
 import tzLookup from "@photostructure/tz-lookup";
 import type { NewRestaurant } from "@student-deals/shared/contracts/deals";
 import type { Restaurant, User } from "@student-deals/shared/contracts/shapes";
-import { METRES_PER_MILE } from "@student-deals/shared/rules/geo";
-import { SAME_RESTAURANT_METRES } from "@student-deals/shared/rules/limits";
+import { SAME_RESTAURANT_MILES } from "@student-deals/shared/rules/limits";
 import { nameKey } from "@student-deals/shared/rules/text";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, notExists, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { restaurants } from "../db/schema";
+import { listings, restaurants } from "../db/schema";
 import { lockName, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { nearestCity } from "../services/gazetteer";
@@ -16,8 +15,6 @@ import { boxAround, milesFrom, standsIn, withinMiles } from "./finding/geometry"
 import { wordsOf } from "./finding/words";
 import { restaurantRecord } from "./records";
 import { writeAs } from "./transactions";
-
-const SAME_RESTAURANT_MILES = SAME_RESTAURANT_METRES / METRES_PER_MILE;
 
 export async function readRestaurant(db: Db, id: number): Promise<Restaurant> {
   const statement = sql`select ${restaurantRecord(sql`${id}`)} as restaurant`;
@@ -64,11 +61,20 @@ export async function claimRestaurant(
   const id = await findOrAddRestaurant(tx, given, now);
   const claimed = await tx
     .update(restaurants)
-    .set({ ownerId, menuUrl: given.menuUrl, address: given.address || undefined })
+    .set({ ownerId, menuUrl: given.menuUrl, ownerAddress: given.address || null, suggested: true })
     .where(and(eq(restaurants.id, id), isNull(restaurants.ownerId)))
     .returning({ id: restaurants.id });
   if (claimed.length === 0)
     throw new Refusal(409, "restaurant_owned", "That restaurant already has an account.");
+}
+
+/** The name or address may be what got its deal removed, so a restaurant with nothing else leaves autocomplete. */
+export async function stopSuggestingIfBare(tx: Db, id: number) {
+  const listed = tx.select().from(listings).where(eq(listings.restaurantId, id));
+  await tx
+    .update(restaurants)
+    .set({ suggested: false })
+    .where(and(eq(restaurants.id, id), notExists(listed)));
 }
 
 export function setMenuLink(context: Context, user: User, id: number, menuUrl: string | null) {

@@ -6,7 +6,7 @@ import { GONE_VOTES_TO_REMOVE } from "@student-deals/shared/rules/status";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { tallies, users, votes } from "../db/schema";
+import { deals, users, votes } from "../db/schema";
 import { integers, onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
 import { after } from "../services/clock";
@@ -32,11 +32,11 @@ export async function resetGoneVotes(tx: Db, dealId: number) {
 
 /** The one rule for `goneCount`: the standing Gone votes cast since the last reset. */
 export function recount(tx: Db, dealIds: number[], lastConfirmedAt?: Date) {
-  const goneCount = sql`(select count(*) from votes where votes.deal_id = tallies.deal_id and votes.counted)`;
+  const goneCount = sql`(select count(*) from votes where votes.deal_id = deals.id and votes.counted)`;
   return tx
-    .update(tallies)
+    .update(deals)
     .set({ goneCount, lastConfirmedAt })
-    .where(sql`deal_id = any(${integers(dealIds)})`)
+    .where(sql`id = any(${integers(dealIds)})`)
     .returning();
 }
 

@@ -1,3 +1,6 @@
+import { constants as zlib } from "node:zlib";
+
+import compression from "compression";
 import type { Endpoint } from "@student-deals/shared/contracts/endpoint";
 import type { RequestHandler, Router } from "express";
 import type * as z from "zod";
@@ -8,6 +11,11 @@ import { readJsonBody } from "../middlewares/bodies";
 import type { Guard } from "../middlewares/guards";
 import { identify } from "../middlewares/identify";
 import { badInput } from "../services/refusal";
+
+// Brotli at this quality takes a quarter of its default's time, for a tenth more bytes.
+const compressQuickly = compression({
+  brotli: { chunkSize: 64 * 1024, params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+});
 
 function parse(schema: z.ZodType, input: unknown): unknown {
   const { data, error } = schema.safeParse(input);
@@ -24,7 +32,7 @@ export function mounter(router: Router, context: Context) {
     controller: Controller<E, Caller>,
     ...limits: RequestHandler[]
   ) => {
-    router[endpoint.method](endpoint.path, ...limits, async (request, response) => {
+    router[endpoint.method](endpoint.path, ...limits, compressQuickly, async (request, response) => {
       const caller = guard(await identify(context, request));
       const query = endpoint.query && parse(endpoint.query, request.query);
       const body = endpoint.body && parse(endpoint.body, await readJsonBody(request, response));

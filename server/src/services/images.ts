@@ -1,15 +1,18 @@
 import { PHOTO_LIMITS } from "@student-deals/shared/rules/limits";
+import pLimit from "p-limit";
 import sharp from "sharp";
 
 import { Refusal } from "./refusal";
 
 // A baseline JPEG shrinks as it is read, but a progressive one is held whole in memory.
-const MAX_MEGAPIXELS = { baseline: 50, progressive: 16 };
+const MAX_MEGAPIXELS = { baseline: 50, progressive: 8 };
 const THUMB_LONG_SIDE_PX = 400;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 // No image is read twice, so libvips' cache would only hold memory.
 sharp.cache(false);
+// Photos above the size that the app sends take turns, so that many at once need no more memory than one.
+const inTurn = pLimit(1);
 
 export interface Renditions {
   full: Buffer;
@@ -42,6 +45,7 @@ export async function renderPhoto(bytes: Buffer): Promise<Renditions> {
       field: "photo",
     });
   }
-  const full = await fitInto(bytes, PHOTO_LIMITS.longSidePx).catch(damaged);
+  const shrink = () => fitInto(bytes, PHOTO_LIMITS.longSidePx).catch(damaged);
+  const full = await (Math.max(width, height) > PHOTO_LIMITS.longSidePx ? inTurn(shrink) : shrink());
   return { full, thumb: await fitInto(full, THUMB_LONG_SIDE_PX) };
 }

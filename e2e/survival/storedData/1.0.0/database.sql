@@ -46,6 +46,8 @@ CREATE TABLE public.deals (
     removed_by text,
     removed_at timestamp(3) with time zone,
     held boolean DEFAULT false NOT NULL,
+    gone_count smallint DEFAULT 0 NOT NULL,
+    last_confirmed_at timestamp(3) with time zone NOT NULL,
     created_at timestamp(3) with time zone NOT NULL,
     edited_at timestamp(3) with time zone
 );
@@ -137,6 +139,8 @@ CREATE TABLE public.restaurants (
     lng double precision NOT NULL,
     address text NOT NULL,
     time_zone text NOT NULL,
+    suggested boolean DEFAULT true NOT NULL,
+    owner_address text,
     menu_url text,
     owner_id uuid,
     created_at timestamp(3) with time zone NOT NULL
@@ -160,11 +164,6 @@ CREATE TABLE public.sign_in_links (
     sign_up json NOT NULL,
     spent boolean DEFAULT false NOT NULL,
     expires_at timestamp(3) with time zone NOT NULL
-);
-CREATE TABLE public.tallies (
-    deal_id integer NOT NULL,
-    gone_count smallint DEFAULT 0 NOT NULL,
-    last_confirmed_at timestamp(3) with time zone NOT NULL
 );
 CREATE TABLE public.uploads (
     photo_key text NOT NULL,
@@ -190,76 +189,71 @@ CREATE TABLE public.votes (
     created_at timestamp(3) with time zone NOT NULL
 );
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
-INSERT INTO drizzle.__drizzle_migrations VALUES (1, 'b0841ad082adc922178106c46d5d2b8317aae0fa7943eac88abee92045dcfd53', 1799235302739);
-INSERT INTO public.blocks VALUES ('9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', '31949d71-22fb-4215-b3b3-d5a35f7897ad', '2030-01-07 14:00:00+00');
-INSERT INTO public.daily_uses VALUES ('90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'uploads', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'posts', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'uploads', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'posts', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'uploads', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'posts', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('31949d71-22fb-4215-b3b3-d5a35f7897ad', 'uploads', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('31949d71-22fb-4215-b3b3-d5a35f7897ad', 'posts', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', 'uploads', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', 'posts', '2030-01-07 12:00:00+00');
-INSERT INTO public.daily_uses VALUES ('dc15779f-88ef-409d-8c8c-9788812000d4', 'votes', '2030-01-07 14:00:00+00');
-INSERT INTO public.daily_uses VALUES ('9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 'votes', '2030-01-07 14:00:00+00');
-INSERT INTO public.daily_uses VALUES ('9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 'votes', '2030-01-07 14:00:00+00');
-INSERT INTO public.daily_uses VALUES ('dc15779f-88ef-409d-8c8c-9788812000d4', 'votes', '2030-01-07 14:00:00+00');
-INSERT INTO public.daily_uses VALUES ('dd949e4c-3f71-4b67-b48f-e8768fcf41ac', 'votes', '2030-01-07 14:00:00+00');
-INSERT INTO public.daily_uses VALUES ('dc15779f-88ef-409d-8c8c-9788812000d4', 'reports', '2030-01-07 14:00:00+00');
-INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (1, 2, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'Two tacos for $3', 'It''s 2 for 1 🌮
-Show your ID', 'food', '10a9e2ce57238f5a649443ba', false, '{"days":[1,5],"from":"12:00","to":"02:00"}', NULL, false, NULL, NULL, false, '2030-01-07 12:00:00+00', NULL);
-INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (2, 2, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'Two tacos for $3', NULL, 'food', '8863c8014b3224053317d911', false, NULL, '2030-01-07 13:00:00+00', false, NULL, NULL, false, '2030-01-07 12:00:00+00', NULL);
-INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (4, 2, '31949d71-22fb-4215-b3b3-d5a35f7897ad', 'Two tacos for $3', NULL, 'other', '76a366c4a8d056d50b252730', false, NULL, NULL, false, NULL, NULL, false, '2030-01-07 12:00:00+00', NULL);
-INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (5, 1, '3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', 'Two tacos for $3', NULL, 'dessert', '75b911e0f5e3add76e426567', true, NULL, NULL, false, NULL, NULL, false, '2030-01-07 12:00:00+00', NULL);
-INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (3, 2, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'Two tacos for $3', NULL, 'coffee', '203462df3034db831b723162', false, NULL, NULL, false, 'votes', '2030-01-07 14:00:00+00', false, '2030-01-07 12:00:00+00', NULL);
-INSERT INTO public.favorites VALUES ('9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 3, '2030-01-07 14:00:00+00');
-INSERT INTO public.first_answers VALUES ('9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', '64b83bf7ad1b3315097d549396fcb39c8f3e9e7077334b8df834f85f2f9e3304', '{"goneCount":1,"status":"active","lastConfirmedAt":"2030-01-07T14:00:00.000Z","pointsAwarded":10,"points":10,"earnsAt":"2030-01-08T02:00:00.000Z"}', '2030-01-07 14:00:00+00');
-INSERT INTO public.hides VALUES ('9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', NULL, 2, '2030-01-07 14:00:00+00');
-INSERT INTO public.hides VALUES (NULL, 'b6cb3426-d9f2-4741-8e7f-35d8ac39babe', 1, '2030-01-07 14:00:00+00');
-INSERT INTO public.listings VALUES (1, 2, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'food', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', NULL, 'America/Detroit', '{[2160,3000),[7920,8760)}', '''$'' ''1'' ''2'' ''3'' ''for'' ''id'' ''its'' ''show'' ''spot'' ''taco'' ''tacos'' ''two'' ''your'' ''🌮''');
-INSERT INTO public.listings VALUES (2, 2, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'food', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', '2030-01-07 13:00:00+00', 'America/Detroit', NULL, '''$'' ''3'' ''for'' ''spot'' ''taco'' ''tacos'' ''two''');
-INSERT INTO public.listings VALUES (4, 2, '31949d71-22fb-4215-b3b3-d5a35f7897ad', 'other', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', NULL, 'America/Detroit', NULL, '''$'' ''3'' ''for'' ''spot'' ''taco'' ''tacos'' ''two''');
-INSERT INTO public.listings VALUES (5, 1, '3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', 'dessert', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', NULL, 'America/Detroit', NULL, '''$'' ''&'' ''3'' ''cafe'' ''co'' ''for'' ''tacos'' ''two'' ''麺''');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (1, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 25, 'post', 1, '2030-01-07 12:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (2, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 25, 'post', 2, '2030-01-07 12:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (3, '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 25, 'post', 3, '2030-01-07 12:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (4, '31949d71-22fb-4215-b3b3-d5a35f7897ad', 25, 'post', 4, '2030-01-07 12:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (5, '3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', 25, 'post', 5, '2030-01-07 12:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (6, 'dc15779f-88ef-409d-8c8c-9788812000d4', 10, 'vote', 1, '2030-01-07 14:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (7, '9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 10, 'vote', 1, '2030-01-07 14:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (8, '9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 10, 'vote', 3, '2030-01-07 14:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (9, 'dc15779f-88ef-409d-8c8c-9788812000d4', 10, 'vote', 3, '2030-01-07 14:00:00+00');
-INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (10, 'dd949e4c-3f71-4b67-b48f-e8768fcf41ac', 10, 'vote', 3, '2030-01-07 14:00:00+00');
-INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES (1, 4, 'dc15779f-88ef-409d-8c8c-9788812000d4', 'fake', 'Not a deal', 'open', '2030-01-07 14:00:00+00', NULL);
-INSERT INTO public.restaurants OVERRIDING SYSTEM VALUE VALUES (1, 'Café 麺 & Co', 'cafe麺andco', '''&'' ''cafe'' ''co'' ''麺''', 42.278, -83.738, 'Ann Arbor, MI', 'America/Detroit', 'https://menu.example/', '3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', '2030-01-07 12:00:00+00');
-INSERT INTO public.restaurants OVERRIDING SYSTEM VALUE VALUES (2, 'Taco Spot', 'tacospot', '''spot'' ''taco''', 42.278, -83.738, 'Ann Arbor, MI', 'America/Detroit', NULL, NULL, '2030-01-07 12:00:00+00');
-INSERT INTO public.sessions VALUES ('202f647f4b05c6eefdb351f3e2d030bf643014db335a5fc273cb9e1c3536b02b', '90a043c6-8dbe-4836-a52f-c2d5f0693ef1', '2030-04-07 12:00:00+00');
-INSERT INTO public.sessions VALUES ('8ad8b9b267ff316f6808e92c91a917a1c3acb632cb72d2e1dc819515a89e4da7', 'dd949e4c-3f71-4b67-b48f-e8768fcf41ac', '2030-04-07 12:00:00+00');
-INSERT INTO public.sessions VALUES ('6d309ee95a912147bbf65b7e029dfeb1523639a89f840c06f09b32ac348f0af6', 'dc15779f-88ef-409d-8c8c-9788812000d4', '2030-04-07 12:00:00+00');
-INSERT INTO public.sessions VALUES ('bd4dee6f028f0c7d74c14350d6ac1d26e7e970e8d6cd5ea6f2d74cd5563e0c74', '31949d71-22fb-4215-b3b3-d5a35f7897ad', '2030-04-07 12:00:00+00');
-INSERT INTO public.sessions VALUES ('ed02085e3971d6d6fb2855054fc796d6e0531dd4b2fc8f49eff69f0879b2925d', '9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', '2030-04-07 12:00:00+00');
-INSERT INTO public.sessions VALUES ('36f61db03246034fe81890e570cf4d030367fa7c138eea39accb5a31d1e08f4d', '3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', '2030-04-07 12:00:00+00');
-INSERT INTO public.sessions VALUES ('4e70741164aa803726b34728a91430f8914b5cd6f9be958de72b0fc7d1fa3aee', '97b2290d-082f-482c-8b39-8530d2de36fa', '2030-04-07 12:00:00+00');
-INSERT INTO public.sign_in_links VALUES ('77bd10e79572eb3af5b1084be846eeba6be4bd131277dcd9adb0d39e1fa24a32', 'new@school.example', '{}', false, '2030-01-07 14:15:00+00');
-INSERT INTO public.tallies VALUES (2, 0, '2030-01-07 12:00:00+00');
-INSERT INTO public.tallies VALUES (4, 0, '2030-01-07 12:00:00+00');
-INSERT INTO public.tallies VALUES (5, 0, '2030-01-07 12:00:00+00');
-INSERT INTO public.tallies VALUES (1, 1, '2030-01-07 14:00:00+00');
-INSERT INTO public.tallies VALUES (3, 3, '2030-01-07 12:00:00+00');
-INSERT INTO public.users VALUES ('97b2290d-082f-482c-8b39-8530d2de36fa', 'moderator@school.example', 'student', 'Savvy Mango 75', 0, 0, NULL, '2030-01-07 12:00:00+00');
-INSERT INTO public.users VALUES ('90a043c6-8dbe-4836-a52f-c2d5f0693ef1', 'poster@school.example', 'student', 'Thrifty Pretzel 82', 75, 0, NULL, '2030-01-07 12:00:00+00');
-INSERT INTO public.users VALUES ('3c1a6bb4-9fd4-4f79-a25a-3fae43ae79c1', 'owner@school.example', 'restaurant', 'Sunny Pretzel 34', 25, 0, NULL, '2030-01-07 12:00:00+00');
-INSERT INTO public.users VALUES ('9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 'voter@school.example', 'student', 'Crispy Taco 33', 20, 2, NULL, '2030-01-07 12:00:00+00');
-INSERT INTO public.users VALUES ('dc15779f-88ef-409d-8c8c-9788812000d4', 'second@school.example', 'student', 'Cosy Bagel 83', 20, 2, NULL, '2030-01-07 12:00:00+00');
-INSERT INTO public.users VALUES ('dd949e4c-3f71-4b67-b48f-e8768fcf41ac', 'third@school.example', 'student', 'Sunny Noodle 72', 10, 1, NULL, '2030-01-07 12:00:00+00');
-INSERT INTO public.users VALUES ('31949d71-22fb-4215-b3b3-d5a35f7897ad', 'spammer@school.example', 'student', 'Thrifty Samosa 20', 25, 0, '2030-01-07 14:00:00+00', '2030-01-07 12:00:00+00');
-INSERT INTO public.votes VALUES (1, 'dc15779f-88ef-409d-8c8c-9788812000d4', 'still', false, '2030-01-07 14:00:00+00');
-INSERT INTO public.votes VALUES (1, '9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 'gone', true, '2030-01-07 14:00:00+00');
-INSERT INTO public.votes VALUES (3, '9c6c3cd3-a7d0-49b5-bfb6-6498f19ecc3e', 'gone', true, '2030-01-07 14:00:00+00');
-INSERT INTO public.votes VALUES (3, 'dc15779f-88ef-409d-8c8c-9788812000d4', 'gone', true, '2030-01-07 14:00:00+00');
-INSERT INTO public.votes VALUES (3, 'dd949e4c-3f71-4b67-b48f-e8768fcf41ac', 'gone', true, '2030-01-07 14:00:00+00');
+INSERT INTO drizzle.__drizzle_migrations VALUES (1, '7a4c5bcf2740dbd4598058b6daa8a432ff20d45066a372655edaa71adb974ad0', 1799289540941);
+INSERT INTO public.blocks VALUES ('067daddc-76e2-433a-bff4-4aefa7c755fd', '47687a57-b599-4046-9f71-0f96addf2fcd', '2030-01-07 14:00:00+00');
+INSERT INTO public.daily_uses VALUES ('1acba8f2-1b12-4add-a87d-e9ca88717079', 'uploads', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('1acba8f2-1b12-4add-a87d-e9ca88717079', 'posts', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('1acba8f2-1b12-4add-a87d-e9ca88717079', 'uploads', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('1acba8f2-1b12-4add-a87d-e9ca88717079', 'posts', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('1acba8f2-1b12-4add-a87d-e9ca88717079', 'uploads', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('1acba8f2-1b12-4add-a87d-e9ca88717079', 'posts', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('47687a57-b599-4046-9f71-0f96addf2fcd', 'uploads', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('47687a57-b599-4046-9f71-0f96addf2fcd', 'posts', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', 'uploads', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', 'posts', '2030-01-07 12:00:00+00');
+INSERT INTO public.daily_uses VALUES ('a8e897bb-1437-4c1f-8517-9b06d023d646', 'votes', '2030-01-07 14:00:00+00');
+INSERT INTO public.daily_uses VALUES ('067daddc-76e2-433a-bff4-4aefa7c755fd', 'votes', '2030-01-07 14:00:00+00');
+INSERT INTO public.daily_uses VALUES ('067daddc-76e2-433a-bff4-4aefa7c755fd', 'votes', '2030-01-07 14:00:00+00');
+INSERT INTO public.daily_uses VALUES ('a8e897bb-1437-4c1f-8517-9b06d023d646', 'votes', '2030-01-07 14:00:00+00');
+INSERT INTO public.daily_uses VALUES ('e43ce0c5-e4e0-4b3b-b7ee-447b5c466076', 'votes', '2030-01-07 14:00:00+00');
+INSERT INTO public.daily_uses VALUES ('a8e897bb-1437-4c1f-8517-9b06d023d646', 'reports', '2030-01-07 14:00:00+00');
+INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (2, 2, '1acba8f2-1b12-4add-a87d-e9ca88717079', 'Two tacos for $3', NULL, 'food', '5b1773627846ac76ede4faff', false, NULL, '2030-01-07 13:00:00+00', false, NULL, NULL, false, 0, '2030-01-07 12:00:00+00', '2030-01-07 12:00:00+00', NULL);
+INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (4, 2, '47687a57-b599-4046-9f71-0f96addf2fcd', 'Two tacos for $3', NULL, 'other', 'f14011f2539df8709f6715fd', false, NULL, NULL, false, NULL, NULL, false, 0, '2030-01-07 12:00:00+00', '2030-01-07 12:00:00+00', NULL);
+INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (5, 1, '9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', 'Two tacos for $3', NULL, 'dessert', '433a2498d2465488486ee2c7', true, NULL, NULL, false, NULL, NULL, false, 0, '2030-01-07 12:00:00+00', '2030-01-07 12:00:00+00', NULL);
+INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (1, 2, '1acba8f2-1b12-4add-a87d-e9ca88717079', 'Two tacos for $3', 'It''s 2 for 1 🌮
+Show your ID', 'food', 'c869b49b3849d6c9e7e5351d', false, '{"days":[1,5],"from":"12:00","to":"02:00"}', NULL, false, NULL, NULL, false, 1, '2030-01-07 14:00:00+00', '2030-01-07 12:00:00+00', NULL);
+INSERT INTO public.deals OVERRIDING SYSTEM VALUE VALUES (3, 2, '1acba8f2-1b12-4add-a87d-e9ca88717079', 'Two tacos for $3', NULL, 'coffee', '8c51e97f68b75a2887ebbf13', false, NULL, NULL, false, 'votes', '2030-01-07 14:00:00+00', false, 3, '2030-01-07 12:00:00+00', '2030-01-07 12:00:00+00', NULL);
+INSERT INTO public.favorites VALUES ('067daddc-76e2-433a-bff4-4aefa7c755fd', 3, '2030-01-07 14:00:00+00');
+INSERT INTO public.first_answers VALUES ('067daddc-76e2-433a-bff4-4aefa7c755fd', '64b83bf7ad1b3315097d549396fcb39c8f3e9e7077334b8df834f85f2f9e3304', '{"goneCount":1,"status":"active","lastConfirmedAt":"2030-01-07T14:00:00.000Z","pointsAwarded":10,"points":10,"earnsAt":"2030-01-08T02:00:00.000Z"}', '2030-01-07 14:00:00+00');
+INSERT INTO public.hides VALUES ('067daddc-76e2-433a-bff4-4aefa7c755fd', NULL, 2, '2030-01-07 14:00:00+00');
+INSERT INTO public.hides VALUES (NULL, 'c809a495-729a-41b4-9f01-829631e6d580', 1, '2030-01-07 14:00:00+00');
+INSERT INTO public.listings VALUES (1, 2, '1acba8f2-1b12-4add-a87d-e9ca88717079', 'food', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', NULL, 'America/Detroit', '{[2160,3000),[7920,8760)}', '''$'' ''1'' ''2'' ''3'' ''for'' ''id'' ''its'' ''show'' ''spot'' ''taco'' ''tacos'' ''two'' ''your'' ''🌮''');
+INSERT INTO public.listings VALUES (2, 2, '1acba8f2-1b12-4add-a87d-e9ca88717079', 'food', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', '2030-01-07 13:00:00+00', 'America/Detroit', NULL, '''$'' ''3'' ''for'' ''spot'' ''taco'' ''tacos'' ''two''');
+INSERT INTO public.listings VALUES (4, 2, '47687a57-b599-4046-9f71-0f96addf2fcd', 'other', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', NULL, 'America/Detroit', NULL, '''$'' ''3'' ''for'' ''spot'' ''taco'' ''tacos'' ''two''');
+INSERT INTO public.listings VALUES (5, 1, '9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', 'dessert', 42.278, -83.738, 4760162, '2030-01-07 12:00:00+00', NULL, 'America/Detroit', NULL, '''$'' ''&'' ''3'' ''cafe'' ''co'' ''for'' ''tacos'' ''two'' ''麺''');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (1, '1acba8f2-1b12-4add-a87d-e9ca88717079', 25, 'post', 1, '2030-01-07 12:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (2, '1acba8f2-1b12-4add-a87d-e9ca88717079', 25, 'post', 2, '2030-01-07 12:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (3, '1acba8f2-1b12-4add-a87d-e9ca88717079', 25, 'post', 3, '2030-01-07 12:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (4, '47687a57-b599-4046-9f71-0f96addf2fcd', 25, 'post', 4, '2030-01-07 12:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (5, '9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', 25, 'post', 5, '2030-01-07 12:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (6, 'a8e897bb-1437-4c1f-8517-9b06d023d646', 10, 'vote', 1, '2030-01-07 14:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (7, '067daddc-76e2-433a-bff4-4aefa7c755fd', 10, 'vote', 1, '2030-01-07 14:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (8, '067daddc-76e2-433a-bff4-4aefa7c755fd', 10, 'vote', 3, '2030-01-07 14:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (9, 'a8e897bb-1437-4c1f-8517-9b06d023d646', 10, 'vote', 3, '2030-01-07 14:00:00+00');
+INSERT INTO public.point_events OVERRIDING SYSTEM VALUE VALUES (10, 'e43ce0c5-e4e0-4b3b-b7ee-447b5c466076', 10, 'vote', 3, '2030-01-07 14:00:00+00');
+INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES (1, 4, 'a8e897bb-1437-4c1f-8517-9b06d023d646', 'fake', 'Not a deal', 'open', '2030-01-07 14:00:00+00', NULL);
+INSERT INTO public.restaurants OVERRIDING SYSTEM VALUE VALUES (1, 'Café 麺 & Co', 'cafe麺andco', '''&'' ''cafe'' ''co'' ''麺''', 42.278, -83.738, 'Ann Arbor, MI', 'America/Detroit', true, NULL, 'https://menu.example/', '9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', '2030-01-07 12:00:00+00');
+INSERT INTO public.restaurants OVERRIDING SYSTEM VALUE VALUES (2, 'Taco Spot', 'tacospot', '''spot'' ''taco''', 42.278, -83.738, 'Ann Arbor, MI', 'America/Detroit', true, NULL, NULL, NULL, '2030-01-07 12:00:00+00');
+INSERT INTO public.sessions VALUES ('3fcac7d154288a24809f2dce5d80783462cf72c2b9c449ce17df91eec7281f99', '1acba8f2-1b12-4add-a87d-e9ca88717079', '2030-04-07 12:00:00+00');
+INSERT INTO public.sessions VALUES ('57cab580cd120412d7caf9e8fd2095279ff08549bd0de672c6f9b8cc8fa13799', '067daddc-76e2-433a-bff4-4aefa7c755fd', '2030-04-07 12:00:00+00');
+INSERT INTO public.sessions VALUES ('71c2529f03c82ad7172d18f54bdf6d93891d547f16e4339648f4ec271ce674bc', 'e43ce0c5-e4e0-4b3b-b7ee-447b5c466076', '2030-04-07 12:00:00+00');
+INSERT INTO public.sessions VALUES ('3035b8a537ab505c25bcb294acf096d7e301d4e5e1cde889c675e96b7e223363', 'a8e897bb-1437-4c1f-8517-9b06d023d646', '2030-04-07 12:00:00+00');
+INSERT INTO public.sessions VALUES ('10de8d94870e6e0b19f38ceadabdd2fe0a7c80043895d1067b0f7203dbad00a6', '47687a57-b599-4046-9f71-0f96addf2fcd', '2030-04-07 12:00:00+00');
+INSERT INTO public.sessions VALUES ('d4ff90943a01d4b6c7af45f0f0dce5afe9755de59dbfedd6e21a69de79d29e1c', '9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', '2030-04-07 12:00:00+00');
+INSERT INTO public.sessions VALUES ('c702ba3bc1c818682e43862ef546a694717d42f4f07b5ef6df13dd8d20032cc7', '096520cd-0f9c-443b-9681-5c0f60a1f3ea', '2030-04-07 12:00:00+00');
+INSERT INTO public.sign_in_links VALUES ('51c841bdf747209df2cb890602f52910d51e0ddef10fdfb8a680e63cf05ab26f', 'new@school.example', '{}', false, '2030-01-07 14:15:00+00');
+INSERT INTO public.users VALUES ('096520cd-0f9c-443b-9681-5c0f60a1f3ea', 'moderator@school.example', 'student', 'Hungry Mochi 28', 0, 0, NULL, '2030-01-07 12:00:00+00');
+INSERT INTO public.users VALUES ('1acba8f2-1b12-4add-a87d-e9ca88717079', 'poster@school.example', 'student', 'Zesty Samosa 66', 75, 0, NULL, '2030-01-07 12:00:00+00');
+INSERT INTO public.users VALUES ('9d998cd3-ff5e-4c87-9f6c-e1cb65ef9228', 'owner@school.example', 'restaurant', 'Cosy Waffle 80', 25, 0, NULL, '2030-01-07 12:00:00+00');
+INSERT INTO public.users VALUES ('067daddc-76e2-433a-bff4-4aefa7c755fd', 'voter@school.example', 'student', 'Toasty Falafel 86', 20, 2, NULL, '2030-01-07 12:00:00+00');
+INSERT INTO public.users VALUES ('a8e897bb-1437-4c1f-8517-9b06d023d646', 'second@school.example', 'student', 'Sunny Falafel 35', 20, 2, NULL, '2030-01-07 12:00:00+00');
+INSERT INTO public.users VALUES ('e43ce0c5-e4e0-4b3b-b7ee-447b5c466076', 'third@school.example', 'student', 'Toasty Taco 46', 10, 1, NULL, '2030-01-07 12:00:00+00');
+INSERT INTO public.users VALUES ('47687a57-b599-4046-9f71-0f96addf2fcd', 'spammer@school.example', 'student', 'Hungry Mango 62', 25, 0, '2030-01-07 14:00:00+00', '2030-01-07 12:00:00+00');
+INSERT INTO public.votes VALUES (1, 'a8e897bb-1437-4c1f-8517-9b06d023d646', 'still', false, '2030-01-07 14:00:00+00');
+INSERT INTO public.votes VALUES (1, '067daddc-76e2-433a-bff4-4aefa7c755fd', 'gone', true, '2030-01-07 14:00:00+00');
+INSERT INTO public.votes VALUES (3, '067daddc-76e2-433a-bff4-4aefa7c755fd', 'gone', true, '2030-01-07 14:00:00+00');
+INSERT INTO public.votes VALUES (3, 'a8e897bb-1437-4c1f-8517-9b06d023d646', 'gone', true, '2030-01-07 14:00:00+00');
+INSERT INTO public.votes VALUES (3, 'e43ce0c5-e4e0-4b3b-b7ee-447b5c466076', 'gone', true, '2030-01-07 14:00:00+00');
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
 SELECT pg_catalog.setval('public.deals_id_seq', 5, true);
 SELECT pg_catalog.setval('public.point_events_id_seq', 10, true);
@@ -289,8 +283,6 @@ ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_pkey PRIMARY KEY (token_hash);
 ALTER TABLE ONLY public.sign_in_links
     ADD CONSTRAINT sign_in_links_pkey PRIMARY KEY (token_hash);
-ALTER TABLE ONLY public.tallies
-    ADD CONSTRAINT tallies_pkey PRIMARY KEY (deal_id);
 ALTER TABLE ONLY public.uploads
     ADD CONSTRAINT uploads_pkey PRIMARY KEY (photo_key);
 ALTER TABLE ONLY public.users
@@ -358,8 +350,6 @@ ALTER TABLE ONLY public.restaurants
     ADD CONSTRAINT restaurants_owner_id_users_id_fk FOREIGN KEY (owner_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_user_id_users_id_fk FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
-ALTER TABLE ONLY public.tallies
-    ADD CONSTRAINT tallies_deal_id_deals_id_fk FOREIGN KEY (deal_id) REFERENCES public.deals(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.uploads
     ADD CONSTRAINT uploads_user_id_users_id_fk FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.votes

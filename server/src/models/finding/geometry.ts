@@ -8,12 +8,14 @@ import {
 } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
-import { integers } from "../../db/sql";
+import { constant, integers } from "../../db/sql";
 
 const CELLS_PER_DEGREE = 10;
 const COLUMNS = 360 * CELLS_PER_DEGREE;
 /** Past this, visiting each cell costs more than it saves. */
 const MAX_CELLS = 2000;
+/** All that a 5-mile search touches, in most places. */
+const CELLS_PER_BATCH = 9;
 /** Keeps the very edge of a radius inside it, whichever way the arithmetic rounds. */
 const SLACK_MILES = 1e-9;
 
@@ -46,7 +48,7 @@ function stripsIn({ west, south, east, north }: Bounds) {
   );
 }
 
-export const countCellsIn = (box: Bounds) =>
+const countCellsIn = (box: Bounds) =>
   stripsIn(box).reduce((sum, { first, last }) => sum + last - first + 1, 0);
 
 /** Runs a query once for each strip of a box's cells, and gives all the rows as a table. */
@@ -59,12 +61,23 @@ export function inEachStrip(box: Bounds, query: (inStrip: SQL) => SQL) {
     lateral (${query(sql`cell between strip.first and strip.last`)} offset 0) found)`;
 }
 
-/** The same for each single cell. A box with too many gets one run with no condition. */
-export function inEachCell(box: Bounds, query: (inCell: SQL) => SQL) {
-  if (box === GLOBE || countCellsIn(box) > MAX_CELLS) return sql`(${query(sql`true`)})`;
+const byAge = (listings: string) => `select * from ${listings} order by created_at desc, deal_id desc`;
+const CELLS = upTo(1, CELLS_PER_BATCH).map(
+  (nth) => `(${byAge(`listings where cell = cells[skipped + ${nth}]`)})`,
+);
+const BATCH = sql.raw(`(${byAge(`(${CELLS.join(" union all ")}) merged`)} offset 0) listings`);
+
+/**
+ * Runs a query on the listings of each batch of a box's cells, and gives all the rows as a table. PostgreSQL
+ * merges a batch's cells as it reads them, so a query for the newest reads only as far as it needs.
+ * A box with too many cells gets one run, on all listings.
+ */
+export function inEachBatch(box: Bounds, query: (listings: SQL) => SQL) {
+  if (box === GLOBE || countCellsIn(box) > MAX_CELLS) return sql`(${query(sql`listings`)})`;
   const cells = stripsIn(box).flatMap(({ first, last }) => upTo(first, last));
   return sql`(
-    select found.* from unnest(${integers(cells)}) nearby(number), lateral (${query(sql`cell = nearby.number`)}) found)`;
+    select found.* from (select ${integers(cells)} as cells) nearby,
+    generate_series(0, ${cells.length - 1}, ${constant(CELLS_PER_BATCH)}) skipped, lateral (${query(BATCH)}) found)`;
 }
 
 /** A PostgreSQL `box`, which cannot wrap: across the date line it takes every longitude. */

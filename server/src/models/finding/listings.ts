@@ -44,5 +44,8 @@ export async function relist(tx: Db, dealId: number) {
       .where(eq(deals.id, dealId)),
   );
   await tx.delete(listings).where(eq(listings.dealId, dealId));
-  if (!deal.removedBy && !deal.held) await tx.insert(listings).values(listingOf(deal, restaurant));
+  if (deal.removedBy || deal.held) return;
+  await tx.insert(listings).values(listingOf(deal, restaurant));
+  if (!restaurant.suggested)
+    await tx.update(restaurants).set({ suggested: true }).where(eq(restaurants.id, restaurant.id));
 }

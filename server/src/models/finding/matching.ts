@@ -31,8 +31,10 @@ export const listingsWith = (hasWords: SQL) =>
 
 /** What an order has to work with. */
 export interface Matches {
-  /** A table, to be entered by cell, age or restaurant. */
+  /** A table, to be entered by restaurant. */
   all: SQL;
+  /** The same, drawn from a table that stands in for `listings`. */
+  among: (listings: SQL) => SQL;
   /** The same rows, when rare words make them few enough to be fetched at once. */
   few: SQL | null;
 }
@@ -41,8 +43,6 @@ export interface Matches {
 export async function findMatches(db: Db, viewer: Viewer, filters: AreaFilters, now: Date): Promise<Matches> {
   const hasWords = filters.radius === "all" && hasWordsStarting(filters.q);
   const isRare = hasWords && (await areRare(db, "listings", hasWords));
-  return {
-    all: matchingListings(viewer, filters, now),
-    few: isRare ? matchingListings(viewer, filters, now, listingsWith(hasWords)) : null,
-  };
+  const among = (listings: SQL) => matchingListings(viewer, filters, now, listings);
+  return { all: among(sql`listings`), among, few: isRare ? among(listingsWith(hasWords)) : null };
 }

@@ -5,7 +5,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { constant, isoTime, rowByRow } from "../../db/sql";
 import { isSerial } from "../ids";
 import { BY_TIME, type CursorForm, readCursor } from "../paging";
-import { boundsOf, type Circle, inCircle, inEachCell } from "./geometry";
+import { boundsOf, type Circle, inCircle, inEachBatch } from "./geometry";
 import type { Matches } from "./matching";
 import { nearestRestaurants } from "./nearest";
 
@@ -17,8 +17,8 @@ const BY_DISTANCE: CursorForm = {
 /** Gives a page's restaurants as `restaurant_id`, `rank`, `tiebreak` and their `position`. */
 export type Order = (matches: Matches, circle: Circle, cursor: string | undefined, limit: number) => SQL;
 
-/** A restaurant stands where its newest match does, so each cell is read only until it has filled a page. */
-const newestFirst: Order = ({ all, few }, circle, cursor, limit) => {
+/** A restaurant stands where its newest match does, so listings are read only until they have filled a page. */
+const newestFirst: Order = ({ all, among, few }, circle, cursor, limit) => {
   const last = readCursor(cursor, BY_TIME);
   const isOnPage = last
     ? sql`(created_at, deal_id) < (${last.rank}::timestamptz, ${last.tiebreak})`
@@ -26,17 +26,17 @@ const newestFirst: Order = ({ all, few }, circle, cursor, limit) => {
   const isNewestHere = sql`not exists (
     select from ${all} newer where newer.restaurant_id = head.restaurant_id
       and (newer.created_at, newer.deal_id) > (head.created_at, head.deal_id))`;
-  const heads = (inCell: SQL) => sql`
+  const heads = (listings: SQL) => sql`
     select restaurant_id, created_at, deal_id
     from (
-      select restaurant_id, created_at, deal_id from ${few ?? all} match
-      where ${inCell} and ${isOnPage} and ${rowByRow(inCircle(circle))}
+      select restaurant_id, created_at, deal_id from ${few ?? among(listings)} match
+      where ${isOnPage} and ${rowByRow(inCircle(circle))}
       order by created_at desc, deal_id desc offset 0) head
     where ${rowByRow(isNewestHere)} limit ${constant(limit)}`;
   return sql`select restaurant_id, ${isoTime(sql`created_at`)} as rank, deal_id::text as tiebreak,
       row_number() over (order by created_at desc, deal_id desc) as position
     from (
-      select * from ${inEachCell(boundsOf(circle), heads)} heads
+      select * from ${inEachBatch(boundsOf(circle), heads)} heads
       order by created_at desc, deal_id desc limit ${constant(limit)}) page`;
 };
 

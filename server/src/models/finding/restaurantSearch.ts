@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { constant, queryRows, rowByRow } from "../../db/sql";
+import { SHOWN_ADDRESS } from "../records";
 import { nearestRestaurants } from "./nearest";
 import { areRare, hasWordsStarting } from "./words";
 
@@ -13,17 +14,18 @@ const MAX_RESTAURANTS = 8;
 export async function searchRestaurants({ db }: Context, query: string, near?: Point): Promise<Place[]> {
   const hasWords = hasWordsStarting(query);
   if (!hasWords) return [];
-  const isWanted = rowByRow(hasWords);
+  const isWanted = rowByRow(hasWords, sql`suggested`);
   const few = (await areRare(db, "restaurants", hasWords))
-    ? sql`(select * from restaurants where ${hasWords} offset 0)`
+    ? sql`(select * from restaurants where ${hasWords} and suggested offset 0)`
     : null;
   const found = near
     ? sql`${nearestRestaurants({ circle: { ...near, radius: "all" }, limit: MAX_RESTAURANTS, isWanted, few })} nearest
-        join restaurants using (id) order by miles, id`
-    : sql`${few ?? sql`restaurants`} named where ${isWanted}
+        join restaurants r using (id) order by miles, id`
+    : sql`${few ?? sql`restaurants`} r where ${isWanted}
         order by length(name), id limit ${constant(MAX_RESTAURANTS)}`;
   return queryRows<Place>(
     db,
-    sql`select 'restaurant' as kind, name, lat, lng, id::text as "restaurantId", address from ${found}`,
+    sql`select 'restaurant' as kind, name, lat, lng, id::text as "restaurantId", ${SHOWN_ADDRESS} as address
+      from ${found}`,
   );
 }
