@@ -44,6 +44,11 @@ test("a failed list can be retried, a long section has Show all, and Refresh bri
   await expect(phone.card("Special 12")).toBeVisible();
 
   await campus.postDeal("Special 13");
+  const endOutage = await failCalls(phone, "GET /deals", 503, "We're having trouble.");
+  await phone.tap("Refresh");
+  await expect(phone.alerts).toContainText("We're having trouble.");
+  await expect(phone.card("Special 12")).toBeVisible();
+  endOutage();
   await phone.tap("Refresh");
   await expect(phone.card("Special 13")).toBeVisible();
   await phone.scrollTo("Special 4");
@@ -129,4 +134,9 @@ test("hours are read in the restaurant's time zone, On now filters both tabs, an
   await phone.seesMarkers("Deli, Food, 1 deal", "Pub, Food, 1 deal");
   await phone.pin("Pub").click();
   await expect(phone.sheet).toContainText("On now until 7 PM");
+
+  await phone.openTab("List");
+  await phone.seesDeals("Always on", "Happy hour");
+  await campus.setTime("2030-01-08T00:00:00Z");
+  await expect(phone.card("Happy hour")).toBeHidden();
 });

@@ -247,3 +247,26 @@ test("a refused token keeps favorites on the device, but never merges them into 
   await eventually(async () => expect(await titlesAt(ben, "/favorites")).toEqual(["Guest's pick"]));
   await phone.seesDeals("Guest's pick");
 });
+
+test("what was unsent when a token was refused goes at the next sign-in, and old favorites stay unsaved", async () => {
+  await campus.postDeal("Unwanted");
+  const deal = await campus.postDeal("Old pick");
+  const ana = await campus.server.signIn("ana@school.example");
+  const otherDevice = await campus.server.signIn("ana@school.example");
+  await ana.put(`/favorites/${deal.id}`).expect(204);
+  const phone = await campus.openPhone("/stash", { as: ana });
+  await phone.seesDeals("Old pick");
+  await phone.openTab("List");
+  const reconnect = await dropCalls(phone, "POST /hides");
+  await phone.chooseFromMenu("Unwanted", "Hide this deal");
+
+  await ana.post("/auth/sign-out").expect(204);
+  await otherDevice.delete(`/favorites/${deal.id}`).expect(204);
+  reconnect();
+  await phone.leaveAndReturn();
+  await phone.tap("Earn points");
+  await phone.tap("Sign in");
+  await campus.signIn(phone, "ana@school.example");
+  await eventually(async () => expect(await titlesAt(otherDevice, "/hides")).toEqual(["Unwanted"]));
+  expect(await titlesAt(otherDevice, "/favorites")).toEqual([]);
+});

@@ -98,3 +98,25 @@ test("an edit shows everywhere at once, and leaving one unsaved asks first", asy
   await phone.openTab("List");
   await phone.seesDeals("Two churros");
 });
+
+test("an edit opens on the latest copy, and changes only what was touched", async () => {
+  const scout = await campus.server.signIn();
+  const { id } = await campus.postDeal("Two tacos", { by: scout });
+  const phone = await campus.openPhone(`/deal/${id}`, { as: scout });
+  await expect(phone.heading("Two tacos")).toBeVisible();
+  await scout.patch(`/deals/${id}`, { title: "Two churros" }).expect(200);
+  await phone.tap("Edit deal");
+  await expect(phone.field("Title")).toHaveValue("Two churros");
+
+  await phone.radio("Dessert").click();
+  await scout.patch(`/deals/${id}`, { description: "With chocolate" }).expect(200);
+  await scout.post(`/deals/${id}/end`).expect(200);
+  await phone.tap("Save changes");
+  await expect(phone.toast).toContainText("Changes saved.");
+  expect((await scout.read(`/deals/${id}`)).deal).toMatchObject({
+    title: "Two churros",
+    description: "With chocolate",
+    category: "dessert",
+    status: "expired",
+  });
+});

@@ -148,3 +148,30 @@ test("a post over the daily limit says when the next is possible, and the draft 
   await expect(phone.field("Restaurant name")).toHaveValue("");
   await expect(yourPhoto(phone)).toBeHidden();
 });
+
+test("after a lost answer, a draft is posted afresh if it names another restaurant or its deal was deleted", async () => {
+  const scout = await campus.server.signIn();
+  const phone = await campus.openPhone("/post", { as: scout });
+  const posted = async () => (await scout.read("/me/deals")).deals;
+  async function postUnanswered(restaurant) {
+    await fillIn(phone, restaurant);
+    const restore = await loseAnswers(phone, "POST /deals");
+    await phone.tap("Post deal");
+    await expect(phone.text(/^Can't reach the server/)).toBeVisible();
+    restore();
+  }
+
+  await postUnanswered("Taco Spot");
+  await phone.field("Restaurant name").fill("Pizza Barn");
+  await phone.tap("Post deal");
+  await expect(phone.toast).toContainText("Your earlier try, at Taco Spot, got through too");
+
+  await phone.back();
+  await postUnanswered("Soup Stop");
+  await scout.delete(`/deals/${(await posted())[0].id}`).expect(204);
+  await phone.tap("Post deal");
+  await expect(phone.heading("Food deal at Soup Stop")).toBeVisible();
+  expect((await posted()).map(({ title, restaurant }) => [title, restaurant.name])).toEqual(
+    ["Soup Stop", "Pizza Barn", "Taco Spot"].map((name) => [`Food deal at ${name}`, name]),
+  );
+});

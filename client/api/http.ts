@@ -4,7 +4,7 @@ import { timing } from "@/config";
 import { serverUrl } from "@/services/serverUrl";
 import { closeAccount, useAccount } from "@/stores/account";
 import { setUnreachable } from "@/stores/connection";
-import { dropAccountMarks, useMarks } from "@/stores/marks";
+import { setAccountMarksAside, useMarks } from "@/stores/marks";
 import { showToast } from "@/stores/overlays";
 
 import { failureFrom } from "./failure";
@@ -38,8 +38,9 @@ http.interceptors.response.use(
     const failure = failureFrom(error.response);
     setUnreachable(failure.status === null);
     const sentToken = error.config?.headers.Authorization;
-    if (failure.status === 401 && sentToken && sentToken === identityHeaders().Authorization) {
-      dropAccountMarks();
+    const { user } = useAccount.getState();
+    if (failure.status === 401 && user && sentToken === identityHeaders().Authorization) {
+      setAccountMarksAside(user.id);
       closeAccount();
       showToast({ message: "Your sign-in has ended. Your saved deals are still on this device." });
     }

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { timing } from "@/config";
-import type { Mark } from "@/utils/marks";
+import type { Mark, MarkChange } from "@/utils/marks";
 
 import { storedStore } from "./storedStore";
 
@@ -12,9 +12,11 @@ interface Marks {
   deviceId: string | null;
   /** Set from sign-in until the guest's marks are safely in the account. */
   movePending: boolean;
+  /** What an account had yet to send when its token was refused. It waits for that account alone. */
+  stranded: { ownerId: string; marks: Mark[] } | null;
 }
 
-const NO_MARKS: Marks = { marks: [], deviceId: null, movePending: false };
+const NO_MARKS: Marks = { marks: [], deviceId: null, movePending: false, stranded: null };
 const SNAPSHOTS_KEPT = 100;
 
 export const useMarks = storedStore("marks", NO_MARKS);
@@ -31,9 +33,11 @@ function prune(marks: Mark[], isGuest: boolean): Mark[] {
     );
 }
 
-export function addMark(change: Omit<Mark, "id" | "syncedAt">, isGuest: boolean): void {
+const sharesTarget = (a: MarkChange, b: MarkChange) => a.kind === b.kind && a.targetId === b.targetId;
+
+export function addMark(change: MarkChange, isGuest: boolean): void {
   useMarks.setState(({ marks, deviceId }) => {
-    const others = marks.filter(({ kind, targetId }) => kind !== change.kind || targetId !== change.targetId);
+    const others = marks.filter((mark) => !sharesTarget(mark, change));
     return {
       marks: [...prune(others, isGuest), { ...change, id: randomUUID(), syncedAt: null }],
       deviceId: deviceId ?? (isGuest ? randomUUID() : null),
@@ -42,8 +46,8 @@ export function addMark(change: Omit<Mark, "id" | "syncedAt">, isGuest: boolean)
 }
 
 /** The account has yet to hear of the guest's marks, so they all wait to be sent again. */
-export function startMove(savedIds: string[]): void {
-  useMarks.setState(({ marks }) => {
+export function startMove(accountId: string, savedIds: string[]): void {
+  useMarks.setState(({ marks, stranded }) => {
     const hides = marks.filter(({ on, syncedAt }) => on || syncedAt === null);
     const saves = savedIds.map((targetId) => ({
       id: randomUUID(),
@@ -52,17 +56,19 @@ export function startMove(savedIds: string[]): void {
       on: true,
     }));
     const moved = [...hides, ...saves].map((mark) => ({ ...mark, syncedAt: null }));
-    return { marks: moved, movePending: moved.length > 0 };
+    const own = stranded?.ownerId === accountId ? stranded.marks : [];
+    const waiting = own.filter((mark) => !moved.some((later) => sharesTarget(mark, later)));
+    return { marks: [...waiting, ...moved], movePending: moved.length > 0, stranded: null };
   });
 }
 
 /** For a refused token. Hides that were still on their way into the account stay the guest's. */
-export function dropAccountMarks(): void {
-  useMarks.setState(({ marks, deviceId, movePending }) =>
-    movePending && deviceId
-      ? { marks: marks.filter(({ kind }) => kind === "hide"), movePending: false }
-      : NO_MARKS,
-  );
+export function setAccountMarksAside(ownerId: string): void {
+  useMarks.setState(({ marks, deviceId, movePending }) => ({
+    ...NO_MARKS,
+    ...(movePending && deviceId && { marks: marks.filter(({ kind }) => kind === "hide"), deviceId }),
+    stranded: { ownerId, marks: marks.filter(({ syncedAt }) => syncedAt === null) },
+  }));
 }
 
 export function settleMarks(settled: Mark[], outcome: "synced" | "refused"): void {

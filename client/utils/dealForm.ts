@@ -70,6 +70,15 @@ export function contentOf(values: DealFormValues) {
   return { title: titleOf(values), category, description, expiresAt, hours };
 }
 
+/** Only what differs, so that an edit leaves alone whatever another device has changed meanwhile. */
+export function changedContent(before: DealFormValues, after: DealFormValues) {
+  const old: Record<string, unknown> = contentOf(before);
+  const changes = Object.entries(contentOf(after)).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(old[field]),
+  );
+  return Object.fromEntries(changes) as Partial<ReturnType<typeof contentOf>>;
+}
+
 export function restaurantProblems({ name, position, address }: RestaurantChoice) {
   return {
     name: problemWith(newRestaurant.shape.name, name),

@@ -15,6 +15,8 @@ export interface Mark {
   person?: Person;
 }
 
+export type MarkChange = Omit<Mark, "id" | "syncedAt">;
+
 /** An answer asked for after a mark was synced already reflects it, and any later change on another device. */
 export const isNewerThan = (mark: Mark, askedAt: number) =>
   mark.syncedAt === null || mark.syncedAt >= askedAt;

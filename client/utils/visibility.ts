@@ -58,6 +58,13 @@ export function narrowPages(pages: DealPage[], filters: AreaFilters, now: number
   }));
 }
 
+/** For an answer to On now, some of whose deals may have reached the end of their hours since. */
+export const stillOn = (pages: DealPage[], now: number): DealPage[] =>
+  pages.map((page) => ({
+    ...page,
+    deals: page.deals.filter((deal) => matchesFilters(deal, { onNow: true }, now)),
+  }));
+
 export function groupDeals(
   pages: DealPage[],
   outlook: Outlook,

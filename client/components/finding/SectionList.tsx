@@ -5,6 +5,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
+import { isUnreachable } from "@/api/failure";
 import { useNow } from "@/hooks/device/useNow";
 import { useLiveDeals } from "@/hooks/finding/useLiveDeals";
 import { openDealMenu } from "@/hooks/marks/markActions";
@@ -13,6 +14,7 @@ import { numberText } from "@/utils/countText";
 import type { DealGroup } from "@/utils/visibility";
 
 import { Button } from "../bases/Button";
+import { FailureNote } from "../bases/Callout";
 import { type ListSource, LongList } from "../bases/LongList";
 import { DealCard } from "../cards/DealCard";
 import { RestaurantHeading } from "../cards/RestaurantHeading";
@@ -39,7 +41,7 @@ interface SectionListProps {
 }
 
 /** Deals under their restaurants' headings. The rows on screen are kept live. */
-export function SectionList({ groups, centre, ...list }: SectionListProps) {
+export function SectionList({ groups, centre, header, ...list }: SectionListProps) {
   const now = useNow();
   const rows = useMemo(() => groups?.flatMap(rowsOf), [groups]);
 
@@ -47,6 +49,9 @@ export function SectionList({ groups, centre, ...list }: SectionListProps) {
   const noteFirstShown = useDebouncedCallback(setFirstShown, SCROLL_SETTLE_MS);
   const liveIds = useMemo(() => dealsAround(rows ?? [], firstShown), [rows, firstShown]);
   useLiveDeals(liveIds, useIsFocused());
+
+  // Being offline has its banner, and a list with no rows its error state.
+  const staleBecause = rows && !isUnreachable(list.source.error) && list.source.error;
 
   function draw(row: Row) {
     if (row.type === "deal")
@@ -71,6 +76,16 @@ export function SectionList({ groups, centre, ...list }: SectionListProps) {
   return (
     <LongList
       {...list}
+      header={
+        <>
+          {staleBecause && (
+            <View className="pt-2">
+              <FailureNote error={staleBecause} />
+            </View>
+          )}
+          {header}
+        </>
+      }
       items={rows}
       keyOf={({ key }) => key}
       getItemType={({ type }) => type}

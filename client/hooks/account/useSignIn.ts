@@ -29,7 +29,8 @@ async function beginSession(session: Session): Promise<void> {
     // Favorites left behind by another account's refused token are not this one's to take.
     const saved = useStash.getState().saved.filter(({ ownerId }) => ownerId === null || ownerId === id);
     useStash.setState({ saved });
-    startMove(saved.map(({ deal }) => deal.id).reverse());
+    const savedAsGuest = saved.filter(({ ownerId }) => ownerId === null);
+    startMove(id, savedAsGuest.map(({ deal }) => deal.id).reverse());
   }
   openAccount(session);
   void syncMarks();

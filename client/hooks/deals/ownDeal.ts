@@ -6,21 +6,16 @@ import { call } from "@/api/call";
 import { useAccount } from "@/stores/account";
 import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
 import { removeFromStash } from "@/stores/stash";
-import { contentOf, type DealFormValues } from "@/utils/dealForm";
+import { changedContent, type DealFormValues } from "@/utils/dealForm";
 
 import { refreshDeals, rewriteListedDeals, storeDeal } from "../cache/cachedDeals";
 import { refresh } from "../cache/queryClient";
 import { uploadPhoto } from "./usePostDeal";
 
-export async function editDeal(posted: Deal, values: DealFormValues): Promise<void> {
-  const { expiresAt, ...content } = contentOf(values);
-  const body = {
-    ...content,
-    // An end that has passed is refused, so it is sent only when it was changed.
-    expiresAt: expiresAt === posted.expiresAt ? undefined : expiresAt,
-    photoKey: values.photoUri ? await uploadPhoto(values.photoUri) : undefined,
-  };
-  storeDeal((await call(dealsApi.edit, { path: { id: posted.id }, body })).deal);
+export async function editDeal(id: string, before: DealFormValues, after: DealFormValues): Promise<void> {
+  const photoKey = after.photoUri ? await uploadPhoto(after.photoUri) : undefined;
+  const body = { ...changedContent(before, after), photoKey };
+  storeDeal((await call(dealsApi.edit, { path: { id }, body })).deal);
   refreshDeals("any");
   showToast({ message: "Changes saved." });
 }

@@ -1,5 +1,8 @@
 import { dealsApi } from "@student-deals/shared/contracts/deals";
-import type { User } from "@student-deals/shared/contracts/shapes";
+import type { Deal, User } from "@student-deals/shared/contracts/shapes";
+import { milesBetween } from "@student-deals/shared/rules/geo";
+import { SAME_RESTAURANT_MILES } from "@student-deals/shared/rules/limits";
+import { nameKey } from "@student-deals/shared/rules/text";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 
@@ -9,7 +12,14 @@ import { openDraftPhoto, photoFormData } from "@/services/photoFiles";
 import { updateViewer } from "@/stores/account";
 import { discardDraft, keepDraft, updateDraft, useDraft } from "@/stores/draft";
 import { showToast } from "@/stores/overlays";
-import { BLANK_DEAL, contentOf, type DealFormValues } from "@/utils/dealForm";
+import {
+  BLANK_DEAL,
+  changedContent,
+  contentOf,
+  type DealFormValues,
+  formValuesOf,
+  type RestaurantChoice,
+} from "@/utils/dealForm";
 
 import { refreshDeals } from "../cache/cachedDeals";
 import { refresh } from "../cache/queryClient";
@@ -45,6 +55,30 @@ async function sendDraft(values: DealFormValues, idempotencyKey: string) {
   }
 }
 
+function isAtChosenRestaurant({ restaurant }: Deal, { id, name, position }: RestaurantChoice) {
+  if (id || !position) return id === restaurant.id;
+  return (
+    nameKey(name) === nameKey(restaurant.name) && milesBetween(position, restaurant) <= SAME_RESTAURANT_MILES
+  );
+}
+
+/**
+ * An earlier try may have got through unnoticed, and the draft have changed since. Gives its deal those
+ * changes, unless the draft is now for another restaurant or the deal has been deleted.
+ */
+async function catchUpWithDraft(deal: Deal, values: DealFormValues) {
+  if (!isAtChosenRestaurant(deal, values.restaurant)) return "elsewhere";
+  const photoKey = useDraft.getState().draft?.photoKey ?? undefined;
+  const body = { ...changedContent(formValuesOf(deal), values), photoKey };
+  try {
+    await call(dealsApi.edit, { path: { id: deal.id }, body });
+    return "current";
+  } catch (error) {
+    if (isRefusal(error) && error.status === 404) return "deleted";
+    throw error;
+  }
+}
+
 /** Resolves with the deal's id. Until then the draft stays on the device. */
 export async function postDeal(user: User, values: DealFormValues): Promise<string> {
   keepDraft(user.id, values);
@@ -53,12 +87,14 @@ export async function postDeal(user: User, values: DealFormValues): Promise<stri
   updateDraft({ idempotencyKey });
   const { deal, points, pointsAwarded } = await sendDraft(values, idempotencyKey);
 
-  // If an earlier try got through unnoticed, the answer is that one's; what was changed since must not be lost.
-  const content = { ...contentOf(values), photoKey: useDraft.getState().draft?.photoKey ?? undefined };
-  const wasChanged = Object.entries(content).some(
-    ([field, value]) => JSON.stringify(value || null) !== JSON.stringify(deal[field as keyof typeof content]),
-  );
-  if (earlierKey && wasChanged) await call(dealsApi.edit, { path: { id: deal.id }, body: content });
+  const earlierTry = earlierKey && (await catchUpWithDraft(deal, values));
+  if (earlierTry && earlierTry !== "current") {
+    updateDraft({ idempotencyKey: null });
+    const id = await postDeal(user, values);
+    const message = `Posted. Your earlier try, at ${deal.restaurant.name}, got through too: it is in your Profile.`;
+    if (earlierTry === "elsewhere") showToast({ award: pointsAwarded, message });
+    return id;
+  }
 
   await discardDraft();
   updateViewer({ id: user.id, points });

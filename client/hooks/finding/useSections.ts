@@ -6,7 +6,7 @@ import { useMemo } from "react";
 import { call } from "@/api/call";
 import { isUnreachable } from "@/api/failure";
 import { useFilters } from "@/stores/filters";
-import { type DealPage, groupDeals, narrowPages } from "@/utils/visibility";
+import { type DealPage, groupDeals, narrowPages, stillOn } from "@/utils/visibility";
 
 import { cachedAnswers, useKey } from "../cache/queryClient";
 import { usePages } from "../cache/usePages";
@@ -43,7 +43,8 @@ export function useSections(filters: AreaFilters) {
   const mayStandIn = !paging.error || isUnreachable(paging.error);
 
   const groups = useMemo(() => {
-    if (pages) return groupDeals(pages, outlook, order, filters);
+    if (pages)
+      return groupDeals(filters.onNow ? stillOn(pages, outlook.now) : pages, outlook, order, filters);
     if (!mayStandIn) return undefined;
     return cachedAnswers<InfiniteData<DealPage>>([kind, account])
       .map(({ data }) => groupDeals(narrowPages(data.pages, filters, outlook.now), outlook, order, filters))

@@ -5,7 +5,7 @@ import { useAccount } from "@/stores/account";
 import { addMark } from "@/stores/marks";
 import { ask, confirmFirst, showFailure, showToast } from "@/stores/overlays";
 import { addToStash, removeFromStash, useStash } from "@/stores/stash";
-import type { Mark } from "@/utils/marks";
+import type { MarkChange } from "@/utils/marks";
 
 import { goSignIn } from "../account/useSignIn";
 import { syncMarks } from "./syncMarks";
@@ -13,7 +13,7 @@ import { syncMarks } from "./syncMarks";
 const viewerId = () => useAccount.getState().user?.id ?? null;
 
 /** Takes effect on the device at once, and reaches the server when it can. */
-function mark(change: Omit<Mark, "id" | "syncedAt">): void {
+function mark(change: MarkChange): void {
   addMark(change, viewerId() === null);
   void syncMarks();
 }

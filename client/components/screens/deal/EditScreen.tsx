@@ -1,4 +1,5 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { hashKey } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
@@ -15,9 +16,13 @@ import { Page } from "../../header/Page";
 import { WithRoutedDeal } from "./WithRoutedDeal";
 
 function EditForm({ deal }: { deal: Deal }) {
-  const [initial] = useState(() => formValuesOf(deal));
+  const [initial, setInitial] = useState(() => formValuesOf(deal));
   const [progress, setProgress] = useState<"untouched" | "changed" | "saved">("untouched");
   const navigation = useNavigation();
+
+  // The form opens on a stored copy, and follows fresher ones until it is touched.
+  const current = formValuesOf(deal);
+  if (progress === "untouched" && hashKey([current]) !== hashKey([initial])) setInitial(current);
 
   usePreventRemove(progress === "changed", ({ data }) => {
     void confirmFirst("Discard your changes?", "They haven't been saved.", "Discard").then(
@@ -30,12 +35,13 @@ function EditForm({ deal }: { deal: Deal }) {
 
   return (
     <DealForm
+      key={hashKey([initial])}
       initial={initial}
       posted={deal}
       submitLabel="Save changes"
       onChange={() => setProgress("changed")}
       onSubmit={async (values) => {
-        await editDeal(deal, values);
+        await editDeal(deal.id, initial, values);
         setProgress("saved");
       }}
     />
