@@ -89,3 +89,12 @@ test("a counted area has no list, so a tap zooms in", () => {
   const [marker] = markersInView(index, { ...CENTRE, zoom: 5 }, PHONE);
   expect(tapOutcome(marker, 5)).toEqual({ zoom: 7 });
 });
+
+test("a crowded spot with a few neighbours opens on the second tap", () => {
+  const stack = Array.from({ length: 44 }, (_, id) => pin(id, CENTRE.lat, CENTRE.lng));
+  const neighbours = [1, 2, 4, 8].map((away) => pin(100 + away, CENTRE.lat + away / 5000, CENTRE.lng));
+  const index = indexPins([...stack, ...neighbours]);
+  const tapLargest = (zoom) =>
+    tapOutcome(markersInView(index, { ...CENTRE, zoom }, PHONE).sort((a, b) => b.count - a.count)[0], zoom);
+  expect(tapLargest(tapLargest(12).zoom).pins).toHaveLength(44);
+});

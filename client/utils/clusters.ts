@@ -20,6 +20,7 @@ export const NAME_SIZE = { width: 104, height: 16 };
 export const CLUSTER_RADIUS_POINTS = MARKER_POINTS;
 const WHOLE_WORLD: Box = [-180, -90, 180, 90];
 const OFFSCREEN_MARGINS = [TILE_POINTS / 2, MARKER_POINTS / 2];
+const LARGEST_SHARE_AFTER_TAP = 0.7;
 const NAMES_FROM_ZOOM = 14;
 const NAME_CHARACTER_POINTS = 6.5;
 
@@ -123,8 +124,12 @@ export function tapOutcome(marker: MapMarker, zoom: number): { pins: Pin[] } | {
   if (!marker.members) return { zoom: Math.min(MAX_ZOOM, Math.round(zoom) + 2) };
   const members = marker.members();
   const index = indexPins(members);
-  for (let closer = Math.round(zoom) + 1; closer <= MAX_ZOOM; closer++) {
-    if (index(closer, WHOLE_WORLD).length > 1) return { zoom: closer };
+  const largestAt = (closer: number) => Math.max(...index(closer, WHOLE_WORLD).map(({ count }) => count));
+  const core = largestAt(MAX_ZOOM);
+  // Shedding one restaurant a tap would make a long way of it.
+  const goal = Math.max(core, marker.count * LARGEST_SHARE_AFTER_TAP);
+  for (let closer = Math.round(zoom) + 1; closer <= MAX_ZOOM && core < marker.count; closer++) {
+    if (largestAt(closer) <= goal) return { zoom: closer };
   }
   return { pins: members.filter(isPin).sort((a, b) => a.name.localeCompare(b.name)) };
 }

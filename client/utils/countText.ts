@@ -1,6 +1,5 @@
-const grouped = new Intl.NumberFormat("en-US");
-
-export const numberText = (count: number) => grouped.format(count);
+// The first use of a locale is slow enough to delay the first map, and small numbers need none.
+export const numberText = (count: number) => (count < 1000 ? String(count) : count.toLocaleString("en-US"));
 
 export const counted = (count: number, noun: string) =>
   `${numberText(count)} ${noun}${count === 1 ? "" : "s"}`;

@@ -4,6 +4,7 @@ import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette } from "@/config";
+import { useLandmarks } from "@/hooks/finding/useLandmarks";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { useWhereabouts } from "@/stores/whereabouts";
 import type { Camera } from "@/utils/camera";
@@ -11,6 +12,7 @@ import type { Camera } from "@/utils/camera";
 import { Button } from "../bases/Button";
 import { Glyph } from "../bases/Glyph";
 import { Words } from "../bases/Words";
+import type { CanvasProps } from "../map/canvasProps";
 import { ZoomButtons } from "../map/MapButtons";
 import { MapCanvas } from "../map/MapCanvas";
 import { MapFrame } from "../map/MapFrame";
@@ -18,6 +20,10 @@ import { MapFrame } from "../map/MapFrame";
 const STREET_ZOOM = 16;
 const WHOLE_COUNTRY: Camera = { lat: 39, lng: -98, zoom: 3 };
 const PIN_POINTS = 48;
+
+function MapWithLandmarks({ camera, ...canvas }: Omit<CanvasProps, "markers"> & { camera: Camera }) {
+  return <MapCanvas {...canvas} markers={useLandmarks(camera, canvas.size)} />;
+}
 
 interface PinPlacerProps {
   start: Point | null;
@@ -45,10 +51,11 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
       <MapFrame>
         {(size) => (
           <>
-            <MapCanvas
+            <MapWithLandmarks
+              camera={camera}
               size={size}
               destination={destination}
-              markers={[]}
+              onMarkerPress={({ lat, lng }) => moveTo({ ...camera, lat, lng })}
               search={centre ? { centre, radius: "all", isDevice: !place } : undefined}
               tileUrl={tileUrl}
               onSettle={setCamera}

@@ -11,6 +11,7 @@ export type QueryKind =
   | (typeof DEAL_LIST_KINDS)[number]
   | "appSettings"
   | "pins"
+  | "landmarks"
   | "leftOut"
   | "live"
   | "places"

@@ -99,6 +99,7 @@ export function LeafletCanvas({
             {...view}
             centre={nearestCopy(search.centre, view.camera.lng)}
             radius={search.radius}
+            markers={markers}
           />
           <LeafletMarker map={view.map} at={nearestCopy(search.centre, view.camera.lng)}>
             <CentreDot isDevice={search.isDevice} />
