@@ -177,6 +177,7 @@ ALTER TABLE "votes" ADD CONSTRAINT "votes_user_id_users_id_fk" FOREIGN KEY ("use
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "daily_uses_user_id_kind_created_at_index" ON "daily_uses" USING btree ("user_id","kind","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "deals_photo_key_index" ON "deals" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "deals_restaurant_id_id_index" ON "deals" USING btree ("restaurant_id","id");--> statement-breakpoint
 CREATE INDEX "deals_poster_id_created_at_id_index" ON "deals" USING btree ("poster_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "deals_removed_at_id_index" ON "deals" USING btree ("removed_at","id") WHERE removed_at is not null;--> statement-breakpoint
 CREATE INDEX "favorites_deal_id_index" ON "favorites" USING btree ("deal_id");--> statement-breakpoint

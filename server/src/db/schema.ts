@@ -132,6 +132,8 @@ export const deals = pgTable(
   },
   (t) => [
     uniqueIndex().on(t.photoKey),
+    // Finds all of a section's deals on one page, where the primary key has each on another.
+    index().on(t.restaurantId, t.id),
     index().on(t.posterId, t.createdAt, t.id),
     index()
       .on(t.removedAt, t.id)

@@ -13,7 +13,7 @@ interface Fate {
 export const statusOf = ({ removedBy, expiresAt }: Fate, now: Date) =>
   statusAt({ status: removedBy ? "removed" : "active", expiresAt }, now.getTime());
 
-/** The only way that a locked deal changes, so that its listing cannot fall behind. */
+/** The only way that a locked deal's content or status changes, so that its listing cannot fall behind. */
 export async function changeDeal(tx: Db, dealId: number, changes: Partial<typeof deals.$inferInsert>) {
   await tx.update(deals).set(changes).where(eq(deals.id, dealId));
   await relist(tx, dealId);

@@ -277,6 +277,6 @@ describe("points", () => {
         }
       },
     );
-    await fc.assert(property, { seed: 4, numRuns: 3, unbiased: true, endOnFailure: true });
+    await fc.assert(property, { seed: 4, numRuns: 8, unbiased: true, endOnFailure: true });
   });
 });

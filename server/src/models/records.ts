@@ -44,18 +44,15 @@ const DEAL_COLUMNS = sql`
   ${isoTime(sql`d.edited_at`)} as "editedAt", ${isoTime(sql`d.expires_at`)} as "expiresAt",
   p.id as "posterId", p.display_name as "posterName", p.points as "posterPoints"`;
 
-/** A table of one `ListedDealRecord`. Plain columns cost PostgreSQL far less than JSON does. */
-export const listedDealRow = (dealId: SQL, columns = DEAL_COLUMNS) =>
-  sql`(select ${columns} from deals d join users p on p.id = d.poster_id where d.id = ${dealId} offset 0)`;
+/** The `ListedDealRecord` of the deal `d` that is picked, as a table. Columns cost PostgreSQL far less than JSON. */
+export const listedDealRow = (isPicked: SQL, columns = DEAL_COLUMNS) =>
+  sql`(select ${columns} from deals d join users p on p.id = d.poster_id where ${isPicked} offset 0)`;
 
-const asJson = (row: SQL) => sql`(select to_json(record) from ${row} record)`;
-
-export const listedDealRecord = (dealId: SQL) => asJson(listedDealRow(dealId));
+export const listedDealRecord = (dealId: SQL, columns?: SQL) =>
+  sql`(select to_json(record) from ${listedDealRow(sql`d.id = ${dealId}`, columns)} record)`;
 
 export const dealRecord = (dealId: SQL) =>
-  asJson(
-    listedDealRow(dealId, sql`${DEAL_COLUMNS}, ${restaurantRecord(sql`d.restaurant_id`)} as restaurant`),
-  );
+  listedDealRecord(dealId, sql`${DEAL_COLUMNS}, ${restaurantRecord(sql`d.restaurant_id`)} as restaurant`);
 
 /** A `Person`, from a row of `users`. */
 export const PERSON_RECORD = sql`json_build_object('id', users.id, 'displayName', users.display_name)`;

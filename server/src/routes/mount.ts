@@ -13,9 +13,7 @@ import { identify } from "../middlewares/identify";
 import { badInput } from "../services/refusal";
 
 // Brotli at this quality takes a quarter of its default's time, for a tenth more bytes.
-const compressQuickly = compression({
-  brotli: { chunkSize: 64 * 1024, params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
-});
+const compressQuickly = compression({ brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } });
 
 function parse(schema: z.ZodType, input: unknown): unknown {
   const { data, error } = schema.safeParse(input);

@@ -49,7 +49,7 @@ export async function listSections(
         where place = 1
           or position <= ${constant(PAGE_SIZES.sections)} and place <= ${constant(PAGE_SIZES.dealsPerSection)}
         order by position, place) shown,
-      lateral ${listedDealRow(sql`shown.deal_id`)} deal
+      lateral ${listedDealRow(sql`(d.restaurant_id, d.id) = (shown.restaurant_id, shown.deal_id)`)} deal
       order by position, place`,
   );
 
