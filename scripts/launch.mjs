@@ -24,6 +24,13 @@ function packagesIn(lockfile) {
   return existsSync(file) ? JSON.parse(readFileSync(file, "utf8")).packages : {};
 }
 
+// npm would link its temporary clone, delete it, and fail with an unrelated message after the whole build.
+const { npm_config_global, npm_config_install_links, _PACOTE_NO_PREPARE_: gitUrl } = process.env;
+if (gitUrl && npm_config_global === "true" && npm_config_install_links !== "true") {
+  console.error("To install from a git URL with --global, add --install-links.");
+  process.exit(1);
+}
+
 const installed = packagesIn("node_modules/.package-lock.json");
 const isCurrent = Object.entries(packagesIn("package-lock.json"))
   .filter(([path, { optional }]) => path.includes("node_modules/") && !optional)
