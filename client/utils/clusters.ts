@@ -17,7 +17,7 @@ export const MAX_MARKERS = 150;
 export const MARKER_POINTS = 44;
 export const NAME_SIZE = { width: 104, height: 16 };
 
-export const CLUSTER_RADIUS_POINTS = MARKER_POINTS;
+export const CLUSTER_RADIUS_POINTS = 50;
 const WHOLE_WORLD: Box = [-180, -90, 180, 90];
 const OFFSCREEN_MARGINS = [TILE_POINTS / 2, MARKER_POINTS / 2];
 const LARGEST_SHARE_AFTER_TAP = 0.7;

@@ -1,7 +1,7 @@
 import { constants as zlib } from "node:zlib";
 
-import compression from "compression";
 import type { Endpoint } from "@student-deals/shared/contracts/endpoint";
+import compression from "compression";
 import type { RequestHandler, Router } from "express";
 import type * as z from "zod";
 

@@ -23,10 +23,13 @@ const LABEL_ROOM = { beside: 58, below: 28, above: 44 };
 const LARGEST_RING_POINTS = 20_000;
 
 /** Degrees from north, the best first. */
-const LABEL_BEARINGS = [0, -15, 15, -30, 30, 180, 165, 195, 150, 210];
+const LABEL_BEARINGS = [0, 10, 20, 30, 45, 180, 170, 160, 150, 135, 60, 120, 90].flatMap((turn) => [
+  -turn,
+  turn,
+]);
 
 /** A point on the ring where no marker would cover its label, if there is one. */
-function labelSpot(centre: Point, miles: number, zoom: number, markers: Point[]): Point {
+function labelSpot(centre: Point, miles: number, zoom: number, markers: Point[]) {
   const { north, east } = boundsAround(centre, miles);
   const spotAt = (degrees: number) => ({
     lat: centre.lat + (north - centre.lat) * Math.cos((degrees * Math.PI) / 180),
@@ -36,7 +39,7 @@ function labelSpot(centre: Point, miles: number, zoom: number, markers: Point[])
     markers
       .map((marker) => screenOffset({ ...spot, zoom }, marker))
       .every(({ x, y }) => Math.abs(x) > LABEL_ROOM.beside || y > LABEL_ROOM.below || -y > LABEL_ROOM.above);
-  return LABEL_BEARINGS.map(spotAt).find(isClear) ?? spotAt(0);
+  return LABEL_BEARINGS.map(spotAt).find(isClear);
 }
 
 interface RingProps {
@@ -44,7 +47,7 @@ interface RingProps {
   centre: Point;
   miles: number;
   isEdge: boolean;
-  labelAt: Point;
+  labelAt: Point | undefined;
 }
 
 function Ring({ map, centre: { lat, lng }, miles, isEdge, labelAt }: RingProps) {
@@ -61,6 +64,7 @@ function Ring({ map, centre: { lat, lng }, miles, isEdge, labelAt }: RingProps) 
     return () => void ring.remove();
   }, [map, lat, lng, miles, isEdge]);
 
+  if (!labelAt) return null;
   return (
     <LeafletMarker map={map} at={labelAt}>
       <Words look="tiny" className="mt-3.5 block rounded-full bg-bandTint px-1.5 text-band">
