@@ -1,13 +1,33 @@
+const defaults = require("tailwindcss/defaultTheme");
+
 const { palette } = require("./config");
+
+const REM = 16;
+// As MOST_GROWTH in Words.
+const MOST_GROWTH = 1.3;
+
+const inPixels = (size, growth = 1) => (size.endsWith("rem") ? `${parseFloat(size) * REM * growth}px` : size);
+const fixed = (scale) =>
+  Object.fromEntries(Object.entries(scale).map(([name, size]) => [name, inPixels(size)]));
+const capped = (size) => `min(${size}, ${inPixels(size, MOST_GROWTH)})`;
 
 module.exports = {
   content: ["./components/**/*.tsx"],
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {
+    // Only text is in rem, so that a browser's large text grows nothing else, as on a phone.
+    spacing: fixed(defaults.spacing),
+    borderRadius: fixed(defaults.borderRadius),
     extend: {
       colors: palette,
-      maxWidth: { column: "680px" },
+      fontSize: Object.fromEntries(
+        Object.entries(defaults.fontSize).map(([name, [size, { lineHeight }]]) => [
+          `capped-${name}`,
+          [capped(size), capped(lineHeight)],
+        ]),
+      ),
+      maxWidth: { sm: "384px", md: "448px", column: "680px" },
       keyframes: { rise: { from: { transform: "translateY(100%)" } } },
       animation: { rise: "rise 180ms ease-out" },
     },

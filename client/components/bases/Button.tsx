@@ -20,6 +20,8 @@ interface ButtonProps extends Omit<TapProps, "children"> {
   look?: keyof typeof LOOKS;
   icon?: GlyphName;
   busy?: boolean;
+  /** In a bar that never scrolls away. */
+  isCapped?: boolean;
 }
 
 export function Button({
@@ -27,6 +29,7 @@ export function Button({
   look = "main",
   icon,
   busy = false,
+  isCapped,
   className,
   onPress,
   ...props
@@ -38,14 +41,18 @@ export function Button({
       aria-busy={busy}
       onPress={() => busy || onPress()}
       {...props}
-      className={twMerge("min-h-12 flex-row items-center gap-2 rounded-xl border px-4 py-2", box, className)}
+      className={twMerge(
+        "min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-4 py-2",
+        box,
+        className,
+      )}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size={20} color={color} />
       ) : (
         icon && <Glyph name={icon} color={color} />
       )}
-      <Words look="strong" className="shrink text-center" style={{ color }}>
+      <Words look="strong" isCapped={isCapped} className="shrink text-center" style={{ color }}>
         {label}
       </Words>
     </Tap>

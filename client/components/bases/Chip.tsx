@@ -13,17 +13,41 @@ interface ChipProps extends Omit<TapProps, "children"> {
   chosen: boolean;
   icon?: GlyphName;
   color?: string;
+  /** In a bar that never scrolls away. */
+  isCapped?: boolean;
+  /** Shares a row's width with its neighbours. */
+  fillsRow?: boolean;
 }
 
-export function Chip({ label, chosen, icon, color = palette.accent, ...props }: ChipProps) {
+export function Chip({
+  label,
+  chosen,
+  icon,
+  color = palette.accent,
+  isCapped,
+  fillsRow,
+  ...props
+}: ChipProps) {
   return (
-    <Tap aria-label={label} aria-checked={chosen} {...props}>
+    <Tap
+      aria-label={label}
+      aria-checked={chosen}
+      {...props}
+      className={twMerge("max-w-full", fillsRow && "grow")}
+    >
       <View
-        className="min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3"
+        className={twMerge(
+          "min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3",
+          fillsRow && "px-1",
+        )}
         style={{ backgroundColor: chosen ? color : palette.card, borderColor: chosen ? color : palette.line }}
       >
         {icon && <Glyph name={icon} size={16} color={chosen ? palette.card : color} />}
-        <Words look="label" className={twMerge(chosen && "text-card")}>
+        <Words
+          look="label"
+          isCapped={isCapped}
+          className={twMerge("shrink text-center", chosen && "text-card")}
+        >
           {label}
         </Words>
       </View>
@@ -41,7 +65,7 @@ interface ChipChoiceProps<Value> {
 /** One choice among a few. */
 export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-x-2">
       {options.map(({ value: option, ...look }) => (
         <Chip
           key={look.label}

@@ -1,7 +1,9 @@
 import { type ReactNode, useEffect } from "react";
 import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { twMerge } from "tailwind-merge";
 
 import { shadows } from "@/config";
+import { useIsCramped } from "./useIsCramped";
 
 interface DialogProps {
   label: string;
@@ -33,11 +35,16 @@ function Layer({ label, onDismiss, children }: DialogProps) {
 
 /** A centred panel over a dimmed page. */
 export function Dialog({ label, onDismiss, children }: DialogProps) {
+  const isCramped = useIsCramped();
   return (
     <Layer label={label} onDismiss={onDismiss}>
-      <View className="flex-1 items-center justify-center bg-black/50 px-6 py-12">
+      <View
+        className={twMerge("flex-1 items-center justify-center bg-black/50 px-6 py-12", isCramped && "px-3")}
+      >
         <View className="z-10 max-h-full w-full max-w-sm rounded-2xl bg-card" style={shadows.raised}>
-          <ScrollView contentContainerClassName="gap-2 p-6">{children}</ScrollView>
+          <ScrollView contentContainerClassName={isCramped ? "gap-2 p-4" : "gap-2 p-6"}>
+            {children}
+          </ScrollView>
         </View>
         <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
       </View>

@@ -56,7 +56,7 @@ export function TextField({ label, error, limit, ...input }: TextFieldProps) {
         textAlignVertical={input.multiline ? "top" : "center"}
         {...input}
         className={twMerge(
-          "min-h-12 rounded-xl border border-line bg-page px-3 py-2.5 text-[16px] text-ink",
+          "min-h-12 rounded-xl border border-line bg-page px-3 py-2.5 text-[1rem] text-ink",
           input.multiline && "min-h-24",
           error && "border-danger",
         )}

@@ -16,6 +16,7 @@ import { DealPills } from "../badges/DealPills";
 import { GlyphButton } from "../bases/Button";
 import { Card } from "../bases/Card";
 import { Tap } from "../bases/Tap";
+import { useIsCramped } from "../bases/useIsCramped";
 import { Words } from "../bases/Words";
 import { DealPhoto } from "./DealPhoto";
 
@@ -40,6 +41,7 @@ export const DealCard = memo(function DealCard({
 }: DealCardProps) {
   const isOver = statusAt(deal, now) !== "active";
   const distance = distanceText(centre ?? null, deal.restaurant);
+  const isCramped = useIsCramped();
   // In the order shown, so that voice control matches what is read off the card.
   const spoken = [
     deal.title,
@@ -58,24 +60,24 @@ export const DealCard = memo(function DealCard({
         role="link"
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => onOpen(deal)}
-        className="flex-row gap-3 p-2"
+        className={isCramped ? "gap-2 p-2" : "flex-row gap-3 p-2"}
       >
         <DealPhoto
           deal={deal}
           size="thumb"
-          className={twMerge("min-h-20 w-20 rounded-lg", isOver && "opacity-40")}
+          className={twMerge("min-h-20 rounded-lg", isCramped ? "w-32" : "w-20", isOver && "opacity-40")}
         />
-        <View className="flex-1 justify-center gap-1">
+        <View className={twMerge("justify-center gap-1", !isCramped && "flex-1")}>
           <Words
             look="strong"
-            numberOfLines={3}
-            className={twMerge("leading-5", onMenu && "pr-8", isOver && "text-muted")}
+            numberOfLines={isCramped ? undefined : 3}
+            className={twMerge("leading-5", onMenu && !isCramped && "pr-8", isOver && "text-muted")}
           >
             {deal.title}
           </Words>
           {centre !== undefined && (
             <View className="flex-row gap-2 pr-1">
-              <Words look="note" numberOfLines={1} className="flex-1 text-ink">
+              <Words look="note" numberOfLines={isCramped ? 2 : 1} className="flex-1 text-ink">
                 {deal.restaurant.name}
               </Words>
               {distance && <Words look="label">{distance.miles}</Words>}

@@ -14,13 +14,13 @@ export function LevelCard({ user: { displayName, points } }: { user: Pick<User, 
   return (
     <Card className="items-center gap-1 p-4">
       <LevelMedal level={level.id} size={72} />
-      <Words look="title" level={2} className="mt-1 text-center">
+      <Words look="title" isCapped level={2} className="mt-1 text-center">
         {displayName}
       </Words>
       <Words look="strong" className="text-muted">
         {level.name}
       </Words>
-      <Words look="hero" className="my-1 text-points">{`${numberText(points)} points`}</Words>
+      <Words look="hero" isCapped className="my-1 text-points">{`${numberText(points)} points`}</Words>
       <View
         accessible
         role="progressbar"

@@ -28,7 +28,7 @@ export function LevelLadder({ points }: { points: number | null }) {
       </Words>
       {WAYS.map(([amount, way]) => (
         <View key={amount} className="flex-row gap-3">
-          <Words look="strong" className="min-w-9 text-points">
+          <Words look="strong" className="min-w-[2.25rem] text-points">
             {amount}
           </Words>
           <Words look="note" className="flex-1 pt-0.5 text-ink">
@@ -40,9 +40,11 @@ export function LevelLadder({ points }: { points: number | null }) {
       {LEVELS.map((level) => (
         <View key={level.id} className="flex-row items-center gap-3">
           <LevelMedal level={level.id} size={36} isReached={points === null || points >= level.from} />
-          <Words className="shrink">{level.name}</Words>
-          {points !== null && level === levelFor(points) && <Pill tone="points" text="You" />}
-          <Words look="note" className="grow text-right">{`${numberText(level.from)}+`}</Words>
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+            <Words className="shrink">{level.name}</Words>
+            {points !== null && level === levelFor(points) && <Pill tone="points" text="You" />}
+          </View>
+          <Words look="note">{`${numberText(level.from)}+`}</Words>
         </View>
       ))}
     </Card>

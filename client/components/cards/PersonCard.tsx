@@ -3,9 +3,9 @@ import type { Person } from "@student-deals/shared/contracts/shapes";
 import { palette } from "@/config";
 
 import { Button } from "../bases/Button";
-import { Card } from "../bases/Card";
 import { Glyph } from "../bases/Glyph";
 import { Words } from "../bases/Words";
+import { ActionCard } from "./ActionCard";
 
 interface PersonCardProps {
   person: Person;
@@ -16,18 +16,22 @@ interface PersonCardProps {
 
 export function PersonCard({ person: { displayName }, action, busy, onAction }: PersonCardProps) {
   return (
-    <Card className="flex-row items-center gap-3 py-1 pl-4">
+    <ActionCard
+      className="py-1 pl-4"
+      action={
+        <Button
+          look="bare"
+          label={action}
+          aria-label={`${action} ${displayName}`}
+          busy={busy}
+          onPress={onAction}
+        />
+      }
+    >
       <Glyph name="person-circle-outline" size={28} color={palette.muted} />
       <Words look="strong" className="flex-1">
         {displayName}
       </Words>
-      <Button
-        look="bare"
-        label={action}
-        aria-label={`${action} ${displayName}`}
-        busy={busy}
-        onPress={onAction}
-      />
-    </Card>
+    </ActionCard>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
 
 import { useNow } from "@/hooks/device/useNow";
 import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
@@ -6,6 +7,7 @@ import { openDeal, openRestaurant } from "@/hooks/navigation";
 
 import { Button } from "../bases/Button";
 import { Field } from "../bases/Field";
+import { useIsCramped } from "../bases/useIsCramped";
 import { Words } from "../bases/Words";
 import { DealCard } from "../cards/DealCard";
 
@@ -22,10 +24,16 @@ interface ChosenRestaurantProps {
 export function ChosenRestaurant({ id, name, onChange }: ChosenRestaurantProps) {
   const { restaurant, deals = [] } = useRestaurantDeals(id, ALL_DEALS);
   const now = useNow();
+  const isCramped = useIsCramped();
   return (
     <Field label="Restaurant">
-      <View className="min-h-14 flex-row items-center rounded-xl border border-line bg-page pl-3">
-        <View className="flex-1 py-2">
+      <View
+        className={twMerge(
+          "min-h-14 rounded-xl border border-line bg-page",
+          !isCramped && "flex-row items-center",
+        )}
+      >
+        <View className={twMerge("px-3 py-2", !isCramped && "flex-1")}>
           <Words look="strong">{restaurant?.name ?? name}</Words>
           {restaurant && <Words look="note">{restaurant.address}</Words>}
         </View>

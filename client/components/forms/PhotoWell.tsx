@@ -37,11 +37,11 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
     <Field label="Photo" error={problem}>
       <View
         className={twMerge(
-          "h-48 justify-end overflow-hidden rounded-xl border border-dashed border-muted/40 bg-page",
+          "min-h-48 justify-end overflow-hidden rounded-xl border border-dashed border-muted/40 bg-page",
           problem && "border-danger",
         )}
       >
-        <View className="flex-1 items-center justify-center">
+        <View className="min-h-16 grow items-center justify-center">
           <Glyph name="image-outline" size={48} color={palette.muted} />
         </View>
         {uri ? (
@@ -55,7 +55,7 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
         ) : (
           posted && <DealPhoto deal={posted} className="absolute inset-0" />
         )}
-        <View className="flex-row justify-center gap-2 p-3">
+        <View className="flex-row flex-wrap justify-center gap-2 p-3">
           {SOURCES.map(({ source, ...look }) => (
             <Button
               key={source}

@@ -16,7 +16,7 @@ export function Band({ hasBack = false, children }: { hasBack?: boolean; childre
   const { top } = useSafeAreaInsets();
   return (
     <View className="z-20 bg-band" style={{ paddingTop: top }}>
-      <View className="min-h-14 flex-row items-center gap-2 pl-1 pr-3">
+      <View className="min-h-14 w-full max-w-column flex-row items-center gap-2 self-center pl-1 pr-3">
         {hasBack ? (
           <GlyphButton icon="arrow-back" label="Back" color={palette.card} onPress={goBack} />
         ) : (

@@ -15,16 +15,16 @@ export function Banners() {
       {isOffline && (
         <View role="alert" className="flex-row items-center justify-center gap-2 bg-ink px-4 py-1">
           <Glyph name="cloud-offline-outline" size={16} color={palette.card} />
-          <Words look="label" className="text-card">
+          <Words look="label" isCapped className="text-card">
             Offline
           </Words>
-          <Words look="note" className="shrink text-card">
+          <Words look="note" isCapped className="shrink text-card">
             Showing your last results
           </Words>
         </View>
       )}
       {campus && (
-        <Words look="tiny" className="bg-accentTint px-4 py-0.5 text-center text-accent">
+        <Words look="tiny" isCapped className="bg-accentTint px-4 py-0.5 text-center text-accent">
           Sample data: these restaurants are made up
         </Words>
       )}

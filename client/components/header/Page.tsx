@@ -28,7 +28,7 @@ export function Page({ title, isTab = false, isWhite, children }: PageProps) {
   return (
     <Surface isWhite={isWhite}>
       <Band hasBack={!isTab}>
-        <Words look="heading" level={1} numberOfLines={1} className="flex-1 text-xl text-card">
+        <Words look="banner" level={1} isCapped numberOfLines={2} className="flex-1 text-card">
           {title}
         </Words>
       </Band>

@@ -8,6 +8,8 @@ import { cleanSearch } from "@/utils/cleanSearch";
 
 import { GlyphButton } from "../bases/Button";
 import { Glyph } from "../bases/Glyph";
+import { useIsCramped } from "../bases/useIsCramped";
+import { MOST_GROWTH } from "../bases/Words";
 
 export const clearSearch = () => useFilters.setState({ typed: "", search: "" });
 
@@ -18,10 +20,11 @@ export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: bool
     () => useFilters.setState((filters) => ({ search: cleanSearch(filters.typed) })),
     timing.typingSettleMs,
   );
+  const isCramped = useIsCramped();
   return (
     <View className="flex-1 flex-row items-center gap-2 pl-3">
       <View className="absolute inset-x-0 inset-y-1 rounded-full bg-card" />
-      <Glyph name="search-outline" size={18} color={palette.muted} />
+      {!isCramped && <Glyph name="search-outline" size={18} color={palette.muted} />}
       <TextInput
         role="searchbox"
         aria-label="Search deals or places"
@@ -32,7 +35,7 @@ export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: bool
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MOST_GROWTH}
         onChangeText={(text) => {
           useFilters.setState({ typed: text });
           onSuggesting(true);
@@ -43,7 +46,7 @@ export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: bool
           onSuggesting(false);
           Keyboard.dismiss();
         }}
-        className="z-10 min-h-11 min-w-0 flex-1 text-[16px] text-ink web:outline-none"
+        className="z-10 min-h-11 min-w-0 flex-1 text-[1rem] text-ink web:text-ellipsis web:text-capped-base web:outline-none"
       />
       {typed !== "" && <GlyphButton icon="close-circle" label="Clear search" onPress={clearSearch} />}
     </View>

@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View className="h-8 justify-center">
                 <Glyph name={icon} size={size} color={color} />
               </View>
-              <Words look="tiny" maxFontSizeMultiplier={1.3} style={{ color }}>
+              <Words look="tiny" isCapped style={{ color }}>
                 {label}
               </Words>
             </Tap>

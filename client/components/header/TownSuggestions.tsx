@@ -24,7 +24,8 @@ export function TownSuggestions() {
           look="bare"
           icon="location-outline"
           label={`Go to ${place.name}`}
-          className="min-h-11 justify-start"
+          isCapped
+          className="min-h-11 w-full max-w-column justify-start self-center"
           onPress={() => {
             searchAround(place);
             clearSearch();

@@ -11,7 +11,7 @@ export function QuestionDialog() {
   const { title, message, choices, dismissLabel = "Cancel", reply } = question;
   return (
     <Dialog label={title} onDismiss={() => reply(null)}>
-      <Words look="heading" level={2} className="text-xl">
+      <Words look="banner" level={2}>
         {title}
       </Words>
       <Words className="mb-2 text-muted">{message}</Words>

@@ -49,13 +49,15 @@ export function ToastBar() {
           )}
           style={shadows.raised}
         >
-          {toast.award ? <Words look="title" className="text-card">{`+${toast.award}`}</Words> : null}
-          <Words look="label" className="shrink py-3 text-card">
+          {toast.award ? (
+            <Words look="title" isCapped className="text-card">{`+${toast.award}`}</Words>
+          ) : null}
+          <Words look="label" isCapped className="shrink py-3 text-card">
             {toast.message}
           </Words>
           {toast.undo && (
             <Tap onPress={toast.undo} className="items-center">
-              <Words look="strong" className="text-card underline">
+              <Words look="strong" isCapped className="text-card underline">
                 Undo
               </Words>
             </Tap>

@@ -34,12 +34,14 @@ function DealList({ centre }: { centre: Point }) {
       source={source}
       header={
         <View className="-mb-3 flex-row items-center justify-between pt-1">
-          <ChipChoice
-            label="Order"
-            options={ORDERS}
-            value={order}
-            onChange={(chosen) => useFilters.setState({ order: chosen })}
-          />
+          <View className="flex-1">
+            <ChipChoice
+              label="Order"
+              options={ORDERS}
+              value={order}
+              onChange={(chosen) => useFilters.setState({ order: chosen })}
+            />
+          </View>
           <GlyphButton icon="refresh-outline" label="Refresh" onPress={source.reload} />
         </View>
       }

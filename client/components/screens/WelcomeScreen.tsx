@@ -20,7 +20,7 @@ export function WelcomeScreen() {
       <View className="bg-band" style={{ paddingTop: top }}>
         <View className="min-h-14 flex-row items-center justify-center gap-2">
           <Image source={logo} accessibilityLabel="" contentFit="contain" style={{ width: 32, height: 32 }} />
-          <Words look="heading" className="text-xl text-card">
+          <Words look="banner" isCapped className="text-card">
             {APP_NAME}
           </Words>
         </View>
@@ -40,7 +40,7 @@ export function WelcomeScreen() {
               </View>
             ))}
         </View>
-        <Words look="hero" level={1} className="text-center">
+        <Words look="hero" isCapped level={1} className="text-center">
           Eat well for less, right near you
         </Words>
         <Words className="mb-2 text-center text-muted">

@@ -7,6 +7,7 @@ import { DAY_NAMES, scheduleText } from "@/utils/hoursText";
 import { Chip, ChipChoice } from "../bases/Chip";
 import { Field } from "../bases/Field";
 import { MomentInput } from "../bases/MomentInput";
+import { useIsCramped } from "../bases/useIsCramped";
 import { Words } from "../bases/Words";
 
 const FIRST_HOURS: Hours = { days: [1, 2, 3, 4, 5], from: "17:00", to: "20:00" };
@@ -24,6 +25,7 @@ interface HoursPickerProps {
 }
 
 export function HoursPicker({ value, error, onChange }: HoursPickerProps) {
+  const isCramped = useIsCramped();
   const options = [
     { label: "Any time", value: false },
     { label: "Set days and hours", value: true },
@@ -57,9 +59,9 @@ export function HoursPicker({ value, error, onChange }: HoursPickerProps) {
               />
             ))}
           </View>
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             {ENDS.map(([end, label]) => (
-              <View key={end} className="flex-1">
+              <View key={end} className={isCramped ? "w-full" : "flex-1"}>
                 <Field label={label}>
                   <MomentInput
                     label={label}

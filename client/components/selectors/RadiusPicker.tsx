@@ -28,11 +28,7 @@ export function RadiusPicker({ label, value, onChange }: RadiusPickerProps) {
             onPress={() => onChange(radius)}
           >
             <View className={twMerge("min-h-8 justify-center rounded-full px-2", isChosen && "bg-accent")}>
-              <Words
-                look="label"
-                maxFontSizeMultiplier={1.3}
-                className={twMerge("text-center", isChosen && "text-card")}
-              >
+              <Words look="label" isCapped className={twMerge("text-center", isChosen && "text-card")}>
                 {radius === "all" ? "All" : `${radius}${isChosen ? " mi" : ""}`}
               </Words>
             </View>

@@ -16,6 +16,7 @@ import { CategoryLine } from "../../badges/CategoryLine";
 import { DealPills } from "../../badges/DealPills";
 import { Button } from "../../bases/Button";
 import { Column } from "../../bases/Column";
+import { useIsCramped } from "../../bases/useIsCramped";
 import { Words } from "../../bases/Words";
 import { ActionTile } from "../../buttons/ActionTile";
 import { DealFacts } from "../../cards/DealFacts";
@@ -23,6 +24,7 @@ import { HeroPhoto } from "../../cards/HeroPhoto";
 import { RestaurantHeading } from "../../cards/RestaurantHeading";
 import { DealOptions } from "./DealOptions";
 import { VoteBar } from "./VoteBar";
+import { VoteStanding } from "./VoteStanding";
 import type { ShownDeal } from "./WithRoutedDeal";
 
 export function DealDetails({ deal, viewer }: ShownDeal) {
@@ -34,6 +36,11 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
   const { share, text } = useShareDeal(deal);
   const isSaved = useIsSaved(deal.id);
   const { menuUrl } = deal.restaurant;
+  // Pinned with the buttons, large text would take half of the screen.
+  const isCramped = useIsCramped();
+  const standing = (
+    <VoteStanding goneCount={deal.goneCount} viewer={viewer} isGuest={!user} barrier={barrier} now={now} />
+  );
 
   return (
     <>
@@ -56,7 +63,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
             onPress={openDirections}
             className="border-action"
           />
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             {menuUrl && (
               <ActionTile
                 icon="reader-outline"
@@ -73,18 +80,13 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
             <ActionTile icon="chatbubble-outline" label="Text" onPress={text} />
           </View>
         </View>
+        {isCramped && standing}
         <DealFacts deal={deal} now={now} />
         <DealOptions deal={deal} />
       </Column>
-      <VoteBar
-        deal={deal}
-        viewer={viewer}
-        isGuest={!user}
-        barrier={barrier}
-        sending={sending}
-        now={now}
-        onVote={vote}
-      />
+      <VoteBar viewer={viewer} disabled={barrier !== null} sending={sending} onVote={vote}>
+        {!isCramped && standing}
+      </VoteBar>
     </>
   );
 }

@@ -43,7 +43,7 @@ function Standing({ user }: { user: User }) {
         />
       )}
       <LevelCard user={user} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <StatTile icon="pricetag-outline" label="Deals posted" value={stats?.dealsPosted} />
         <StatTile icon="thumbs-up-outline" label="Votes cast" value={stats?.votesCast} />
         <StatTile

@@ -5,9 +5,9 @@ import { useHiddenDeals } from "@/hooks/marks/useMarkedOut";
 
 import { Blank } from "../../bases/Blank";
 import { Button } from "../../bases/Button";
-import { Card } from "../../bases/Card";
 import { LongList } from "../../bases/LongList";
 import { Words } from "../../bases/Words";
+import { ActionCard } from "../../cards/ActionCard";
 import { DealPhoto } from "../../cards/DealPhoto";
 import { Page } from "../../header/Page";
 
@@ -20,19 +20,23 @@ export function HiddenScreen() {
         keyOf={({ id }) => id}
         source={source}
         draw={(deal) => (
-          <Card className="flex-row items-center gap-3 py-2 pl-2">
+          <ActionCard
+            className="py-2 pl-2"
+            action={
+              <Button
+                look="bare"
+                label="Unhide"
+                aria-label={`Unhide ${deal.title}`}
+                onPress={() => unhideDeal(deal)}
+              />
+            }
+          >
             <DealPhoto deal={deal} size="thumb" className="size-14 rounded-lg" />
             <View className="flex-1">
               <Words look="strong">{deal.title}</Words>
               <Words look="note">{deal.restaurant.name}</Words>
             </View>
-            <Button
-              look="bare"
-              label="Unhide"
-              aria-label={`Unhide ${deal.title}`}
-              onPress={() => unhideDeal(deal)}
-            />
-          </Card>
+          </ActionCard>
         )}
         empty={
           <Blank
