@@ -1,12 +1,20 @@
+import { lineOfText, paragraph } from "@student-deals/shared/contracts/fields";
 import type { ReactNode } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
 
+import { useFieldRef } from "./FormColumn";
 import { Words } from "./Words";
 
 const COUNTER_FROM = 0.8;
+const ANY_LINE = lineOfText("Text", { max: Infinity });
+const ANY_PARAGRAPH = paragraph("Text", { max: Infinity });
+
+/** As the schemas count: once the text is tidied, and in code points, so that a simple emoji is one. */
+const countedLength = (text: string, isParagraph = false) =>
+  Array.from((isParagraph ? ANY_PARAGRAPH : ANY_LINE).safeParse(text).data ?? text).length;
 
 interface FieldProps {
   label: string;
@@ -16,8 +24,9 @@ interface FieldProps {
 }
 
 export function Field({ label, error, aside, children }: FieldProps) {
+  const ref = useFieldRef(Boolean(error));
   return (
-    <View className="gap-1.5">
+    <View ref={ref} collapsable={false} className="gap-1.5">
       <View className="flex-row justify-between gap-2">
         <Words look="label" className="shrink">
           {label}
@@ -43,7 +52,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, error, limit, ...input }: TextFieldProps) {
-  const { length } = input.value;
+  const length = countedLength(input.value, input.multiline);
   const counter = limit !== undefined && length >= limit * COUNTER_FROM && (
     <Words look="note" className={twMerge(length > limit && "text-danger")}>{`${length}/${limit}`}</Words>
   );

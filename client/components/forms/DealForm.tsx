@@ -14,8 +14,8 @@ import { asFormErrors, firstProblem } from "@/utils/problems";
 import { Button } from "../bases/Button";
 import { Callout, FailureNote } from "../bases/Callout";
 import { ChipChoice } from "../bases/Chip";
-import { Column } from "../bases/Column";
 import { Field, TextField } from "../bases/Field";
+import { FormColumn } from "../bases/FormColumn";
 import { ExpiryPicker } from "../selectors/ExpiryPicker";
 import { HoursPicker } from "../selectors/HoursPicker";
 import { ChosenRestaurant } from "./ChosenRestaurant";
@@ -49,19 +49,22 @@ export function DealForm({
   const [isUnfolded, setUnfolded] = useState(
     Boolean(initial.description || initial.expiresAt || initial.hours),
   );
+  const [refusals, setRefusals] = useState(0);
   const sending = useMutation({ mutationFn: events.onSubmit });
   const form = useForm({
     defaultValues: initial,
+    canSubmitWhenInvalid: true,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: ({ value }) => asFormErrors(dealProblems(value, posted)) },
     listeners: { onChange: ({ formApi }) => events.onChange(formApi.state.values) },
     onSubmit: ({ value }) => sending.mutate(value),
+    onSubmitInvalid: () => setRefusals((count) => count + 1),
   });
   const title = useSelector(form.store, ({ values }) => titleOf(values));
   const hasProblems = useSelector(form.store, ({ isValid }) => !isValid);
 
   return (
-    <Column>
+    <FormColumn refusals={refusals}>
       <form.Field name="photoUri">
         {(field) => (
           <PhotoWell
@@ -186,6 +189,6 @@ export function DealForm({
         onPress={() => form.handleSubmit()}
       />
       {children}
-    </Column>
+    </FormColumn>
   );
 }

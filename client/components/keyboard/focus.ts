@@ -1,0 +1,19 @@
+import { Platform, type View } from "react-native";
+
+const CONTROLS = "a[href], button, input, textarea, [tabindex]";
+
+export const canTakeFocus = (element: Element) =>
+  element.getClientRects().length > 0 &&
+  !element.matches(":disabled") &&
+  getComputedStyle(element).visibility === "visible";
+
+/** What the Tab key stops at, in the document's order. */
+export const tabStopsIn = (area: Element) =>
+  [...area.querySelectorAll<HTMLElement>(CONTROLS)].filter(
+    (control) => control.tabIndex >= 0 && canTakeFocus(control),
+  );
+
+/** Does nothing on a phone. */
+export function focusInside(view: View | null): void {
+  if (Platform.OS === "web" && view instanceof Element) tabStopsIn(view)[0]?.focus();
+}
