@@ -8,6 +8,7 @@ import { REASON_TEXTS, reviewTimer } from "@/utils/reportText";
 
 import { Blank } from "../../bases/Blank";
 import { Button } from "../../bases/Button";
+import { Callout } from "../../bases/Callout";
 import { LongList } from "../../bases/LongList";
 import { Pill } from "../../bases/Pill";
 import { Words } from "../../bases/Words";
@@ -23,6 +24,7 @@ function ReportCard({ report }: { report: OpenReport }) {
   const { id, deal, reason, note, posterSuspended } = report;
   const now = useNow();
   const timer = reviewTimer(report, now);
+  const isEditedSince = deal.editedAt !== null && Date.parse(deal.editedAt) > Date.parse(report.createdAt);
   const deciding = useDecide(id);
   return (
     <DealCard deal={deal} now={now} centre={null} onOpen={openDeal}>
@@ -32,6 +34,9 @@ function ReportCard({ report }: { report: OpenReport }) {
           <Pill icon="time-outline" text={timer.text} tone={timer.isOverdue ? "bad" : "quiet"} />
         </View>
         {note ? <Words>{note}</Words> : null}
+        {isEditedSince && (
+          <Callout tone="warning" icon="create-outline" text="Edited after it was reported" />
+        )}
         {deal.description ? <Words look="note">{`Deal text: ${deal.description}`}</Words> : null}
         <Words look="note">{`Posted by ${deal.poster.displayName}${posterSuspended ? ", who is suspended" : ""}`}</Words>
         <View className="flex-row flex-wrap gap-2">
