@@ -43,9 +43,13 @@ export function DealFacts({ deal, now }: { deal: Deal; now: number }) {
           text={`${Date.parse(expiresAt) > now ? "Ends" : "Ended"} ${momentText(expiresAt, now)}`}
         />
       )}
-      <Fact icon="person-outline" text={`Posted by ${poster.displayName}`}>
-        <Pill tone="points" icon={levelIcons[level.id]} text={level.name} />
-      </Fact>
+      {deal.official ? (
+        <Fact icon="storefront-outline" text={`Posted by ${deal.restaurant.name}`} />
+      ) : (
+        <Fact icon="person-outline" text={`Posted by ${poster.displayName}`}>
+          <Pill tone="points" icon={levelIcons[level.id]} text={level.name} />
+        </Fact>
+      )}
     </Card>
   );
 }

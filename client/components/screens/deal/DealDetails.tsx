@@ -27,6 +27,9 @@ import { VoteBar } from "./VoteBar";
 import { VoteStanding } from "./VoteStanding";
 import type { ShownDeal } from "./WithRoutedDeal";
 
+// One short paragraph. More would push the restaurant and Directions off the first screen, so it follows them.
+const BRIEF_TEXT = /^.{0,140}$/;
+
 export function DealDetails({ deal, viewer }: ShownDeal) {
   const user = useViewer();
   const now = useNow();
@@ -36,6 +39,8 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
   const { share, text } = useShareDeal(deal);
   const isSaved = useIsSaved(deal.id);
   const { menuUrl } = deal.restaurant;
+  const description = deal.description ? <Words selectable>{deal.description}</Words> : null;
+  const isBrief = BRIEF_TEXT.test(deal.description ?? "");
   // Pinned with the buttons, large text would take half of the screen.
   const isCramped = useIsCramped();
   const standing = (
@@ -53,7 +58,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
           <CategoryLine deal={deal} now={now} />
           <DealPills deal={deal} now={now} />
         </View>
-        {deal.description ? <Words selectable>{deal.description}</Words> : null}
+        {isBrief && description}
         <RestaurantHeading restaurant={deal.restaurant} centre={useCentre()} />
         <View className="gap-2">
           <Button
@@ -80,6 +85,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
             <ActionTile icon="chatbubble-outline" label="Text" onPress={text} />
           </View>
         </View>
+        {!isBrief && description}
         {isCramped && standing}
         <DealFacts deal={deal} now={now} />
         <DealOptions deal={deal} />

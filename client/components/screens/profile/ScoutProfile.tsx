@@ -64,7 +64,6 @@ function Standing({ user }: { user: User }) {
         )}
         <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
       </Card>
-      <LevelLadder points={user.points} />
       <Words look="heading" level={2} className="px-1 pt-3">
         Your deals
       </Words>
@@ -101,6 +100,11 @@ function OwnDealCard({ deal, mayEdit }: { deal: Deal; mayEdit: boolean }) {
 export function ScoutProfile({ user }: { user: User }) {
   const { pages, ...source } = useMyDeals();
   useOnRefocus(() => void refreshProfile());
+  const ladder = (
+    <View className="pt-4">
+      <LevelLadder points={user.points} />
+    </View>
+  );
   return (
     <LongList
       items={pages?.flatMap(({ deals }) => deals)}
@@ -108,13 +112,17 @@ export function ScoutProfile({ user }: { user: User }) {
       draw={(deal) => <OwnDealCard deal={deal} mayEdit={!user.suspended} />}
       source={{ ...source, reload: refreshProfile }}
       header={<Standing user={user} />}
+      footer={ladder}
       empty={
-        <Button
-          look="plain"
-          icon="add-circle-outline"
-          label={`Post your first deal for +${POINTS.post}`}
-          onPress={() => router.navigate("/post")}
-        />
+        <>
+          <Button
+            look="plain"
+            icon="add-circle-outline"
+            label={`Post your first deal for +${POINTS.post}`}
+            onPress={() => router.navigate("/post")}
+          />
+          {ladder}
+        </>
       }
     />
   );
