@@ -8,7 +8,7 @@ export function MomentInput({ label, mode, value, onChange }: MomentInputProps) 
     <input
       aria-label={label}
       type={isTime ? "time" : "datetime-local"}
-      className="min-h-12 w-full rounded-xl border border-line bg-page px-3 font-sans text-base text-ink"
+      className="min-h-12 w-full rounded-xl border border-line bg-page pl-3 pr-1.5 font-sans text-capped-base text-ink"
       value={dayjs(value).format(isTime ? "HH:mm" : "YYYY-MM-DDTHH:mm")}
       onChange={({ target }) => {
         const typed = dayjs(isTime ? `${dayjs(value).format("YYYY-MM-DD")}T${target.value}` : target.value);

@@ -20,7 +20,7 @@ export function PointsPill() {
       aria-label={isGuest ? "Earn points" : `${numberText(points)} points`}
       onPress={() => (router.canDismiss() ? router.dismissTo("/profile") : router.navigate("/profile"))}
     >
-      <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-pointsTint px-3">
+      <View className="min-h-9 flex-row items-center justify-center gap-1.5 rounded-full bg-pointsTint px-3">
         {!isCramped && (
           <Glyph
             name={isGuest ? "sparkles-outline" : levelIcons[levelFor(points).id]}

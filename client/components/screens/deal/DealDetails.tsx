@@ -52,7 +52,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
       <Column className="pt-0">
         <HeroPhoto deal={deal} />
         <View className="gap-1.5">
-          <Words look="title" level={2} selectable>
+          <Words look={isCramped ? "banner" : "title"} level={2} selectable>
             {deal.title}
           </Words>
           <CategoryLine deal={deal} now={now} />
