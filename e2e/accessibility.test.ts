@@ -1,9 +1,12 @@
 import axe from "axe-core";
 
 import { type Account, setUpCampus } from "./support/campus";
+import { eventually } from "./support/eventually";
 import type { Phone } from "./support/phone";
 
 const campus = setUpCampus();
+
+const FITTING_MS = 5000;
 
 /** What a view is called, how it is reached from the one before, and words that show it has loaded. */
 type Stop = [name: string, go: (phone: Phone) => Promise<unknown>, words: string | RegExp];
@@ -104,6 +107,44 @@ async function violations({ page }: Phone) {
   );
 }
 
+/** Controls that reach past the screen's side. Markers and what scrolls sideways are meant to. */
+function controlsOffScreen() {
+  const scrollsSideways = (element: Element | null): boolean =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll("a[href], button, input, textarea, [tabindex]")]
+    .filter((control) => {
+      const { left, right } = control.getBoundingClientRect();
+      return (
+        (left < -1 || right > innerWidth + 1) &&
+        control.checkVisibility({ visibilityProperty: true }) &&
+        !control.matches(".leaflet-marker-icon") &&
+        !scrollsSideways(control.parentElement)
+      );
+    })
+    .map((control) => `"${control.ariaLabel ?? control.textContent}" is off a small screen with large text`);
+}
+
+async function overflows({ page }: Phone) {
+  const usual = page.viewportSize()!;
+  async function resize(size: typeof usual, textSize: string) {
+    await page.evaluate((fontSize) => (document.documentElement.style.fontSize = fontSize), textSize);
+    await page.setViewportSize(size);
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+    );
+  }
+  await resize({ ...usual, width: 320 }, "150%");
+  let found: string[] = [];
+  // Lists and maps measure themselves before they fit. What is left is reported with the rest of the tour.
+  await eventually(async () => {
+    found = await page.evaluate(controlsOffScreen);
+    if (found.length > 0) throw new Error("Not fitted yet");
+  }, FITTING_MS).catch(() => undefined);
+  await resize(usual, "");
+  return found;
+}
+
 const ROLES: { role: string; stops: Stop[]; signIn?: () => Promise<Account> }[] = [
   { role: "a guest", stops: GUEST },
   { role: "a scout", stops: SCOUT, signIn: () => campus.server.signIn() },
@@ -112,7 +153,7 @@ const ROLES: { role: string; stops: Stop[]; signIn?: () => Promise<Account> }[] 
 ];
 
 test.each(ROLES)(
-  "axe finds no violation on any screen or dialog of $role",
+  "every screen and dialog of $role passes axe, and fits 320 wide with 150% text",
   async ({ stops, signIn }) => {
     const account = await signIn?.();
     if (account) {
@@ -132,7 +173,8 @@ test.each(ROLES)(
     for (const [name, go, words] of stops) {
       await go(phone);
       await expect(phone.text(words)).toBeVisible();
-      found.push(...(await violations(phone)).map((violation) => `${name}: ${violation}`));
+      const faults = [...(await violations(phone)), ...(await overflows(phone))];
+      found.push(...faults.map((fault) => `${name}: ${fault}`));
     }
     expect(found).toEqual([]);
   },
