@@ -2,7 +2,27 @@
 @tailwind components;
 @tailwind utilities;
 
-:focus-visible {
+:focus-visible,
+.focus-on-face:focus-visible > * {
   outline: 2px solid theme("colors.you");
   outline-offset: 1px;
+  /* Sets the ring off from the green band, the toast and the map. */
+  box-shadow: 0 0 0 4px theme("colors.card");
+}
+
+/* A control that is larger than it looks rings its face, which its bar does not clip. */
+.focus-on-face:focus-visible {
+  outline: none;
+  box-shadow: none;
+}
+
+/* What reaches the screen's edges has its ring inside, over its content. */
+.focus-inside:focus-visible::after,
+.leaflet-container:focus-visible::after {
+  content: "";
+  position: absolute;
+  inset: 0;
+  z-index: 1000;
+  border: 3px solid theme("colors.you");
+  pointer-events: none;
 }

@@ -18,6 +18,7 @@ export function Column({ className, children, ref }: ColumnProps) {
         ref={ref}
         // So that a page of plain text can be scrolled by keyboard.
         tabIndex={Platform.OS === "web" ? 0 : undefined}
+        className="web:focus-visible:-outline-offset-2"
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={twMerge("w-full max-w-column gap-4 self-center p-4", className)}

@@ -46,7 +46,12 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
             {children}
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
+        {Platform.OS === "web" ? (
+          // A Pressable would be a stop for the modal's focus trap.
+          <div aria-hidden className="absolute inset-0 cursor-pointer" onClick={onDismiss} />
+        ) : (
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
+        )}
       </View>
     </Layer>
   );

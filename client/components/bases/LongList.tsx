@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { asListRow } from "../keyboard/listRows";
 import { Waiting } from "./Blank";
 import { Button } from "./Button";
 
@@ -24,8 +25,8 @@ interface LongListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" |
   empty: ReactNode;
 }
 
-const InColumn = ({ children }: { children: ReactNode }) => (
-  <View className="w-full max-w-column self-center px-4 pb-2">{children}</View>
+const InColumn = (props: ViewProps) => (
+  <View {...props} className="w-full max-w-column self-center px-4 pb-2" />
 );
 
 /** A virtualised list with paging, pull to refresh, and its loading, empty and error states. */
@@ -54,7 +55,7 @@ export function LongList<Item>({
     <FlashList
       data={items ?? []}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <InColumn>{draw(item)}</InColumn>}
+      renderItem={({ item }) => <InColumn {...asListRow(keyOf(item))}>{draw(item)}</InColumn>}
       ListHeaderComponent={<InColumn>{header ?? <View className="h-2" />}</InColumn>}
       ListFooterComponent={<InColumn>{ending()}</InColumn>}
       contentContainerStyle={{ paddingBottom: 16 + bottom }}

@@ -1,19 +1,28 @@
-import { Platform, Pressable, type PressableProps } from "react-native";
+import type { Ref } from "react";
+import { Platform, Pressable, type PressableProps, type Role, type View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 export interface TapProps extends Omit<PressableProps, "onPress"> {
   onPress: () => unknown;
+  ref?: Ref<View>;
 }
 
-const TOGGLE_ROLES = ["checkbox", "radio", "switch", "tab"];
+// React Native for Web gives the space bar only to buttons, and leaves a link's Enter to an address that these lack.
+const MISSING_KEYS: Partial<Record<Role, " " | "Enter">> = {
+  checkbox: " ",
+  radio: " ",
+  switch: " ",
+  tab: " ",
+  link: "Enter",
+};
 
 /** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Tap({ role = "button", onPress, className, disabled, ...props }: TapProps) {
-  // React Native for Web presses only buttons with the space bar.
-  const spaceBar = Platform.OS === "web" &&
-    TOGGLE_ROLES.includes(role) && {
+  const missingKey = MISSING_KEYS[role];
+  const keyboard = Platform.OS === "web" &&
+    missingKey && {
       onKeyDown: (event: { key: string; preventDefault(): void }) => {
-        if (event.key !== " " || disabled) return;
+        if (event.key !== missingKey || disabled) return;
         event.preventDefault();
         onPress();
       },
@@ -23,7 +32,7 @@ export function Tap({ role = "button", onPress, className, disabled, ...props }:
       role={role}
       disabled={disabled}
       onPress={() => void onPress()}
-      {...spaceBar}
+      {...keyboard}
       {...props}
       className={twMerge(
         "min-h-11 min-w-11 justify-center active:opacity-60",

@@ -15,7 +15,7 @@ export function HeroPhoto({ deal }: { deal: ListedDeal }) {
     <Tap
       aria-label={isWhole ? "Shrink the photo" : "Show the whole photo"}
       onPress={() => setWhole(!isWhole)}
-      className="-mx-4"
+      className="focus-inside -mx-4"
     >
       <DealPhoto
         deal={deal}

@@ -67,6 +67,8 @@ export function FilterBar() {
         </View>
         <ScrollView
           horizontal
+          // Brings a focused chip wholly into view.
+          className="web:scroll-px-28"
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={twMerge("gap-x-1.5 px-3 pb-0.5", isWide && "w-full flex-wrap")}

@@ -19,6 +19,7 @@ export function PointsPill() {
     <Tap
       aria-label={isGuest ? "Earn points" : `${numberText(points)} points`}
       onPress={() => (router.canDismiss() ? router.dismissTo("/profile") : router.navigate("/profile"))}
+      className="rounded-full"
     >
       <View className="min-h-9 flex-row items-center justify-center gap-1.5 rounded-full bg-pointsTint px-3">
         {!isCramped && (

@@ -22,7 +22,7 @@ export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: bool
   );
   const isCramped = useIsCramped();
   return (
-    <View className="flex-1 flex-row items-center gap-2 pl-3">
+    <View className="flex-1 flex-row items-center gap-2 rounded-full pl-3 web:outline-2 web:outline-offset-2 web:outline-card web:has-[input:focus]:outline">
       <View className="absolute inset-x-0 inset-y-1 rounded-full bg-card" />
       {!isCramped && <Glyph name="search-outline" size={18} color={palette.muted} />}
       <TextInput
@@ -46,7 +46,7 @@ export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: bool
           onSuggesting(false);
           Keyboard.dismiss();
         }}
-        className="z-10 min-h-11 min-w-0 flex-1 text-[1rem] text-ink web:text-ellipsis web:text-capped-base web:outline-none"
+        className="z-10 min-h-11 min-w-0 flex-1 text-[1rem] text-ink web:text-ellipsis web:text-capped-base web:outline-none web:focus-visible:shadow-none"
       />
       {typed !== "" && <GlyphButton icon="close-circle" label="Clear search" onPress={clearSearch} />}
     </View>

@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-selected={isOpen}
               disabled={name === "post" && isOffline}
               onPress={() => navigation.navigate(name)}
-              className="flex-1 items-center pb-1.5 pt-1"
+              className="flex-1 items-center pb-1.5 pt-1 web:focus-visible:-outline-offset-2"
             >
               <View className="h-8 justify-center">
                 <Glyph name={icon} size={size} color={color} />

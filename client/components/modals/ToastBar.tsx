@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { twMerge } from "tailwind-merge";
@@ -8,6 +8,7 @@ import { showToast, useOverlays } from "@/stores/overlays";
 
 import { Tap } from "../bases/Tap";
 import { Words } from "../bases/Words";
+import { lendFocus } from "../keyboard/keepFocus";
 
 const SHOWN_MS = { brief: 4000, toActOn: 8000 };
 // Clears the tab bar, and the vote bar of a deal.
@@ -16,9 +17,11 @@ const RAISED_BY = 112;
 export function ToastBar() {
   const toast = useOverlays((overlays) => overlays.toast);
   const { bottom } = useSafeAreaInsets();
+  const undoButton = useRef<View>(null);
 
   useEffect(() => {
     if (!toast) return;
+    lendFocus(undoButton.current);
     // iOS has no live regions.
     if (Platform.OS === "ios")
       AccessibilityInfo.announceForAccessibility(
@@ -56,7 +59,7 @@ export function ToastBar() {
             {toast.message}
           </Words>
           {toast.undo && (
-            <Tap onPress={toast.undo} className="items-center">
+            <Tap ref={undoButton} onPress={toast.undo} className="items-center">
               <Words look="strong" isCapped className="text-card underline">
                 Undo
               </Words>

@@ -13,6 +13,7 @@ import { loadStoredStores } from "@/stores/loadStoredStores";
 import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
 import { GestureRoot } from "../bases/GestureRoot";
+import { keepFocus } from "../keyboard/keepFocus";
 import { LevelUpDialog } from "../modals/LevelUpDialog";
 import { QuestionDialog } from "../modals/QuestionDialog";
 import { ToastBar } from "../modals/ToastBar";
@@ -24,6 +25,7 @@ const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 function RunningApp() {
   useUpkeep();
+  useEffect(() => keepFocus(), []);
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <View role="main" className="flex-1">
