@@ -18,21 +18,23 @@ export function TownSuggestions() {
   if (places.length === 0) return null;
   return (
     <View className="border-b border-line bg-card">
-      {places.slice(0, MOST_TOWNS).map((place) => (
-        <Button
-          key={`${place.name} ${place.lat}`}
-          look="bare"
-          icon="location-outline"
-          label={`Go to ${place.name}`}
-          isCapped
-          className="min-h-11 w-full max-w-column justify-start self-center"
-          onPress={() => {
-            searchAround(place);
-            clearSearch();
-            Keyboard.dismiss();
-          }}
-        />
-      ))}
+      <View className="w-full max-w-column self-center">
+        {places.slice(0, MOST_TOWNS).map((place) => (
+          <Button
+            key={`${place.name} ${place.lat}`}
+            look="bare"
+            icon="location-outline"
+            label={`Go to ${place.name}`}
+            isCapped
+            className="min-h-11 justify-start"
+            onPress={() => {
+              searchAround(place);
+              clearSearch();
+              Keyboard.dismiss();
+            }}
+          />
+        ))}
+      </View>
     </View>
   );
 }
