@@ -1,6 +1,7 @@
 import type { Place } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
 import { usePlaces } from "@/hooks/finding/usePlaces";
@@ -35,6 +36,8 @@ export function RestaurantFields({
 }: RestaurantFieldsProps) {
   const centre = useCentre();
   const [pinStart, setPinStart] = useState<{ at: Point | null }>();
+  // A browser's Back button can leave this screen while the pin is being placed.
+  const isFocused = useIsFocused();
   const { places } = usePlaces(value.position ? "" : value.name);
   const problems = showsProblems ? restaurantProblems(value) : undefined;
   const change = (changes: Partial<RestaurantChoice>) => onChange((current) => ({ ...current, ...changes }));
@@ -82,7 +85,7 @@ export function RestaurantFields({
           />
         </>
       )}
-      {pinStart && (
+      {pinStart && isFocused && (
         <PinPlacer
           start={pinStart.at}
           onCancel={() => setPinStart(undefined)}
