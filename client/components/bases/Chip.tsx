@@ -33,7 +33,7 @@ export function Chip({
       aria-label={label}
       aria-checked={chosen}
       {...props}
-      className={twMerge("focus-on-face max-w-full py-1", fillsRow && "grow")}
+      className={twMerge("focus-on-face max-w-full py-1", fillsRow && "max-w-32 grow")}
     >
       <View
         className={twMerge(
