@@ -82,6 +82,9 @@ test("search reads titles, descriptions and names on both tabs, and offers towns
   await expect(phone.markers).toHaveCount(3);
 
   await phone.search.fill("chicago");
+  await expect(phone.button(/^Go to Chicago/)).toHaveCount(3);
+  await phone.search.press("Enter");
+  await expect(phone.button(/^Go to/)).toHaveCount(1);
   await phone.tap("Go to Chicago, IL");
   await expect(phone.text("Near Chicago, IL")).toBeVisible();
   await expect(phone.search).toHaveValue("");

@@ -172,3 +172,14 @@ test("statuses read the same on rows and detail, and follow expiry and removal b
   await phone.back();
   await phone.seesDeals("Reworded", "Forgotten");
 });
+
+test("the browser's Back dismisses a question along with its screen", async () => {
+  await campus.voteGone(await campus.postDeal("Two tacos"), 2);
+  const phone = await campus.openPhone("/list", { as: await campus.server.signIn() });
+  await phone.openDeal("Two tacos");
+  await phone.tap("Gone now");
+  await expect(phone.dialog).toBeVisible();
+  await phone.page.goBack();
+  await expect(phone.dialog).toBeHidden();
+  await expect(phone.card("Two tacos")).toContainText("2 of 3 say gone");
+});

@@ -14,6 +14,8 @@ export interface Question<Answer extends string = string> {
   message: string;
   choices: { answer: Answer; label: string; look?: "main" | "danger" }[];
   dismissLabel?: string;
+  /** Otherwise it is dismissed when its screen is left, as by a browser's Back. */
+  outlivesScreen?: true;
 }
 
 interface Overlays {

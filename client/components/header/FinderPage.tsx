@@ -19,7 +19,7 @@ export function FinderPage({ title, children }: { title: string; children: (cent
   const centre = useCentre();
   const settings = useAppSettings();
   const isFocused = useIsFocused();
-  const [isSuggesting, setSuggesting] = useState(false);
+  const [isTyping, setTyping] = useState(false);
 
   if (!centre) {
     if (settings.isPending || settings.data?.demoCampus || !isFocused) return <Waiting />;
@@ -31,9 +31,9 @@ export function FinderPage({ title, children }: { title: string; children: (cent
         {title}
       </Words>
       <Band>
-        <SearchPill onSuggesting={setSuggesting} />
+        <SearchPill onTyping={setTyping} />
       </Band>
-      {isSuggesting && <TownSuggestions />}
+      <TownSuggestions isTyping={isTyping} />
       <FilterBar />
       <View className="flex-1">{children(centre)}</View>
     </Surface>

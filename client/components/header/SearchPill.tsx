@@ -13,8 +13,8 @@ import { MOST_GROWTH } from "../bases/Words";
 
 export const clearSearch = () => useFilters.setState({ typed: "", search: "" });
 
-/** `onSuggesting` tells when towns should be offered for what is typed. */
-export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: boolean) => void }) {
+/** `onTyping` is told true by each change, and false by Enter. */
+export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void }) {
   const typed = useFilters((filters) => filters.typed);
   const search = useDebouncedCallback(
     () => useFilters.setState((filters) => ({ search: cleanSearch(filters.typed) })),
@@ -38,12 +38,12 @@ export function SearchPill({ onSuggesting }: { onSuggesting: (isSuggesting: bool
         maxFontSizeMultiplier={MOST_GROWTH}
         onChangeText={(text) => {
           useFilters.setState({ typed: text });
-          onSuggesting(true);
+          onTyping(true);
           search();
         }}
         onSubmitEditing={() => {
           search.flush();
-          onSuggesting(false);
+          onTyping(false);
           Keyboard.dismiss();
         }}
         className="z-10 min-h-11 min-w-0 flex-1 text-[1rem] text-ink web:text-ellipsis web:text-capped-base web:outline-none web:focus-visible:shadow-none"

@@ -1,3 +1,5 @@
+import type { Place } from "@student-deals/shared/contracts/finding";
+import { nameKey } from "@student-deals/shared/rules/text";
 import { Keyboard, View } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
@@ -8,18 +10,22 @@ import { Button } from "../bases/Button";
 import { clearSearch } from "./SearchPill";
 
 const MOST_TOWNS = 3;
+/** A ZIP code without its town, or a town without its state. */
+const BARE_NAME = /^\d+|^[^,]+/;
 
 /** Towns that match the search, offered as a new centre. They push the results down rather than cover them. */
-export function TownSuggestions() {
-  const { places } = usePlaces(
-    useFilters(({ typed }) => typed),
-    TOWN_KINDS,
-  );
-  if (places.length === 0) return null;
+export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
+  const typed = useFilters((filters) => filters.typed);
+  const { places } = usePlaces(typed, TOWN_KINDS);
+  // After Enter, "taco" no longer offers Tacoma, but "ann arbor" still offers its town.
+  const isNamedInFull = ({ name }: Place) =>
+    nameKey(typed).includes(nameKey(BARE_NAME.exec(name)?.[0] ?? name));
+  const offered = isTyping ? places.slice(0, MOST_TOWNS) : places.slice(0, 1).filter(isNamedInFull);
+  if (offered.length === 0) return null;
   return (
     <View className="border-b border-line bg-card">
       <View className="w-full max-w-column self-center">
-        {places.slice(0, MOST_TOWNS).map((place) => (
+        {offered.map((place) => (
           <Button
             key={`${place.name} ${place.lat}`}
             look="bare"

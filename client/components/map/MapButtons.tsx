@@ -19,6 +19,7 @@ export function NearMeButton({ busy, onPress }: { busy: boolean; onPress: () => 
       look="plain"
       icon="navigate-outline"
       label="Near me"
+      isCapped
       busy={busy}
       onPress={onPress}
       className="min-h-11 rounded-full"
@@ -32,6 +33,7 @@ export function SearchAreaButton({ onPress }: { onPress: () => void }) {
     <Button
       icon="search-outline"
       label="Search this area"
+      isCapped
       onPress={onPress}
       className="min-h-11 rounded-full"
       style={shadows.raised}

@@ -1,12 +1,22 @@
+import { usePathname } from "expo-router";
+import { useEffect } from "react";
+
 import { useOverlays } from "@/stores/overlays";
 
 import { Button } from "../bases/Button";
 import { Dialog } from "../bases/Dialog";
 import { Words } from "../bases/Words";
 
+function dismissLeftBehind() {
+  const { question } = useOverlays.getState();
+  if (!question?.outlivesScreen) question?.reply(null);
+}
+
 /** Shows whatever `ask` is asking. */
 export function QuestionDialog() {
   const question = useOverlays((overlays) => overlays.question);
+  const pathname = usePathname();
+  useEffect(dismissLeftBehind, [pathname]);
   if (!question) return null;
   const { title, message, choices, dismissLabel = "Cancel", reply } = question;
   return (

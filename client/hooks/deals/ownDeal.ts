@@ -10,6 +10,7 @@ import { changedContent, type DealFormValues } from "@/utils/dealForm";
 
 import { refreshDeals, rewriteListedDeals, storeDeal } from "../cache/cachedDeals";
 import { refresh } from "../cache/queryClient";
+import { tickNow } from "../device/useNow";
 import { uploadPhoto } from "./usePostDeal";
 
 export async function editDeal(id: string, before: DealFormValues, after: DealFormValues): Promise<void> {
@@ -24,6 +25,7 @@ export async function endDeal({ id }: Deal): Promise<void> {
   const message = `It leaves the map and the list. You keep its ${POINTS.post} points, and a later end date brings it back.`;
   if (!(await confirmFirst("End this deal?", message, "End deal"))) return;
   await call(dealsApi.end, { path: { id } }).then(({ deal }) => {
+    tickNow();
     storeDeal(deal);
     refreshDeals("fewer");
     showToast({ message: "Deal ended." });

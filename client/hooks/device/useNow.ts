@@ -6,7 +6,7 @@ const listeners = new Set<() => void>();
 let now = Date.now();
 let timer: ReturnType<typeof setInterval> | undefined;
 
-/** For a return to the app, whose timers stood still meanwhile. */
+/** For when the clock matters at once: a return to the app, or a deal that was just ended. */
 export function tickNow(): void {
   now = Date.now();
   listeners.forEach((listener) => listener());

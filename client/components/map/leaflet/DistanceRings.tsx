@@ -67,7 +67,7 @@ function Ring({ map, centre: { lat, lng }, miles, isEdge, labelAt }: RingProps) 
   if (!labelAt) return null;
   return (
     <LeafletMarker map={map} at={labelAt}>
-      <Words look="tiny" className="mt-3.5 block rounded-full bg-bandTint px-1.5 text-band">
+      <Words look="tiny" isCapped className="mt-3.5 block rounded-full bg-bandTint px-1.5 text-band">
         {miles <= 1 ? walkText(miles) : `${miles} mi`}
       </Words>
     </LeafletMarker>

@@ -33,6 +33,7 @@ async function offerToHide(deal: Deal) {
       { answer: "block", label: `Block ${deal.poster.displayName}` },
     ],
     dismissLabel: "Done",
+    outlivesScreen: true,
   });
   if (answer === "hide") hideDeal(deal);
   if (answer === "block") await blockPoster(deal);
