@@ -1,11 +1,20 @@
 import { hash } from "node:crypto";
 
-import { type SQL, sql } from "drizzle-orm";
+import { SQL, sql, type SQLChunk } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 
 import type { Db } from "./types";
 
 const dialect = new PgDialect({ casing: "snake_case" });
+
+/** Drizzle copies its settings at each level of nesting, and a list's statement has over a hundred fragments. */
+function flatten({ queryChunks }: SQL, chunks: SQLChunk[] = []) {
+  for (const chunk of queryChunks) {
+    if (chunk instanceof SQL) flatten(chunk, chunks);
+    else chunks.push(chunk);
+  }
+  return chunks;
+}
 
 /**
  * Planning costs as much as running, so each connection keeps the statement and its plan. Its text must
@@ -13,7 +22,7 @@ const dialect = new PgDialect({ casing: "snake_case" });
  * The two drivers read bigint and timestamps differently, so select counts as `::int` and times with `isoTime`.
  */
 export async function queryRows<Row>(db: Db, statement: SQL): Promise<Row[]> {
-  const query = dialect.sqlToQuery(statement);
+  const query = dialect.sqlToQuery(sql.fromList(flatten(statement)));
   const name = hash("sha1", query.sql);
   const { rows } = (await db._.session.prepareQuery(query, undefined, name, false).execute()) as {
     rows: Row[];

@@ -49,9 +49,13 @@ export async function unhideDeal({ db }: Context, viewer: Viewer, dealId: number
   await db.delete(hides).where(and(ownsHide(viewer), eq(hides.dealId, dealId)));
 }
 
+/** Each deal is looked up from its mark. With a plain join, the planner may walk through all deals instead. */
+const withDeals = (kind: Kind) =>
+  sql.raw(`${kind}, lateral (select * from deals where id = ${kind}.deal_id offset 0) deals`);
+
 export async function listFavorites(context: Context, user: User, cursor?: string) {
   const viewer = asViewer(user);
-  const from = sql`favorites join deals on deals.id = favorites.deal_id`;
+  const from = withDeals("favorites");
   const saved = sql`favorites.user_id = ${user.id} and ${isReadable(viewer)}`;
   const wanted = isWanted(viewer, sql`deals.id`, sql`deals.poster_id`);
   const list = { from, where: allOf(saved, wanted), time: sql`favorites.created_at` };
@@ -62,7 +66,7 @@ export async function listFavorites(context: Context, user: User, cursor?: strin
 
 export function listHides(context: Context, viewer: Viewer, cursor?: string) {
   const list = {
-    from: sql`hides join deals on deals.id = hides.deal_id`,
+    from: withDeals("hides"),
     where: allOf(ownsHide(viewer), isReadable(viewer)),
     time: sql`hides.created_at`,
   };

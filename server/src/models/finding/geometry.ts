@@ -10,7 +10,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import { constant, integers } from "../../db/sql";
 
-const CELLS_PER_DEGREE = 10;
+export const CELLS_PER_DEGREE = 10;
 const COLUMNS = 360 * CELLS_PER_DEGREE;
 /** Past this, visiting each cell costs more than it saves. */
 const MAX_CELLS = 2000;

@@ -6,7 +6,7 @@ import { type SQL, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { constant, queryRows, rowByRow } from "../../db/sql";
 import type { Viewer } from "../visibility";
-import { boundsOf, inBox, inCircle, inEachStrip } from "./geometry";
+import { boundsOf, CELLS_PER_DEGREE, inBox, inCircle, inEachStrip } from "./geometry";
 import { listingsWith, matchingListings } from "./matching";
 import { hasWordsStarting } from "./words";
 
@@ -51,14 +51,16 @@ export function pinsIn({ inEachPart }: View, limit: number) {
 function areasIn({ inEachPart, degrees }: View) {
   // A power of two, so that areas stay put while the map pans.
   const side = 2 ** Math.ceil(Math.log2(Math.max(degrees, 0.001) / AREAS_ACROSS));
+  const areaOf = (lat: SQL, lng: SQL) => sql`floor(${lat} / ${side}), floor(${lng} / ${side})`;
+  // Listings come ordered by cell, so large areas are quickest summed from whole cells.
+  const part = side > 1 / CELLS_PER_DEGREE ? sql`cell` : areaOf(sql`lat`, sql`lng`);
   const summed = inEachPart(
-    (listings) => sql`
-      select floor(lat / ${side}) as y, floor(lng / ${side}) as x, sum(lat) as lats, sum(lng) as lngs, count(*) as deals
-      from ${listings} group by 1, 2`,
+    (listings) =>
+      sql`select sum(lat) as lats, sum(lng) as lngs, count(*) as deals from ${listings} group by ${part}`,
   );
   const middle = (sums: SQL) => sql`round(sum(${sums}) / sum(deals) * 1e5) / 1e5`;
   return sql`select ${middle(sql`lats`)} as lat, ${middle(sql`lngs`)} as lng, sum(deals)::int as count
-    from ${summed} summed group by y, x order by y, x`;
+    from ${summed} summed group by ${areaOf(sql`lats / deals`, sql`lngs / deals`)} order by 1, 2`;
 }
 
 export async function listPins({ db, clock }: Context, viewer: Viewer, filters: AreaFilters, box?: Bounds) {

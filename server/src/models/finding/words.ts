@@ -7,8 +7,9 @@ import type { Db } from "../../db/types";
 
 /** A lexeme holds under 2 KB, and a character takes up to four bytes. */
 const MAX_WORD_LENGTH = 500;
-/** A search is rare when a sample of this many rows holds fewer matches than this. */
-const RARITY = { rows: 2000, matches: 5 };
+const SAMPLE_ROWS = 2000;
+/** A search is rare when the sample holds fewer matches than this: about 2,500 in all, at a million deals. */
+const RARE_BELOW = { listings: 5, restaurants: 20 };
 
 const quote = (word: string) =>
   `'${Array.from(word).slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
@@ -26,11 +27,11 @@ export function hasWordsStarting(query = ""): SQL | null {
  * Rare words are best fetched from their index. Common ones are not, since it would fetch them from the whole
  * country, while a walk through the wanted order soon meets enough. The planner cannot tell the two apart.
  */
-export async function areRare(db: Db, table: "listings" | "restaurants", hasWords: SQL) {
+export async function areRare(db: Db, table: keyof typeof RARE_BELOW, hasWords: SQL) {
   const matches = await queryRows(
     db,
-    sql`select from (select words from ${sql.identifier(table)} limit ${constant(RARITY.rows)}) sample
-      where ${hasWords} limit ${constant(RARITY.matches)}`,
+    sql`select from (select words from ${sql.identifier(table)} limit ${constant(SAMPLE_ROWS)}) sample
+      where ${hasWords} limit ${constant(RARE_BELOW[table])}`,
   );
-  return matches.length < RARITY.matches;
+  return matches.length < RARE_BELOW[table];
 }
