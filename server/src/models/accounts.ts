@@ -15,22 +15,24 @@ import { allowanceRecord } from "./allowances";
 import { deleteDiscarded, discard } from "./discards";
 import { claimRestaurant } from "./restaurants";
 import { writeAlone, writeAs } from "./transactions";
+import type { Viewer } from "./visibility";
 import { recount } from "./votes";
 
 /** The user whose row of `users` meets the condition. The settings decide who moderates, each time. */
-export async function findUser(
-  db: Db,
-  { moderatorEmails }: Settings,
-  condition: SQL,
-): Promise<User | undefined> {
-  const [user] = await queryRows<User>(
+export async function findViewer(db: Db, { moderatorEmails }: Settings, condition: SQL) {
+  const [row] = await queryRows<User & { seesAll: boolean }>(
     db,
     sql`select users.id, role, display_name as "displayName", email, points, suspended_at is not null as suspended,
         (select id::text from restaurants where owner_id = users.id) as "restaurantId",
-        ${isoTime(sql`users.created_at`)} as "createdAt"
+        ${isoTime(sql`users.created_at`)} as "createdAt",
+        not exists (select from hides where user_id = users.id)
+          and not exists (select from blocks where blocker_id = users.id) as "seesAll"
       from users where ${condition}`,
   );
-  return user && moderatorEmails.includes(user.email) ? { ...user, role: "moderator" } : user;
+  if (!row) throw sessionEnded();
+  const { seesAll, ...user } = row;
+  if (moderatorEmails.includes(user.email)) user.role = "moderator";
+  return { user, deviceId: null, seesAll } satisfies Viewer;
 }
 
 /** `signUp` counts only when the account is new. */
@@ -49,9 +51,7 @@ export async function findOrAddUser(
     .onConflictDoNothing()
     .returning({ id: users.id });
   if (added && role === "restaurant" && restaurant) await claimRestaurant(tx, added.id, restaurant, now);
-  const user = await findUser(tx, settings, eq(users.email, email));
-  if (!user) throw sessionEnded();
-  return user;
+  return (await findViewer(tx, settings, eq(users.email, email))).user;
 }
 
 export function renameUser(context: Context, user: User, displayName: string) {

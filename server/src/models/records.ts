@@ -22,19 +22,14 @@ export interface DealRecord extends ListedDealRecord {
   restaurant: Restaurant;
 }
 
-/** For a row `r` of `restaurants`. What a suspended owner gave is not shown. */
-const fromOwner = (column: "menu_url" | "owner_address") =>
-  sql.raw(`case when r.${column} is not null then
-    (select r.${column} from users o where o.id = r.owner_id and o.suspended_at is null) end`);
-
-export const SHOWN_ADDRESS = sql`coalesce(${fromOwner("owner_address")}, r.address)`;
-
-/** A `Restaurant`. */
+/** A `Restaurant`. What a suspended owner gave is not shown. */
 export const restaurantRecord = (restaurantId: SQL) => sql`(
   select json_build_object(
-    'id', r.id::text, 'name', r.name, 'lat', r.lat, 'lng', r.lng, 'address', ${SHOWN_ADDRESS},
-    'timeZone', r.time_zone, 'menuUrl', ${fromOwner("menu_url")})
-  from restaurants r where r.id = ${restaurantId})`;
+    'id', r.id::text, 'name', r.name, 'lat', r.lat, 'lng', r.lng, 'timeZone', r.time_zone,
+    'address', coalesce(case when o.id is not null then r.owner_address end, r.address),
+    'menuUrl', case when o.id is not null then r.menu_url end)
+  from restaurants r left join users o on o.id = r.owner_id and o.suspended_at is null
+  where r.id = ${restaurantId})`;
 
 const DEAL_COLUMNS = sql`
   d.id::text, d.title, d.description, d.category, d.photo_key as "photoKey", d.hours, d.held,

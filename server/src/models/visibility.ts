@@ -8,6 +8,8 @@ import { moment } from "../db/sql";
 export interface Viewer {
   user: User | null;
   deviceId: string | null;
+  /** Known to have no hides or blocks, so that reads need not look for them. */
+  seesAll?: boolean;
 }
 
 export const asViewer = (user: User): Viewer => ({ user, deviceId: null });
@@ -33,7 +35,7 @@ export const unwantedDealIds = (viewer: Viewer) =>
 
 /** Neither hidden by the viewer nor posted by someone they blocked. */
 export function isWanted(viewer: Viewer, dealId: SQL, posterId: SQL): SQL {
-  if (!viewer.user && !viewer.deviceId) return sql`true`;
+  if (viewer.seesAll || !(viewer.user ?? viewer.deviceId)) return sql`true`;
   return sql`(not ${isHidden(viewer, dealId)} and not ${isBlocked(viewer, posterId)})`;
 }
 

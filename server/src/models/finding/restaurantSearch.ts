@@ -1,10 +1,11 @@
 import type { Place } from "@student-deals/shared/contracts/finding";
+import type { Restaurant } from "@student-deals/shared/contracts/shapes";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { constant, queryRows, rowByRow } from "../../db/sql";
-import { SHOWN_ADDRESS } from "../records";
+import { restaurantRecord } from "../records";
 import { nearestRestaurants } from "./nearest";
 import { areRare, hasWordsStarting } from "./words";
 
@@ -19,13 +20,20 @@ export async function searchRestaurants({ db }: Context, query: string, near?: P
     ? sql`(select * from restaurants where ${hasWords} and suggested offset 0)`
     : null;
   const found = near
-    ? sql`${nearestRestaurants({ circle: { ...near, radius: "all" }, limit: MAX_RESTAURANTS, isWanted, few })} nearest
-        join restaurants r using (id) order by miles, id`
-    : sql`${few ?? sql`restaurants`} r where ${isWanted}
+    ? sql`${nearestRestaurants({ circle: { ...near, radius: "all" }, limit: MAX_RESTAURANTS, isWanted, few })} found
+        order by miles, id`
+    : sql`${few ?? sql`restaurants`} found where ${isWanted}
         order by length(name), id limit ${constant(MAX_RESTAURANTS)}`;
-  return queryRows<Place>(
+  const rows = await queryRows<{ restaurant: Restaurant }>(
     db,
-    sql`select 'restaurant' as kind, name, lat, lng, id::text as "restaurantId", ${SHOWN_ADDRESS} as address
-      from ${found}`,
+    sql`select ${restaurantRecord(sql`found.id`)} as restaurant from ${found}`,
   );
+  return rows.map(({ restaurant: { id, name, lat, lng, address } }) => ({
+    kind: "restaurant",
+    name,
+    lat,
+    lng,
+    restaurantId: id,
+    address,
+  }));
 }
