@@ -22,7 +22,7 @@ function flatten({ queryChunks }: SQL, chunks: SQLChunk[] = []) {
  * The two drivers read bigint and timestamps differently, so select counts as `::int` and times with `isoTime`.
  */
 export async function queryRows<Row>(db: Db, statement: SQL): Promise<Row[]> {
-  const query = dialect.sqlToQuery(sql.fromList(flatten(statement)));
+  const query = dialect.sqlToQuery(sql.join(flatten(statement)));
   const name = hash("sha1", query.sql);
   const { rows } = (await db._.session.prepareQuery(query, undefined, name, false).execute()) as {
     rows: Row[];
