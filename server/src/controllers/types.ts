@@ -3,6 +3,7 @@ import type { User } from "@student-deals/shared/contracts/shapes";
 import type { Request, Response } from "express";
 
 import type { Context } from "../context";
+import type { WrittenJson } from "../services/writtenJson";
 
 /** A request, checked against its contract. */
 export interface Call<E extends Endpoint, Caller> {
@@ -15,8 +16,12 @@ export interface Call<E extends Endpoint, Caller> {
   response: Response;
 }
 
+type Answer<Value> = Value | WrittenJson<Value>;
+
 type Reply<E extends Endpoint> =
-  ResponseOf<E> extends undefined ? Promise<void> | undefined : ResponseOf<E> | Promise<ResponseOf<E>>;
+  ResponseOf<E> extends undefined
+    ? Promise<void> | undefined
+    : ResponseOf<E> | Promise<Answer<ResponseOf<E>>>;
 
 /** Gives the contract's response. One that answers with a file sends it by itself. */
 export type Controller<E extends Endpoint, Caller = User> = (call: Call<E, Caller>) => Reply<E>;

@@ -6,6 +6,7 @@ import type { Hours } from "@student-deals/shared/rules/hours";
 import type { DAILY_LIMITS } from "@student-deals/shared/rules/limits";
 import { sql } from "drizzle-orm";
 import {
+  bit,
   boolean,
   check,
   customType,
@@ -132,7 +133,6 @@ export const deals = pgTable(
   },
   (t) => [
     uniqueIndex().on(t.photoKey),
-    // Finds all of a section's deals on one page, where the primary key has each on another.
     index().on(t.restaurantId, t.id),
     index().on(t.posterId, t.createdAt, t.id),
     index()
@@ -158,6 +158,10 @@ export const listings = pgTable(
     /** Minutes of the local week when the deal is on; null when it always is. */
     onMinutes: int4multirange(),
     words: tsvector().notNull(),
+    /** A Bloom filter of how the words start. Unlike the words, it fits in an index. */
+    wordStarts: bit({ dimensions: 128 })
+      .notNull()
+      .generatedAlwaysAs(sql`word_starts(words)`),
   },
   (t) => [
     // The trailing columns let the common filters be answered from the index alone.
@@ -171,6 +175,7 @@ export const listings = pgTable(
       t.category,
       t.expiresAt,
       t.posterId,
+      t.wordStarts,
     ),
     index("listings_by_restaurant").on(
       t.restaurantId,
@@ -181,9 +186,35 @@ export const listings = pgTable(
       t.posterId,
     ),
     index("listings_by_age").on(t.createdAt, t.dealId),
+    index("listings_by_expiry")
+      .on(t.expiresAt, t.cell, t.category, t.lat, t.lng)
+      .where(sql`expires_at is not null`),
     index().using("gin", t.words),
   ],
 );
+
+/**
+ * Rows that add up to each cell's listings and the sums of their positions. A trigger adds one for each change,
+ * so no write waits for another's cell.
+ */
+export const cellCounts = pgTable("cell_counts", {
+  cell: integer().notNull(),
+  category: dealCategory().notNull(),
+  deals: integer().notNull(),
+  lats: doublePrecision().notNull(),
+  lngs: doublePrecision().notNull(),
+});
+
+/** Each deal as lists send it. `renderChanges` writes it. */
+export const renderedDeals = pgTable(
+  "rendered_deals",
+  { dealId: dealReference().primaryKey(), restaurantId: integer().notNull(), json: text().notNull() },
+  // Finds all of a section's deals on one page, where the primary key has each on another.
+  (t) => [uniqueIndex().on(t.restaurantId, t.dealId)],
+);
+
+/** One row, which names the statement that `rendered_deals` was written by. */
+export const renderers = pgTable("renderers", { digest: text().primaryKey() });
 
 /** Each user's one standing vote on a deal. */
 export const votes = pgTable(

@@ -1,19 +1,27 @@
 import { hash } from "node:crypto";
 
-import { SQL, sql, type SQLChunk } from "drizzle-orm";
+import { SQL, sql, type SQLChunk, StringChunk } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 
 import type { Db } from "./types";
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
-/** Drizzle copies its settings at each level of nesting, and a list's statement has over a hundred fragments. */
-function flatten({ queryChunks }: SQL, chunks: SQLChunk[] = []) {
-  for (const chunk of queryChunks) {
-    if (chunk instanceof SQL) flatten(chunk, chunks);
-    else chunks.push(chunk);
-  }
-  return chunks;
+/** Drizzle is slow over each fragment, and a list's statement has hundreds, so all that is plain text is joined first. */
+function flatten(statement: SQL) {
+  const chunks: SQLChunk[] = [];
+  let text = "";
+  (function add({ queryChunks }: SQL) {
+    for (const chunk of queryChunks) {
+      if (chunk instanceof SQL) add(chunk);
+      else if (chunk instanceof StringChunk) text += chunk.value.join("");
+      else {
+        chunks.push(new StringChunk(text), chunk);
+        text = "";
+      }
+    }
+  })(statement);
+  return new SQL([...chunks, new StringChunk(text)]);
 }
 
 /**
@@ -22,13 +30,16 @@ function flatten({ queryChunks }: SQL, chunks: SQLChunk[] = []) {
  * The two drivers read bigint and timestamps differently, so select counts as `::int` and times with `isoTime`.
  */
 export async function queryRows<Row>(db: Db, statement: SQL): Promise<Row[]> {
-  const query = dialect.sqlToQuery(sql.join(flatten(statement)));
+  const query = dialect.sqlToQuery(flatten(statement));
   const name = hash("sha1", query.sql);
   const { rows } = (await db._.session.prepareQuery(query, undefined, name, false).execute()) as {
     rows: Row[];
   };
   return rows;
 }
+
+/** Changes whenever a statement's text does. */
+export const digestOf = (statement: SQL) => hash("sha1", dialect.sqlToQuery(statement).sql);
 
 /** A number of the code's own, written into the statement where a kept plan can see it. */
 export const constant = (value: number) => sql.raw(String(value));
@@ -57,6 +68,6 @@ export const rowByRow = (...conditions: Parameters<typeof allOf>) =>
   sql`coalesce(${allOf(...conditions)}, false)`;
 
 /** Makes transactions that name the same thing take turns, in every server process. */
-export async function lockName(tx: Db, kind: "email" | "restaurant" | "device", name: string) {
+export async function lockName(tx: Db, kind: "email" | "restaurant" | "device" | "chore", name: string) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${kind}), hashtext(${name}))`);
 }

@@ -13,6 +13,7 @@ import { mailboxOf } from "../services/mail";
 import { sessionEnded } from "../services/refusal";
 import { allowanceRecord } from "./allowances";
 import { deleteDiscarded, discard } from "./discards";
+import { noteChangedPoster } from "./rendering";
 import { claimRestaurant } from "./restaurants";
 import { writeAlone, writeAs } from "./transactions";
 import type { Viewer } from "./visibility";
@@ -57,6 +58,7 @@ export async function findOrAddUser(
 export function renameUser(context: Context, user: User, displayName: string) {
   return writeAs(context, user, async (tx) => {
     await tx.update(users).set({ displayName }).where(eq(users.id, user.id));
+    noteChangedPoster(tx, user.id);
     return { user: { ...user, displayName } };
   });
 }

@@ -3,8 +3,10 @@ import { lte } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { dailyUses, firstAnswers, listings, sessions, signInLinks, uploads } from "../db/schema";
+import { lockName } from "../db/sql";
 import { after } from "../services/clock";
 import { deleteDiscarded, discard } from "./discards";
+import { compactCellCounts } from "./finding/cellCounts";
 import { write } from "./transactions";
 
 const UNUSED_UPLOAD_MS = DAY_MS;
@@ -14,6 +16,7 @@ const FIRST_ANSWER_MS = 30 * DAY_MS;
 /** Frees space. No rule depends on it having run. */
 export async function sweep(context: Context) {
   await write(context, async (tx, now) => {
+    await lockName(tx, "chore", "sweep");
     await tx.delete(sessions).where(lte(sessions.expiresAt, now));
     await tx.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
     await tx.delete(dailyUses).where(lte(dailyUses.createdAt, after(now, -DAY_MS)));
@@ -30,6 +33,7 @@ export async function sweep(context: Context) {
     );
     // Lists would otherwise step over every deal that ever expired. An edit lists a deal again.
     await tx.delete(listings).where(lte(listings.expiresAt, after(now, -DAY_MS)));
+    await compactCellCounts(tx);
   });
   await deleteDiscarded(context);
 }

@@ -3,11 +3,14 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { users } from "../db/schema";
+import { moment } from "../db/sql";
+import type { Db } from "../db/types";
 import { notFound } from "../services/refusal";
 import { changeDeal } from "./dealState";
 import { isUuid } from "./ids";
 import { readTimeline } from "./paging";
 import { PERSON_RECORD, readDealPage } from "./records";
+import { noteChangedPoster } from "./rendering";
 import { lockDeal, write } from "./transactions";
 import { recount, resetGoneVotes } from "./votes";
 
@@ -47,11 +50,16 @@ export async function listSuspendedUsers({ db }: Context, cursor?: string) {
   return { users: items, nextCursor };
 }
 
-export async function unsuspendUser({ db }: Context, userId: string) {
-  const found = await db
+/** Null lifts a suspension. One that already stands keeps its date. */
+export async function setSuspension(tx: Db, userId: string, from: Date | null) {
+  const found = await tx
     .update(users)
-    .set({ suspendedAt: null })
+    .set({ suspendedAt: from && sql`coalesce(suspended_at, ${moment(from)})` })
     .where(eq(users.id, userId))
     .returning({ id: users.id });
   if (found.length === 0) throw notFound("user");
+  noteChangedPoster(tx, userId);
 }
+
+export const unsuspendUser = (context: Context, userId: string) =>
+  write(context, (tx) => setSuspension(tx, userId, null));

@@ -1,83 +1,104 @@
 // How deals and restaurants leave the database.
 import type { Deal, ListedDeal, Restaurant, User } from "@student-deals/shared/contracts/shapes";
-import { levelFor } from "@student-deals/shared/rules/points";
+import { LEVELS } from "@student-deals/shared/rules/points";
+import { statusAt } from "@student-deals/shared/rules/status";
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { isoTime, onlyRow, queryRows } from "../db/sql";
+import {
+  jsonBoolean,
+  type JsonFields,
+  jsonNumber,
+  jsonObject,
+  jsonText,
+  jsonTime,
+  jsonToken,
+  jsonValue,
+} from "../db/json";
+import { onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { statusOf } from "./dealState";
 import { readTimeline, type Timeline } from "./paging";
 import { isInsider } from "./visibility";
 
-export interface ListedDealRecord extends Omit<ListedDeal, "status" | "endedBy" | "poster"> {
-  removedBy: "votes" | "moderator" | null;
-  endedByPoster: boolean;
-  posterId: string;
-  posterName: string;
-  posterPoints: number;
-}
+/** What a suspended owner gave is not shown. */
+const RESTAURANT = jsonText(
+  jsonObject<Restaurant>({
+    id: jsonToken(sql`r.id`),
+    name: jsonValue(sql`r.name`),
+    lat: jsonNumber(sql`r.lat`),
+    lng: jsonNumber(sql`r.lng`),
+    timeZone: jsonToken(sql`r.time_zone`),
+    address: jsonValue(sql`coalesce(case when o.id is not null then r.owner_address end, r.address)`),
+    menuUrl: jsonValue(sql`case when o.id is not null then r.menu_url end`),
+  }),
+);
 
-export interface DealRecord extends ListedDealRecord {
-  restaurant: Restaurant;
-}
-
-/** A `Restaurant`. What a suspended owner gave is not shown. */
-export const restaurantRecord = (restaurantId: SQL) => sql`(
-  select json_build_object(
-    'id', r.id::text, 'name', r.name, 'lat', r.lat, 'lng', r.lng, 'timeZone', r.time_zone,
-    'address', coalesce(case when o.id is not null then r.owner_address end, r.address),
-    'menuUrl', case when o.id is not null then r.menu_url end)
-  from restaurants r left join users o on o.id = r.owner_id and o.suspended_at is null
+export const restaurantText = (restaurantId: SQL) => sql`(
+  select ${RESTAURANT} from restaurants r left join users o on o.id = r.owner_id and o.suspended_at is null
   where r.id = ${restaurantId})`;
 
-const DEAL_COLUMNS = sql`
-  d.id::text, d.title, d.description, d.category, d.photo_key as "photoKey", d.hours, d.held,
-  d.gone_count as "goneCount", d.official and p.suspended_at is null as official,
-  d.removed_by as "removedBy", d.ended_by_poster as "endedByPoster",
-  ${isoTime(sql`d.created_at`)} as "createdAt", ${isoTime(sql`d.last_confirmed_at`)} as "lastConfirmedAt",
-  ${isoTime(sql`d.edited_at`)} as "editedAt", ${isoTime(sql`d.expires_at`)} as "expiresAt",
-  p.id as "posterId", p.display_name as "posterName", p.points as "posterPoints"`;
+export const restaurantRecord = (restaurantId: SQL) => sql`${restaurantText(restaurantId)}::json`;
 
-/** The `ListedDealRecord` of the deal `d` that is picked, as a table. Columns cost PostgreSQL far less than JSON. */
-export const listedDealRow = (isPicked: SQL, columns = DEAL_COLUMNS) =>
-  sql`(select ${columns} from deals d join users p on p.id = d.poster_id where ${isPicked} offset 0)`;
+const LEVEL_CASES = LEVELS.toReversed().map(({ id, from }) => `when p.points >= ${from} then '${id}'`);
 
-export const listedDealRecord = (dealId: SQL, columns?: SQL) =>
-  sql`(select to_json(record) from ${listedDealRow(sql`d.id = ${dealId}`, columns)} record)`;
+/** Right as it stands for a deal that is visible. Any other needs `showDeal`. */
+const DEAL_FIELDS: JsonFields<ListedDeal> = {
+  id: jsonToken(sql`d.id`),
+  title: jsonValue(sql`d.title`),
+  description: jsonValue(sql`d.description`),
+  category: jsonToken(sql`d.category`),
+  status: jsonToken(sql`case when d.removed_by is null then 'active' else 'removed' end`),
+  endedBy: jsonValue(sql`coalesce(d.removed_by, case when d.ended_by_poster then 'poster' end)`),
+  held: jsonBoolean(sql`d.held`),
+  goneCount: jsonNumber(sql`d.gone_count`),
+  official: jsonBoolean(sql`(d.official and p.suspended_at is null)`),
+  photoKey: jsonToken(sql`d.photo_key`),
+  createdAt: jsonTime(sql`d.created_at`),
+  lastConfirmedAt: jsonTime(sql`d.last_confirmed_at`),
+  editedAt: jsonTime(sql`d.edited_at`),
+  expiresAt: jsonTime(sql`d.expires_at`),
+  hours: jsonValue(sql`d.hours`),
+  poster: jsonObject<Deal["poster"]>({
+    id: jsonToken(sql`p.id`),
+    displayName: jsonValue(sql`p.display_name`),
+    level: jsonToken(sql.raw(`case ${LEVEL_CASES.join(" ")} end`)),
+  }),
+};
+
+const LISTED_DEAL = jsonText(jsonObject(DEAL_FIELDS));
+const DEAL_RECORD = jsonText(
+  jsonObject<DealRecord>({
+    stored: jsonObject<Deal>({ ...DEAL_FIELDS, restaurant: [restaurantText(sql`d.restaurant_id`)] }),
+  }),
+);
+
+const DEALS = sql`deals d join users p on p.id = d.poster_id`;
+
+/** For each deal `d` that is picked: its id, its restaurant's id and its JSON text as a `ListedDeal`. */
+export const listedDeals = (isPicked: SQL) =>
+  sql`select d.id, d.restaurant_id, ${LISTED_DEAL} from ${DEALS} where ${isPicked}`;
+
+/** A deal as it is stored. It is wrapped, so that it cannot be sent but through `showDeal`. */
+export interface DealRecord {
+  stored: Deal;
+}
 
 export const dealRecord = (dealId: SQL) =>
-  listedDealRecord(dealId, sql`${DEAL_COLUMNS}, ${restaurantRecord(sql`d.restaurant_id`)} as restaurant`);
+  sql`(select ${DEAL_RECORD}::json from ${DEALS} where d.id = ${dealId})`;
 
 /** A `Person`, from a row of `users`. */
 export const PERSON_RECORD = sql`json_build_object('id', users.id, 'displayName', users.display_name)`;
 
 /** The deal as this user sees it at this moment. */
-export function showListedDeal(record: ListedDealRecord, user: User | null, now: Date): ListedDeal {
-  const status = statusOf(record, now);
-  const withheld = record.removedBy === "moderator" && !isInsider(user, record.posterId);
+export function showDeal({ stored }: DealRecord, user: User | null, now: Date): Deal {
+  const status = statusAt(stored, now.getTime());
+  const withheld = stored.endedBy === "moderator" && !isInsider(user, stored.poster.id);
   return {
-    id: record.id,
-    title: record.title,
-    description: withheld ? null : record.description,
-    category: record.category,
+    ...stored,
+    ...(withheld && { description: null, photoKey: null }),
     status,
-    endedBy: status === "expired" ? (record.endedByPoster ? "poster" : "expiry") : record.removedBy,
-    held: record.held,
-    goneCount: record.goneCount,
-    official: record.official,
-    photoKey: withheld ? null : record.photoKey,
-    createdAt: record.createdAt,
-    lastConfirmedAt: record.lastConfirmedAt,
-    editedAt: record.editedAt,
-    expiresAt: record.expiresAt,
-    hours: record.hours,
-    poster: { id: record.posterId, displayName: record.posterName, level: levelFor(record.posterPoints).id },
+    endedBy: status === "active" ? null : (stored.endedBy ?? "expiry"),
   };
-}
-
-export function showDeal(record: DealRecord, user: User | null, now: Date): Deal {
-  return { ...showListedDeal(record, user, now), restaurant: record.restaurant };
 }
 
 /** A deal that the transaction has just written. */

@@ -10,6 +10,7 @@ import type { Db } from "../db/types";
 import { notFound, Refusal } from "../services/refusal";
 import { spendAllowance } from "./allowances";
 import { changeDeal } from "./dealState";
+import { setSuspension } from "./moderation";
 import { readTimeline } from "./paging";
 import { type DealRecord, dealRecord, showDeal } from "./records";
 import { stopSuggestingIfBare } from "./restaurants";
@@ -82,10 +83,7 @@ export function actOnReport(context: Context, moderator: User, reportId: number,
     const { dealId, posterId } = await readOpenReport(tx, reportId);
     if (action === "suspend") {
       if (posterId === moderator.id) throw new Refusal(409, "own_deal", "You can't suspend yourself.");
-      await tx
-        .update(users)
-        .set({ suspendedAt: now })
-        .where(and(eq(users.id, posterId), isNull(users.suspendedAt)));
+      await setSuspension(tx, posterId, now);
       return;
     }
     const { restaurantId } = await lockDeal(tx, moderator, dealId);

@@ -1,34 +1,35 @@
 // Every write takes its locks in one order, so that no two can wait for each other:
-// the gate, then the acting user, then a name or a deal, then whatever hangs from that deal.
+// the gate, then the acting user, then a name or a deal, then whatever hangs from that deal,
+// and last the rendered deals, by id.
 import type { User } from "@student-deals/shared/contracts/shapes";
-import { eq, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { deals, users } from "../db/schema";
 import type { Db } from "../db/types";
 import { notFound, sessionEnded } from "../services/refusal";
+import { renderChanges } from "./rendering";
 import { isInsider } from "./visibility";
 
 type Work<Result> = (tx: Db, now: Date) => Promise<Result>;
 
 export type DealRow = typeof deals.$inferSelect;
 
-const GATE = sql`hashtext('writes')`;
-
-export function write<Result>({ db, clock }: Context, work: Work<Result>): Promise<Result> {
+function behindGate<Result>(lock: SQL, { db, clock }: Pick<Context, "db" | "clock">, work: Work<Result>) {
   return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock_shared(${GATE})`);
-    return work(tx, clock.now());
+    await tx.execute(sql`select ${lock}(hashtext('writes'))`);
+    const result = await work(tx, clock.now());
+    await renderChanges(tx);
+    return result;
   });
 }
 
-/** Runs with no other write under way. For deleting an account, which reaches into many people's rows. */
-export function writeAlone<Result>({ db, clock }: Context, work: Work<Result>): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(${GATE})`);
-    return work(tx, clock.now());
-  });
-}
+export const write = <Result>(context: Context, work: Work<Result>) =>
+  behindGate(sql`pg_advisory_xact_lock_shared`, context, work);
+
+/** Runs with no other write under way. For work that reaches into many people's rows, as deleting an account does. */
+export const writeAlone = <Result>(context: Pick<Context, "db" | "clock">, work: Work<Result>) =>
+  behindGate(sql`pg_advisory_xact_lock`, context, work);
 
 /** One user's writes take turns, which keeps their limits, retries and balance exact. */
 export function writeAs<Result>(context: Context, user: User, work: Work<Result>): Promise<Result> {

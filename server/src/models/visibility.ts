@@ -40,8 +40,8 @@ export function isWanted(viewer: Viewer, dealId: SQL, posterId: SQL): SQL {
 }
 
 /** For a row of `listings`, which removed and held deals do not have. */
-export const isLive = (now: Date) =>
-  sql`(listings.expires_at is null or listings.expires_at > ${moment(now)})`;
+export const isExpired = (now: Date) => sql`listings.expires_at <= ${moment(now)}`;
+export const isLive = (now: Date) => sql`(${isExpired(now)} is not true)`;
 
 /** The one test of whether a deal shows on the map and in lists. */
 export const isVisible = (viewer: Viewer, now: Date) =>

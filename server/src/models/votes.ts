@@ -14,6 +14,7 @@ import { Refusal } from "../services/refusal";
 import { spendAllowance } from "./allowances";
 import { changeDeal, statusOf } from "./dealState";
 import { addPoints } from "./points";
+import { noteChangedDeals } from "./rendering";
 import { answerOnce } from "./retries";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
@@ -32,6 +33,7 @@ export async function resetGoneVotes(tx: Db, dealId: number) {
 
 /** The one rule for `goneCount`: the standing Gone votes cast since the last reset. */
 export function recount(tx: Db, dealIds: number[], lastConfirmedAt?: Date) {
+  noteChangedDeals(tx, dealIds);
   const goneCount = sql`(select count(*) from votes where votes.deal_id = deals.id and votes.counted)`;
   return tx
     .update(deals)

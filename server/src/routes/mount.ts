@@ -11,6 +11,7 @@ import { readJsonBody } from "../middlewares/bodies";
 import type { Guard } from "../middlewares/guards";
 import { identify } from "../middlewares/identify";
 import { badInput } from "../services/refusal";
+import { WrittenJson } from "../services/writtenJson";
 
 // Brotli at this quality takes a quarter of its default's time, for a tenth more bytes.
 const compressQuickly = compression({ brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } });
@@ -41,7 +42,8 @@ export function mounter(router: Router, context: Context) {
 
       const call = { context, caller, path: request.params, query, body, request, response };
       const reply = await controller(call as Call<E, Caller>);
-      if (endpoint.response) response.json(reply);
+      if (reply instanceof WrittenJson) response.type("json").send(reply.text);
+      else if (endpoint.response) response.json(reply);
       else if (endpoint.status === 204) response.end();
     });
   };

@@ -4,12 +4,13 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import type { SignUp } from "@student-deals/shared/contracts/account";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { readSettings, type Settings } from "../config";
-import { users } from "../db/schema";
 import { queryRows } from "../db/sql";
+import { setSuspension } from "../models/moderation";
 import { signInVerified } from "../models/sessions";
+import { write } from "../models/transactions";
 import { type Overrides, startServer } from "../server";
 import { createLog } from "../services/log";
 import { CAMPUS, createClient } from "./client";
@@ -82,14 +83,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
       return signIn(email);
     },
     makeModerator,
-    async suspend(userId: string) {
-      await context.db.update(users).set({ suspendedAt: clock.now() }).where(eq(users.id, userId));
-    },
+    suspend: (userId: string) => write(context, (tx, now) => setSuspension(tx, userId, now)),
     newestLink: (email: string) => newestLink(dataDir, email),
     query: (statement: string) => queryRows<Record<string, unknown>>(context.db, sql.raw(statement)),
     /** Empties the database. */
     async reset() {
-      await context.db.execute(sql`truncate users, restaurants, sign_in_links, discards cascade`);
+      await context.db.execute(
+        sql`truncate users, restaurants, sign_in_links, discards, cell_counts cascade`,
+      );
     },
     async close() {
       await close();

@@ -10,6 +10,7 @@ import { uploads } from "../../db/schema";
 import { newPhotoKey } from "../../services/photoStore";
 import { readAllPages } from "../../testing/client";
 import { startTestServer } from "../../testing/testServer";
+import { sweep } from "../housekeeping";
 import { deleteDeal, editDeal, endDeal, postDeal } from "../posting";
 import { areRare } from "./words";
 
@@ -234,26 +235,32 @@ test("list pages equal a brute-force scan, in both orders", async () => {
   expect(Math.min(seen.laterPages, seen.longSections)).toBeGreaterThan(0);
 });
 
+/** Its corners lie the given degrees north and east of a point. */
+function boxAt(point, ...offsets) {
+  const [low, high] = offsets.map((degrees) =>
+    roundPoint({
+      lat: Math.max(-90, Math.min(90, point.lat + degrees)),
+      lng: wrapLongitude(point.lng + degrees),
+    }),
+  );
+  const inBox = ({ restaurant: { lat, lng } }) =>
+    lat >= low.lat &&
+    lat <= high.lat &&
+    (low.lng <= high.lng ? lng >= low.lng && lng <= high.lng : lng >= low.lng || lng <= high.lng);
+  return { low, high, bbox: [low.lng, low.lat, high.lng, high.lat].join(), inBox };
+}
+
 test("pins equal a brute-force scan, and areas add up to it", async () => {
   const seen = { pins: 0, areas: 0, acrossDateLine: 0 };
   await check(150, search, fc.constantFrom(undefined, 0.01, 0.2, 2, 100), async (asked, reach) => {
     const { client, query, visible } = scan(asked);
-    const corner = (side) =>
-      roundPoint({
-        lat: Math.max(-90, Math.min(90, asked.centre.lat + side * reach)),
-        lng: wrapLongitude(asked.centre.lng + side * reach),
-      });
-    const [low, high] = [corner(-1), corner(1)];
-    const inBox = ({ restaurant: { lat, lng } }) =>
-      lat >= low.lat &&
-      lat <= high.lat &&
-      (low.lng <= high.lng ? lng >= low.lng && lng <= high.lng : lng >= low.lng || lng <= high.lng);
+    const { low, high, bbox, inBox } = boxAt(asked.centre, -reach, reach);
     const inView = reach ? visible.filter(inBox) : visible;
     const groups = byRestaurant(inView);
 
     const { pins, areas } = await client.read("/deals/pins", {
       ...query,
-      bbox: reach && [low.lng, low.lat, high.lng, high.lat].join(),
+      bbox: reach && bbox,
     });
     expect([...pins, ...areas].reduce((sum, { count }) => sum + count, 0)).toBe(inView.length);
     const expected = groups.map(
@@ -272,6 +279,34 @@ test("pins equal a brute-force scan, and areas add up to it", async () => {
     if (low.lng > high.lng) seen.acrossDateLine += pins.length;
   });
   expect(Math.min(...Object.values(seen))).toBeGreaterThan(0);
+});
+
+test("a wide map's areas equal a brute-force scan where its sides cut through towns, swept or not", async () => {
+  const offsets = fc.constantFrom([0, 300], [-300, 0], [-0.1, 200], [-200, 0.1], [0, 359.95], [-180, 180]);
+  const sumOf = (items, value) => items.reduce((sum, item) => sum + value(item), 0);
+  let counted = 0;
+  const compare = () =>
+    check(50, search, offsets, async (asked, [from, to]) => {
+      const { client, query, visible } = scan({ ...asked, radius: "all", q: undefined, onNow: false });
+      const { bbox, inBox } = boxAt(asked.centre, from, to);
+      const inView = visible.filter(inBox);
+      const { pins, areas } = await client.read("/deals/pins", { ...query, bbox });
+      expect(sumOf([...pins, ...areas], ({ count }) => count)).toBe(inView.length);
+      for (const axis of ["lat", "lng"]) {
+        expect(sumOf([...pins, ...areas], (point) => point[axis] * point.count)).toBeCloseTo(
+          sumOf(inView, ({ restaurant }) => restaurant[axis]),
+        );
+      }
+      if (areas.length > 0) counted++;
+    });
+  await compare();
+  server.clock.set(new Date(DAYLIGHT_SAVING_DAY));
+  await sweep(server.context);
+  expect(await server.query("select from cell_counts group by cell, category having count(*) > 1")).toEqual(
+    [],
+  );
+  await compare();
+  expect(counted).toBeGreaterThan(40);
 });
 
 test("what is left out, and a restaurant's deals, equal a brute-force scan", () =>

@@ -37,8 +37,14 @@ export const boundsOf = (circle: Circle) =>
 const upTo = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
-/** The cells that a box touches, as runs of consecutive numbers: one for each row, or two at the date line. */
-function stripsIn({ west, south, east, north }: Bounds) {
+/** A run of cells with consecutive numbers. */
+export interface Strip {
+  first: number;
+  last: number;
+}
+
+/** The cells that a box touches: a strip for each row, or two at the date line. */
+export function stripsIn({ west, south, east, north }: Bounds): Strip[] {
   const [from, to] = [columnOf(west), columnOf(east)];
   const wrapped =
     from > to + 1 ? [[from, COLUMNS - 1] as const, [0, to] as const] : [[0, COLUMNS - 1] as const];
@@ -51,9 +57,30 @@ function stripsIn({ west, south, east, north }: Bounds) {
 const countCellsIn = (box: Bounds) =>
   stripsIn(box).reduce((sum, { first, last }) => sum + last - first + 1, 0);
 
-/** Runs a query once for each strip of a box's cells, and gives all the rows as a table. */
-export function inEachStrip(box: Bounds, query: (inStrip: SQL) => SQL) {
-  const strips = stripsIn(box);
+/** Splits a box's cells into those that its sides run through, and those that lie wholly inside it. */
+export function rimAndCore(box: Bounds) {
+  const [rim, core]: [Strip[], Strip[]] = [[], []];
+  for (const { first, last } of stripsIn(box)) {
+    const row = Math.floor(first / COLUMNS);
+    const between = row === rowOf(box.south) || row === rowOf(box.north) ? rim : core;
+    const sides = [box.west, box.east].map((lng) => row * COLUMNS + columnOf(lng)).sort((a, b) => a - b);
+    let next = first;
+    for (const side of sides) {
+      if (side < next || side > last) continue;
+      if (side > next) between.push({ first: next, last: side - 1 });
+      rim.push({ first: side, last: side });
+      next = side + 1;
+    }
+    if (next <= last) between.push({ first: next, last });
+  }
+  return { rim, core };
+}
+
+export const inStrips = (strips: Strip[]) =>
+  sql`cell <@ ${`{${strips.map(({ first, last }) => `[${first},${last}]`).join()}}`}::int4multirange`;
+
+/** Runs a query once for each strip, and gives all the rows as a table. */
+export function inEachStrip(strips: Strip[], query: (inStrip: SQL) => SQL) {
   return sql`(
     select found.*
     from unnest(${integers(strips.map(({ first }) => first))}, ${integers(strips.map(({ last }) => last))})

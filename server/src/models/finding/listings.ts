@@ -4,6 +4,7 @@ import { eq } from "drizzle-orm";
 import { deals, listings, restaurants } from "../../db/schema";
 import { onlyRow } from "../../db/sql";
 import type { Db } from "../../db/types";
+import { noteChangedDeals } from "../rendering";
 import { cellOf } from "./geometry";
 import { wordsOf } from "./words";
 
@@ -15,7 +16,7 @@ export const toMultirange = (hours: Hours) =>
 export function listingOf(
   deal: typeof deals.$inferSelect,
   restaurant: typeof restaurants.$inferSelect,
-): typeof listings.$inferSelect {
+): typeof listings.$inferInsert {
   const { restaurantId, posterId, category, createdAt, expiresAt } = deal;
   const { lat, lng, timeZone } = restaurant;
   return {
@@ -34,8 +35,9 @@ export function listingOf(
   };
 }
 
-/** Makes a deal's listing agree with the deal. */
+/** Makes what finding reads of a deal agree with the deal. */
 export async function relist(tx: Db, dealId: number) {
+  noteChangedDeals(tx, [dealId]);
   const { deals: deal, restaurants: restaurant } = onlyRow(
     await tx
       .select()

@@ -5,7 +5,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { allOf, moment, rowByRow } from "../../db/sql";
 import type { Db } from "../../db/types";
 import { isVisible, type Viewer } from "../visibility";
-import { areRare, hasWordsStarting } from "./words";
+import { areRare, hasWordsStarting, listingHasWords } from "./words";
 
 function isOnAt(now: Date): SQL {
   const wallClock = sql`(${moment(now)} at time zone time_zone)`;
@@ -13,21 +13,25 @@ function isOnAt(now: Date): SQL {
     + floor(date_part('epoch', ${wallClock}::time) / 60))::int)`;
 }
 
+export const inCategories = (categories: DealFilters["category"]) =>
+  !!categories?.length && sql`category = any(${`{${categories.join()}}`}::deal_category[])`;
+
 /** Tests a row of `listings`. */
 export const passesFilters = ({ category, q, onNow }: DealFilters, now: Date) =>
-  allOf(
-    !!category?.length && sql`category = any(${`{${category.join()}}`}::deal_category[])`,
-    hasWordsStarting(q),
-    onNow && isOnAt(now),
-  );
+  allOf(inCategories(category), listingHasWords(q), onNow && isOnAt(now));
 
 /** The listings that the viewer can see and the filters let through, as a table. */
 export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date, among = sql`listings`) =>
   sql`(select * from ${among} where ${rowByRow(passesFilters(filters, now), isVisible(viewer, now))})`;
 
-/** Fetched from the index of words, to stand in for `listings`. */
-export const listingsWith = (hasWords: SQL) =>
-  sql`(select * from listings where ${hasWords} offset 0) listings`;
+/** The same, fetched from the index of words. Only for filters that have some. */
+export const matchingByWords = (viewer: Viewer, { q, ...filters }: DealFilters, now: Date) =>
+  matchingListings(
+    viewer,
+    filters,
+    now,
+    sql`(select * from listings where ${hasWordsStarting(q)} offset 0) listings`,
+  );
 
 /** What an order has to work with. */
 export interface Matches {
@@ -44,5 +48,5 @@ export async function findMatches(db: Db, viewer: Viewer, filters: AreaFilters, 
   const hasWords = filters.radius === "all" && hasWordsStarting(filters.q);
   const isRare = hasWords && (await areRare(db, "listings", hasWords));
   const among = (listings: SQL) => matchingListings(viewer, filters, now, listings);
-  return { all: among(sql`listings`), among, few: isRare ? among(listingsWith(hasWords)) : null };
+  return { all: among(sql`listings`), among, few: isRare ? matchingByWords(viewer, filters, now) : null };
 }

@@ -29,10 +29,9 @@ const newestFirst: Order = ({ all, among, few }, circle, cursor, limit) => {
   const heads = (listings: SQL) => sql`
     select restaurant_id, created_at, deal_id
     from (
-      select restaurant_id, created_at, deal_id from ${few ?? among(listings)} match
-      where ${isOnPage} and ${rowByRow(inCircle(circle))}
+      select restaurant_id, created_at, deal_id, lat, lng from ${few ?? among(listings)} match where ${isOnPage}
       order by created_at desc, deal_id desc offset 0) head
-    where ${rowByRow(isNewestHere)} limit ${constant(limit)}`;
+    where ${rowByRow(inCircle(circle), isNewestHere)} limit ${constant(limit)}`;
   return sql`select restaurant_id, ${isoTime(sql`created_at`)} as rank, deal_id::text as tiebreak,
       row_number() over (order by created_at desc, deal_id desc) as position
     from (
