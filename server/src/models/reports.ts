@@ -1,10 +1,10 @@
 import type { OpenReport, ReportAction, ReportReason } from "@student-deals/shared/contracts/moderation";
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { REPORT_REVIEW_MS, REPORTS_TO_HOLD } from "@student-deals/shared/rules/limits";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { deals, reports, users } from "../db/schema";
+import { deals, reports } from "../db/schema";
 import { isoTime } from "../db/sql";
 import type { Db } from "../db/types";
 import { notFound, Refusal } from "../services/refusal";
