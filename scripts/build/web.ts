@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { swap } from "fs-native-extensions";
 
 import { run } from "../run";
+import { writePackedCopies } from "./packedCopies";
 import { writeServiceWorker } from "./serviceWorker";
 import { type BuildStep, DIST, WORK_DIR } from "./step";
 
@@ -23,6 +24,7 @@ export const web: BuildStep = {
       env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     });
     await writeServiceWorker(aside);
+    await writePackedCopies(aside);
     await mkdir(output, { recursive: true });
     await swap(aside, output);
     await rm(aside, { recursive: true });

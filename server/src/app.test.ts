@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { brotliCompressSync } from "node:zlib";
 
 import { ADDRESS_LIMITS } from "./middlewares/addressLimits";
 import { DEMO_STUDENT_EMAIL } from "./models/signInLinks";
@@ -40,6 +41,19 @@ test("the app's own addresses get its page, and only hashed files are cached for
   await server.guest.get("/missing.js").expect(404);
   await server.guest.get("/nope").accept("application/json, text/plain, */*").expect(404);
   await server.guest.post("/nope").expect(404);
+});
+
+test("a file's Brotli copy goes only to a browser that takes it", async () => {
+  await writeFile(join(webDir, `${BUNDLE}.br`), brotliCompressSync("packed"));
+  const ask = (encodings) => server.guest.get(`/${BUNDLE}`).set("Accept-Encoding", encodings);
+  await ask("gzip, br")
+    .expect(200, "packed")
+    .expect("Content-Type", /javascript/)
+    .expect("Vary", "Accept-Encoding")
+    .expect("Cache-Control", /immutable/);
+  await ask("gzip").expect(200, BUNDLE);
+  await rm(join(webDir, `${BUNDLE}.br`));
+  await ask("gzip, br").expect(200, BUNDLE);
 });
 
 test("the page may run on plain http and load the operator's tiles, and other origins may call the API", async () => {
