@@ -34,6 +34,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: palette.band },
+  experiments: { reactCompiler: true },
   plugins: [
     ["expo-router", { sitemap: false }],
     [

@@ -12,6 +12,15 @@ function project(platform, testMatch) {
       "^@/(.*)$": "<rootDir>/$1",
       ...preset.moduleNameMapper,
     },
+    // The code is tested as it ships, which is compiled.
+    transform: Object.fromEntries(
+      Object.entries(preset.transform).map(([files, use]) => [
+        files,
+        use[0] === "babel-jest"
+          ? [use[0], { caller: { ...use[1].caller, supportsReactCompiler: true } }]
+          : use,
+      ]),
+    ),
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ESM_PACKAGES}`),
     ),

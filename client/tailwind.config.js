@@ -15,6 +15,8 @@ module.exports = {
   content: ["./components/**/*.tsx"],
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // Otherwise every element on the web carries fifty variables, which makes each restyle several times slower.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // Only text is in rem, so that a browser's large text grows nothing else, as on a phone.
     spacing: fixed(defaults.spacing),

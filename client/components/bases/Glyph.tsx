@@ -5,7 +5,7 @@ import { palette } from "@/config";
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
 
-interface GlyphProps {
+export interface GlyphProps {
   name: GlyphName;
   size?: number;
   color?: string;

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { asListRow } from "../keyboard/listRows";
 import { Waiting } from "./Blank";
 import { Button } from "./Button";
+import { useTrickle } from "./useTrickle";
 
 export interface ListSource {
   error: Error | null;
@@ -43,6 +44,8 @@ export function LongList<Item>({
   const [isPulling, setPulling] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const { error, hasMore, reload, loadMore } = source;
+  const given = useTrickle(items);
+  const isWhole = given === items;
 
   function ending() {
     if (!items) return <Waiting error={error} onRetry={reload} />;
@@ -53,18 +56,18 @@ export function LongList<Item>({
 
   return (
     <FlashList
-      data={items ?? []}
+      data={given ?? []}
       keyExtractor={keyOf}
       renderItem={({ item }) => <InColumn {...asListRow(keyOf(item))}>{draw(item)}</InColumn>}
       ListHeaderComponent={<InColumn>{header ?? <View className="h-2" />}</InColumn>}
-      ListFooterComponent={<InColumn>{ending()}</InColumn>}
+      ListFooterComponent={<InColumn>{isWhole && ending()}</InColumn>}
       contentContainerStyle={{ paddingBottom: 16 + bottom }}
       // New deals go on top, where they should be seen rather than scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={2}
-      onEndReached={() => void loadMore?.()}
+      onEndReached={() => isWhole && void loadMore?.()}
       refreshing={isPulling}
       onRefresh={() => {
         setPulling(true);

@@ -7,6 +7,7 @@ import { useAppSettings } from "@/hooks/useAppSettings";
 import { useCentre } from "@/stores/whereabouts";
 
 import { Waiting } from "../bases/Blank";
+import { Unhurried } from "../bases/Unhurried";
 import { Words } from "../bases/Words";
 import { Band } from "./Band";
 import { FilterBar } from "./FilterBar";
@@ -35,7 +36,9 @@ export function FinderPage({ title, children }: { title: string; children: (cent
       </Band>
       <TownSuggestions isTyping={isTyping} />
       <FilterBar />
-      <View className="flex-1">{children(centre)}</View>
+      <View className="flex-1">
+        <Unhurried>{children(centre)}</Unhurried>
+      </View>
     </Surface>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { Unhurried } from "../bases/Unhurried";
 import { Words } from "../bases/Words";
 import { Band } from "./Band";
 
@@ -32,7 +33,7 @@ export function Page({ title, isTab = false, isWhite, children }: PageProps) {
           {title}
         </Words>
       </Band>
-      {children}
+      <Unhurried>{children}</Unhurried>
     </Surface>
   );
 }

@@ -1,6 +1,5 @@
 import { loadedLater } from "../bases/loadedLater";
 
-const leaflet = loadedLater(() => import("./leaflet/LeafletCanvas"));
-leaflet.preload();
+export const leaflet = loadedLater(() => import("./leaflet/LeafletCanvas"));
 
 export const MapCanvas = leaflet.component(({ LeafletCanvas }) => LeafletCanvas);

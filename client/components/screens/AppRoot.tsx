@@ -13,12 +13,15 @@ import { loadStoredStores } from "@/stores/loadStoredStores";
 import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
 import { GestureRoot } from "../bases/GestureRoot";
+import { Unhurried } from "../bases/Unhurried";
 import { keepFocus } from "../keyboard/keepFocus";
 import { LevelUpDialog } from "../modals/LevelUpDialog";
 import { QuestionDialog } from "../modals/QuestionDialog";
 import { ToastBar } from "../modals/ToastBar";
+import { loadScreensAhead } from "./laterScreen";
 
 void SplashScreen.preventAutoHideAsync();
+loadScreensAhead();
 
 // On the web a covered screen would lose its layout, and a list its place with it. It hides itself instead.
 const presentation = Platform.OS === "web" ? "transparentModal" : "card";
@@ -43,7 +46,11 @@ function WhenRestored() {
   const isRestoringCache = useIsRestoring();
   const [areStoresLoaded, setStoresLoaded] = useState(false);
   useEffect(() => void loadStoredStores().then(() => setStoresLoaded(true)), []);
-  return areStoresLoaded && !isRestoringCache ? <RunningApp /> : null;
+  return areStoresLoaded && !isRestoringCache ? (
+    <Unhurried>
+      <RunningApp />
+    </Unhurried>
+  ) : null;
 }
 
 export function AppRoot() {

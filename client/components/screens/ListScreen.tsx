@@ -1,6 +1,7 @@
 import type { SectionOrder } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { hashKey } from "@tanstack/react-query";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { palette } from "@/config";
@@ -21,11 +22,19 @@ const ORDERS: { value: SectionOrder; label: string; color: string }[] = [
   { value: "nearest", label: "Nearest first", color: palette.ink },
 ];
 
+/** Behind another screen the rows stay as they were, and they catch up when the student returns. */
+const HeldWhileAway = memo(
+  function HeldWhileAway(props: { isAway: boolean; children: ReactNode }) {
+    return props.children;
+  },
+  (_before, { isAway }) => isAway,
+);
+
 function DealList({ centre }: { centre: Point }) {
   const filters = useAreaFilters(centre);
   const { groups, order, ...source } = useSections(filters);
-  useOnRefocus(source.reloadIfShallow);
-  return (
+  const isFocused = useOnRefocus(source.reloadIfShallow);
+  const list = (
     <SectionList
       // Another search starts from the top.
       key={hashKey([filters, order])}
@@ -52,6 +61,7 @@ function DealList({ centre }: { centre: Point }) {
       }
     />
   );
+  return <HeldWhileAway isAway={!isFocused}>{list}</HeldWhileAway>;
 }
 
 export const ListScreen = () => (

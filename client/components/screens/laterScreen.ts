@@ -4,3 +4,4 @@ export type LaterScreenName = keyof typeof screens;
 
 /** A phone has the whole bundle already. */
 export const laterScreen = (name: LaterScreenName) => screens[name];
+export const loadScreensAhead = () => undefined;

@@ -9,25 +9,29 @@ export function usePages<Page extends { nextCursor: string | null }>(
   queryKey: unknown[],
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>,
 ) {
-  const query = useInfiniteQuery({
+  const { data, error, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => stamped(() => fetchPage(pageParam ?? undefined, signal)),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchOnWindowFocus: isShallow,
   });
+  const pages = data?.pages;
   return {
-    pages: query.data?.pages,
-    error: query.error,
-    hasMore: query.hasNextPage,
-    reload: () => query.refetch(),
+    pages,
+    error,
+    hasMore: hasNextPage,
+    reload: () => refetch(),
     reloadIfShallow: () => {
-      if (isShallow({ state: query })) void query.refetch({ cancelRefetch: false });
+      if (isShallow({ state: { data } })) void refetch({ cancelRefetch: false });
     },
-    /** Waits for a running refresh rather than cancelling it. */
     loadMore: async () => {
-      if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-      if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+      if (!hasNextPage) return;
+      // During a refresh, the first call only waits for it.
+      const first = await fetchNextPage({ cancelRefetch: false });
+      const gotNoMore = (first.data?.pages.length ?? 0) <= (pages?.length ?? 0);
+      if (gotNoMore && first.hasNextPage && !first.isFetchNextPageError)
+        await fetchNextPage({ cancelRefetch: false });
     },
   };
 }

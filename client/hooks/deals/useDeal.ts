@@ -29,6 +29,7 @@ function copyOnDevice(id: string): DealDetail | undefined {
 
 /** Opens at once on the copy that a list already holds, which also serves when offline. */
 export function useDeal(id: string) {
+  "use no memo"; // The copy on the device changes while its id does not.
   const marks = useMarkIndex();
   const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery({

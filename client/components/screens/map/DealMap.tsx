@@ -1,6 +1,6 @@
 import type { Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { useSearchNearMe } from "@/hooks/device/useLocate";
@@ -11,10 +11,10 @@ import { useAppSettings } from "@/hooks/useAppSettings";
 import { showFailure } from "@/stores/overlays";
 import { searchAround, useWhereabouts } from "@/stores/whereabouts";
 import { cameraBelow, screenOffset, type Size } from "@/utils/camera";
-import { indexPins, type MapMarker, markersInView, tapOutcome } from "@/utils/clusters";
+import { type MapMarker, tapOutcome } from "@/utils/clusters";
 
+import { ClusteredMap } from "../../map/ClusteredMap";
 import { LoadingDisc, NearMeButton, SearchAreaButton, ZoomButtons } from "../../map/MapButtons";
-import { MapCanvas } from "../../map/MapCanvas";
 import { MapMessage } from "./MapMessage";
 import { PinSheet, SHEET_SHARE } from "./PinSheet";
 
@@ -36,12 +36,6 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   const afterAnswer = useEffectEvent(() => isCurrent && closeInOn(points));
   useEffect(() => void afterAnswer(), [isCurrent, points]);
 
-  // Deferred, so that drawing many markers gives way to the student's next touch.
-  const drawnPoints = useDeferredValue(points);
-  const drawnCamera = useDeferredValue(camera);
-  const index = useMemo(() => indexPins(drawnPoints), [drawnPoints]);
-  const markers = useMemo(() => markersInView(index, drawnCamera, size), [index, drawnCamera, size]);
-
   const [opened, setOpened] = useState<{ key: string; pins: Pin[]; filters: typeof filters }>();
   const selection = opened?.filters === filters ? opened : undefined;
 
@@ -61,10 +55,11 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
 
   return (
     <>
-      <MapCanvas
+      <ClusteredMap
         size={size}
         destination={destination}
-        markers={markers}
+        points={points}
+        camera={camera}
         selectedKey={selection?.key}
         search={{ centre, radius: filters.radius, isDevice }}
         tileUrl={tileUrl}

@@ -1,0 +1,26 @@
+import type { Area, Pin } from "@student-deals/shared/contracts/finding";
+import { useDeferredValue, useMemo } from "react";
+
+import type { Camera } from "@/utils/camera";
+import { indexPins, markersInView } from "@/utils/clusters";
+
+import type { CanvasProps } from "./canvasProps";
+import { MapCanvas } from "./MapCanvas";
+
+interface ClusteredMapProps extends Omit<CanvasProps, "markers"> {
+  points: (Pin | Area)[];
+  camera: Camera;
+}
+
+/**
+ * Draws its markers in the background, giving way to the student's next touch. It reads no store or query:
+ * if one changed meanwhile, React would start again and no longer give way.
+ */
+export function ClusteredMap({ points, camera, ...canvas }: ClusteredMapProps) {
+  const { size } = canvas;
+  const drawnPoints = useDeferredValue(points);
+  const drawnCamera = useDeferredValue(camera);
+  const index = useMemo(() => indexPins(drawnPoints), [drawnPoints]);
+  const markers = useMemo(() => markersInView(index, drawnCamera, size), [index, drawnCamera, size]);
+  return <MapCanvas {...canvas} markers={markers} />;
+}
