@@ -187,7 +187,7 @@ export const listings = pgTable(
     ),
     index("listings_by_age").on(t.createdAt, t.dealId),
     index("listings_by_expiry")
-      .on(t.expiresAt, t.cell, t.category, t.lat, t.lng)
+      .on(t.expiresAt, t.cell, t.category, t.lat, t.lng, t.timeZone, t.onMinutes)
       .where(sql`expires_at is not null`),
     index().using("gin", t.words),
   ],
@@ -200,6 +200,8 @@ export const listings = pgTable(
 export const cellCounts = pgTable("cell_counts", {
   cell: integer().notNull(),
   category: dealCategory().notNull(),
+  timeZone: text().notNull(),
+  onMinutes: int4multirange(),
   deals: integer().notNull(),
   lats: doublePrecision().notNull(),
   lngs: doublePrecision().notNull(),

@@ -6,28 +6,30 @@ import { queryRows, rowByRow } from "../../db/sql";
 import type { Db } from "../../db/types";
 import { isExpired, isLive, unwantedDealIds, type Viewer } from "../visibility";
 import { inStrips, type Strip } from "./geometry";
-import { inCategories } from "./matching";
+import { passesFilters } from "./matching";
+
+/** What the listings that are counted together have in common. */
+const KIND = sql`cell, category, time_zone, on_minutes`;
 
 /** Sums up the rows that changes to listings have added. */
 export const compactCellCounts = (tx: Db) =>
   queryRows(
     tx,
     sql`with parts as (
-        delete from cell_counts
-        where (cell, category) in (select cell, category from cell_counts group by 1, 2 having count(*) > 1)
+        delete from cell_counts where cell in (select cell from cell_counts group by ${KIND} having count(*) > 1)
         returning *)
-      insert into cell_counts (cell, category, deals, lats, lngs)
-      select cell, category, sum(deals), sum(lats), sum(lngs) from parts group by 1, 2 having sum(deals) <> 0`,
+      insert into cell_counts (${KIND}, deals, lats, lngs)
+      select ${KIND}, sum(deals), sum(lats), sum(lngs) from parts group by ${KIND} having sum(deals) <> 0`,
   );
 
 /** The `lats`, `lngs` and `deals` of each cell: all its listings, less those that the viewer cannot see. */
-export function countCells(strips: Strip[], viewer: Viewer, categories: DealFilters["category"], now: Date) {
-  const less = sql`union all select cell, category, -1, -lat, -lng from listings`;
+export function countCells(strips: Strip[], viewer: Viewer, { category, onNow }: DealFilters, now: Date) {
+  const less = sql`union all select ${KIND}, -1, -lat, -lng from listings`;
   return sql`select sum(lats) as lats, sum(lngs) as lngs, sum(deals) as deals
     from (
-      select cell, category, deals, lats, lngs from cell_counts
+      select ${KIND}, deals, lats, lngs from cell_counts
       ${less} where ${isExpired(now)}
       ${less} where deal_id = any(array(${unwantedDealIds(viewer)})) and ${rowByRow(isLive(now))}) parts
-    where ${rowByRow(inStrips(strips), inCategories(categories))}
+    where ${rowByRow(inStrips(strips), passesFilters({ category, onNow }, now))}
     group by cell having sum(deals) > 0`;
 }

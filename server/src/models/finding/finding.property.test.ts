@@ -287,7 +287,7 @@ test("a wide map's areas equal a brute-force scan where its sides cut through to
   let counted = 0;
   const compare = () =>
     check(50, search, offsets, async (asked, [from, to]) => {
-      const { client, query, visible } = scan({ ...asked, radius: "all", q: undefined, onNow: false });
+      const { client, query, visible } = scan({ ...asked, radius: "all", q: undefined });
       const { bbox, inBox } = boxAt(asked.centre, from, to);
       const inView = visible.filter(inBox);
       const { pins, areas } = await client.read("/deals/pins", { ...query, bbox });
@@ -302,9 +302,11 @@ test("a wide map's areas equal a brute-force scan where its sides cut through to
   await compare();
   server.clock.set(new Date(DAYLIGHT_SAVING_DAY));
   await sweep(server.context);
-  expect(await server.query("select from cell_counts group by cell, category having count(*) > 1")).toEqual(
-    [],
-  );
+  expect(
+    await server.query(
+      "select from cell_counts group by cell, category, time_zone, on_minutes having count(*) > 1",
+    ),
+  ).toEqual([]);
   await compare();
   expect(counted).toBeGreaterThan(40);
 });

@@ -13,12 +13,13 @@ function isOnAt(now: Date): SQL {
     + floor(date_part('epoch', ${wallClock}::time) / 60))::int)`;
 }
 
-export const inCategories = (categories: DealFilters["category"]) =>
-  !!categories?.length && sql`category = any(${`{${categories.join()}}`}::deal_category[])`;
-
 /** Tests a row of `listings`. */
 export const passesFilters = ({ category, q, onNow }: DealFilters, now: Date) =>
-  allOf(inCategories(category), listingHasWords(q), onNow && isOnAt(now));
+  allOf(
+    !!category?.length && sql`category = any(${`{${category.join()}}`}::deal_category[])`,
+    listingHasWords(q),
+    onNow && isOnAt(now),
+  );
 
 /** The listings that the viewer can see and the filters let through, as a table. */
 export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date, among = sql`listings`) =>

@@ -72,11 +72,10 @@ function areasIn({ viewer, filters, now, box, degrees, inEachPart }: View) {
   const sum = (listings: SQL) => sql`
     select sum(lat) as lats, sum(lng) as lngs, count(*) as deals from ${listings} and ${rowByRow(inCircle(filters))}
     group by ${isByCell ? sql`cell` : areaOf(sql`lat`, sql`lng`)}`;
-  const { radius, category, q, onNow } = filters;
   const { rim, core } = rimAndCore(box);
   const summed =
-    isByCell && radius === "all" && !hasWordsStarting(q) && !onNow
-      ? sql`(${inEachPart(sum, rim)} union all ${countCells(core, viewer, category, now)})`
+    isByCell && filters.radius === "all" && !hasWordsStarting(filters.q)
+      ? sql`(${inEachPart(sum, rim)} union all ${countCells(core, viewer, filters, now)})`
       : inEachPart(sum);
   const middle = (sums: SQL) => sql`round(sum(${sums}) / sum(deals) * 1e5) / 1e5`;
   return sql`select ${middle(sql`lats`)} as lat, ${middle(sql`lngs`)} as lng, sum(deals)::int as count
