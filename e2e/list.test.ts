@@ -92,6 +92,17 @@ test("search reads titles, descriptions and names on both tabs, and offers towns
   await expect(phone.button("Directions")).toBeVisible();
 });
 
+test("the map fetches the list's code and rows ahead, so that its tab needs no network", async () => {
+  await campus.postDeal("Early bird");
+  const phone = await campus.openPhone("about:blank");
+  const code = phone.page.waitForResponse(/laterScreens/);
+  await phone.page.goto("/");
+  await (await code).finished();
+  await phone.page.context().setOffline(true);
+  await phone.openTab("List");
+  await phone.seesDeals("Early bird");
+});
+
 test("nearest first reorders the list, with walking minutes under a mile", async () => {
   await campus.postDeal("Close bite", { at: "Close", north: 0.5 });
   await campus.postDeal("Far bite", { at: "Far", north: 4 });
