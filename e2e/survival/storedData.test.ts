@@ -27,6 +27,11 @@ async function load(sql, { DATA_DIR, DATABASE_URL }) {
   }
 }
 
+async function isVacuumed(db, table) {
+  const { rows } = await db.execute(`select relallvisible from pg_class where relname = '${table}'`);
+  return rows[0].relallvisible > 0;
+}
+
 describe.each(RELEASES)("the data of release %s", (release) => {
   testOnEachDatabase("gives the same answers, and takes new posts", async (kind) => {
     const read = (name) => readFile(join(STORED, release, name), "utf8");
@@ -37,9 +42,10 @@ describe.each(RELEASES)("the data of release %s", (release) => {
 
     // In this process, because the clock must stand where it stood.
     const settings = readSettings({ ...storage, PORT: "0", MODERATOR_EMAILS: moderatorEmail });
-    const { url, close } = await startServer(settings, { clock: movableClock(now) });
+    const { url, context, close } = await startServer(settings, { clock: movableClock(now) });
     afterTest(close);
 
+    if (storage.DATABASE_URL) expect(await isVacuumed(context.db, "listings")).toBe(true);
     for (const { headers, path, body } of answers) {
       expect({ path, body: await createClient(url, headers).read(path) }).toMatchObject({ path, body });
     }

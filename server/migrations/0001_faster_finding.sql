@@ -1,11 +1,9 @@
--- Sets three bits for the first three characters of each word. Drizzle does not generate functions.
-CREATE FUNCTION word_starts(words tsvector) RETURNS bit(128) LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE RETURN (
-	SELECT coalesce(
-		bit_or(set_bit(set_bit(set_bit(0::bit(128), hash & 127, 1), hash >> 7 & 127, 1), hash >> 14 & 127, 1)),
-		0::bit(128))
+-- Sets two bits for each start of each word, up to six characters long. Drizzle does not generate functions.
+CREATE FUNCTION word_starts(words tsvector) RETURNS bit(256) LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE RETURN (
+	SELECT coalesce(bit_or(set_bit(set_bit(0::bit(256), hash & 255, 1), hash >> 8 & 255, 1)), 0::bit(256))
 	FROM (
-		SELECT hashtext(left(word, 3)) AS hash FROM unnest(tsvector_to_array(words)) word
-		WHERE length(word) >= 3 OFFSET 0) hashes);
+		SELECT hashtext(left(word, generate_series(1, least(length(word), 6)))) AS hash
+		FROM unnest(tsvector_to_array(words)) word) hashes);
 --> statement-breakpoint
 CREATE TABLE "cell_counts" (
 	"cell" integer NOT NULL,
@@ -28,7 +26,7 @@ CREATE TABLE "renderers" (
 );
 --> statement-breakpoint
 DROP INDEX "listings_by_cell";--> statement-breakpoint
-ALTER TABLE "listings" ADD COLUMN "word_starts" bit(128) GENERATED ALWAYS AS (word_starts(words)) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "listings" ADD COLUMN "word_starts" bit(256) GENERATED ALWAYS AS (word_starts(words)) STORED NOT NULL;--> statement-breakpoint
 ALTER TABLE "rendered_deals" ADD CONSTRAINT "rendered_deals_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "rendered_deals_restaurant_id_deal_id_index" ON "rendered_deals" USING btree ("restaurant_id","deal_id");--> statement-breakpoint
 CREATE INDEX "listings_by_expiry" ON "listings" USING btree ("expires_at","cell","category","lat","lng","time_zone","on_minutes") WHERE expires_at is not null;--> statement-breakpoint

@@ -17,11 +17,21 @@ const CONNECTION_SETTINGS = [
   "random_page_cost=1.1",
 ];
 
+/** A table that a migration rewrote cannot be read from its indexes alone, and autovacuum does not notice. */
+async function vacuumRewrittenTables(client: pg.PoolClient) {
+  const { rows } = await client.query<{ name: string }>(
+    `select oid::regclass::text as name from pg_class
+    where relkind = 'r' and relnamespace = 'public'::regnamespace and relpages > 0 and relallvisible = 0`,
+  );
+  for (const { name } of rows) await client.query(`vacuum analyze ${name}`);
+}
+
 async function migrateAlone(pool: pg.Pool) {
   const client = await pool.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await vacuumRewrittenTables(client);
   } finally {
     // Ending the connection frees the lock.
     client.release(true);

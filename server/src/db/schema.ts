@@ -159,7 +159,7 @@ export const listings = pgTable(
     onMinutes: int4multirange(),
     words: tsvector().notNull(),
     /** A Bloom filter of how the words start. Unlike the words, it fits in an index. */
-    wordStarts: bit({ dimensions: 128 })
+    wordStarts: bit({ dimensions: 256 })
       .notNull()
       .generatedAlwaysAs(sql`word_starts(words)`),
   },

@@ -65,7 +65,7 @@ const DEAL_FIELDS: JsonFields<ListedDeal> = {
   }),
 };
 
-const LISTED_DEAL = jsonText(jsonObject(DEAL_FIELDS));
+const LISTED_DEAL = jsonText(jsonObject<ListedDeal>({ ...DEAL_FIELDS, endedBy: ["null"] }));
 const DEAL_RECORD = jsonText(
   jsonObject<DealRecord>({
     stored: jsonObject<Deal>({ ...DEAL_FIELDS, restaurant: [restaurantText(sql`d.restaurant_id`)] }),

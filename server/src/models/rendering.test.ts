@@ -119,4 +119,13 @@ test("a start renders every deal again, but only after another release rendered 
   expect(await titlesAfterStart()).toEqual(["Old title"]);
   await server.query("update renderers set digest = 'another release'");
   expect(await titlesAfterStart()).toEqual(["New title"]);
+  await server.query("delete from rendered_deals");
+  expect(await titlesAfterStart()).toEqual(["New title"]);
+});
+
+test("a server whose clock is behind lists a deal that was just ended as still on", async () => {
+  const poster = await server.signIn();
+  await poster.post(`/deals/${(await poster.postDeal()).id}/end`).expect(200);
+  server.clock.advance(-1);
+  expect(await listed()).toMatchObject([{ status: "active", endedBy: null }]);
 });

@@ -1,7 +1,7 @@
 // Lists join ready-made JSON: finding and writing out each deal and its poster would be most of a page's work.
 import { eq, type SQL, sql } from "drizzle-orm";
 
-import { renderers } from "../db/schema";
+import { deals, renderedDeals, renderers } from "../db/schema";
 import { digestOf, integers, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { listedDeals } from "./records";
@@ -40,10 +40,11 @@ export async function renderChanges(tx: Db) {
   await renderDeals(tx, sql`d.id = any(${ids})`);
 }
 
-/** Lets a release change a deal's fields or the levels with no migration. */
+/** Lets a release change a deal's fields or the levels with no migration. A missing row means that an older one ran. */
 export async function renderAllIfOutdated(tx: Db) {
   const digest = digestOf(rendering(sql`true`));
-  if ((await tx.$count(renderers, eq(renderers.digest, digest))) > 0) return;
+  const isSameRenderer = (await tx.$count(renderers, eq(renderers.digest, digest))) > 0;
+  if (isSameRenderer && (await tx.$count(renderedDeals)) === (await tx.$count(deals))) return;
   await renderDeals(tx, sql`true`);
   await tx.delete(renderers);
   await tx.insert(renderers).values({ digest });

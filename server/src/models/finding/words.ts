@@ -7,8 +7,6 @@ import type { Db } from "../../db/types";
 
 /** A lexeme holds under 2 KB, and a character takes up to four bytes. */
 const MAX_WORD_LENGTH = 500;
-/** As in the SQL function `word_starts`, which leaves shorter words out. */
-const WORD_START_LENGTH = 3;
 const SAMPLE_ROWS = 2000;
 /** A search is rare when the sample holds fewer matches than this: about 2,500 in all, at a million deals. */
 const RARE_BELOW = { listings: 5, restaurants: 20 };
@@ -27,10 +25,10 @@ export function hasWordsStarting(query = ""): SQL | null {
 
 /** The same for a row of `listings`. Its words are fetched only if the index's filter of them lets it through. */
 export function listingHasWords(query = ""): SQL | null {
-  const terms = searchTerms(query);
   const hasWords = hasWordsStarting(query);
-  if (terms.every(({ length }) => length < WORD_START_LENGTH)) return hasWords;
-  return sql`(bit_count((select word_starts(${terms.map(quote).join(" ")}::tsvector)) & ~ listings.word_starts) = 0
+  if (!hasWords) return null;
+  const terms = searchTerms(query).map(quote).join(" ");
+  return sql`(bit_count((select word_starts(${terms}::tsvector)) & ~ listings.word_starts) = 0
     and (select ${hasWords} from listings whole where whole.deal_id = listings.deal_id))`;
 }
 
