@@ -44,6 +44,9 @@ export const shadows = {
   raised: { boxShadow: "0 2px 8px rgba(0, 0, 0, 0.22)" },
 } as const;
 
+/** On a screen narrower than this many times its text size, layouts stack. */
+export const LEAST_ROOMY_REMS = 17;
+
 export const timing = {
   panSettleMs: 500,
   typingSettleMs: 250,

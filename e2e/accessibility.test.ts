@@ -127,21 +127,22 @@ function controlsOffScreen() {
 
 async function overflows({ page }: Phone) {
   const usual = page.viewportSize()!;
-  async function resize(size: typeof usual, textSize: string) {
-    await page.evaluate((fontSize) => (document.documentElement.style.fontSize = fontSize), textSize);
+  const devtools = await page.context().newCDPSession(page);
+  async function resize(size: typeof usual, textPixels: number) {
+    await devtools.send("Page.setFontSizes", { fontSizes: { standard: textPixels } });
     await page.setViewportSize(size);
     await page.evaluate(
       () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
     );
   }
-  await resize({ ...usual, width: 320 }, "150%");
+  await resize({ ...usual, width: 320 }, 24);
   let found: string[] = [];
   // Lists and maps measure themselves before they fit. What is left is reported with the rest of the tour.
   await eventually(async () => {
     found = await page.evaluate(controlsOffScreen);
     if (found.length > 0) throw new Error("Not fitted yet");
   }, FITTING_MS).catch(() => undefined);
-  await resize(usual, "");
+  await resize(usual, 16);
   return found;
 }
 

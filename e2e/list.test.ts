@@ -92,6 +92,30 @@ test("search reads titles, descriptions and names on both tabs, and offers towns
   await expect(phone.button("Directions")).toBeVisible();
 });
 
+test("a scrolled list starts from the top after signing out", async () => {
+  await campus.postDeals(15, (number) => ({ title: `Special ${number}`, at: `Stall ${number}` }));
+  const phone = await campus.openPhone("/list", { as: await campus.server.signIn() });
+  await phone.scrollTo("Special 1");
+  await phone.openTab("Profile");
+  await phone.tap("Settings");
+  const guestsList = phone.page.waitForResponse(/\/deals\?/);
+  await phone.tap("Sign out");
+  await (await guestsList).finished();
+  await phone.openTab("List");
+  await expect(phone.card("Special 15")).toBeVisible();
+});
+
+test("cards stack as soon as the browser's text is made large", async () => {
+  await campus.postDeal("Big print");
+  const phone = await campus.openPhone("/list");
+  const card = phone.card("Big print").getByRole("link");
+  const direction = () => card.evaluate((link) => getComputedStyle(link).flexDirection);
+  expect(await direction()).toBe("row");
+  const devtools = await phone.page.context().newCDPSession(phone.page);
+  await devtools.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+  await eventually(async () => expect(await direction()).toBe("column"));
+});
+
 test("the map fetches the list's code and rows ahead, so that its tab needs no network", async () => {
   await campus.postDeal("Early bird");
   const phone = await campus.openPhone("about:blank");

@@ -7,6 +7,8 @@ const ROWS_ON_A_SCREEN = 12;
 export function useTrickle<Item>(items: Item[] | undefined): Item[] | undefined {
   const [count, setCount] = useState(ROWS_PER_STEP);
   const isHoldingBack = !!items && count < items.length && count <= ROWS_ON_A_SCREEN;
+  // Only once, or a list that grew would lose its place.
+  if (items?.length && !isHoldingBack && count !== Infinity) setCount(Infinity);
   useEffect(() => {
     if (!isHoldingBack) return;
     // Not in a transition: FlashList keeps the rows of a render that React throws away.

@@ -8,6 +8,7 @@ import { palette } from "@/config";
 import { useOnRefocus } from "@/hooks/device/useForeground";
 import { useAreaFilters } from "@/hooks/finding/useSearchFilters";
 import { useSections } from "@/hooks/finding/useSections";
+import { useViewer } from "@/stores/account";
 import { useFilters } from "@/stores/filters";
 
 import { Blank } from "../bases/Blank";
@@ -34,10 +35,11 @@ function DealList({ centre }: { centre: Point }) {
   const filters = useAreaFilters(centre);
   const { groups, order, ...source } = useSections(filters);
   const isFocused = useOnRefocus(source.reloadIfShallow);
+  const viewerId = useViewer()?.id;
   const list = (
     <SectionList
-      // Another search starts from the top.
-      key={hashKey([filters, order])}
+      // Another search, or another account, starts from the top.
+      key={hashKey([filters, order, viewerId])}
       groups={groups}
       centre={centre}
       source={source}

@@ -44,6 +44,7 @@ function useSteady<Value>(value: Value): Value {
 
 /** Each box has its own query, so a late answer for an earlier view can never replace a newer one. */
 export function usePins(filters: AreaFilters, bbox: Box) {
+  "use no memo"; // It reads the cache, which the compiler cannot see change.
   const prefix = useKey("pins");
   const queryKey = [...prefix, filters, bbox];
   const reload = () => void queryClient.refetchQueries({ queryKey, exact: true }, { cancelRefetch: false });
