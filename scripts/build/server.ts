@@ -22,6 +22,9 @@ export async function bundleServer(entry: string, outfile: string) {
     platform: "node",
     format: "esm",
     target: "node20",
+    // V8 keeps the text in its heap, at two bytes a character if any, as in a regular expression, is past Latin-1.
+    minifyWhitespace: true,
+    lineLimit: 200,
     banner: { js: PREAMBLE },
     // These carry native code or WebAssembly, so they are installed beside the bundle.
     external: Object.keys(manifest.dependencies),

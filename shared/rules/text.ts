@@ -43,7 +43,7 @@ export function nameKey(name: string): string {
 // Chinese and Japanese have no spaces, so each Chinese character starts a word, as does a run of katakana.
 const WORD_OR_SYMBOL = /[\u30a1-\u30fa\u30fc]+|(?:(?![\u30a1-\u30fa\u3400-\u9fff])[\p{L}\p{N}\p{M}])+|\S/gu;
 const HYPHENATED = /\p{L}+(?:-\p{L}+)+/gu;
-const FILLER = /^(?:[.,;:!?()/–—&-]|and)$/;
+const FILLER = /^(?:[.,;:!?()/\u2013\u2014&-]|and)$/;
 
 /** Each symbol is a word of its own, and "Joe's" is "joes". */
 export function wordsIn(text: string): string[] {
@@ -63,7 +63,7 @@ export function searchableWords(text: string): string[] {
 /** What a search asks for: a deal matches when each term starts one of its searchable words. */
 export function searchTerms(query: string): string[] {
   // The apostrophe of a half-typed "Joe's" is not a term.
-  const words = [...new Set(wordsIn(query.replace(/(\p{L})['’]$/u, "$1")))];
+  const words = [...new Set(wordsIn(query.replace(/(\p{L})['\u2019]$/u, "$1")))];
   const meaningful = words.filter((word) => !FILLER.test(word));
   return meaningful.length > 0 ? meaningful : words;
 }

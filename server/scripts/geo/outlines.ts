@@ -6,7 +6,13 @@ import geojsonvt from "geojson-vt";
 import { feature, mesh } from "topojson-client";
 import type { GeometryCollection, GeometryObject, Topology } from "topojson-specification";
 
-import { CUT_EXTENT, DEEPEST_CUT, tileKey, type Layer, type Outlines } from "../../src/services/basemapData";
+import {
+  CUT_EXTENT,
+  DEEPEST_CUT,
+  tileNumber,
+  type Layer,
+  type Outlines,
+} from "../../src/services/basemapData";
 
 type Atlas<Name extends string> = Topology<Record<Name, GeometryCollection>>;
 
@@ -20,15 +26,15 @@ function readAtlas<Name extends string>(file: string): Atlas<Name> {
 }
 
 /** Every tile down to `DEEPEST_CUT` that has anything in it but sea. */
-export function buildOutlines(): Record<string, Outlines> {
-  const tiles: Record<string, Outlines> = {};
+export function buildOutlines(): Record<number, Outlines> {
+  const tiles: Record<number, Outlines> = {};
   for (const [layer, geometry] of readLayers()) {
     const index = geojsonvt(geometry, { extent: CUT_EXTENT, maxZoom: DEEPEST_CUT, buffer: 128 });
     const cut = (z: number, x: number, y: number) => {
       const path = index.getTile(z, x, y)?.features.map(toPath).join("");
       if (path === undefined) return;
       if (path && (layer !== "counties" || z >= COUNTIES_FROM_ZOOM)) {
-        (tiles[tileKey({ z, x, y })] ??= {})[layer] = path;
+        (tiles[tileNumber({ z, x, y })] ??= {})[layer] = path;
       }
       if (z === DEEPEST_CUT) return;
       for (const quarter of [0, 1, 2, 3]) cut(z + 1, 2 * x + (quarter % 2), 2 * y + (quarter >> 1));

@@ -1,10 +1,9 @@
 import {
   CUT_EXTENT,
-  cutTiles,
   DEEPEST_CUT,
   pixelsPerMetre,
+  readCutTile,
   TILE_PX,
-  tileKey,
   type Layer,
   type Tile,
 } from "./basemapData";
@@ -34,15 +33,25 @@ export function basemapTile(z: number, x: number, y: number): string | null {
   const isBelow = (value: number, limit: number) => Number.isInteger(value) && value >= 0 && value < limit;
   if (!isBelow(z, MAX_ZOOM + 1) || !isBelow(x, 2 ** z) || !isBelow(y, 2 ** z)) return null;
   const tile = { z, x, y };
+  const cut = cutHolding(tile);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_PX}" height="${TILE_PX}" viewBox="0 0 ${TILE_PX} ${TILE_PX}">`,
     wholeTile(`fill="${LAND}"`),
-    z < STREET_ZOOM ? geography(tile) : "",
+    z < STREET_ZOOM ? geography(tile, cut) : "",
     z >= GRID.fromZoom ? dotGrid() : "",
-    townNames(tile),
+    townNames(tile, cut.contents.towns ?? []),
     "</svg>",
   ].join("");
 }
+
+/** The cut tile that holds a tile, which is one of its `parts` by `parts`. */
+function cutHolding({ z, x, y }: Tile) {
+  const parts = 2 ** Math.max(0, z - DEEPEST_CUT);
+  const cut = { z: Math.min(z, DEEPEST_CUT), x: Math.floor(x / parts), y: Math.floor(y / parts) };
+  return { ...cut, parts, contents: readCutTile(cut) };
+}
+
+type Cut = ReturnType<typeof cutHolding>;
 
 const wholeTile = (attributes: string) => `<rect width="${TILE_PX}" height="${TILE_PX}" ${attributes}/>`;
 
@@ -54,10 +63,10 @@ function dotGrid(): string {
   return pattern + wholeTile('fill="url(#grid)"');
 }
 
-function geography(tile: Tile): string {
+function geography(tile: Tile, cut: Cut): string {
   const { z } = tile;
   const water = PALER_WATER_BY_ZOOM[z] ?? WATER;
-  const { draw, metresToPx } = outlinePainter(tile);
+  const { draw, metresToPx } = outlinePainter(tile, cut);
   const fill = (layer: Layer, colour: string) => draw(layer, `fill="${colour}"`);
   const stroke = (layer: Layer, colour: string, widthPx: number, opacity = 1) =>
     draw(layer, `fill="none" stroke="${colour}" stroke-opacity="${opacity}"`, widthPx);
@@ -85,16 +94,13 @@ function geography(tile: Tile): string {
 }
 
 /** Draws layers of the cut tile that holds `tile`, enlarged to fit. Each layer's path is written once. */
-function outlinePainter({ z, x, y }: Tile) {
-  const parts = 2 ** Math.max(0, z - DEEPEST_CUT);
-  const cut = { z: Math.min(z, DEEPEST_CUT), x: Math.floor(x / parts), y: Math.floor(y / parts) };
-  const outlines = cutTiles()[tileKey(cut)] ?? {};
+function outlinePainter({ z, x, y }: Tile, { parts, contents, ...cut }: Cut) {
   const scale = (parts * TILE_PX) / CUT_EXTENT;
   const transform = `translate(${-(x % parts) * TILE_PX} ${-(y % parts) * TILE_PX}) scale(${scale})`;
   const written = new Set<Layer>();
 
   function draw(layer: Layer, paint: string, strokePx = 0): string {
-    const path = outlines[layer];
+    const path = contents[layer];
     if (!path) return "";
     const definition = written.has(layer)
       ? ""

@@ -1,6 +1,9 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
 import type { Point } from "@student-deals/shared/rules/geo";
 
-import { lazyGeoFile } from "./gazetteerData";
+import { GEO_DIR } from "../paths";
 
 export const TILE_PX = 512;
 /** Outlines are cut into tiles down to this zoom. Deeper tiles enlarge a part of one. */
@@ -23,7 +26,11 @@ export interface Tile {
   y: number;
 }
 
-export const tileKey = ({ z, x, y }: Tile) => `${z}/${x}/${y}`;
+/** Its towns come largest first. */
+export type CutTile = Outlines & { towns?: MapTown[] };
+
+/** Counts through every zoom in turn, row by row. */
+export const tileNumber = ({ z, x, y }: Tile) => (4 ** z - 1) / 3 + y * 2 ** z + x;
 
 /** Web Mercator, from 0 to 1 across the world. */
 export function project({ lat, lng }: Point): { x: number; y: number } {
@@ -37,6 +44,18 @@ export function pixelsPerMetre(z: number, y: number): number {
   return (TILE_PX * 2 ** z * Math.cosh((0.5 - y) * 2 * Math.PI)) / EQUATOR_METRES;
 }
 
-export const cutTiles = lazyGeoFile<Record<string, Outlines>>("outlines.json");
-/** Largest first. */
-export const mapTowns = lazyGeoFile<MapTown[]>("map-towns.json");
+/** A line of JSON for each cut tile. They stay as bytes, since V8 lets garbage grow to three times what its heap holds. */
+function readTileLines() {
+  const bytes = readFileSync(path.join(GEO_DIR, "tiles.jsonl"));
+  const starts = [0];
+  for (let end = bytes.indexOf("\n"); end >= 0; end = bytes.indexOf("\n", end + 1)) starts.push(end + 1);
+  return { bytes, starts };
+}
+
+let tileLines: ReturnType<typeof readTileLines> | undefined;
+
+export function readCutTile(tile: Tile): CutTile {
+  const { bytes, starts } = (tileLines ??= readTileLines());
+  const line = tileNumber(tile);
+  return JSON.parse(bytes.toString("utf8", starts[line], starts[line + 1])) as CutTile;
+}

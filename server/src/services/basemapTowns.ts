@@ -1,10 +1,10 @@
-import { mapTowns, TILE_PX, type Tile } from "./basemapData";
+import { type MapTown, TILE_PX, type Tile } from "./basemapData";
 
 const FONT = "system-ui,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 // No common sans-serif averages more than this share of its size per letter.
 const LETTER_WIDTH = 0.66;
 // A search around a town puts a marker on its very point, so close up its name stands above that.
-const RAISED = { fromZoom: 8, px: 32 };
+export const RAISED = { fromZoom: 8, px: 32 };
 
 function fontSize(population: number): number {
   if (population >= 500_000) return 14;
@@ -23,10 +23,10 @@ const escapeXml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark
 const touchesTile = (px: number, reach: number) => px > -reach && px < TILE_PX + reach;
 
 /** Names that reach into the tile from a neighbour are drawn too, so that they are whole across its edges. */
-export function townNames({ z, x, y }: Tile): string {
+export function townNames({ z, x, y }: Tile, towns: MapTown[]): string {
   const tilesAcross = 2 ** z;
   let names = "";
-  for (const [townX, townY, population, name, fromZoom] of mapTowns()) {
+  for (const [townX, townY, population, name, fromZoom] of towns) {
     const top = (townY * tilesAcross - y) * TILE_PX - (z >= RAISED.fromZoom ? RAISED.px : 0);
     if (fromZoom > z || !touchesTile(top, TILE_PX)) continue;
     const left = (townX * tilesAcross - x) * TILE_PX;
