@@ -6,14 +6,18 @@ import { GEO_DIR } from "../src/paths";
 import { buildCutTiles } from "./geo/cutTiles";
 import { buildMapTowns } from "./geo/mapTowns";
 import { buildOutlines } from "./geo/outlines";
-import { buildGazetteer, buildZipIndex } from "./geo/towns";
+import { buildCityCentres, buildGazetteer, buildZips } from "./geo/towns";
 
-const gazetteer = buildGazetteer();
-const tiles = buildCutTiles(buildOutlines(), buildMapTowns(gazetteer.towns));
+const asLines = (rows: unknown[]) => rows.map((row) => JSON.stringify(row)).join("\n");
+
+const { towns, ...gazetteer } = buildGazetteer();
+const zips = buildZips();
 const files = {
   "gazetteer.json": JSON.stringify(gazetteer),
-  "zips.json": JSON.stringify(buildZipIndex()),
-  "tiles.jsonl": tiles.map((tile) => JSON.stringify(tile)).join("\n"),
+  "towns.jsonl": asLines(towns),
+  "zips.jsonl": asLines(zips),
+  "city-centres.jsonl": asLines(buildCityCentres(towns, gazetteer.regions, zips)),
+  "tiles.jsonl": asLines(buildCutTiles(buildOutlines(), buildMapTowns(towns))),
 };
 
 mkdirSync(GEO_DIR, { recursive: true });

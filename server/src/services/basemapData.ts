@@ -1,9 +1,6 @@
-import { readFileSync } from "node:fs";
-import path from "node:path";
-
 import type { Point } from "@student-deals/shared/rules/geo";
 
-import { GEO_DIR } from "../paths";
+import { lazyGeoRows } from "./geoRows";
 
 export const TILE_PX = 512;
 /** Outlines are cut into tiles down to this zoom. Deeper tiles enlarge a part of one. */
@@ -44,18 +41,6 @@ export function pixelsPerMetre(z: number, y: number): number {
   return (TILE_PX * 2 ** z * Math.cosh((0.5 - y) * 2 * Math.PI)) / EQUATOR_METRES;
 }
 
-/** A line of JSON for each cut tile. They stay as bytes, since V8 lets garbage grow to three times what its heap holds. */
-function readTileLines() {
-  const bytes = readFileSync(path.join(GEO_DIR, "tiles.jsonl"));
-  const starts = [0];
-  for (let end = bytes.indexOf("\n"); end >= 0; end = bytes.indexOf("\n", end + 1)) starts.push(end + 1);
-  return { bytes, starts };
-}
+const cutTiles = lazyGeoRows<CutTile>("tiles.jsonl");
 
-let tileLines: ReturnType<typeof readTileLines> | undefined;
-
-export function readCutTile(tile: Tile): CutTile {
-  const { bytes, starts } = (tileLines ??= readTileLines());
-  const line = tileNumber(tile);
-  return JSON.parse(bytes.toString("utf8", starts[line], starts[line + 1])) as CutTile;
-}
+export const readCutTile = (tile: Tile) => cutTiles().at(tileNumber(tile)) ?? {};

@@ -1,8 +1,9 @@
 import type { Place } from "@student-deals/shared/contracts/finding";
 import { MILES_PER_DEGREE, milesBetween, type Point } from "@student-deals/shared/rules/geo";
 
-import { gazetteer, zipIndex, type NameIndex, type Region, type Town } from "./gazetteerData";
+import { cityCentres, gazetteer, type NameIndex, type Region, type Town, towns, zips } from "./gazetteerData";
 import { placeKeys, placeWords } from "./gazetteerKeys";
+import { firstPast, rowsBetween } from "./geoRows";
 
 const MAX_RESULTS = 8;
 const NEARBY_MILES = 50;
@@ -20,6 +21,7 @@ const ABROAD = 4;
 
 interface Match {
   town: Town;
+  townNumber: number;
   rank: number;
 }
 
@@ -37,40 +39,41 @@ export function searchTowns(query: string, near?: Point): Place[] {
  * Times Square would be in New Jersey.
  */
 export function nearestCity(point: Point): string {
-  let nearest = { miles: Infinity, name: "" };
-  const consider = (lat: number, lng: number, name: () => string) => {
-    if (Math.abs(lat - point.lat) * MILES_PER_DEGREE >= nearest.miles) return;
+  let nearest = { miles: Infinity, name: "", index: 0 };
+  const centres = cityCentres();
+  const north = firstPast(centres, ([, lat]) => lat < point.lat);
+  /** Tells whether a centre further that way could still be nearer. */
+  const consider = (index: number) => {
+    const centre = centres.at(index);
+    if (!centre) return false;
+    const [name, lat, lng] = centre;
     const miles = milesBetween(point, { lat, lng });
-    if (miles < nearest.miles) nearest = { miles, name: name() };
+    if (miles < nearest.miles || (miles === nearest.miles && index < nearest.index))
+      nearest = { miles, name, index };
+    return Math.abs(lat - point.lat) * MILES_PER_DEGREE <= nearest.miles;
   };
-  for (const town of gazetteer().towns) if (!town.isMinor) consider(town.lat, town.lng, () => fullName(town));
-  const { names, coordinates } = zipIndex();
-  names.forEach((name, index) =>
-    consider(coordinates[2 * index] ?? NaN, coordinates[2 * index + 1] ?? NaN, () =>
-      name.replace(/^\d+ /, ""),
-    ),
-  );
+  let step = 0;
+  while ([north + step, north - 1 - step].map(consider).includes(true)) step++;
   return nearest.name;
 }
 
 function searchZips(digits: string): Place[] {
-  const { names, coordinates } = zipIndex();
-  const [start, end] = rangeStartingWith(names, digits);
-  return names.slice(start, Math.min(end, start + MAX_RESULTS)).map((name, offset) => {
-    const [lat = 0, lng = 0] = coordinates.slice(2 * (start + offset), 2 * (start + offset + 1));
-    return place("zip", name, { lat, lng });
-  });
+  const start = firstPast(zips(), ([name]) => name < digits);
+  return rowsBetween(zips(), start, start + MAX_RESULTS)
+    .filter(([name]) => name.startsWith(digits))
+    .map(([name, lat, lng]) => place("zip", name, { lat, lng }));
 }
 
 /** Reads the words every way that they split into a town's name and, after it, a state or country. */
 function findMatches(words: string[], near?: Point): Match[] {
-  const { regions, towns, wholeNames, laterWords } = gazetteer();
+  const { regions, wholeNames, laterWords } = gazetteer();
   const matches: Match[] = [];
 
   function collect(index: NameIndex, key: string, regionKey: string) {
-    const [start, end] = rangeStartingWith(index.keys, key);
-    for (let entry = start; entry < end; entry++) {
-      const town = towns[index.towns[entry] ?? -1];
+    const start = firstPast(index.keys, (other) => other < key);
+    for (let entry = start; index.keys[entry]?.startsWith(key); entry++) {
+      const townNumber = index.towns[entry] ?? -1;
+      const town = towns().at(townNumber);
       const region = town && regions[town.region];
       if (!town || !region) continue;
       const isWhole = index === wholeNames && index.keys[entry] === key;
@@ -79,7 +82,7 @@ function findMatches(words: string[], near?: Point): Match[] {
       if (isWhole)
         fit = near && milesBetween(near, town) <= NEARBY_MILES ? FIT.nearbyNamesake : FIT.wholeName;
       const isWellKnown = region.isUs || (isWhole && town.population >= WORLD_CITY);
-      matches.push({ town, rank: isWellKnown ? fit : ABROAD + fit });
+      matches.push({ town, townNumber, rank: isWellKnown ? fit : ABROAD + fit });
     }
   }
 
@@ -117,26 +120,12 @@ function topMatches(matches: Match[]): Match[] {
   for (const match of matches) {
     const last = top[MAX_RESULTS - 1];
     if (last && byRankThenSize(match, last) >= 0) continue;
-    if (top.some(({ town, rank }) => town === match.town && rank <= match.rank)) continue;
-    top = [...top.filter(({ town }) => town !== match.town), match]
+    if (top.some(({ townNumber, rank }) => townNumber === match.townNumber && rank <= match.rank)) continue;
+    top = [...top.filter(({ townNumber }) => townNumber !== match.townNumber), match]
       .sort(byRankThenSize)
       .slice(0, MAX_RESULTS);
   }
   return top;
-}
-
-function rangeStartingWith(sorted: string[], prefix: string): [start: number, end: number] {
-  return [firstNotBefore(sorted, prefix), firstNotBefore(sorted, `${prefix}\uffff`)];
-}
-
-function firstNotBefore(sorted: string[], text: string): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((sorted[middle] ?? text) < text) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 const fullName = (town: Town) => [town.name, gazetteer().regions[town.region]?.label].join(", ");

@@ -4,6 +4,7 @@ import path from "node:path";
 import type { Point } from "@student-deals/shared/rules/geo";
 
 import { GEO_DIR } from "../paths";
+import { lazyGeoRows } from "./geoRows";
 
 /** A US state or territory, or another country. */
 export interface Region {
@@ -30,28 +31,23 @@ export interface NameIndex {
   towns: number[];
 }
 
-export interface ZipIndex {
-  /** "47907 West Lafayette, IN", sorted. */
-  names: string[];
-  /** Latitude, then longitude, of each name in turn. */
-  coordinates: number[];
-}
+export type Spot = [name: string, lat: number, lng: number];
 
 export interface Gazetteer {
   regions: Region[];
-  /** Largest first. */
-  towns: Town[];
   wholeNames: NameIndex;
   /** Names from their second word on, so that "vegas" finds Las Vegas. */
   laterWords: NameIndex;
 }
 
-/** Returns a function that reads a file written by scripts/build-geo.ts on first use, and keeps it. */
-// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- the build vouches for the shape
-export function lazyGeoFile<Contents>(name: string): () => Contents {
-  let contents: Contents | undefined;
-  return () => (contents ??= JSON.parse(readFileSync(path.join(GEO_DIR, name), "utf8")) as Contents);
-}
+let loaded: Gazetteer | undefined;
 
-export const gazetteer = lazyGeoFile<Gazetteer>("gazetteer.json");
-export const zipIndex = lazyGeoFile<ZipIndex>("zips.json");
+export const gazetteer = () =>
+  (loaded ??= JSON.parse(readFileSync(path.join(GEO_DIR, "gazetteer.json"), "utf8")) as Gazetteer);
+
+/** Largest first. */
+export const towns = lazyGeoRows<Town>("towns.jsonl");
+/** Sorted by their names, such as "47907 West Lafayette, IN". */
+export const zips = lazyGeoRows<Spot>("zips.jsonl");
+/** The centres of cities and of their ZIP codes, from south to north. */
+export const cityCentres = lazyGeoRows<Spot>("city-centres.jsonl");
