@@ -1,0 +1,132 @@
+import { VOTE_KINDS } from "@student-deals/shared/contracts/deals";
+import { REPORT_REASONS } from "@student-deals/shared/contracts/moderation";
+import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
+import type { Hours } from "@student-deals/shared/rules/hours";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { userReference, users } from "./accounts";
+import { instant, tsvector } from "./columns";
+
+export const dealCategory = pgEnum("deal_category", DEAL_CATEGORIES);
+
+export const restaurants = pgTable(
+  "restaurants",
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    name: text().notNull(),
+    nameKey: text().notNull(),
+    words: tsvector().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    address: text().notNull(),
+    timeZone: text().notNull(),
+    /** False once a moderator removes its last deal, until it has another. */
+    suggested: boolean().notNull().default(true),
+    /** What the owner gave. Both are shown only while the owner is in good standing. */
+    ownerAddress: text(),
+    menuUrl: text(),
+    ownerId: uuid().references(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index("restaurants_by_position").using("gist", sql`point(lng, lat)`),
+    index("restaurants_by_name_length").on(sql`length(name)`, t.id),
+    index().using("gin", t.words),
+    uniqueIndex()
+      .on(t.ownerId)
+      .where(sql`owner_id is not null`),
+  ],
+);
+
+export const deals = pgTable(
+  "deals",
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    restaurantId: integer()
+      .notNull()
+      .references(() => restaurants.id),
+    posterId: userReference().notNull(),
+    title: text().notNull(),
+    description: text(),
+    category: dealCategory().notNull(),
+    photoKey: text().notNull(),
+    official: boolean().notNull(),
+    hours: json().$type<Hours>(),
+    expiresAt: instant(),
+    endedByPoster: boolean().notNull().default(false),
+    removedBy: text({ enum: ["votes", "moderator"] }),
+    removedAt: instant(),
+    held: boolean().notNull().default(false),
+    goneCount: smallint().notNull().default(0),
+    lastConfirmedAt: instant().notNull(),
+    createdAt: instant().notNull(),
+    editedAt: instant(),
+  },
+  (t) => [
+    uniqueIndex().on(t.photoKey),
+    index().on(t.restaurantId, t.id),
+    index().on(t.posterId, t.createdAt, t.id),
+    index()
+      .on(t.removedAt, t.id)
+      .where(sql`removed_at is not null`),
+  ],
+);
+
+export const dealReference = () =>
+  integer()
+    .notNull()
+    .references(() => deals.id, { onDelete: "cascade" });
+
+/** Each user's one standing vote on a deal. */
+export const votes = pgTable(
+  "votes",
+  {
+    dealId: dealReference(),
+    userId: userReference().notNull(),
+    kind: text({ enum: VOTE_KINDS }).notNull(),
+    /** True for a Gone vote cast since the deal's last reset. */
+    counted: boolean().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.dealId, t.userId] }), index().on(t.userId)],
+);
+
+export const reports = pgTable(
+  "reports",
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    dealId: dealReference(),
+    reporterId: uuid().references(() => users.id),
+    reason: text({ enum: REPORT_REASONS }).notNull(),
+    note: text(),
+    state: text({ enum: ["open", "dismissed", "actioned"] })
+      .notNull()
+      .default("open"),
+    createdAt: instant().notNull(),
+    resolvedAt: instant(),
+  },
+  (t) => [
+    uniqueIndex()
+      .on(t.dealId, t.reporterId)
+      .where(sql`state = 'open'`),
+    index()
+      .on(t.createdAt, t.id)
+      .where(sql`state = 'open'`),
+    index().on(t.dealId),
+    index().on(t.reporterId),
+  ],
+);

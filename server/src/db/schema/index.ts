@@ -1,0 +1,5 @@
+export * from "./accounts";
+export * from "./deals";
+export * from "./files";
+export * from "./finding";
+export * from "./marks";
