@@ -63,6 +63,26 @@ test("a pan asks once, 500 ms after it ends, with rounded coordinates, and redra
   expect(await marker.evaluate((element) => element.isConnected)).toBe(true);
 });
 
+test("quick taps on a zoom button all count", async () => {
+  await campus.postDeal("Two tacos", { north: 0.4 });
+  await campus.postDeal("Cheap latte", { at: "Bean Bar", north: -0.4, east: 0.2 });
+  const phone = await campus.openPhone("/");
+  await phone.radio("1 mile").click();
+  await phone.seesMarkers("Taco Spot, Food, 1 deal", "Bean Bar, Food, 1 deal");
+  const topOf = async (name: string) => (await phone.pin(name).boundingBox())!.y;
+  const apart = async () => (await topOf("Bean Bar")) - (await topOf("Taco Spot"));
+  const before = await apart();
+
+  await phone.page.evaluate(async () => {
+    for (const label of ["Zoom in", "Zoom in", "Zoom in", "Zoom out", "Zoom out"]) {
+      document.querySelector<HTMLElement>(`[aria-label="${label}"]`)!.click();
+      await new Promise((resolve) => setTimeout(resolve, 40));
+    }
+  });
+  await phone.page.waitForResponse(/\/deals\/pins/);
+  await eventually(async () => expect((await apart()) / before).toBeCloseTo(2, 1));
+});
+
 test("old pins stay while new ones load, and a late answer never overwrites a newer one", async () => {
   await campus.postDeal("Two tacos");
   const phone = await campus.openPhone("/");
@@ -128,7 +148,6 @@ test("at most 150 markers are drawn, and they still count every deal", async () 
   const lastBox = () => asked.at(-1)!.searchParams.get("bbox");
   await phone.radio("1 mile").click();
   await phone.radio("5 miles").click();
-  // A zoom steps from where the map last rested, and markers change only once it rests.
   await eventually(async () => expect((await census()).markers).toBeLessThanOrEqual(20));
 
   for (let step = 0; step < 2; step++) {

@@ -61,8 +61,8 @@ test("mistakes are named beside their fields, and a sideways photo posts upright
   await phone.field("From").fill("07:30");
   await phone.radio("In a week").click();
   await phone.tap("Place a pin");
-  await phone.drag(0, 180);
-  await phone.tap("Use this spot");
+  // Pressed before the map has come to rest.
+  await phone.drag(0, 180, () => phone.button("Use this spot").press("Enter"));
   await expect(phone.alerts).toBeHidden();
   await phone.tap("Post deal");
   await expect(phone.heading("$1 drip")).toBeVisible();

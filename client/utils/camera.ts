@@ -23,6 +23,8 @@ const worldPoints = (zoom: number) => TILE_POINTS * 2 ** zoom;
 const mercatorY = (lat: number) => Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
 const latitudeAt = (y: number) => Math.atan(Math.sinh(2 * Math.PI * y)) / RADIANS_PER_DEGREE;
 
+export const withinZooms = (zoom: number) => Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+
 export const pointsPerMile = ({ lat, zoom }: Camera) =>
   worldPoints(zoom) / (2 * Math.PI * EARTH_RADIUS_MILES * Math.cos(lat * RADIANS_PER_DEGREE));
 
@@ -39,6 +41,11 @@ export function screenOffset(camera: Camera, { lat, lng }: Point) {
   };
 }
 
+export function pointsApart(camera: Camera, point: Point): number {
+  const { x, y } = screenOffset(camera, point);
+  return Math.hypot(x, y);
+}
+
 /** The camera that draws `point` this many points above the middle. */
 export const cameraBelow = (point: Point, zoom: number, points: number): Camera => ({
   lat: latitudeAt(mercatorY(point.lat) - points / worldPoints(zoom)),
@@ -51,7 +58,7 @@ export function cameraAround({ lat, lng }: Point, miles: number, { width, height
   const zoom = Math.floor(
     Math.log2(Math.min(width, height) / (2 * miles * pointsPerMile({ lat, lng, zoom: 0 }))),
   );
-  return { lat, lng, zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom)) };
+  return { lat, lng, zoom: withinZooms(zoom) };
 }
 
 /** What the camera shows, with `margin` points more on every side. */

@@ -37,6 +37,13 @@ function regionOf(asked: Camera, size: Size): Region {
   };
 }
 
+const cameraOf = ({ latitude, longitude, longitudeDelta }: Region, size: Size): Camera => ({
+  lat: latitude,
+  lng: wrapLongitude(longitude),
+  // Across the date line the span can be reported as negative.
+  zoom: zoomShowing(longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360, size.width),
+});
+
 interface StillMarkerProps extends MapMarkerProps {
   /** Changes when the children look different. */
   look: string;
@@ -88,14 +95,8 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
-        events.onSettle({
-          lat: latitude,
-          lng: wrapLongitude(longitude),
-          // Across the date line the span can be reported as negative.
-          zoom: zoomShowing(longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360, size.width),
-        })
-      }
+      onRegionChange={(region) => events.onMove(cameraOf(region, size))}
+      onRegionChangeComplete={(region) => events.onSettle(cameraOf(region, size))}
       onPress={({ nativeEvent }) => nativeEvent.action !== "marker-press" && events.onBackgroundPress?.()}
     >
       {search && search.radius !== "all" && (

@@ -14,6 +14,8 @@ export interface CanvasProps {
   search?: { centre: Point; radius: Radius; isDevice: boolean };
   /** The operator's own tiles, on the web. */
   tileUrl?: string | null;
+  /** Called all through a move, so it must not cause a render. */
+  onMove: (camera: Camera) => void;
   onSettle: (camera: Camera) => void;
   onMarkerPress?: (marker: MapMarker) => void;
   onBackgroundPress?: () => void;

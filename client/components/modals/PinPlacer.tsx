@@ -1,10 +1,10 @@
 import type { Point } from "@student-deals/shared/rules/geo";
-import { useState } from "react";
 import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette } from "@/config";
 import { useLandmarks } from "@/hooks/finding/useLandmarks";
+import { useMovingCamera } from "@/hooks/finding/useMovingCamera";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { useWhereabouts } from "@/stores/whereabouts";
 import type { Camera } from "@/utils/camera";
@@ -33,10 +33,9 @@ interface PinPlacerProps {
 
 /** The pin stays in the middle and the map moves under it. */
 export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
-  const [destination, moveTo] = useState(
+  const { camera, destination, moveTo, heading, zoomBy, follow, settle } = useMovingCamera(() =>
     start ? { lat: start.lat, lng: start.lng, zoom: STREET_ZOOM } : WHOLE_COUNTRY,
   );
-  const [camera, setCamera] = useState(destination);
   const { top, bottom } = useSafeAreaInsets();
   const tileUrl = useAppSettings().data?.mapTileUrl;
   const { place, device } = useWhereabouts();
@@ -55,10 +54,11 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
               camera={camera}
               size={size}
               destination={destination}
-              onMarkerPress={({ lat, lng }) => moveTo({ ...camera, lat, lng })}
+              onMarkerPress={({ lat, lng }) => moveTo({ ...heading(), lat, lng })}
               search={centre ? { centre, radius: "all", isDevice: !place } : undefined}
               tileUrl={tileUrl}
-              onSettle={setCamera}
+              onMove={follow}
+              onSettle={settle}
             />
             <View
               pointerEvents="none"
@@ -68,7 +68,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
               <Glyph name="location-sharp" size={PIN_POINTS} color={palette.accent} />
             </View>
             <View className="absolute bottom-4 right-4">
-              <ZoomButtons onZoom={(steps) => moveTo({ ...camera, zoom: camera.zoom + steps })} />
+              <ZoomButtons onZoom={zoomBy} />
             </View>
           </>
         )}
@@ -77,7 +77,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
         <Button look="plain" label="Cancel" onPress={onCancel} />
         <Button
           label="Use this spot"
-          onPress={() => onPlace({ lat: camera.lat, lng: camera.lng })}
+          onPress={() => onPlace({ lat: heading().lat, lng: heading().lng })}
           className="max-w-sm flex-1"
         />
       </View>

@@ -3,7 +3,9 @@ import { useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
 import { timing } from "@/config";
-import { boxToQuery, type Camera, cameraAround, screenOffset, type Size } from "@/utils/camera";
+import { boxToQuery, type Camera, cameraAround, pointsApart, type Size } from "@/utils/camera";
+
+import { useMovingCamera } from "./useMovingCamera";
 
 const WIDEST_MILES = 25;
 const CLOSEST_MILES = 0.2;
@@ -13,16 +15,11 @@ const DRIFT_MILES = 0.25;
 const RESTAURANTS_IN_FIRST_VIEW = 20;
 const OFF_CENTRE_POINTS = 80;
 
-function pointsApart(camera: Camera, point: Point): number {
-  const { x, y } = screenOffset(camera, point);
-  return Math.hypot(x, y);
-}
-
-/** Where the map looks, where it is sent, and the box that it asks pins for once a pan has rested. */
+/** The camera that follows a search, and the box that it asks pins for once a pan has rested. */
 export function useMapCamera(centre: Point, radius: Radius, size: Size) {
   const wholeRadius = () => cameraAround(centre, radius === "all" ? WIDEST_MILES : radius, size);
-  const [destination, moveTo] = useState(wholeRadius);
-  const [camera, setCamera] = useState(destination);
+  const moving = useMovingCamera(wholeRadius);
+  const { camera, destination, moveTo, heading } = moving;
   const [rested, setRested] = useState(() => ({ box: boxToQuery(camera, size), pans: 0 }));
   const [mayCloseIn, setMayCloseIn] = useState(true);
   const [search, setSearch] = useState({ centre, radius });
@@ -46,23 +43,20 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
   );
 
   return {
-    camera,
-    destination,
-    moveTo,
+    ...moving,
     ...rested,
     isOffCentre: pointsApart(camera, centre) > OFF_CENTRE_POINTS,
     settle: (at: Camera) => {
-      // The phone's map also reports where it starts, and a resize reports without moving.
-      if (Math.abs(at.zoom - camera.zoom) < 0.1 && pointsApart(camera, at) < 1) return;
+      const hasMoved = moving.settle(at);
+      if (!hasMoved) return;
       if (Math.abs(at.zoom - destination.zoom) > 0.5 || pointsApart(destination, at) > 8)
         setMayCloseIn(false);
-      setCamera(at);
       rest(at);
     },
     /** For "Near me" when the search was there already, so that nothing else would move the map. */
     comeBackTo: ({ lat, lng }: Point) => {
       if (milesBetween(centre, { lat, lng }) < DRIFT_MILES)
-        moveTo({ lat, lng, zoom: Math.max(camera.zoom, wholeRadius().zoom) });
+        moveTo({ lat, lng, zoom: Math.max(heading().zoom, wholeRadius().zoom) });
     },
     /** Takes a search's first pins. Does nothing once the student has moved the map. */
     closeInOn: (points: Point[]) => {

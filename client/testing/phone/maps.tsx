@@ -2,13 +2,13 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { View } from "react-native";
 
-export const map = { region: undefined, redrawn: [] as string[] };
+export const map = { region: undefined, redrawn: [] as string[], staysUnderWay: false };
 
 export default function MapView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({
     animateToRegion(region) {
       map.region = region;
-      props.onRegionChangeComplete(region);
+      if (!map.staysUnderWay) props.onRegionChangeComplete(region);
     },
   }));
   const ready = useEffectEvent(() => props.onMapReady());

@@ -1,7 +1,7 @@
 import "leaflet/dist/leaflet.css";
 
 import { BASEMAP_TILE_PX } from "@student-deals/shared/contracts/service";
-import { wrapLongitude } from "@student-deals/shared/rules/geo";
+import { type Point, wrapLongitude } from "@student-deals/shared/rules/geo";
 import { map as createMap, type Map as LeafletMap, tileLayer } from "leaflet";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
@@ -24,6 +24,8 @@ function tilesFrom(tileUrl: string | null | undefined) {
       });
 }
 
+const cameraAt = ({ lat, lng }: Point, zoom: number): Camera => ({ lat, lng: wrapLongitude(lng), zoom });
+
 export function LeafletCanvas({
   size,
   destination,
@@ -42,8 +44,9 @@ export function LeafletCanvas({
     const { lat, lng } = moved.getCenter();
     const camera = { lat, lng, zoom: moved.getZoom() };
     setView({ map: moved, camera });
-    events.onSettle({ ...camera, lng: wrapLongitude(camera.lng) });
+    events.onSettle(cameraAt(camera, camera.zoom));
   });
+  const follow = useEffectEvent((centre: Point, zoom: number) => events.onMove(cameraAt(centre, zoom)));
   const start = useEffectEvent((created: LeafletMap) => {
     created.setView(destination, destination.zoom);
     settle(created);
@@ -61,7 +64,12 @@ export function LeafletCanvas({
       trackResize: false,
     });
     start(created);
-    created.on("moveend", () => settle(created)).on("click", () => pressBackground());
+    created
+      .on("move", () => follow(created.getCenter(), created.getZoom()))
+      // An animated zoom has no frames to report, but tells where it will end.
+      .on("zoomanim", ({ center, zoom }) => follow(center, zoom))
+      .on("moveend", () => settle(created))
+      .on("click", () => pressBackground());
     return () => {
       // Leaflet's zoom animation ends on a timer that `remove` does not cancel.
       Object.assign(created, { _animatingZoom: false }).remove();

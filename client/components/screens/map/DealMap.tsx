@@ -20,11 +20,8 @@ import { PinSheet, SHEET_SHARE } from "./PinSheet";
 
 export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   const filters = useAreaFilters(centre);
-  const { camera, destination, moveTo, box, pans, isOffCentre, settle, comeBackTo, closeInOn } = useMapCamera(
-    centre,
-    filters.radius,
-    size,
-  );
+  const view = useMapCamera(centre, filters.radius, size);
+  const { camera, heading, moveTo, box, pans, isOffCentre, comeBackTo, closeInOn } = view;
   const { points, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
   const isDevice = useWhereabouts(({ place }) => place === null);
   const tileUrl = useAppSettings().data?.mapTileUrl;
@@ -49,21 +46,22 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
     }
     setOpened({ key: marker.key, pins: outcome.pins, filters });
     const clearOfSheet = (size.height * SHEET_SHARE) / 2;
-    if (screenOffset(camera, marker).y > -clearOfSheet / 2)
-      moveTo(cameraBelow(marker, camera.zoom, clearOfSheet));
+    if (screenOffset(heading(), marker).y > -clearOfSheet / 2)
+      moveTo(cameraBelow(marker, heading().zoom, clearOfSheet));
   }
 
   return (
     <>
       <ClusteredMap
         size={size}
-        destination={destination}
+        destination={view.destination}
         points={points}
         camera={camera}
         selectedKey={selection?.key}
         search={{ centre, radius: filters.radius, isDevice }}
         tileUrl={tileUrl}
-        onSettle={settle}
+        onMove={view.follow}
+        onSettle={view.settle}
         onMarkerPress={pressMarker}
         onBackgroundPress={() => {
           Keyboard.dismiss();
@@ -83,7 +81,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
         <View pointerEvents="box-none" className="absolute inset-0 justify-between gap-2 p-3">
           <View pointerEvents="box-none" className="items-center gap-2">
             {isOffCentre && (
-              <SearchAreaButton onPress={() => searchAround({ ...camera, name: "this area" })} />
+              <SearchAreaButton onPress={() => searchAround({ ...heading(), name: "this area" })} />
             )}
             {!isCurrent && !error && points.length === 0 && <LoadingDisc />}
             <MapMessage
@@ -96,7 +94,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
             />
           </View>
           <View pointerEvents="box-none" className="items-end gap-2">
-            <ZoomButtons onZoom={(steps) => moveTo({ ...camera, zoom: Math.round(camera.zoom) + steps })} />
+            <ZoomButtons onZoom={view.zoomBy} />
             <NearMeButton
               busy={nearMe.isPending}
               onPress={() => nearMe.mutate(undefined, { onSuccess: comeBackTo, onError: showFailure })}

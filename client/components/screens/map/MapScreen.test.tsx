@@ -130,3 +130,40 @@ test("zooming out never asks for more than the world", async () => {
   expect(map.region.longitudeDelta).toBeGreaterThan(90);
   expect(map.region.longitudeDelta).toBeLessThan(360);
 });
+
+describe("while the map is still moving", () => {
+  const zoomIn = () => fireEvent.press(screen.getByRole("button", { name: "Zoom in" }));
+  const glideTo = (region) => fireEvent(screen.getByTestId("map"), "regionChange", region);
+  beforeEach(() => void (map.staysUnderWay = true));
+  afterEach(() => void (map.staysUnderWay = false));
+
+  test("each tap on a zoom button counts", () => {
+    const start = map.region;
+    zoomIn();
+    glideTo({ ...start, longitudeDelta: start.longitudeDelta * 0.95 });
+    zoomIn();
+    expect(start.longitudeDelta / map.region.longitudeDelta).toBeCloseTo(4);
+  });
+
+  test("a zoom keeps the pan", () => {
+    const longitude = map.region.longitude + 0.1;
+    glideTo({ ...map.region, longitude });
+    zoomIn();
+    expect(map.region.longitude).toBeCloseTo(longitude, 5);
+  });
+
+  test("a zoom keeps a new radius's view", async () => {
+    await press("1 mile", "radio");
+    const { longitudeDelta } = map.region;
+    zoomIn();
+    expect(longitudeDelta / map.region.longitudeDelta).toBeCloseTo(2);
+  });
+
+  test("Search this area takes the area in view", async () => {
+    panBy(0.1);
+    const longitude = map.region.longitude + 0.1;
+    glideTo({ ...map.region, longitude });
+    await press("Search this area");
+    expect(screen.getByTestId("circle").props.center.longitude).toBeCloseTo(longitude, 2);
+  });
+});
