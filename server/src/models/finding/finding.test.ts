@@ -98,6 +98,20 @@ test("places lists restaurants, nearest first, before towns", async () => {
   expect(new Set(towns.map(({ kind }) => kind))).toEqual(new Set(["city"]));
 });
 
+test("from far away, nearest first meets each restaurant once, on whole degrees and at the globe's edges too", async () => {
+  const points = [
+    { lat: 10, lng: 10 },
+    { lat: -21, lng: -3 },
+    { lat: 90, lng: 0 },
+    { lat: -90, lng: 0 },
+    { lat: 40, lng: 180 },
+    { lat: -1, lng: -180 },
+  ];
+  for (const point of points.toReversed()) await postAt(`At ${point.lat}`, point);
+  const { sections } = await server.guest.read("/deals", { lat: 1, lng: 0, radius: "all", sort: "nearest" });
+  expect(sections.map(({ restaurant }) => restaurant.lat)).toEqual(points.map(({ lat }) => lat));
+});
+
 test.each([
   [{ lat: undefined }, "lat"],
   [{ lat: "" }, "lat"],

@@ -12,7 +12,7 @@ import { ORDERS } from "./orders";
 /** Why a search found nothing: the matches in the radius that the viewer hid, and the nearest one anywhere. */
 export async function explainLeftOut({ db, clock }: Context, viewer: Viewer, filters: AreaFilters) {
   const now = clock.now();
-  const anywhere = { ...filters, radius: "all" as const };
+  const anywhere = { ...filters, radius: "all", sort: "nearest" } as const;
   const matches = await findMatches(db, viewer, anywhere, now);
   const nearestId = sql`(
     select deal_id from ${matches.all} match

@@ -1,4 +1,4 @@
-import type { AreaFilters, DealFilters } from "@student-deals/shared/contracts/finding";
+import type { AreaFilters, DealFilters, SectionOrder } from "@student-deals/shared/contracts/finding";
 import { MINUTES_PER_DAY } from "@student-deals/shared/rules/hours";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -45,9 +45,17 @@ export interface Matches {
 }
 
 /** Within a radius there are only so many deals to look through, so only a search of everywhere needs `few`. */
-export async function findMatches(db: Db, viewer: Viewer, filters: AreaFilters, now: Date): Promise<Matches> {
-  const hasWords = filters.radius === "all" && hasWordsStarting(filters.q);
-  const isRare = hasWords && (await areRare(db, "listings", hasWords));
+export async function findMatches(
+  db: Db,
+  viewer: Viewer,
+  filters: AreaFilters & { sort: SectionOrder },
+  now: Date,
+): Promise<Matches> {
+  const { q, ...others } = filters;
+  const hasWords = filters.radius === "all" && hasWordsStarting(q);
+  // Fries under Coffee would walk the whole country, which costs over ten times more by distance than by age.
+  const passesOthers = passesFilters(filters.sort === "nearest" ? others : {}, now);
+  const isRare = hasWords && (await areRare(db, "listings", hasWords, passesOthers));
   const among = (listings: SQL) => matchingListings(viewer, filters, now, listings);
   return { all: among(sql`listings`), among, few: isRare ? matchingByWords(viewer, filters, now) : null };
 }
