@@ -174,7 +174,12 @@ const search = fc.record({
 
 /** Moves the clock to the search's moment, and answers the search by looking at every deal. */
 function scan({ centre, radius, categories, q, isRare, onNow, viewerIndex, now }) {
-  areRare.mockResolvedValue(isRare);
+  areRare.mockImplementation((...asked) =>
+    jest
+      .requireActual("./words")
+      .areRare(...asked)
+      .then(() => isRare),
+  );
   server.clock.set(new Date(now));
   const { client, hidden, blocked } = viewers[viewerIndex];
   const miles = ({ restaurant }) => milesBetween(roundPoint(centre), restaurant);

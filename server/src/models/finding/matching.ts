@@ -44,18 +44,24 @@ export interface Matches {
   few: SQL | null;
 }
 
+type OrderedSearch = AreaFilters & { sort: SectionOrder };
+
+/**
+ * The listings that a walk can count on. One by distance costs ten times more a row than one by age, so it must
+ * not look for fries under Coffee, nor for hours that are on only in some far time zone.
+ */
+const endsWalk = ({ sort, category, onNow }: OrderedSearch, now: Date) =>
+  sort === "nearest" && allOf(passesFilters({ category }, now), onNow && sql`on_minutes is null`);
+
 /** Within a radius there are only so many deals to look through, so only a search of everywhere needs `few`. */
 export async function findMatches(
   db: Db,
   viewer: Viewer,
-  filters: AreaFilters & { sort: SectionOrder },
+  filters: OrderedSearch,
   now: Date,
 ): Promise<Matches> {
-  const { q, ...others } = filters;
-  const hasWords = filters.radius === "all" && hasWordsStarting(q);
-  // Fries under Coffee would walk the whole country, which costs over ten times more by distance than by age.
-  const passesOthers = passesFilters(filters.sort === "nearest" ? others : {}, now);
-  const isRare = hasWords && (await areRare(db, "listings", hasWords, passesOthers));
+  const hasWords = filters.radius === "all" && hasWordsStarting(filters.q);
+  const isRare = hasWords && (await areRare(db, "listings", allOf(hasWords, endsWalk(filters, now))));
   const among = (listings: SQL) => matchingListings(viewer, filters, now, listings);
   return { all: among(sql`listings`), among, few: isRare ? matchingByWords(viewer, filters, now) : null };
 }

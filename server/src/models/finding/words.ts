@@ -2,7 +2,7 @@
 import { searchableWords, searchTerms } from "@student-deals/shared/rules/text";
 import { type SQL, sql } from "drizzle-orm";
 
-import { constant, onlyRow, queryRows } from "../../db/sql";
+import { constant, queryRows } from "../../db/sql";
 import type { Db } from "../../db/types";
 
 /** A lexeme holds under 2 KB, and a character takes up to four bytes. */
@@ -35,22 +35,12 @@ export function listingHasWords(query = ""): SQL | null {
 /**
  * Rare words are best fetched from their index. Common ones are not, since it would fetch them from the whole
  * country, while a walk through the wanted order soon meets enough. The planner cannot tell the two apart.
- * Common words count as rare too if none of their rows in the sample `passesOthers`.
  */
-export async function areRare(
-  db: Db,
-  table: keyof typeof RARE_BELOW,
-  hasWords: SQL,
-  passesOthers = sql`true`,
-) {
-  const matches = sql`from (select * from ${sql.identifier(table)} limit ${constant(SAMPLE_ROWS)}) sample
-    where ${hasWords}`;
-  const { areCommon } = onlyRow(
-    await queryRows<{ areCommon: boolean }>(
-      db,
-      sql`select exists (select ${matches} offset ${constant(RARE_BELOW[table] - 1)})
-        and exists (select ${matches} and ${passesOthers}) as "areCommon"`,
-    ),
+export async function areRare(db: Db, table: keyof typeof RARE_BELOW, isMatch: SQL) {
+  const matches = await queryRows(
+    db,
+    sql`select from (select * from ${sql.identifier(table)} limit ${constant(SAMPLE_ROWS)}) sample
+      where ${isMatch} limit ${constant(RARE_BELOW[table])}`,
   );
-  return !areCommon;
+  return matches.length < RARE_BELOW[table];
 }
