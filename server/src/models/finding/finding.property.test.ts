@@ -21,7 +21,8 @@ jest.mock("@student-deals/shared/rules/limits", () => ({
 }));
 
 // Each search is told whether its words count as rare, since both ways must give the same answer.
-jest.mock("./words", () => ({ ...jest.requireActual("./words"), areRare: jest.fn() }));
+// The walk is short enough to fill some pages and give up on others.
+jest.mock("./words", () => ({ ...jest.requireActual("./words"), areRare: jest.fn(), LONGEST_WALK: 150 }));
 
 const SEED = 20300310;
 // Clocks in the United States go forward at 2 AM on this day.
@@ -214,9 +215,9 @@ function byRestaurant(deals) {
 const check = (numRuns, ...property) =>
   fc.assert(fc.asyncProperty(...property), { seed: SEED, numRuns, unbiased: true, endOnFailure: true });
 
-test("list pages equal a brute-force scan, in both orders", async () => {
+async function checkLists(numRuns, searches) {
   const seen = { laterPages: 0, longSections: 0 };
-  await check(150, search, fc.constantFrom("newest", "nearest"), async (asked, sort) => {
+  await check(numRuns, searches, fc.constantFrom("newest", "nearest"), async (asked, sort) => {
     const { client, query, miles, visible } = scan(asked);
     const groups = byRestaurant(visible);
     if (sort === "nearest")
@@ -237,7 +238,19 @@ test("list pages equal a brute-force scan, in both orders", async () => {
     seen.laterPages += pages.length - 1;
     seen.longSections += sections.filter(({ dealCount, deals }) => dealCount > deals.length).length;
   });
+  return seen;
+}
+
+test("list pages equal a brute-force scan, in both orders", async () => {
+  const seen = await checkLists(150, search);
   expect(Math.min(seen.laterPages, seen.longSections)).toBeGreaterThan(0);
+});
+
+test("a search of everywhere gives those pages whether it walks, uses the index or changes over", async () => {
+  const ofEverywhere = fc
+    .tuple(search, fc.constantFrom("tac", "cafe", "joes", "$5 taco"))
+    .map(([asked, q]) => ({ ...asked, q, radius: "all" }));
+  expect((await checkLists(60, ofEverywhere)).laterPages).toBeGreaterThan(0);
 });
 
 /** Its corners lie the given degrees north and east of a point. */

@@ -40,28 +40,36 @@ export interface Matches {
   all: SQL;
   /** The same, drawn from a table that stands in for `listings`. */
   among: (listings: SQL) => SQL;
-  /** The same rows, when rare words make them few enough to be fetched at once. */
-  few: SQL | null;
+  /** The same rows from the index of words. Null within a radius, which has only so many deals to look through. */
+  byWords: SQL | null;
+  /** Whether `byWords` is likely to cost less than a walk through the wanted order. */
+  isRare: boolean;
 }
 
 type OrderedSearch = AreaFilters & { sort: SectionOrder };
 
 /**
- * The listings that a walk can count on. One by distance costs ten times more a row than one by age, so it must
- * not look for fries under Coffee, nor for hours that are on only in some far time zone.
+ * Tests for the listings that speak for a walk. By age, one word is enough, since the index reads every listing
+ * that has any. A walk by distance costs ten times more a row and has no limit, so it must not look for fries
+ * under Coffee, nor for hours that are on only in some far time zone.
  */
-const endsWalk = ({ sort, category, onNow }: OrderedSearch, now: Date) =>
-  sort === "nearest" && allOf(passesFilters({ category }, now), onNow && sql`on_minutes is null`);
+const favoursWalk = ({ sort, q, category, onNow }: OrderedSearch, now: Date) =>
+  sort === "newest"
+    ? allOf(hasWordsStarting(q, "some"))
+    : allOf(hasWordsStarting(q), passesFilters({ category }, now), onNow && sql`on_minutes is null`);
 
-/** Within a radius there are only so many deals to look through, so only a search of everywhere needs `few`. */
 export async function findMatches(
   db: Db,
   viewer: Viewer,
   filters: OrderedSearch,
   now: Date,
 ): Promise<Matches> {
-  const hasWords = filters.radius === "all" && hasWordsStarting(filters.q);
-  const isRare = hasWords && (await areRare(db, "listings", allOf(hasWords, endsWalk(filters, now))));
+  const usesIndex = filters.radius === "all" && !!hasWordsStarting(filters.q);
   const among = (listings: SQL) => matchingListings(viewer, filters, now, listings);
-  return { all: among(sql`listings`), among, few: isRare ? matchingByWords(viewer, filters, now) : null };
+  return {
+    all: among(sql`listings`),
+    among,
+    byWords: usesIndex ? matchingByWords(viewer, filters, now) : null,
+    isRare: usesIndex && (await areRare(db, "listings", favoursWalk(filters, now))),
+  };
 }

@@ -8,6 +8,7 @@ import { BY_TIME, type CursorForm, readCursor } from "../paging";
 import { boundsOf, type Circle, inCircle, inEachBatch } from "./geometry";
 import type { Matches } from "./matching";
 import { nearestRestaurants } from "./nearest";
+import { LONGEST_WALK } from "./words";
 
 const BY_DISTANCE: CursorForm = {
   isRank: (text) => /^\d{1,5}(\.\d+)?(e-\d\d)?$/.test(text),
@@ -17,8 +18,14 @@ const BY_DISTANCE: CursorForm = {
 /** Gives a page's restaurants as `restaurant_id`, `rank`, `tiebreak` and their `position`. */
 export type Order = (matches: Matches, circle: Circle, cursor: string | undefined, limit: number) => SQL;
 
+/** The tried query's rows if they fill a page. Only if they do not is the other query run, in its place. */
+const fullPageOr = (tried: SQL, limit: number, other: SQL) => sql`(
+  with tried as (${tried})
+  select * from tried where (select count(*) from tried) = ${constant(limit)}
+  union all select * from (${other}) other where (select count(*) from tried) < ${constant(limit)})`;
+
 /** A restaurant stands where its newest match does, so listings are read only until they have filled a page. */
-const newestFirst: Order = ({ all, among, few }, circle, cursor, limit) => {
+const newestFirst: Order = ({ all, among, byWords, isRare }, circle, cursor, limit) => {
   const last = readCursor(cursor, BY_TIME);
   const isOnPage = last
     ? sql`(created_at, deal_id) < (${last.rank}::timestamptz, ${last.tiebreak})`
@@ -26,26 +33,30 @@ const newestFirst: Order = ({ all, among, few }, circle, cursor, limit) => {
   const isNewestHere = sql`not exists (
     select from ${all} newer where newer.restaurant_id = head.restaurant_id
       and (newer.created_at, newer.deal_id) > (head.created_at, head.deal_id))`;
-  const heads = (listings: SQL) => sql`
+  const heads = (matches: SQL) => sql`
     select restaurant_id, created_at, deal_id
     from (
-      select restaurant_id, created_at, deal_id, lat, lng from ${few ?? among(listings)} match where ${isOnPage}
+      select restaurant_id, created_at, deal_id, lat, lng from ${matches} match where ${isOnPage}
       order by created_at desc, deal_id desc offset 0) head
     where ${rowByRow(inCircle(circle), isNewestHere)} limit ${constant(limit)}`;
+  const nextByAge = sql`(
+    select * from listings where ${isOnPage}
+    order by created_at desc, deal_id desc limit ${constant(isRare ? 0 : LONGEST_WALK)}) listings`;
+  const found = byWords
+    ? fullPageOr(heads(among(nextByAge)), limit, heads(byWords))
+    : inEachBatch(boundsOf(circle), (listings) => heads(among(listings)));
   return sql`select restaurant_id, ${isoTime(sql`created_at`)} as rank, deal_id::text as tiebreak,
       row_number() over (order by created_at desc, deal_id desc) as position
-    from (
-      select * from ${inEachBatch(boundsOf(circle), heads)} heads
-      order by created_at desc, deal_id desc limit ${constant(limit)}) page`;
+    from (select * from ${found} heads order by created_at desc, deal_id desc limit ${constant(limit)}) page`;
 };
 
-const nearestFirst: Order = ({ all, few }, circle, cursor, limit) => {
+const nearestFirst: Order = ({ all, byWords, isRare }, circle, cursor, limit) => {
   const nearest = nearestRestaurants({
     circle,
     limit,
     last: readCursor(cursor, BY_DISTANCE),
     isWanted: sql`exists (select from ${all} match where match.restaurant_id = restaurants.id offset 0)`,
-    few: few && sql`(select distinct restaurant_id as id, lat, lng from ${few} match)`,
+    few: isRare ? sql`(select distinct restaurant_id as id, lat, lng from ${byWords} match)` : null,
   });
   return sql`select id as restaurant_id, miles::text as rank, id::text as tiebreak,
       row_number() over (order by miles, id) as position

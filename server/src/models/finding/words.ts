@@ -10,6 +10,8 @@ const MAX_WORD_LENGTH = 500;
 const SAMPLE_ROWS = 2000;
 /** A search is rare when the sample holds fewer matches than this: about 2,500 in all, at a million deals. */
 const RARE_BELOW = { listings: 5, restaurants: 20 };
+/** Walking this many listings costs about half of fetching a common word from the index, at a million deals. */
+export const LONGEST_WALK = 30_000;
 
 const quote = (word: string) =>
   `'${Array.from(word).slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
@@ -17,10 +19,11 @@ const quote = (word: string) =>
 /** A `tsvector` literal. */
 export const wordsOf = (text: string) => searchableWords(text).map(quote).join(" ");
 
-/** Tests the column `words`. Null when the query holds nothing to look for. */
-export function hasWordsStarting(query = ""): SQL | null {
+/** Tests the column `words` for every term, or for some. Null when the query holds nothing to look for. */
+export function hasWordsStarting(query = "", wanted: "every" | "some" = "every"): SQL | null {
   const prefixes = searchTerms(query).map((term) => `${quote(term)}:*`);
-  return prefixes.length > 0 ? sql`words @@ ${prefixes.join(" & ")}::tsquery` : null;
+  const operator = wanted === "every" ? " & " : " | ";
+  return prefixes.length > 0 ? sql`words @@ ${prefixes.join(operator)}::tsquery` : null;
 }
 
 /** The same for a row of `listings`. Its words are fetched only if the index's filter of them lets it through. */
