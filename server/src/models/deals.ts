@@ -22,7 +22,8 @@ export async function readDeal({ db, clock }: Context, viewer: Viewer, dealId: n
         votes.kind as vote, ${isoTime(sql`votes.created_at`)} as "votedAt",
         ${user ? sql`${allowanceRecord(user.id, "votes", now)} ->> 'nextAt'` : sql`null`} as "nextVoteAt",
         exists (select from favorites f where f.user_id = ${userId} and f.deal_id = deals.id) as saved,
-        ${isHidden(viewer, sql`deals.id`)} as hidden, ${isBlocked(viewer, sql`deals.poster_id`)} as blocked
+        ${isHidden(viewer, sql`deals.id`, "few")} as hidden,
+        ${isBlocked(viewer, sql`deals.poster_id`)} as blocked
       from deals left join votes on votes.deal_id = deals.id and votes.user_id = ${userId}
       where deals.id = ${dealId} and ${isReadable(viewer)}`,
   );

@@ -25,8 +25,14 @@ const hiddenDealIds = (viewer: Viewer) => sql`select hides.deal_id from hides wh
 const blockedUserIds = ({ user }: Viewer) =>
   sql`select blocked_id from blocks where ${user ? sql`blocker_id = ${user.id}` : sql`false`}`;
 
-// Written with `in`, the viewer's marks are read once into a hash rather than looked up for each deal.
-export const isHidden = (viewer: Viewer, dealId: SQL) => sql`(${dealId} in (${hiddenDealIds(viewer)}))`;
+/** How many deals a test will meet. */
+export type Tested = "few" | "many";
+
+// Each `in` reads all the viewer's marks into a hash. For a few deals, that costs more than looking each one up.
+export const isHidden = (viewer: Viewer, dealId: SQL, tested: Tested) =>
+  tested === "few"
+    ? sql`exists (${hiddenDealIds(viewer)} and hides.deal_id = ${dealId} offset 0)`
+    : sql`(${dealId} in (${hiddenDealIds(viewer)}))`;
 export const isBlocked = (viewer: Viewer, posterId: SQL) => sql`(${posterId} in (${blockedUserIds(viewer)}))`;
 
 /** The deals that `isWanted` refuses, found from the viewer's side. */
@@ -34,9 +40,9 @@ export const unwantedDealIds = (viewer: Viewer) =>
   sql`${hiddenDealIds(viewer)} union all select id from deals where poster_id = any(array(${blockedUserIds(viewer)}))`;
 
 /** Neither hidden by the viewer nor posted by someone they blocked. */
-export function isWanted(viewer: Viewer, dealId: SQL, posterId: SQL): SQL {
+export function isWanted(viewer: Viewer, dealId: SQL, posterId: SQL, tested: Tested = "many"): SQL {
   if (viewer.seesAll || !(viewer.user ?? viewer.deviceId)) return sql`true`;
-  return sql`(not ${isHidden(viewer, dealId)} and not ${isBlocked(viewer, posterId)})`;
+  return sql`(not ${isHidden(viewer, dealId, tested)} and not ${isBlocked(viewer, posterId)})`;
 }
 
 /** For a row of `listings`, which removed and held deals do not have. */
@@ -44,8 +50,8 @@ export const isExpired = (now: Date) => sql`listings.expires_at <= ${moment(now)
 export const isLive = (now: Date) => sql`(${isExpired(now)} is not true)`;
 
 /** The one test of whether a deal shows on the map and in lists. */
-export const isVisible = (viewer: Viewer, now: Date) =>
-  sql`(${isLive(now)} and ${isWanted(viewer, sql`listings.deal_id`, sql`listings.poster_id`)})`;
+export const isVisible = (viewer: Viewer, now: Date, tested: Tested) =>
+  sql`(${isLive(now)} and ${isWanted(viewer, sql`listings.deal_id`, sql`listings.poster_id`, tested)})`;
 
 /** A deal's poster and the moderators see what reports and moderation keep from everyone else. */
 export const isInsider = (user: User | null, posterId: string) =>

@@ -4,7 +4,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import { allOf, moment, rowByRow } from "../../db/sql";
 import type { Db } from "../../db/types";
-import { isVisible, type Viewer } from "../visibility";
+import { isVisible, type Tested, type Viewer } from "../visibility";
 import { areRare, hasWordsStarting, listingHasWords } from "./words";
 
 function isOnAt(now: Date): SQL {
@@ -22,8 +22,14 @@ export const passesFilters = ({ category, q, onNow }: DealFilters, now: Date) =>
   );
 
 /** The listings that the viewer can see and the filters let through, as a table. */
-export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date, among = sql`listings`) =>
-  sql`(select * from ${among} where ${rowByRow(passesFilters(filters, now), isVisible(viewer, now))})`;
+export const matchingListings = (
+  viewer: Viewer,
+  filters: DealFilters,
+  now: Date,
+  among = sql`listings`,
+  tested: Tested = "many",
+) =>
+  sql`(select * from ${among} where ${rowByRow(passesFilters(filters, now), isVisible(viewer, now, tested))})`;
 
 /** The same, fetched from the index of words. Only for filters that have some. */
 export const matchingByWords = (viewer: Viewer, { q, ...filters }: DealFilters, now: Date) =>
@@ -65,10 +71,9 @@ export async function findMatches(
   now: Date,
 ): Promise<Matches> {
   const usesIndex = filters.radius === "all" && !!hasWordsStarting(filters.q);
-  const among = (listings: SQL) => matchingListings(viewer, filters, now, listings);
   return {
-    all: among(sql`listings`),
-    among,
+    all: matchingListings(viewer, filters, now, sql`listings`, "few"),
+    among: (listings) => matchingListings(viewer, filters, now, listings),
     byWords: usesIndex ? matchingByWords(viewer, filters, now) : null,
     isRare: usesIndex && (await areRare(db, "listings", favoursWalk(filters, now))),
   };
