@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
-    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.band },
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.brand },
     // The system photo picker needs no storage permission.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -33,13 +33,13 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
-  web: { output: "single", favicon: "./assets/favicon.png", themeColor: palette.band },
+  web: { output: "single", favicon: "./assets/favicon.png", themeColor: palette.brand },
   experiments: { reactCompiler: true },
   plugins: [
     ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
-      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: palette.band },
+      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: palette.brand },
     ],
     [
       "expo-location",

@@ -2,7 +2,7 @@ export const APP_NAME = "Student Deals";
 export const APP_SCHEME = "studentdeals";
 
 export const palette = {
-  band: "#357A26",
+  brand: "#357A26",
   action: "#007A60",
   accent: "#C2410C",
   points: "#8436D1",
@@ -13,7 +13,7 @@ export const palette = {
   page: "#F0F0F0",
   card: "#FFFFFF",
   you: "#1A63C9",
-  bandTint: "#EAF5E6",
+  brandTint: "#EAF5E6",
   actionTint: "#E6F6F1",
   accentTint: "#FFF3EB",
   pointsTint: "#F4ECFC",
@@ -21,7 +21,7 @@ export const palette = {
   youTint: "#EAF2FD",
 } as const;
 
-export const categoryLooks = {
+export const categoryStyles = {
   food: { label: "Food", icon: "restaurant-outline", color: "#C2410C" },
   coffee: { label: "Coffee", icon: "cafe-outline", color: "#7A4A2B" },
   dessert: { label: "Dessert", icon: "ice-cream-outline", color: "#BE2A7B" },
@@ -45,7 +45,7 @@ export const shadows = {
 } as const;
 
 /** On a screen narrower than this many times its text size, layouts stack. */
-export const LEAST_ROOMY_REMS = 17;
+export const COMPACT_BELOW_REMS = 17;
 
 export const timing = {
   panSettleMs: 500,

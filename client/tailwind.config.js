@@ -3,13 +3,13 @@ const defaults = require("tailwindcss/defaultTheme");
 const { palette } = require("./config");
 
 const REM = 16;
-// As MOST_GROWTH in Words.
-const MOST_GROWTH = 1.3;
+// As MAX_FONT_SCALE in AppText.
+const MAX_FONT_SCALE = 1.3;
 
 const inPixels = (size, growth = 1) => (size.endsWith("rem") ? `${parseFloat(size) * REM * growth}px` : size);
 const fixed = (scale) =>
   Object.fromEntries(Object.entries(scale).map(([name, size]) => [name, inPixels(size)]));
-const capped = (size) => `min(${size}, ${inPixels(size, MOST_GROWTH)})`;
+const capped = (size) => `min(${size}, ${inPixels(size, MAX_FONT_SCALE)})`;
 
 module.exports = {
   content: ["./components/**/*.tsx"],

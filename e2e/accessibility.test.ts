@@ -9,10 +9,10 @@ const campus = setUpCampus();
 const FITTING_MS = 5000;
 
 /** What a view is called, how it is reached from the one before, and words that show it has loaded. */
-type Stop = [name: string, go: (phone: Phone) => Promise<unknown>, words: string | RegExp];
+type ScreenVisit = [name: string, go: (phone: Phone) => Promise<unknown>, words: string | RegExp];
 
 const inTurn =
-  (...steps: Stop[1][]) =>
+  (...steps: ScreenVisit[1][]) =>
   async (phone: Phone) => {
     for (const step of steps) await step(phone);
   };
@@ -26,7 +26,7 @@ const visit = (path: string) => (phone: Phone) => phone.page.goto(path);
 const back = tap("Back");
 const cancel = answer("Cancel");
 
-const GUEST: Stop[] = [
+const GUEST: ScreenVisit[] = [
   ["welcome", visit("/"), "Use my location"],
   ["welcome, towns", type("City or ZIP code", "ann arbor"), "Ann Arbor, MI"],
   ["map", inTurn(tap("Use my location"), (phone) => phone.pin("Taco Spot").waitFor()), "Near me"],
@@ -51,7 +51,7 @@ const GUEST: Stop[] = [
   ["not found", visit("/nowhere"), "There's no page here"],
 ];
 
-const SCOUT: Stop[] = [
+const SCOUT: ScreenVisit[] = [
   ["deal", inTurn(visit("/list"), open("Two tacos")), /^Been there/],
   ["removal question", tap("Gone now"), "Yes, remove it"],
   ["level reached", answer("Yes, remove it"), "Keep scouting"],
@@ -86,14 +86,14 @@ const SCOUT: Stop[] = [
   ],
 ];
 
-const OWNER: Stop[] = [
+const OWNER: ScreenVisit[] = [
   ["post", visit("/post"), "Already posted here."],
   ["own deal", open("Mine"), "End deal"],
   ["profile", inTurn(back, tab("Profile")), /left today/],
   ["settings", tap("Settings"), "Menu link"],
 ];
 
-const MODERATOR: Stop[] = [
+const MODERATOR: ScreenVisit[] = [
   ["reports", visit("/moderation"), "Dismiss"],
   ["removed deals", inTurn(tap("Suspend poster"), tap("Remove deal"), choose("Removed")), "Restore"],
   ["suspended users", choose("Suspended"), "Unsuspend"],
@@ -146,7 +146,7 @@ async function overflows({ page }: Phone) {
   return found;
 }
 
-const ROLES: { role: string; stops: Stop[]; signIn?: () => Promise<Account> }[] = [
+const ROLES: { role: string; stops: ScreenVisit[]; signIn?: () => Promise<Account> }[] = [
   { role: "a guest", stops: GUEST },
   { role: "a scout", stops: SCOUT, signIn: () => campus.server.signIn() },
   { role: "an owner", stops: OWNER, signIn: () => campus.server.signInOwner({ menuUrl: "diner.example" }) },

@@ -112,8 +112,8 @@ test("Settings keeps the default radius, and a new display name shows on the use
 test("with notices on, a saved deal that is about to end or is gone raises one, and Stash labels it", async () => {
   const student = await campus.server.signIn();
   const ending = await campus.postDeal("Last call", { expiresAt: new Date(Date.now() + 2 * HOUR_MS) });
-  const doomed = await campus.postDeal("Two tacos");
-  for (const { id } of [ending, doomed]) await student.put(`/favorites/${id}`).expect(204);
+  const votedGone = await campus.postDeal("Two tacos");
+  for (const { id } of [ending, votedGone]) await student.put(`/favorites/${id}`).expect(204);
   const notices: string[] = [];
   const phone = await campus.openPhone("/stash", {
     as: student,
@@ -132,7 +132,7 @@ test("with notices on, a saved deal that is about to end or is gone raises one, 
   await toggle.click();
   await expect(toggle).toBeChecked();
 
-  await campus.voteGone(doomed, 3);
+  await campus.voteGone(votedGone, 3);
   await campus.skip(phone, MINUTE_MS);
   await eventually(() =>
     expect(notices).toEqual([expect.stringMatching(/^A saved deal is gone: Two tacos/)]),

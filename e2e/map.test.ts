@@ -139,24 +139,24 @@ test("at most 150 markers are drawn, and they still count every deal", async () 
   }));
   const phone = await campus.openPhone("/", { viewport: { width: 1280, height: 1000 } });
   await expect(phone.markers).toBeVisible();
-  const census = async () => {
+  const countMarkers = async () => {
     const counts = (await phone.markerLabels()).map((label) => Number(/(\d+) deals?$/.exec(label)![1]));
     return { markers: counts.length, deals: counts.reduce((sum, count) => sum + count, 0) };
   };
-  await eventually(async () => expect((await census()).deals).toBeLessThan(156));
+  await eventually(async () => expect((await countMarkers()).deals).toBeLessThan(156));
   const asked = record(phone, "GET /deals/pins");
   const lastBox = () => asked.at(-1)!.searchParams.get("bbox");
   await phone.radio("1 mile").click();
   await phone.radio("5 miles").click();
-  await eventually(async () => expect((await census()).markers).toBeLessThanOrEqual(20));
+  await eventually(async () => expect((await countMarkers()).markers).toBeLessThanOrEqual(20));
 
   for (let step = 0; step < 2; step++) {
-    await eventually(async () => expect((await census()).deals).toBe(156));
+    await eventually(async () => expect((await countMarkers()).deals).toBe(156));
     const before = lastBox();
     await phone.tap("Zoom in");
     await eventually(() => expect(lastBox()).not.toBe(before));
   }
-  const { markers, deals } = await census();
+  const { markers, deals } = await countMarkers();
   expect(deals).toBe(156);
   expect(markers).toBeGreaterThan(20);
   expect(markers).toBeLessThanOrEqual(150);

@@ -93,11 +93,11 @@ test("a retry after a lost answer counts once, and a refusal changes nothing", a
 
 test("a restaurant account, and a scout at the daily limit, are told why they cannot vote", async () => {
   const deal = await campus.postDeal("Two tacos");
-  const keen = await campus.server.signIn();
-  for (let cast = 0; cast < DAILY_LIMITS.votes; cast++) await keen.vote(deal, "still").expect(200);
+  const busyVoter = await campus.server.signIn();
+  for (let cast = 0; cast < DAILY_LIMITS.votes; cast++) await busyVoter.vote(deal, "still").expect(200);
   const [owner, scout] = await Promise.all([
     campus.openPhone(`/deal/${deal.id}`, { as: await campus.server.signInOwner() }),
-    campus.openPhone(`/deal/${deal.id}`, { as: keen }),
+    campus.openPhone(`/deal/${deal.id}`, { as: busyVoter }),
   ]);
   await seesBarrier(owner, "Restaurant accounts can't vote.");
   await seesBarrier(scout, /^You've used all 50 of today's votes\. You can vote again tomorrow at/);

@@ -3,7 +3,7 @@ import type { BodyOf, Endpoint, PathOf, QueryOf, ResponseOf } from "@student-dea
 import { timing } from "@/config";
 import { countSlowCall } from "@/stores/connection";
 
-import { CallFailure } from "./failure";
+import { ApiError } from "./errors";
 import { http } from "./http";
 
 export interface CallInput<E extends Endpoint> {
@@ -62,7 +62,7 @@ export async function call<E extends Endpoint>(
     .finally(stopWatching);
   const answer = endpoint.response?.safeParse(data);
   if (status !== endpoint.status || answer?.success === false) {
-    throw new CallFailure(
+    throw new ApiError(
       "The server's answer could not be read. Try again, or update the app.",
       "unreadable",
       null,
@@ -72,7 +72,7 @@ export async function call<E extends Endpoint>(
 }
 
 /** Stamps an answer with when it was asked for, to tell which hides and blocks it already reflects. */
-export async function stamped<Answer extends object>(request: () => Promise<Answer>) {
+export async function withRequestTime<Answer extends object>(request: () => Promise<Answer>) {
   const askedAt = Date.now();
   return { ...(await request()), askedAt };
 }

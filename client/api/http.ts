@@ -1,4 +1,4 @@
-import { create, isCancel, isAxiosError } from "axios";
+import { create, isAxiosError, isCancel } from "axios";
 
 import { timing } from "@/config";
 import { serverUrl } from "@/services/serverUrl";
@@ -7,7 +7,7 @@ import { setUnreachable } from "@/stores/connection";
 import { setAccountMarksAside, useMarks } from "@/stores/marks";
 import { showToast } from "@/stores/overlays";
 
-import { failureFrom } from "./failure";
+import { apiErrorFrom } from "./errors";
 
 export const http = create({ baseURL: serverUrl, timeout: timing.callTimeoutMs });
 
@@ -35,7 +35,7 @@ http.interceptors.response.use(
   },
   (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) throw error;
-    const failure = failureFrom(error.response);
+    const failure = apiErrorFrom(error.response);
     setUnreachable(failure.status === null);
     const sentToken = error.config?.headers.Authorization;
     const { user } = useAccount.getState();

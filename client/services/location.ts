@@ -3,11 +3,11 @@ import * as Location from "expo-location";
 
 import { timing } from "@/config";
 
-export interface Fix extends Point {
+export interface DevicePosition extends Point {
   at: number;
 }
 
-export type LocationResult = Fix | "denied" | "no-fix";
+export type LocationResult = DevicePosition | "denied" | "no-fix";
 
 interface LocateOptions {
   /** May show the system's permission question. */
@@ -16,7 +16,7 @@ interface LocateOptions {
   exact?: boolean;
 }
 
-async function readPosition(exact: boolean): Promise<Fix> {
+async function readPosition(exact: boolean): Promise<DevicePosition> {
   const lastKnown = exact
     ? null
     : await Location.getLastKnownPositionAsync({ maxAge: timing.locationStaleMs });

@@ -5,7 +5,7 @@ import { levelFor } from "@student-deals/shared/rules/points";
 import { secretStorage } from "@/services/secretStorage";
 
 import { celebrate } from "./overlays";
-import { storedStore } from "./storedStore";
+import { persistedStore } from "./persistedStore";
 
 interface Account {
   token: string | null;
@@ -16,7 +16,7 @@ interface Account {
 
 const GUEST: Account = { token: null, user: null, bestLevelFrom: 0 };
 
-export const useAccount = storedStore("account", GUEST, secretStorage);
+export const useAccount = persistedStore("account", GUEST, secretStorage);
 
 export const useViewer = () => useAccount(({ user }) => user);
 

@@ -1,7 +1,7 @@
 import { discardDraftPhoto } from "@/services/photoFiles";
 import type { DealFormValues } from "@/utils/dealForm";
 
-import { storedStore } from "./storedStore";
+import { persistedStore } from "./persistedStore";
 
 export interface Draft {
   ownerId: string;
@@ -13,7 +13,7 @@ export interface Draft {
   photoKey: string | null;
 }
 
-export const useDraft = storedStore<{ draft: Draft | null }>("draft", { draft: null });
+export const useDraft = persistedStore<{ draft: Draft | null }>("draft", { draft: null });
 
 export function updateDraft(changes: Partial<Draft>): void {
   useDraft.setState(({ draft }) => ({ draft: draft && { ...draft, ...changes } }));

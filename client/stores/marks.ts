@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { timing } from "@/config";
 import type { Mark, MarkChange } from "@/utils/marks";
 
-import { storedStore } from "./storedStore";
+import { persistedStore } from "./persistedStore";
 
 interface Marks {
   /** Oldest first, one per target. Those not yet synced are sent in this order. */
@@ -19,7 +19,7 @@ interface Marks {
 const NO_MARKS: Marks = { marks: [], deviceId: null, movePending: false, stranded: null };
 const SNAPSHOTS_KEPT = 100;
 
-export const useMarks = storedStore("marks", NO_MARKS);
+export const useMarks = persistedStore("marks", NO_MARKS);
 
 export const eraseMarks = () => useMarks.setState(NO_MARKS);
 

@@ -12,7 +12,7 @@ export interface Toast {
 export interface Question<Answer extends string = string> {
   title: string;
   message: string;
-  choices: { answer: Answer; label: string; look?: "main" | "danger" }[];
+  choices: { answer: Answer; label: string; variant?: "primary" | "danger" }[];
   dismissLabel?: string;
   /** Otherwise it is dismissed when its screen is left, as by a browser's Back. */
   outlivesScreen?: true;
@@ -50,5 +50,5 @@ export function ask<Answer extends string>(question: Question<Answer>): Promise<
 }
 
 export async function confirmFirst(title: string, message: string, label: string): Promise<boolean> {
-  return (await ask({ title, message, choices: [{ answer: "yes", label, look: "danger" }] })) === "yes";
+  return (await ask({ title, message, choices: [{ answer: "yes", label, variant: "danger" }] })) === "yes";
 }

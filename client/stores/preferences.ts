@@ -1,6 +1,6 @@
 import type { Radius } from "@student-deals/shared/rules/geo";
 
-import { storedStore } from "./storedStore";
+import { persistedStore } from "./persistedStore";
 
 interface Preferences {
   defaultRadius: Radius;
@@ -11,7 +11,7 @@ interface Preferences {
   afterSignIn: string;
 }
 
-export const usePreferences = storedStore<Preferences>("preferences", {
+export const usePreferences = persistedStore<Preferences>("preferences", {
   defaultRadius: 5,
   noticesOn: false,
   noticeTimes: {},

@@ -1,7 +1,7 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { HOLDING_LIMITS } from "@student-deals/shared/rules/limits";
 
-import { storedStore } from "./storedStore";
+import { persistedStore } from "./persistedStore";
 
 export interface SavedDeal {
   deal: Deal;
@@ -17,7 +17,7 @@ interface Stash {
   askedAt: number;
 }
 
-export const useStash = storedStore<Stash>("stash", { saved: [], askedAt: 0 });
+export const useStash = persistedStore<Stash>("stash", { saved: [], askedAt: 0 });
 
 export const eraseStash = () => useStash.setState({ saved: [], askedAt: 0 });
 

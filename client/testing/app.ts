@@ -7,9 +7,9 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
-import { queryClient } from "@/hooks/cache/queryClient";
+import { queryClient } from "@/data/queryClient";
 import { openAccount } from "@/stores/account";
-import { searchAround } from "@/stores/whereabouts";
+import { searchAround } from "@/stores/searchLocation";
 
 import { eraseFiles } from "./phone/files";
 import { keychain } from "./phone/keychain";

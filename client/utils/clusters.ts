@@ -60,7 +60,7 @@ function clusterAt(zoom: number, points: (Pin | Area)[]) {
   );
 }
 
-/** Building is what costs, so it takes one point per restaurant, and clusters a zoom only once it is shown. */
+/** Building an index is the slow part, so each zoom level is clustered only when it is first shown. */
 export function indexPins(points: (Pin | Area)[]): ClusterIndex {
   const byZoom: Partial<Record<number, ReturnType<typeof clusterAt>>> = {};
   return (zoom, box) => {
@@ -126,7 +126,7 @@ export function tapOutcome(marker: MapMarker, zoom: number): { pins: Pin[] } | {
   const index = indexPins(members);
   const largestAt = (closer: number) => Math.max(...index(closer, WHOLE_WORLD).map(({ count }) => count));
   const core = largestAt(MAX_ZOOM);
-  // Shedding one restaurant a tap would make a long way of it.
+  // Zooming only until one restaurant splits off would take too many taps.
   const goal = Math.max(core, marker.count * LARGEST_SHARE_AFTER_TAP);
   for (let closer = Math.round(zoom) + 1; closer <= MAX_ZOOM && core < marker.count; closer++) {
     if (largestAt(closer) <= goal) return { zoom: closer };

@@ -1,7 +1,7 @@
 // The first use of a locale is slow enough to delay the first map, and small numbers need none.
 export const numberText = (count: number) => (count < 1000 ? String(count) : count.toLocaleString("en-US"));
 
-export const counted = (count: number, noun: string) =>
+export const pluralize = (count: number, noun: string) =>
   `${numberText(count)} ${noun}${count === 1 ? "" : "s"}`;
 
 /** Fits inside a map marker: 950, 1.2k, 48k, 1M. */

@@ -5,7 +5,7 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import type { Hours } from "@student-deals/shared/rules/hours";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 
-import { categoryLooks } from "@/config";
+import { categoryStyles } from "@/config";
 
 import { problemWith } from "./problems";
 
@@ -61,7 +61,7 @@ export const formValuesOf = ({
 export function titleOf({ title, category, restaurant }: DealFormValues): string {
   if (title !== null) return title;
   const name = restaurant.name.trim();
-  const prefilled = name && `${categoryLooks[category].label} deal at ${name}`;
+  const prefilled = name && `${categoryStyles[category].label} deal at ${name}`;
   return prefilled.slice(0, TEXT_LIMITS.title.max).replace(/[\ud800-\udbff]$/, "");
 }
 

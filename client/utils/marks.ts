@@ -36,7 +36,7 @@ export function indexMarks(marks: Mark[]) {
 
   return {
     newerState,
-    isMarkedOut: (deal: ListedDeal) => against(deal).length > 0,
+    isHiddenOrBlocked: (deal: ListedDeal) => against(deal).length > 0,
     /** The one test of whether an already fetched deal is hidden or blocked. */
     excludes: (deal: ListedDeal, askedAt: number) => against(deal).some((mark) => isNewerThan(mark, askedAt)),
     /** The server had already left the deal out of an answer asked for then. */

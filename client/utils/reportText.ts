@@ -1,7 +1,7 @@
 import type { OpenReport, ReportReason } from "@student-deals/shared/contracts/moderation";
 import { REPORT_REVIEW_MS } from "@student-deals/shared/rules/limits";
 
-import { spanText } from "./timeText";
+import { durationText } from "./timeText";
 
 export const REASON_TEXTS: Record<ReportReason, string> = {
   fake: "Fake",
@@ -14,8 +14,8 @@ export const REASON_TEXTS: Record<ReportReason, string> = {
 /** The review timer. The server's word that a report is overdue outranks this device's clock. */
 export function reviewTimer({ createdAt, overdue }: OpenReport, now: number) {
   const timeLeft = Date.parse(createdAt) + REPORT_REVIEW_MS - now;
-  if (timeLeft < 0) return { text: `Overdue by ${spanText(-timeLeft)}`, isOverdue: true };
+  if (timeLeft < 0) return { text: `Overdue by ${durationText(-timeLeft)}`, isOverdue: true };
   return overdue
     ? { text: "Overdue", isOverdue: true }
-    : { text: `${spanText(timeLeft)} left`, isOverdue: false };
+    : { text: `${durationText(timeLeft)} left`, isOverdue: false };
 }

@@ -2,7 +2,7 @@ import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
 import { GONE_VOTES_TO_REMOVE, statusAt } from "@student-deals/shared/rules/status";
 import { DAY_MS, HOUR_MS } from "@student-deals/shared/rules/time";
 
-import { ageText, spanText } from "./timeText";
+import { ageText, durationText } from "./timeText";
 
 export type StatusTone = "new" | "good" | "warning" | "bad" | "quiet";
 
@@ -30,7 +30,7 @@ export function statusText(deal: ListedDeal, now: number): { text: string; tone:
     return { text: `${deal.goneCount} of ${GONE_VOTES_TO_REMOVE} say gone`, tone: "warning" };
 
   const timeLeft = deal.expiresAt ? Date.parse(deal.expiresAt) - now : Infinity;
-  if (timeLeft < ENDING_SOON_MS) return { text: `Ends in ${spanText(timeLeft)}`, tone: "warning" };
+  if (timeLeft < ENDING_SOON_MS) return { text: `Ends in ${durationText(timeLeft)}`, tone: "warning" };
   if (editedSinceConfirmed(deal)) return { text: EDITED_TEXT, tone: "quiet" };
 
   const unconfirmedFor = now - Date.parse(deal.lastConfirmedAt);
@@ -38,7 +38,7 @@ export function statusText(deal: ListedDeal, now: number): { text: string; tone:
     return { text: `Confirmed ${ageText(deal.lastConfirmedAt, now)}`, tone: "good" };
   }
   if (unconfirmedFor < NEW_FOR_MS) return { text: "New", tone: "new" };
-  return { text: `Unconfirmed for ${spanText(unconfirmedFor)}`, tone: "quiet" };
+  return { text: `Unconfirmed for ${durationText(unconfirmedFor)}`, tone: "quiet" };
 }
 
 const END_TEXTS = {

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 
 import { ago, NOW } from "@/testing/fixtures";
 
-import { ageText, momentText } from "./timeText";
+import { ageText, dateTimeText } from "./timeText";
 
 test.each([
   [-HOUR_MS, "just now"],
@@ -22,5 +22,5 @@ test.each([
   ["2030-12-29T09:05", "on Dec 29 at 9:05 AM"],
   ["2031-01-01T17:00", "on Jan 1, 2031 at 5:00 PM"],
 ])("%s on the device's clock reads %s", (local, text) =>
-  expect(momentText(new Date(local).toISOString(), Date.parse("2030-12-30T22:00"))).toBe(text),
+  expect(dateTimeText(new Date(local).toISOString(), Date.parse("2030-12-30T22:00"))).toBe(text),
 );

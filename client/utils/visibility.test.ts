@@ -7,7 +7,7 @@ const CENTRE = { lat: 42, lng: -83 };
 const ASKED_AT = NOW - 1000;
 
 const pagesOf = (deals, unlisted?) => [{ deals, nextCursor: null, askedAt: ASKED_AT, unlisted }];
-const outlook = (...marks) => ({ marks: indexMarks(marks), now: NOW });
+const visibility = (...marks) => ({ marks: indexMarks(marks), now: NOW });
 const idsOf = (groups) => groups.map(({ deals }) => deals.map(({ id }) => id));
 
 const [near, far] = [aRestaurant("near"), aRestaurant("far", 42.1)];
@@ -18,7 +18,7 @@ const deals = [
 ];
 
 test("sections go by their newest visible deal, or by distance", () => {
-  const grouped = (order, ...marks) => idsOf(groupDeals(pagesOf(deals), outlook(...marks), order, CENTRE));
+  const grouped = (order, ...marks) => idsOf(groupDeals(pagesOf(deals), visibility(...marks), order, CENTRE));
   expect(grouped("newest")).toEqual([["newest", "oldest"], ["middle"]]);
   expect(grouped("newest", aMark("hide", "newest"))).toEqual([["middle"], ["oldest"]]);
   expect(grouped("nearest")).toEqual([["middle"], ["newest", "oldest"]]);
@@ -26,7 +26,12 @@ test("sections go by their newest visible deal, or by distance", () => {
 });
 
 test("a deal on two pages counts once, and unlisted deals count too", () => {
-  const groups = groupDeals([...pagesOf(deals, { far: 5 }), ...pagesOf(deals)], outlook(), "newest", CENTRE);
+  const groups = groupDeals(
+    [...pagesOf(deals, { far: 5 }), ...pagesOf(deals)],
+    visibility(),
+    "newest",
+    CENTRE,
+  );
   expect(groups.map(({ dealCount }) => dealCount)).toEqual([7, 1]);
 });
 
@@ -63,7 +68,9 @@ test("discounted pins equal what a fresh count would give", () => {
           }),
         );
       const answer = { pins: pinsAt("then"), askedAt: ASKED_AT };
-      expect(discountPins(answer, known, { category: ["food"] }, outlook(...marks))).toEqual(pinsAt("now"));
+      expect(discountPins(answer, known, { category: ["food"] }, visibility(...marks))).toEqual(
+        pinsAt("now"),
+      );
     }),
     { numRuns: 300 },
   );

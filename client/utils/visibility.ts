@@ -22,7 +22,7 @@ export interface DealGroup {
   dealCount: number;
 }
 
-export interface Outlook {
+export interface VisibilityContext {
   marks: MarkIndex;
   now: number;
 }
@@ -38,11 +38,13 @@ export function matchesFilters(deal: Deal, { category, q, onNow }: DealFilters, 
 export const isInRadius = (point: Point, filters: AreaFilters) =>
   filters.radius === "all" || milesBetween(filters, point) <= filters.radius;
 
-const isVisible = (deal: Deal, askedAt: number, { marks, now }: Outlook) =>
+const isVisible = (deal: Deal, askedAt: number, { marks, now }: VisibilityContext) =>
   statusAt(deal, now) === "active" && !deal.held && !marks.excludes(deal, askedAt);
 
-export function visibleDeals(pages: DealPage[], outlook: Outlook): Deal[] {
-  const deals = pages.flatMap((page) => page.deals.filter((deal) => isVisible(deal, page.askedAt, outlook)));
+export function visibleDeals(pages: DealPage[], visibility: VisibilityContext): Deal[] {
+  const deals = pages.flatMap((page) =>
+    page.deals.filter((deal) => isVisible(deal, page.askedAt, visibility)),
+  );
   // A restaurant can move between pages while they are being fetched.
   return [...new Map(deals.map((deal) => [deal.id, deal])).values()];
 }
@@ -67,13 +69,13 @@ export const stillOn = (pages: DealPage[], now: number): DealPage[] =>
 
 export function groupDeals(
   pages: DealPage[],
-  outlook: Outlook,
+  visibility: VisibilityContext,
   order: SectionOrder,
   centre: Point,
 ): DealGroup[] {
   const unlisted = new Map(pages.flatMap((page) => Object.entries(page.unlisted ?? {})));
   const groups = new Map<string, DealGroup & { rank: number }>();
-  for (const deal of visibleDeals(pages, outlook)) {
+  for (const deal of visibleDeals(pages, visibility)) {
     const { restaurant } = deal;
     const group = groups.get(restaurant.id) ?? {
       restaurant,
@@ -100,16 +102,16 @@ export function discountPins(
   { pins, askedAt }: { pins: Pin[]; askedAt: number },
   knownDeals: Deal[],
   filters: DealFilters,
-  outlook: Outlook,
+  visibility: VisibilityContext,
 ): Pin[] {
   const wasCounted = (deal: Deal) =>
     statusAt(deal, askedAt) === "active" &&
     !deal.held &&
-    !outlook.marks.wasExcluded(deal, askedAt) &&
+    !visibility.marks.wasExcluded(deal, askedAt) &&
     matchesFilters(deal, filters, askedAt);
   const lost = new Map<string, number>();
   for (const deal of knownDeals) {
-    if (isVisible(deal, askedAt, outlook) || !wasCounted(deal)) continue;
+    if (isVisible(deal, askedAt, visibility) || !wasCounted(deal)) continue;
     lost.set(deal.restaurant.id, (lost.get(deal.restaurant.id) ?? 0) + 1);
   }
   if (lost.size === 0) return pins;

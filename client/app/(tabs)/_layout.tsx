@@ -1,1 +1,1 @@
-export { TabsFrame as default } from "@/components/screens/TabsFrame";
+export { TabsFrame as default } from "@/components/layout/TabsFrame";

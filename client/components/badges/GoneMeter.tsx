@@ -2,7 +2,7 @@ import { GONE_VOTES_TO_REMOVE } from "@student-deals/shared/rules/status";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { Words } from "../bases/Words";
+import { AppText } from "../bases/AppText";
 
 export function GoneMeter({ goneCount }: { goneCount: number }) {
   return (
@@ -18,7 +18,7 @@ export function GoneMeter({ goneCount }: { goneCount: number }) {
           className={twMerge("h-2 w-4 rounded-full bg-line", index < goneCount && "bg-danger")}
         />
       ))}
-      <Words look="label" className="ml-1">{`${goneCount}/${GONE_VOTES_TO_REMOVE} gone`}</Words>
+      <AppText variant="label" className="ml-1">{`${goneCount}/${GONE_VOTES_TO_REMOVE} gone`}</AppText>
     </View>
   );
 }

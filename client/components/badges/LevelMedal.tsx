@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { levelIcons, palette } from "@/config";
 
-import { Glyph } from "../bases/Glyph";
+import { AppIcon } from "../bases/AppIcon";
 
 export function LevelMedal({
   level,
@@ -19,7 +19,7 @@ export function LevelMedal({
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: isReached ? palette.pointsTint : palette.page }}
     >
-      <Glyph
+      <AppIcon
         name={levelIcons[level]}
         size={Math.round(size * 0.52)}
         color={isReached ? palette.points : palette.muted}

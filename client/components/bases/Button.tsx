@@ -3,40 +3,40 @@ import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
 
-import { Glyph, type GlyphName } from "./Glyph";
-import { Tap, type TapProps } from "./Tap";
-import { Words } from "./Words";
+import { AppIcon, type IconName } from "./AppIcon";
+import { AppText } from "./AppText";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-const LOOKS = {
-  main: { box: "border-action bg-action", color: palette.card },
+const VARIANTS = {
+  primary: { box: "border-action bg-action", color: palette.card },
   danger: { box: "border-danger bg-danger", color: palette.card },
-  plain: { box: "border-line bg-card", color: palette.action },
-  wary: { box: "border-line bg-card", color: palette.danger },
-  bare: { box: "border-transparent", color: palette.action },
+  outline: { box: "border-line bg-card", color: palette.action },
+  dangerOutline: { box: "border-line bg-card", color: palette.danger },
+  text: { box: "border-transparent", color: palette.action },
 };
 
-interface ButtonProps extends Omit<TapProps, "children"> {
+interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
-  look?: keyof typeof LOOKS;
-  icon?: GlyphName;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
   busy?: boolean;
-  /** In a bar that never scrolls away. */
-  isCapped?: boolean;
+  /** Limits how far large-text settings enlarge the label, as a fixed bar needs. */
+  limitScaling?: boolean;
 }
 
 export function Button({
   label,
-  look = "main",
+  variant = "primary",
   icon,
   busy = false,
-  isCapped,
+  limitScaling,
   className,
   onPress,
   ...props
 }: ButtonProps) {
-  const { box, color } = LOOKS[look];
+  const { box, color } = VARIANTS[variant];
   return (
-    <Tap
+    <Touchable
       aria-label={label}
       aria-busy={busy}
       onPress={() => busy || onPress()}
@@ -50,25 +50,25 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden size={20} color={color} />
       ) : (
-        icon && <Glyph name={icon} color={color} />
+        icon && <AppIcon name={icon} color={color} />
       )}
-      <Words look="strong" isCapped={isCapped} className="shrink text-center" style={{ color }}>
+      <AppText variant="strong" limitScaling={limitScaling} className="shrink text-center" style={{ color }}>
         {label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
-interface GlyphButtonProps extends Omit<TapProps, "children"> {
+interface IconButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
-  icon: GlyphName;
+  icon: IconName;
   color?: string;
 }
 
-export function GlyphButton({ label, icon, color = palette.muted, className, ...props }: GlyphButtonProps) {
+export function IconButton({ label, icon, color = palette.muted, className, ...props }: IconButtonProps) {
   return (
-    <Tap aria-label={label} {...props} className={twMerge("items-center rounded-full", className)}>
-      <Glyph name={icon} size={22} color={color} />
-    </Tap>
+    <Touchable aria-label={label} {...props} className={twMerge("items-center rounded-full", className)}>
+      <AppIcon name={icon} size={22} color={color} />
+    </Touchable>
   );
 }

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 
-import { Glyph, type GlyphName } from "./Glyph";
+import { AppIcon, type IconName } from "./AppIcon";
+import { AppText } from "./AppText";
 import { type Tone, TONES } from "./Pill";
-import { Words } from "./Words";
 
-export function Callout({ text, tone, icon }: { text: string; tone: Tone; icon: GlyphName }) {
+export function Callout({ text, tone, icon }: { text: string; tone: Tone; icon: IconName }) {
   const { color, tint } = TONES[tone];
   return (
     <View
@@ -12,10 +12,10 @@ export function Callout({ text, tone, icon }: { text: string; tone: Tone; icon: 
       className="flex-row items-center gap-2 rounded-xl p-3"
       style={{ backgroundColor: tint }}
     >
-      <Glyph name={icon} color={color} />
-      <Words look="label" className="flex-1" style={{ color }}>
+      <AppIcon name={icon} color={color} />
+      <AppText variant="label" className="flex-1" style={{ color }}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 }

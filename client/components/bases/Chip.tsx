@@ -3,18 +3,18 @@ import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
 
-import { Glyph, type GlyphName } from "./Glyph";
-import { Tap, type TapProps } from "./Tap";
-import { Words } from "./Words";
+import { AppIcon, type IconName } from "./AppIcon";
+import { AppText } from "./AppText";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-interface ChipProps extends Omit<TapProps, "children"> {
+interface ChipProps extends Omit<TouchableProps, "children"> {
   label: string;
   role: "checkbox" | "radio";
   chosen: boolean;
-  icon?: GlyphName;
+  icon?: IconName;
   color?: string;
-  /** In a bar that never scrolls away. */
-  isCapped?: boolean;
+  /** Limits how far large-text settings enlarge the label, as a fixed bar needs. */
+  limitScaling?: boolean;
   /** Shares a row's width with its neighbours. */
   fillsRow?: boolean;
 }
@@ -24,12 +24,12 @@ export function Chip({
   chosen,
   icon,
   color = palette.accent,
-  isCapped,
+  limitScaling,
   fillsRow,
   ...props
 }: ChipProps) {
   return (
-    <Tap
+    <Touchable
       aria-label={label}
       aria-checked={chosen}
       {...props}
@@ -42,22 +42,22 @@ export function Chip({
         )}
         style={{ backgroundColor: chosen ? color : palette.card, borderColor: chosen ? color : palette.line }}
       >
-        {icon && <Glyph name={icon} size={16} color={chosen ? palette.card : color} />}
-        <Words
-          look="label"
-          isCapped={isCapped}
+        {icon && <AppIcon name={icon} size={16} color={chosen ? palette.card : color} />}
+        <AppText
+          variant="label"
+          limitScaling={limitScaling}
           className={twMerge("shrink text-center", chosen && "text-card")}
         >
           {label}
-        </Words>
+        </AppText>
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
 interface ChipChoiceProps<Value> {
   label: string;
-  options: { value: Value; label: string; icon?: GlyphName; color?: string }[];
+  options: { value: Value; label: string; icon?: IconName; color?: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
@@ -66,11 +66,11 @@ interface ChipChoiceProps<Value> {
 export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoiceProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-x-2">
-      {options.map(({ value: option, ...look }) => (
+      {options.map(({ value: option, ...variant }) => (
         <Chip
-          key={look.label}
+          key={variant.label}
           role="radio"
-          {...look}
+          {...variant}
           chosen={option === value}
           onPress={() => onChange(option)}
         />

@@ -3,7 +3,7 @@ import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from "react-na
 import { twMerge } from "tailwind-merge";
 
 import { shadows } from "@/config";
-import { useIsCramped } from "./useIsCramped";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
 interface DialogProps {
   label: string;
@@ -35,14 +35,14 @@ function Layer({ label, onDismiss, children }: DialogProps) {
 
 /** A centred panel over a dimmed page. */
 export function Dialog({ label, onDismiss, children }: DialogProps) {
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   return (
     <Layer label={label} onDismiss={onDismiss}>
       <View
-        className={twMerge("flex-1 items-center justify-center bg-black/50 px-6 py-12", isCramped && "px-3")}
+        className={twMerge("flex-1 items-center justify-center bg-black/50 px-6 py-12", isCompact && "px-3")}
       >
         <View className="z-10 max-h-full w-full max-w-sm rounded-2xl bg-card" style={shadows.raised}>
-          <ScrollView contentContainerClassName={isCramped ? "gap-2 p-4" : "gap-2 p-6"}>
+          <ScrollView contentContainerClassName={isCompact ? "gap-2 p-4" : "gap-2 p-6"}>
             {children}
           </ScrollView>
         </View>

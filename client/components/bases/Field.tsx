@@ -5,8 +5,8 @@ import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
 
+import { AppText } from "./AppText";
 import { useFieldRef } from "./FormColumn";
-import { Words } from "./Words";
 
 const COUNTER_FROM = 0.8;
 const ANY_LINE = lineOfText("Text", { max: Infinity });
@@ -28,16 +28,16 @@ export function Field({ label, error, aside, children }: FieldProps) {
   return (
     <View ref={ref} collapsable={false} className="gap-1.5">
       <View className="flex-row justify-between gap-2">
-        <Words look="label" className="shrink">
+        <AppText variant="label" className="shrink">
           {label}
-        </Words>
+        </AppText>
         {aside}
       </View>
       {children}
       {error ? (
-        <Words role="alert" look="label" className="text-danger">
+        <AppText role="alert" variant="label" className="text-danger">
           {error}
-        </Words>
+        </AppText>
       ) : null}
     </View>
   );
@@ -54,7 +54,10 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, error, limit, ...input }: TextFieldProps) {
   const length = countedLength(input.value, input.multiline);
   const counter = limit !== undefined && length >= limit * COUNTER_FROM && (
-    <Words look="note" className={twMerge(length > limit && "text-danger")}>{`${length}/${limit}`}</Words>
+    <AppText
+      variant="note"
+      className={twMerge(length > limit && "text-danger")}
+    >{`${length}/${limit}`}</AppText>
   );
   return (
     <Field label={label} error={error} aside={counter}>

@@ -2,20 +2,20 @@ import { createContext, type ReactNode, useContext, useEffect, useRef, useState 
 import { type ScrollView, View } from "react-native";
 
 import { focusInside } from "../keyboard/focus";
-import { Column } from "./Column";
+import { ScrollColumn } from "./ScrollColumn";
 
-const FaultyFields = createContext<Set<View> | null>(null);
+const InvalidFields = createContext<Set<View> | null>(null);
 
-/** A ref for a field's view, by which its form finds it while it shows an error. */
-export function useFieldRef(isFaulty: boolean) {
-  const faultyFields = useContext(FaultyFields);
+/** Registers an invalid field with its form, so that the form can scroll to it. */
+export function useFieldRef(isInvalid: boolean) {
+  const invalidFields = useContext(InvalidFields);
   const ref = useRef<View>(null);
   useEffect(() => {
     const field = ref.current;
-    if (!isFaulty || !field) return;
-    faultyFields?.add(field);
-    return () => void faultyFields?.delete(field);
-  }, [faultyFields, isFaulty]);
+    if (!isInvalid || !field) return;
+    invalidFields?.add(field);
+    return () => void invalidFields?.delete(field);
+  }, [invalidFields, isInvalid]);
   return ref;
 }
 
@@ -24,28 +24,28 @@ const placeIn = (form: View, field: View) =>
     field.measureLayout(form, (_, top) => resolve({ field, top })),
   );
 
-/** A form's scrolling content. Each time it is refused, it goes to its first error. */
-export function FormColumn({ refusals, children }: { refusals: number; children: ReactNode }) {
-  const [faultyFields] = useState(() => new Set<View>());
+/** A form's scrolling content. After each failed submit, it scrolls to the first invalid field. */
+export function FormColumn({ failedSubmits, children }: { failedSubmits: number; children: ReactNode }) {
+  const [invalidFields] = useState(() => new Set<View>());
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
 
   useEffect(() => {
     const form = content.current;
-    if (refusals === 0 || !form) return;
-    void Promise.all([...faultyFields].map((field) => placeIn(form, field))).then((places) => {
+    if (failedSubmits === 0 || !form) return;
+    void Promise.all([...invalidFields].map((field) => placeIn(form, field))).then((places) => {
       const [first] = places.sort((a, b) => a.top - b.top);
       if (!first) return;
       focusInside(first.field);
       scroller.current?.scrollTo({ y: first.top, animated: false });
     });
-  }, [faultyFields, refusals]);
+  }, [invalidFields, failedSubmits]);
 
   return (
-    <Column ref={scroller}>
+    <ScrollColumn ref={scroller}>
       <View ref={content} collapsable={false} className="gap-4">
-        <FaultyFields value={faultyFields}>{children}</FaultyFields>
+        <InvalidFields value={invalidFields}>{children}</InvalidFields>
       </View>
-    </Column>
+    </ScrollColumn>
   );
 }

@@ -3,10 +3,11 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIncrementalRows } from "@/hooks/ui/useIncrementalRows";
+
 import { asListRow } from "../keyboard/listRows";
-import { Waiting } from "./Blank";
 import { Button } from "./Button";
-import { useTrickle } from "./useTrickle";
+import { LoadingView } from "./EmptyView";
 
 export interface ListSource {
   error: Error | null;
@@ -19,7 +20,7 @@ interface LongListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" |
   /** Undefined until the first answer. */
   items: Item[] | undefined;
   keyOf: (item: Item) => string;
-  draw: (item: Item) => ReactElement;
+  renderRow: (item: Item) => ReactElement;
   source: ListSource;
   header?: ReactNode;
   footer?: ReactNode;
@@ -34,7 +35,7 @@ const InColumn = (props: ViewProps) => (
 export function LongList<Item>({
   items,
   keyOf,
-  draw,
+  renderRow,
   source,
   header,
   footer,
@@ -44,13 +45,13 @@ export function LongList<Item>({
   const [isPulling, setPulling] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const { error, hasMore, reload, loadMore } = source;
-  const given = useTrickle(items);
-  const isWhole = given === items;
+  const given = useIncrementalRows(items);
+  const hasAllRows = given === items;
 
   function ending() {
-    if (!items) return <Waiting error={error} onRetry={reload} />;
+    if (!items) return <LoadingView error={error} onRetry={reload} />;
     if (hasMore && loadMore)
-      return <Button look="bare" label={error ? "Try again" : "Show more"} onPress={loadMore} />;
+      return <Button variant="text" label={error ? "Try again" : "Show more"} onPress={loadMore} />;
     return items.length === 0 ? empty : footer;
   }
 
@@ -58,16 +59,16 @@ export function LongList<Item>({
     <FlashList
       data={given ?? []}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <InColumn {...asListRow(keyOf(item))}>{draw(item)}</InColumn>}
+      renderItem={({ item }) => <InColumn {...asListRow(keyOf(item))}>{renderRow(item)}</InColumn>}
       ListHeaderComponent={<InColumn>{header ?? <View className="h-2" />}</InColumn>}
-      ListFooterComponent={<InColumn>{isWhole && ending()}</InColumn>}
+      ListFooterComponent={<InColumn>{hasAllRows && ending()}</InColumn>}
       contentContainerStyle={{ paddingBottom: 16 + bottom }}
       // New deals go on top, where they should be seen rather than scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={2}
-      onEndReached={() => isWhole && void loadMore?.()}
+      onEndReached={() => hasAllRows && void loadMore?.()}
       refreshing={isPulling}
       onRefresh={() => {
         setPulling(true);

@@ -2,12 +2,12 @@ import { View } from "react-native";
 
 import { palette } from "@/config";
 
-import { Glyph, type GlyphName } from "./Glyph";
-import { Tap, type TapProps } from "./Tap";
-import { Words } from "./Words";
+import { AppIcon, type IconName } from "./AppIcon";
+import { AppText } from "./AppText";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-interface MenuRowProps extends Omit<TapProps, "children"> {
-  icon: GlyphName;
+interface MenuRowProps extends Omit<TouchableProps, "children"> {
+  icon: IconName;
   label: string;
   detail?: string | null;
   color?: string;
@@ -23,17 +23,17 @@ export function MenuRow({
   ...props
 }: MenuRowProps) {
   return (
-    <Tap
+    <Touchable
       aria-label={detail ? `${label}, ${detail}` : label}
       {...props}
       className="min-h-12 flex-row items-center gap-3 px-4 py-2"
     >
-      <Glyph name={icon} color={iconColor} />
+      <AppIcon name={icon} color={iconColor} />
       <View className="flex-1">
-        <Words style={{ color }}>{label}</Words>
-        {detail ? <Words look="note">{detail}</Words> : null}
+        <AppText style={{ color }}>{label}</AppText>
+        {detail ? <AppText variant="note">{detail}</AppText> : null}
       </View>
-      <Glyph name="chevron-forward" size={16} color={palette.muted} />
-    </Tap>
+      <AppIcon name="chevron-forward" size={16} color={palette.muted} />
+    </Touchable>
   );
 }

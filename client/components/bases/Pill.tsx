@@ -2,12 +2,12 @@ import { View } from "react-native";
 
 import { palette } from "@/config";
 
-import { Glyph, type GlyphName } from "./Glyph";
-import { Words } from "./Words";
+import { AppIcon, type IconName } from "./AppIcon";
+import { AppText } from "./AppText";
 
 export const TONES = {
   new: { color: palette.you, tint: palette.youTint },
-  good: { color: palette.band, tint: palette.bandTint },
+  good: { color: palette.brand, tint: palette.brandTint },
   warning: { color: palette.accent, tint: palette.accentTint },
   bad: { color: palette.danger, tint: palette.dangerTint },
   quiet: { color: palette.muted, tint: palette.page },
@@ -17,17 +17,17 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-export function Pill({ text, tone, icon }: { text: string; tone: Tone; icon?: GlyphName }) {
+export function Pill({ text, tone, icon }: { text: string; tone: Tone; icon?: IconName }) {
   const { color, tint } = TONES[tone];
   return (
     <View
       className="shrink flex-row items-center gap-1 rounded-xl px-2 py-1"
       style={{ backgroundColor: tint }}
     >
-      {icon && <Glyph name={icon} size={13} color={color} />}
-      <Words look="tiny" className="shrink" style={{ color }}>
+      {icon && <AppIcon name={icon} size={13} color={color} />}
+      <AppText variant="tiny" className="shrink" style={{ color }}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,32 +1,32 @@
 import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
-import { Glyph, type GlyphName } from "../bases/Glyph";
-import { Tap, type TapProps } from "../bases/Tap";
-import { useIsCramped } from "../bases/useIsCramped";
-import { Words } from "../bases/Words";
+import { AppIcon, type IconName } from "../bases/AppIcon";
+import { AppText } from "../bases/AppText";
+import { Touchable, type TouchableProps } from "../bases/Touchable";
 
-interface ActionTileProps extends Omit<TapProps, "children"> {
-  icon: GlyphName;
+interface ActionTileProps extends Omit<TouchableProps, "children"> {
+  icon: IconName;
   label: string;
 }
 
 export function ActionTile({ icon, label, ...props }: ActionTileProps) {
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   return (
-    <Tap
+    <Touchable
       aria-label={label}
       {...props}
       className={twMerge(
         "items-center gap-1 rounded-xl bg-actionTint px-1 py-2.5",
-        isCramped ? "grow basis-2/5" : "flex-1",
+        isCompact ? "grow basis-2/5" : "flex-1",
       )}
     >
-      <Glyph name={icon} size={22} color={palette.action} />
-      <Words look="label" className="text-center text-action">
+      <AppIcon name={icon} size={22} color={palette.action} />
+      <AppText variant="label" className="text-center text-action">
         {label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }

@@ -55,7 +55,7 @@ export function GoogleButton({ clientId, busy, mayStart, onToken, onFailure }: G
 
   return (
     <Button
-      look="plain"
+      variant="outline"
       icon="logo-google"
       label="Continue with Google"
       disabled={!request}

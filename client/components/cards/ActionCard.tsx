@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
+
 import { Card } from "../bases/Card";
-import { useIsCramped } from "../bases/useIsCramped";
 
 interface ActionCardProps {
   action: ReactNode;
@@ -13,10 +14,10 @@ interface ActionCardProps {
 
 /** A row with one button: beside it, or under it where text is large. */
 export function ActionCard({ action, className, children }: ActionCardProps) {
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   return (
-    <Card className={twMerge(className, isCramped ? "px-3 pb-0 pt-3" : "flex-row items-center")}>
-      <View className={twMerge("flex-row items-center gap-3", !isCramped && "flex-1")}>{children}</View>
+    <Card className={twMerge(className, isCompact ? "px-3 pb-0 pt-3" : "flex-row items-center")}>
+      <View className={twMerge("flex-row items-center gap-3", !isCompact && "flex-1")}>{children}</View>
       {action}
     </Card>
   );

@@ -5,7 +5,8 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { categoryLooks } from "@/config";
+import { categoryStyles } from "@/config";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { distanceText } from "@/utils/distanceText";
 import { hoursText } from "@/utils/hoursText";
 import { statusText } from "@/utils/statusText";
@@ -13,11 +14,10 @@ import { ageText } from "@/utils/timeText";
 
 import { CategoryLine } from "../badges/CategoryLine";
 import { DealPills } from "../badges/DealPills";
-import { GlyphButton } from "../bases/Button";
+import { AppText } from "../bases/AppText";
+import { IconButton } from "../bases/Button";
 import { Card } from "../bases/Card";
-import { Tap } from "../bases/Tap";
-import { useIsCramped } from "../bases/useIsCramped";
-import { Words } from "../bases/Words";
+import { Touchable } from "../bases/Touchable";
 import { DealPhoto } from "./DealPhoto";
 
 interface DealCardProps {
@@ -41,13 +41,13 @@ export const DealCard = memo(function DealCard({
 }: DealCardProps) {
   const isOver = statusAt(deal, now) !== "active";
   const distance = distanceText(centre ?? null, deal.restaurant);
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   // In the order shown, so that voice control matches what is read off the card.
   const spoken = [
     deal.title,
     centre !== undefined && deal.restaurant.name,
     distance?.miles,
-    categoryLooks[deal.category].label,
+    categoryStyles[deal.category].label,
     ageText(deal.createdAt, now),
     statusText(deal, now).text,
     !isOver && deal.hours && hoursText(deal.hours, deal.restaurant.timeZone, now).text,
@@ -56,39 +56,39 @@ export const DealCard = memo(function DealCard({
   ];
   return (
     <Card testID="deal-card" className={twMerge(isOver && "bg-page")}>
-      <Tap
+      <Touchable
         role="link"
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => onOpen(deal)}
-        className={isCramped ? "gap-2 p-2" : "flex-row gap-3 p-2"}
+        className={isCompact ? "gap-2 p-2" : "flex-row gap-3 p-2"}
       >
         <DealPhoto
           deal={deal}
           size="thumb"
-          className={twMerge("min-h-20 rounded-lg", isCramped ? "w-32" : "w-20", isOver && "opacity-40")}
+          className={twMerge("min-h-20 rounded-lg", isCompact ? "w-32" : "w-20", isOver && "opacity-40")}
         />
-        <View className={twMerge("justify-center gap-1", !isCramped && "flex-1")}>
-          <Words
-            look="strong"
-            numberOfLines={isCramped ? undefined : 3}
-            className={twMerge("leading-5", onMenu && !isCramped && "pr-8", isOver && "text-muted")}
+        <View className={twMerge("justify-center gap-1", !isCompact && "flex-1")}>
+          <AppText
+            variant="strong"
+            numberOfLines={isCompact ? undefined : 3}
+            className={twMerge("leading-5", onMenu && !isCompact && "pr-8", isOver && "text-muted")}
           >
             {deal.title}
-          </Words>
+          </AppText>
           {centre !== undefined && (
             <View className="flex-row gap-2 pr-1">
-              <Words look="note" numberOfLines={isCramped ? 2 : 1} className="flex-1 text-ink">
+              <AppText variant="note" numberOfLines={isCompact ? 2 : 1} className="flex-1 text-ink">
                 {deal.restaurant.name}
-              </Words>
-              {distance && <Words look="label">{distance.miles}</Words>}
+              </AppText>
+              {distance && <AppText variant="label">{distance.miles}</AppText>}
             </View>
           )}
           <CategoryLine deal={deal} now={now} />
           <DealPills deal={deal} now={now} />
         </View>
-      </Tap>
+      </Touchable>
       {onMenu && (
-        <GlyphButton
+        <IconButton
           icon="ellipsis-horizontal"
           label={`Options for ${deal.title}`}
           onPress={() => onMenu(deal)}

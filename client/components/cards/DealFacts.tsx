@@ -5,19 +5,19 @@ import { View } from "react-native";
 import { levelIcons, palette } from "@/config";
 import { scheduleText } from "@/utils/hoursText";
 import { EDITED_TEXT, editedSinceConfirmed, wasConfirmed } from "@/utils/statusText";
-import { ageText, momentText } from "@/utils/timeText";
+import { ageText, dateTimeText } from "@/utils/timeText";
 
+import { AppIcon, type IconName } from "../bases/AppIcon";
+import { AppText } from "../bases/AppText";
 import { Card } from "../bases/Card";
-import { Glyph, type GlyphName } from "../bases/Glyph";
 import { Pill } from "../bases/Pill";
-import { Words } from "../bases/Words";
 
-function Fact({ icon, text, children }: { icon: GlyphName; text: string; children?: React.ReactNode }) {
+function Fact({ icon, text, children }: { icon: IconName; text: string; children?: React.ReactNode }) {
   return (
     <View className="flex-row items-center gap-3">
-      <Glyph name={icon} color={palette.muted} />
+      <AppIcon name={icon} color={palette.muted} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <Words className="shrink">{text}</Words>
+        <AppText className="shrink">{text}</AppText>
         {children}
       </View>
     </View>
@@ -40,7 +40,7 @@ export function DealFacts({ deal, now }: { deal: Deal; now: number }) {
       {expiresAt && (
         <Fact
           icon="hourglass-outline"
-          text={`${Date.parse(expiresAt) > now ? "Ends" : "Ended"} ${momentText(expiresAt, now)}`}
+          text={`${Date.parse(expiresAt) > now ? "Ends" : "Ended"} ${dateTimeText(expiresAt, now)}`}
         />
       )}
       {deal.official ? (

@@ -3,35 +3,35 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { categoryLooks } from "@/config";
-import { photoSource } from "@/hooks/deals/photoSource";
+import { categoryStyles } from "@/config";
+import { photoSource } from "@/data/photoSource";
 
-import { Glyph } from "../bases/Glyph";
+import { AppIcon } from "../bases/AppIcon";
 
 interface DealPhotoProps {
   deal: ListedDeal;
   size?: "thumb";
   /** Shows all of the photo instead of filling the frame. */
-  isWhole?: boolean;
+  hasAllRows?: boolean;
   className: string;
 }
 
 /** The category's icon stands behind the photo, for while it loads and for when there is none. */
-export function DealPhoto({ deal, size, isWhole = false, className }: DealPhotoProps) {
-  const { icon, color } = categoryLooks[deal.category];
+export function DealPhoto({ deal, size, hasAllRows = false, className }: DealPhotoProps) {
+  const { icon, color } = categoryStyles[deal.category];
   const source = photoSource(deal, size);
   return (
     <View
       aria-hidden={size === "thumb"}
       className={twMerge("items-center justify-center overflow-hidden bg-page", className)}
     >
-      <Glyph name={icon} size={28} color={color} />
+      <AppIcon name={icon} size={28} color={color} />
       {source && (
         <Image
           source={source}
           recyclingKey={deal.photoKey}
           accessibilityLabel={`Photo of ${deal.title}`}
-          contentFit={isWhole ? "contain" : "cover"}
+          contentFit={hasAllRows ? "contain" : "cover"}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -4,27 +4,27 @@ import { View } from "react-native";
 
 import { palette } from "@/config";
 
-import { Glyph } from "../bases/Glyph";
-import { Tap } from "../bases/Tap";
+import { AppIcon } from "../bases/AppIcon";
+import { Touchable } from "../bases/Touchable";
 import { DealPhoto } from "./DealPhoto";
 
 /** A deal's photo is often of a sign, so a tap uncrops it to show the small print. */
 export function HeroPhoto({ deal }: { deal: ListedDeal }) {
-  const [isWhole, setWhole] = useState(false);
+  const [hasAllRows, setWhole] = useState(false);
   return (
-    <Tap
-      aria-label={isWhole ? "Shrink the photo" : "Show the whole photo"}
-      onPress={() => setWhole(!isWhole)}
+    <Touchable
+      aria-label={hasAllRows ? "Shrink the photo" : "Show the whole photo"}
+      onPress={() => setWhole(!hasAllRows)}
       className="focus-inside -mx-4"
     >
       <DealPhoto
         deal={deal}
-        isWhole={isWhole}
-        className={isWhole ? "h-[520px]" : "aspect-[16/10] max-h-80 w-full"}
+        hasAllRows={hasAllRows}
+        className={hasAllRows ? "h-[520px]" : "aspect-[16/10] max-h-80 w-full"}
       />
       <View className="absolute bottom-2 right-2 rounded-full bg-black/50 p-1.5">
-        <Glyph name={isWhole ? "contract-outline" : "expand-outline"} size={16} color={palette.card} />
+        <AppIcon name={hasAllRows ? "contract-outline" : "expand-outline"} size={16} color={palette.card} />
       </View>
-    </Tap>
+    </Touchable>
   );
 }

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../badges/LevelMedal";
+import { AppText } from "../bases/AppText";
 import { Card } from "../bases/Card";
-import { Words } from "../bases/Words";
 
 export function LevelCard({ user: { displayName, points } }: { user: Pick<User, "displayName" | "points"> }) {
   const { level, next, pointsToNext, fraction } = levelProgress(points);
@@ -14,13 +14,17 @@ export function LevelCard({ user: { displayName, points } }: { user: Pick<User, 
   return (
     <Card className="items-center gap-1 p-4">
       <LevelMedal level={level.id} size={72} />
-      <Words look="title" isCapped level={2} className="mt-1 text-center">
+      <AppText variant="title" limitScaling level={2} className="mt-1 text-center">
         {displayName}
-      </Words>
-      <Words look="strong" className="text-muted">
+      </AppText>
+      <AppText variant="strong" className="text-muted">
         {level.name}
-      </Words>
-      <Words look="hero" isCapped className="my-1 text-points">{`${numberText(points)} points`}</Words>
+      </AppText>
+      <AppText
+        variant="hero"
+        limitScaling
+        className="my-1 text-points"
+      >{`${numberText(points)} points`}</AppText>
       <View
         accessible
         role="progressbar"
@@ -32,7 +36,7 @@ export function LevelCard({ user: { displayName, points } }: { user: Pick<User, 
       >
         <View className="h-full rounded-full bg-points" style={{ width: `${fraction * 100}%` }} />
       </View>
-      <Words look="note">{progress}</Words>
+      <AppText variant="note">{progress}</AppText>
     </Card>
   );
 }

@@ -6,11 +6,11 @@ import { View } from "react-native";
 import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../badges/LevelMedal";
+import { AppText } from "../bases/AppText";
 import { Card } from "../bases/Card";
 import { Pill } from "../bases/Pill";
-import { Words } from "../bases/Words";
 
-const WAYS = [
+const WAYS_TO_EARN = [
   [`+${POINTS.post}`, `Post a deal, up to ${DAILY_LIMITS.posts} a day.`],
   [
     `+${POINTS.vote}`,
@@ -23,17 +23,17 @@ const WAYS = [
 export function LevelLadder({ points }: { points: number | null }) {
   return (
     <Card className="gap-3 p-4">
-      <Words look="heading" level={2}>
+      <AppText variant="heading" level={2}>
         How points work
-      </Words>
-      {WAYS.map(([amount, way]) => (
+      </AppText>
+      {WAYS_TO_EARN.map(([amount, way]) => (
         <View key={amount} className="flex-row gap-3">
-          <Words look="strong" className="min-w-[2.25rem] text-points">
+          <AppText variant="strong" className="min-w-[2.25rem] text-points">
             {amount}
-          </Words>
-          <Words look="note" className="flex-1 pt-0.5 text-ink">
+          </AppText>
+          <AppText variant="note" className="flex-1 pt-0.5 text-ink">
             {way}
-          </Words>
+          </AppText>
         </View>
       ))}
       <View className="h-px bg-line" />
@@ -41,10 +41,10 @@ export function LevelLadder({ points }: { points: number | null }) {
         <View key={level.id} className="flex-row items-center gap-3">
           <LevelMedal level={level.id} size={36} isReached={points === null || points >= level.from} />
           <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-            <Words className="shrink">{level.name}</Words>
+            <AppText className="shrink">{level.name}</AppText>
             {points !== null && level === levelFor(points) && <Pill tone="points" text="You" />}
           </View>
-          <Words look="note">{`${numberText(level.from)}+`}</Words>
+          <AppText variant="note">{`${numberText(level.from)}+`}</AppText>
         </View>
       ))}
     </Card>

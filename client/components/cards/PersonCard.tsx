@@ -2,9 +2,9 @@ import type { Person } from "@student-deals/shared/contracts/shapes";
 
 import { palette } from "@/config";
 
+import { AppIcon } from "../bases/AppIcon";
+import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
-import { Glyph } from "../bases/Glyph";
-import { Words } from "../bases/Words";
 import { ActionCard } from "./ActionCard";
 
 interface PersonCardProps {
@@ -20,7 +20,7 @@ export function PersonCard({ person: { displayName }, action, busy, onAction }: 
       className="py-1 pl-4"
       action={
         <Button
-          look="bare"
+          variant="text"
           label={action}
           aria-label={`${action} ${displayName}`}
           busy={busy}
@@ -28,10 +28,10 @@ export function PersonCard({ person: { displayName }, action, busy, onAction }: 
         />
       }
     >
-      <Glyph name="person-circle-outline" size={28} color={palette.muted} />
-      <Words look="strong" className="flex-1">
+      <AppIcon name="person-circle-outline" size={28} color={palette.muted} />
+      <AppText variant="strong" className="flex-1">
         {displayName}
-      </Words>
+      </AppText>
     </ActionCard>
   );
 }

@@ -1,10 +1,10 @@
 import type { Point } from "@student-deals/shared/rules/geo";
 import { View } from "react-native";
 
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { distanceText } from "@/utils/distanceText";
 
-import { useIsCramped } from "../bases/useIsCramped";
-import { Words } from "../bases/Words";
+import { AppText } from "../bases/AppText";
 
 interface RestaurantHeadingProps {
   restaurant: Point & { name: string; address?: string };
@@ -13,19 +13,19 @@ interface RestaurantHeadingProps {
 
 export function RestaurantHeading({ restaurant, centre }: RestaurantHeadingProps) {
   const distance = distanceText(centre, restaurant);
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   return (
-    <View className={isCramped ? "grow" : "grow flex-row gap-3"}>
-      <View className={isCramped ? "w-full" : "flex-1"}>
-        <Words look="heading" level={2} className="leading-6">
+    <View className={isCompact ? "grow" : "grow flex-row gap-3"}>
+      <View className={isCompact ? "w-full" : "flex-1"}>
+        <AppText variant="heading" level={2} className="leading-6">
           {restaurant.name}
-        </Words>
-        <Words look="note">{restaurant.address ?? " "}</Words>
+        </AppText>
+        <AppText variant="note">{restaurant.address ?? " "}</AppText>
       </View>
       {distance && (
-        <View className={isCramped ? "flex-row flex-wrap items-baseline gap-x-3" : "items-end"}>
-          <Words look="strong">{distance.miles}</Words>
-          {distance.walk && <Words look="note">{distance.walk}</Words>}
+        <View className={isCompact ? "flex-row flex-wrap items-baseline gap-x-3" : "items-end"}>
+          <AppText variant="strong">{distance.miles}</AppText>
+          {distance.walk && <AppText variant="note">{distance.walk}</AppText>}
         </View>
       )}
     </View>

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { counted } from "@/utils/countText";
+import { pluralize } from "@/utils/countText";
 
 import { Button } from "../bases/Button";
 
@@ -9,9 +9,9 @@ export function HiddenNote({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <Button
-      look="bare"
+      variant="text"
       icon="eye-off-outline"
-      label={`${counted(count, "deal")} hidden. Open Settings`}
+      label={`${pluralize(count, "deal")} hidden. Open Settings`}
       onPress={() => router.push("/settings")}
     />
   );

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { useLeftOut } from "@/hooks/finding/useLeftOut";
-import { openDeal } from "@/hooks/navigation";
+import { openDeal } from "@/services/navigation";
 import { useUnreachable } from "@/stores/connection";
 import { chooseRadius, clearFilters } from "@/stores/filters";
 import { milesText } from "@/utils/distanceText";
@@ -27,7 +27,7 @@ export function NoDealsActions({ filters, centre }: { filters: AreaFilters; cent
       <View className="flex-row flex-wrap gap-2">
         {wider && <Button label="Widen radius" onPress={() => chooseRadius(wider)} className="grow" />}
         <Button
-          look="plain"
+          variant="outline"
           label="Post a deal"
           disabled={isOffline}
           onPress={() => router.navigate("/post")}
@@ -36,14 +36,14 @@ export function NoDealsActions({ filters, centre }: { filters: AreaFilters; cent
       </View>
       {nearest && (
         <Button
-          look="bare"
+          variant="text"
           icon="walk-outline"
           label={`Nearest deal: ${milesText(milesBetween(centre, nearest.restaurant))} away`}
           onPress={() => openDeal(nearest)}
         />
       )}
       {(filters.category ?? filters.q ?? filters.onNow) && (
-        <Button look="bare" icon="close-circle-outline" label="Clear filters" onPress={clearFilters} />
+        <Button variant="text" icon="close-circle-outline" label="Clear filters" onPress={clearFilters} />
       )}
       <HiddenNote count={hiddenCount} />
     </>

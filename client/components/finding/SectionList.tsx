@@ -5,11 +5,11 @@ import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
-import { isUnreachable } from "@/api/failure";
+import { openDealMenu } from "@/actions/marks";
+import { isUnreachable } from "@/api/errors";
 import { useNow } from "@/hooks/device/useNow";
 import { useLiveDeals } from "@/hooks/finding/useLiveDeals";
-import { openDealMenu } from "@/hooks/marks/markActions";
-import { openDeal, openRestaurant } from "@/hooks/navigation";
+import { openDeal, openRestaurant } from "@/services/navigation";
 import { numberText } from "@/utils/countText";
 import type { DealGroup } from "@/utils/visibility";
 
@@ -53,14 +53,14 @@ export function SectionList({ groups, centre, header, ...list }: SectionListProp
   // Being offline has its banner, and a list with no rows its error state.
   const staleBecause = rows && !isUnreachable(list.source.error) && list.source.error;
 
-  function draw(row: Row) {
+  function renderRow(row: Row) {
     if (row.type === "deal")
       return <DealCard deal={row.deal} now={now} onOpen={openDeal} onMenu={openDealMenu} />;
     const { restaurant, dealCount } = row.group;
     if (row.type === "more") {
       return (
         <Button
-          look="plain"
+          variant="outline"
           label={`Show all ${numberText(dealCount)} deals`}
           onPress={() => openRestaurant(restaurant.id, "filtered")}
         />
@@ -89,7 +89,7 @@ export function SectionList({ groups, centre, header, ...list }: SectionListProp
       items={rows}
       keyOf={({ key }) => key}
       getItemType={({ type }) => type}
-      draw={draw}
+      renderRow={renderRow}
       onViewableItemsChanged={({ viewableItems }) => noteFirstShown(viewableItems[0]?.index ?? 0)}
     />
   );

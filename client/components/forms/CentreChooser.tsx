@@ -1,5 +1,5 @@
 import { useSearchNearMe } from "@/hooks/device/useLocate";
-import { searchAround } from "@/stores/whereabouts";
+import { searchAround } from "@/stores/searchLocation";
 
 import { Button } from "../bases/Button";
 import { Callout } from "../bases/Callout";

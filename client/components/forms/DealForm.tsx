@@ -5,7 +5,7 @@ import { revalidateLogic, useForm, useSelector } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
-import { categoryLooks } from "@/config";
+import { categoryStyles } from "@/config";
 import { useNow } from "@/hooks/device/useNow";
 import { useUnreachable } from "@/stores/connection";
 import { type DealFormValues, dealProblems, NO_RESTAURANT, titleOf } from "@/utils/dealForm";
@@ -22,7 +22,7 @@ import { ChosenRestaurant } from "./ChosenRestaurant";
 import { PhotoWell } from "./PhotoWell";
 import { RestaurantFields } from "./RestaurantFields";
 
-const CATEGORY_OPTIONS = DEAL_CATEGORIES.map((value) => ({ value, ...categoryLooks[value] }));
+const CATEGORY_OPTIONS = DEAL_CATEGORIES.map((value) => ({ value, ...categoryStyles[value] }));
 
 interface DealFormProps {
   initial: DealFormValues;
@@ -46,10 +46,10 @@ export function DealForm({
 }: DealFormProps) {
   const isOffline = useUnreachable();
   const now = useNow();
-  const [isUnfolded, setUnfolded] = useState(
+  const [isExpanded, setExpanded] = useState(
     Boolean(initial.description || initial.expiresAt || initial.hours),
   );
-  const [refusals, setRefusals] = useState(0);
+  const [failedSubmits, setFailedSubmits] = useState(0);
   const sending = useMutation({ mutationFn: events.onSubmit });
   const form = useForm({
     defaultValues: initial,
@@ -58,13 +58,13 @@ export function DealForm({
     validators: { onDynamic: ({ value }) => asFormErrors(dealProblems(value, posted)) },
     listeners: { onChange: ({ formApi }) => events.onChange(formApi.state.values) },
     onSubmit: ({ value }) => sending.mutate(value),
-    onSubmitInvalid: () => setRefusals((count) => count + 1),
+    onSubmitInvalid: () => setFailedSubmits((count) => count + 1),
   });
   const title = useSelector(form.store, ({ values }) => titleOf(values));
   const hasProblems = useSelector(form.store, ({ isValid }) => !isValid);
 
   return (
-    <FormColumn refusals={refusals}>
+    <FormColumn failedSubmits={failedSubmits}>
       <form.Field name="photoUri">
         {(field) => (
           <PhotoWell
@@ -128,7 +128,7 @@ export function DealForm({
           />
         )}
       </form.Field>
-      {isUnfolded ? (
+      {isExpanded ? (
         <>
           <form.Field name="description">
             {(field) => (
@@ -164,10 +164,10 @@ export function DealForm({
         </>
       ) : (
         <Button
-          look="bare"
+          variant="text"
           icon="add"
           label="Add description, hours or end date"
-          onPress={() => setUnfolded(true)}
+          onPress={() => setExpanded(true)}
           className="justify-start px-0"
         />
       )}

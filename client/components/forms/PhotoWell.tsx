@@ -7,9 +7,9 @@ import { twMerge } from "tailwind-merge";
 import { palette } from "@/config";
 import { type PhotoSource, pickPhoto } from "@/services/photoPicker";
 
+import { AppIcon } from "../bases/AppIcon";
 import { Button } from "../bases/Button";
 import { Field } from "../bases/Field";
-import { Glyph } from "../bases/Glyph";
 import { DealPhoto } from "../cards/DealPhoto";
 
 const SOURCES = [
@@ -42,7 +42,7 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
         )}
       >
         <View className="min-h-16 grow items-center justify-center">
-          <Glyph name="image-outline" size={48} color={palette.muted} />
+          <AppIcon name="image-outline" size={48} color={palette.muted} />
         </View>
         {uri ? (
           <Image
@@ -56,11 +56,11 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
           posted && <DealPhoto deal={posted} className="absolute inset-0" />
         )}
         <View className="flex-row flex-wrap justify-center gap-2 p-3">
-          {SOURCES.map(({ source, ...look }) => (
+          {SOURCES.map(({ source, ...variant }) => (
             <Button
               key={source}
-              look="plain"
-              {...look}
+              variant="outline"
+              {...variant}
               busy={picking.isPending && picking.variables === source}
               onPress={() => picking.mutate(source)}
             />

@@ -30,7 +30,7 @@ export function PositionPicker({ position, error, onChange, onPlacePin }: Positi
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          look="plain"
+          variant="outline"
           icon="navigate-outline"
           label="I'm at the restaurant"
           busy={locating.isPending}
@@ -38,7 +38,7 @@ export function PositionPicker({ position, error, onChange, onPlacePin }: Positi
           className="grow px-2"
         />
         <Button
-          look="plain"
+          variant="outline"
           icon="location-outline"
           label={position ? "Move the pin" : "Place a pin"}
           onPress={onPlacePin}

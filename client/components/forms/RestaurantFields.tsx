@@ -5,7 +5,7 @@ import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
 import { usePlaces } from "@/hooks/finding/usePlaces";
-import { useCentre } from "@/stores/whereabouts";
+import { useCentre } from "@/stores/searchLocation";
 import { type RestaurantChoice, restaurantProblems } from "@/utils/dealForm";
 import { distanceText } from "@/utils/distanceText";
 
@@ -15,13 +15,13 @@ import { PlaceRows } from "../cards/PlaceRows";
 import { PinPlacer } from "../modals/PinPlacer";
 import { PositionPicker } from "./PositionPicker";
 
-const MOST_SUGGESTIONS = 5;
+const MAX_SUGGESTIONS = 5;
 
 interface RestaurantFieldsProps {
   value: RestaurantChoice;
   showsProblems: boolean;
   addressLabel: string;
-  /** Given a function, so that a slow location fix cannot undo what was typed meanwhile. */
+  /** Takes an updater function, so that a slow location fix cannot undo what was typed meanwhile. */
   onChange: (update: (current: RestaurantChoice) => RestaurantChoice) => void;
   onPickExisting: (place: Place) => void;
 }
@@ -61,7 +61,7 @@ export function RestaurantFields({
       {places.length > 0 && (
         <Card className="-mt-2">
           <PlaceRows
-            places={places.slice(0, MOST_SUGGESTIONS)}
+            places={places.slice(0, MAX_SUGGESTIONS)}
             detailOf={detailOf}
             onPick={(place) => (place.restaurantId ? onPickExisting(place) : setPinStart({ at: place }))}
           />

@@ -37,7 +37,7 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
         onChangeText={setTyped}
         onSubmitEditing={() => setSubmitted(typed)}
       />
-      {error && <Button look="plain" label="Try again" onPress={reload} />}
+      {error && <Button variant="outline" label="Try again" onPress={reload} />}
       {places.length > 0 && (
         <Card>
           <PlaceRows places={places} onPick={onPick} />

@@ -3,15 +3,15 @@ import { router } from "expo-router";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { categoryLooks, palette } from "@/config";
+import { categoryStyles, palette } from "@/config";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { chooseRadius, toggleCategory, useFilters, useRadius } from "@/stores/filters";
-import { useCentreName } from "@/stores/whereabouts";
+import { useCentreName } from "@/stores/searchLocation";
 
+import { AppIcon } from "../bases/AppIcon";
+import { AppText } from "../bases/AppText";
 import { Chip } from "../bases/Chip";
-import { Glyph } from "../bases/Glyph";
-import { Tap } from "../bases/Tap";
-import { useIsCramped } from "../bases/useIsCramped";
-import { Words } from "../bases/Words";
+import { Touchable } from "../bases/Touchable";
 import { RadiusPicker } from "../selectors/RadiusPicker";
 
 // From here the categories fit without "On now", which spares a mouse from scrolling sideways.
@@ -25,7 +25,7 @@ function OnNowChip() {
       label="On now"
       icon="time-outline"
       color={palette.action}
-      isCapped
+      limitScaling
       chosen={onNow}
       onPress={() => useFilters.setState({ onNow: !onNow })}
     />
@@ -36,7 +36,7 @@ export function FilterBar() {
   const categories = useFilters((filters) => filters.categories);
   const near = `Near ${useCentreName()}`;
   const isWide = useWindowDimensions().width >= WIDE_FROM;
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   return (
     <View className="border-b border-line bg-card">
       <View className="w-full max-w-column self-center">
@@ -44,24 +44,24 @@ export function FilterBar() {
           className={twMerge(
             "flex-row items-center gap-1 px-3 pt-0.5",
             isWide && "gap-2",
-            isCramped && "gap-0 px-1",
+            isCompact && "gap-0 px-1",
           )}
         >
-          <Tap
+          <Touchable
             aria-label={`${near}. Change place`}
             onPress={() => router.push("/place")}
             className="mr-auto shrink flex-row items-center gap-0.5"
           >
-            <Words
-              look="label"
-              isCapped
+            <AppText
+              variant="label"
+              limitScaling
               numberOfLines={2}
               className="shrink pl-1 leading-4 web:leading-[1.15]"
             >
               {near}
-            </Words>
-            <Glyph name="chevron-down" size={14} color={palette.muted} />
-          </Tap>
+            </AppText>
+            <AppIcon name="chevron-down" size={14} color={palette.muted} />
+          </Touchable>
           {isWide && <OnNowChip />}
           <RadiusPicker label="Search radius" value={useRadius()} onChange={chooseRadius} />
         </View>
@@ -78,8 +78,8 @@ export function FilterBar() {
             <Chip
               key={category}
               role="checkbox"
-              {...categoryLooks[category]}
-              isCapped
+              {...categoryStyles[category]}
+              limitScaling
               fillsRow={isWide}
               chosen={categories.includes(category)}
               onPress={() => toggleCategory(category)}

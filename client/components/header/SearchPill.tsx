@@ -3,13 +3,13 @@ import { Keyboard, TextInput, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
 import { palette, timing } from "@/config";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { useFilters } from "@/stores/filters";
 import { cleanSearch } from "@/utils/cleanSearch";
 
-import { GlyphButton } from "../bases/Button";
-import { Glyph } from "../bases/Glyph";
-import { useIsCramped } from "../bases/useIsCramped";
-import { MOST_GROWTH } from "../bases/Words";
+import { AppIcon } from "../bases/AppIcon";
+import { MAX_FONT_SCALE } from "../bases/AppText";
+import { IconButton } from "../bases/Button";
 
 export const clearSearch = () => useFilters.setState({ typed: "", search: "" });
 
@@ -20,11 +20,11 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
     () => useFilters.setState((filters) => ({ search: cleanSearch(filters.typed) })),
     timing.typingSettleMs,
   );
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   return (
     <View className="flex-1 flex-row items-center gap-2 rounded-full pl-3 web:outline-2 web:outline-offset-2 web:outline-card web:has-[input:focus]:outline">
       <View className="absolute inset-x-0 inset-y-1 rounded-full bg-card" />
-      {!isCramped && <Glyph name="search-outline" size={18} color={palette.muted} />}
+      {!isCompact && <AppIcon name="search-outline" size={18} color={palette.muted} />}
       <TextInput
         role="searchbox"
         aria-label="Search deals or places"
@@ -35,7 +35,7 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        maxFontSizeMultiplier={MOST_GROWTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={(text) => {
           useFilters.setState({ typed: text });
           onTyping(true);
@@ -48,7 +48,7 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
         }}
         className="z-10 min-h-11 min-w-0 flex-1 text-[1rem] text-ink web:text-ellipsis web:text-capped-base web:outline-none web:focus-visible:shadow-none"
       />
-      {typed !== "" && <GlyphButton icon="close-circle" label="Clear search" onPress={clearSearch} />}
+      {typed !== "" && <IconButton icon="close-circle" label="Clear search" onPress={clearSearch} />}
     </View>
   );
 }

@@ -4,12 +4,12 @@ import { Keyboard, View } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
 import { useFilters } from "@/stores/filters";
-import { searchAround } from "@/stores/whereabouts";
+import { searchAround } from "@/stores/searchLocation";
 
 import { Button } from "../bases/Button";
 import { clearSearch } from "./SearchPill";
 
-const MOST_TOWNS = 3;
+const MAX_TOWNS = 3;
 /** A ZIP code without its town, or a town without its state. */
 const BARE_NAME = /^\d+|^[^,]+/;
 
@@ -20,7 +20,7 @@ export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
   // After Enter, "taco" no longer offers Tacoma, but "ann arbor" still offers its town.
   const isNamedInFull = ({ name }: Place) =>
     nameKey(typed).includes(nameKey(BARE_NAME.exec(name)?.[0] ?? name));
-  const offered = isTyping ? places.slice(0, MOST_TOWNS) : places.slice(0, 1).filter(isNamedInFull);
+  const offered = isTyping ? places.slice(0, MAX_TOWNS) : places.slice(0, 1).filter(isNamedInFull);
   if (offered.length === 0) return null;
   return (
     <View className="border-b border-line bg-card">
@@ -28,10 +28,10 @@ export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
         {offered.map((place) => (
           <Button
             key={`${place.name} ${place.lat}`}
-            look="bare"
+            variant="text"
             icon="location-outline"
             label={`Go to ${place.name}`}
-            isCapped
+            limitScaling
             className="min-h-11 justify-start"
             onPress={() => {
               searchAround(place);

@@ -7,9 +7,9 @@ export function SkipToTabs() {
   if (Platform.OS !== "web") return null;
   return (
     <Button
-      look="plain"
+      variant="outline"
       label="Skip to tabs"
-      isCapped
+      limitScaling
       onPress={() => document.querySelector<HTMLElement>("[role=tab][aria-selected=true]")?.focus()}
       className="-top-20 left-2 z-30 min-h-11 web:fixed web:focus:top-1.5"
     />

@@ -3,7 +3,7 @@ import type { View } from "react-native";
 import { canTakeFocus, tabStopsIn } from "./focus";
 import { rowOf, tabInScreenOrder } from "./listRows";
 
-const MOST_VISITS = 200;
+const MAX_FOCUS_HISTORY = 200;
 
 interface Visit {
   control: HTMLElement;
@@ -28,7 +28,7 @@ function noteVisit({ target }: FocusEvent) {
   if (!(target instanceof HTMLElement)) return;
   // A closing dialog hands the focus back to its opener, even if that now shows another row.
   const earlier = lastKey === "Tab" ? undefined : visits.find(({ control }) => control === target);
-  const others = visits.filter(({ control }) => control !== target).slice(0, MOST_VISITS);
+  const others = visits.filter(({ control }) => control !== target).slice(0, MAX_FOCUS_HISTORY);
   visits = [earlier ?? { control: target, row: rowOf(target)?.dataset.row }, ...others];
 }
 
@@ -38,7 +38,7 @@ function stepBack() {
   (earlier?.control ?? tabStopsIn(document.body)[0])?.focus({ preventScroll: true });
 }
 
-function rescue() {
+function restoreFocus() {
   const [latest] = visits;
   const isDroppedByField = lastKey === "Enter" && document.activeElement === document.body;
   if (isDroppedByField || (latest && !isStillThere(latest))) stepBack();
@@ -64,16 +64,16 @@ export function keepFocus() {
   const listening = new AbortController();
   const options = { capture: true, signal: listening.signal };
   let frame = 0;
-  const rescueSoon = () => {
+  const restoreFocusSoon = () => {
     cancelAnimationFrame(frame);
-    if (isTabbing) frame = requestAnimationFrame(rescue);
+    if (isTabbing) frame = requestAnimationFrame(restoreFocus);
   };
   document.addEventListener("keydown", onKeyDown, options);
   document.addEventListener("pointerdown", () => (isTabbing = false), options);
   document.addEventListener("focusin", noteVisit, options);
-  document.addEventListener("focusout", rescueSoon, options);
+  document.addEventListener("focusout", restoreFocusSoon, options);
   // Browsers differ on whether a control that goes away sends any event.
-  const changes = new MutationObserver(rescueSoon);
+  const changes = new MutationObserver(restoreFocusSoon);
   changes.observe(document.body, {
     subtree: true,
     childList: true,

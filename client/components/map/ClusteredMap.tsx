@@ -13,8 +13,8 @@ interface ClusteredMapProps extends Omit<CanvasProps, "markers"> {
 }
 
 /**
- * Draws its markers in the background, giving way to the student's next touch. It reads no store or query:
- * if one changed meanwhile, React would start again and no longer give way.
+ * Renders markers at low priority, so that touches stay responsive. It must read no store or query:
+ * a change in one during that render makes React redo it synchronously.
  */
 export function ClusteredMap({ points, camera, ...canvas }: ClusteredMapProps) {
   const { size } = canvas;

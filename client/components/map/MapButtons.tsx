@@ -2,13 +2,13 @@ import { ActivityIndicator, View } from "react-native";
 
 import { palette, shadows } from "@/config";
 
-import { Button, GlyphButton } from "../bases/Button";
+import { Button, IconButton } from "../bases/Button";
 
 export function ZoomButtons({ onZoom }: { onZoom: (steps: 1 | -1) => void }) {
   return (
     <View className="rounded-full bg-card" style={shadows.raised}>
-      <GlyphButton icon="add" label="Zoom in" color={palette.ink} onPress={() => onZoom(1)} />
-      <GlyphButton icon="remove" label="Zoom out" color={palette.ink} onPress={() => onZoom(-1)} />
+      <IconButton icon="add" label="Zoom in" color={palette.ink} onPress={() => onZoom(1)} />
+      <IconButton icon="remove" label="Zoom out" color={palette.ink} onPress={() => onZoom(-1)} />
     </View>
   );
 }
@@ -16,10 +16,10 @@ export function ZoomButtons({ onZoom }: { onZoom: (steps: 1 | -1) => void }) {
 export function NearMeButton({ busy, onPress }: { busy: boolean; onPress: () => void }) {
   return (
     <Button
-      look="plain"
+      variant="outline"
       icon="navigate-outline"
       label="Near me"
-      isCapped
+      limitScaling
       busy={busy}
       onPress={onPress}
       className="min-h-11 rounded-full"
@@ -33,7 +33,7 @@ export function SearchAreaButton({ onPress }: { onPress: () => void }) {
     <Button
       icon="search-outline"
       label="Search this area"
-      isCapped
+      limitScaling
       onPress={onPress}
       className="min-h-11 rounded-full"
       style={shadows.raised}
@@ -44,7 +44,7 @@ export function SearchAreaButton({ onPress }: { onPress: () => void }) {
 export function LoadingDisc() {
   return (
     <View className="rounded-full bg-card p-2" style={shadows.raised}>
-      <ActivityIndicator accessibilityLabel="Loading deals" color={palette.band} />
+      <ActivityIndicator accessibilityLabel="Loading deals" color={palette.brand} />
     </View>
   );
 }

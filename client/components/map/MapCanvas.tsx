@@ -44,24 +44,24 @@ const cameraOf = ({ latitude, longitude, longitudeDelta }: Region, size: Size): 
   zoom: zoomShowing(longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360, size.width),
 });
 
-interface StillMarkerProps extends MapMarkerProps {
+interface StaticMarkerProps extends MapMarkerProps {
   /** Changes when the children look different. */
-  look: string;
+  variant: string;
   children: ReactNode;
 }
 
 /** Tracking a custom view redraws it every frame, so it is on only until the present look is drawn. */
-function StillMarker({ look, children, ...props }: StillMarkerProps) {
+function StaticMarker({ variant, children, ...props }: StaticMarkerProps) {
   const marker = useRef<MapMarker>(null);
   const [drawnLook, setDrawnLook] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnLook(look), DRAWN_AFTER_MS);
+    const timer = setTimeout(() => setDrawnLook(variant), DRAWN_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [look]);
+  }, [variant]);
   // Android's tracking notices only changes of layout, so a new colour or figure must be asked for.
-  useEffect(() => marker.current?.redraw(), [look, drawnLook]);
+  useEffect(() => marker.current?.redraw(), [variant, drawnLook]);
   return (
-    <Marker ref={marker} {...props} tracksViewChanges={drawnLook !== look}>
+    <Marker ref={marker} {...props} tracksViewChanges={drawnLook !== variant}>
       {/* Android sizes the picture by the first native child, so that must hold all of it. */}
       <View
         collapsable={false}
@@ -103,28 +103,28 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
         <Circle
           center={coordinateOf(search.centre)}
           radius={search.radius * METRES_PER_MILE}
-          strokeColor={palette.band}
+          strokeColor={palette.brand}
           strokeWidth={1.5}
           fillColor="transparent"
         />
       )}
       {search && (
-        <StillMarker
-          look={String(search.isDevice)}
+        <StaticMarker
+          variant={String(search.isDevice)}
           coordinate={coordinateOf(search.centre)}
           anchor={{ x: 0.5, y: 0.5 }}
           accessibilityLabel="Search centre"
         >
           <CentreDot isDevice={search.isDevice} />
-        </StillMarker>
+        </StaticMarker>
       )}
       {markers.map((marker) => {
         const face = faceOf(marker, marker.key === selectedKey);
         const nameHeight = marker.showsName ? NAME_SIZE.height : 0;
         return (
-          <StillMarker
+          <StaticMarker
             key={marker.key}
-            look={JSON.stringify(face)}
+            variant={JSON.stringify(face)}
             coordinate={coordinateOf(marker)}
             // Google's map reads `anchor` and Apple's reads `centerOffset`.
             anchor={{ x: 0.5, y: MARKER_POINTS / 2 / (MARKER_POINTS + nameHeight) }}
@@ -136,7 +136,7 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
             onPress={() => events.onMarkerPress?.(marker)}
           >
             <MarkerFace {...face} />
-          </StillMarker>
+          </StaticMarker>
         );
       })}
     </MapView>

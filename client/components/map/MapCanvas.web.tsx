@@ -1,5 +1,5 @@
-import { loadedLater } from "../bases/loadedLater";
+import { lazyChunk } from "../bases/lazyChunk";
 
-export const leaflet = loadedLater(() => import("./leaflet/LeafletCanvas"));
+export const leaflet = lazyChunk(() => import("./leaflet/LeafletCanvas"));
 
 export const MapCanvas = leaflet.component(({ LeafletCanvas }) => LeafletCanvas);

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { Size } from "@/utils/camera";
 
-/** Measures the room for a map. While another screen covers it there is none, and the last size stands. */
+/** Measures the space for a map. A covered screen measures zero, so it keeps the last real size. */
 export function MapFrame({ children }: { children: (size: Size) => ReactNode }) {
   const [size, setSize] = useState<Size>();
   return (

@@ -1,16 +1,16 @@
 import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
-import { categoryLooks, palette, shadows } from "@/config";
+import { categoryStyles, palette, shadows } from "@/config";
 import { type MapMarker, MARKER_POINTS, NAME_SIZE } from "@/utils/clusters";
-import { counted, shortCount } from "@/utils/countText";
+import { pluralize, shortCount } from "@/utils/countText";
 
-import { Glyph } from "../bases/Glyph";
+import { AppIcon } from "../bases/AppIcon";
 
 export const markerLabel = ({ pin, count }: MapMarker) =>
   pin
-    ? `${pin.name}, ${categoryLooks[pin.category].label}, ${counted(count, "deal")}`
-    : `Cluster of ${counted(count, "deal")}`;
+    ? `${pin.name}, ${categoryStyles[pin.category].label}, ${pluralize(count, "deal")}`
+    : `Cluster of ${pluralize(count, "deal")}`;
 
 /** All that decides how a marker looks, so that it is drawn again only when this changes. */
 export const faceOf = ({ pin, count, showsName }: MapMarker, isSelected: boolean) => ({
@@ -32,7 +32,7 @@ export const MarkerFace = memo(function MarkerFace({
   name,
   isSelected,
 }: ReturnType<typeof faceOf>) {
-  const look = category && categoryLooks[category];
+  const variant = category && categoryStyles[category];
   const figure = (color: string, fontSize: number) => (
     <Text allowFontScaling={false} style={[styles.figure, { color, fontSize }]}>
       {shortCount(count)}
@@ -41,16 +41,16 @@ export const MarkerFace = memo(function MarkerFace({
   return (
     <View style={styles.marker}>
       <View style={[styles.target, isSelected && styles.selected]}>
-        {look ? (
-          <View style={disc(34, look.color)}>
-            <Glyph name={look.icon} size={18} color={palette.card} />
+        {variant ? (
+          <View style={disc(34, variant.color)}>
+            <AppIcon name={variant.icon} size={18} color={palette.card} />
           </View>
         ) : (
-          <View style={disc(count < 10 ? 34 : count < 100 ? 38 : 42, palette.band)}>
+          <View style={disc(count < 10 ? 34 : count < 100 ? 38 : 42, palette.brand)}>
             {figure(palette.card, 14)}
           </View>
         )}
-        {look && count > 1 && <View style={styles.count}>{figure(palette.ink, 12)}</View>}
+        {variant && count > 1 && <View style={styles.count}>{figure(palette.ink, 12)}</View>}
       </View>
       {name !== undefined && (
         <Text allowFontScaling={false} numberOfLines={1} style={styles.name}>

@@ -3,10 +3,10 @@ import type { Point, Radius } from "@student-deals/shared/rules/geo";
 import type { Camera, Size } from "@/utils/camera";
 import type { MapMarker } from "@/utils/clusters";
 
-/** All that the phone's map and the web's must do. They only draw; everything else is shared. */
+/** The props of both the native map and the web map. They only draw; the logic is shared. */
 export interface CanvasProps {
   size: Size;
-  /** The map goes here when this changes. It owns its camera otherwise, so a report never loops back into a move. */
+  /** The map goes here when this changes. Otherwise the map controls its own camera, so `onSettle` never causes a move. */
   destination: Camera;
   markers: MapMarker[];
   selectedKey?: string;

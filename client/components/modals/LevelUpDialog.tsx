@@ -6,9 +6,9 @@ import { celebrate, useOverlays } from "@/stores/overlays";
 import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../badges/LevelMedal";
+import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
 import { Dialog } from "../bases/Dialog";
-import { Words } from "../bases/Words";
 
 function Celebration({ level }: { level: Level }) {
   const [scale] = useState(() => new Animated.Value(1));
@@ -30,14 +30,14 @@ function Celebration({ level }: { level: Level }) {
         <Animated.View style={{ transform: [{ scale }] }}>
           <LevelMedal level={level.id} size={112} />
         </Animated.View>
-        <Words look="title" level={2} className="mt-2 text-center text-points">
+        <AppText variant="title" level={2} className="mt-2 text-center text-points">
           {title}
-        </Words>
-        <Words className="text-center text-muted">
+        </AppText>
+        <AppText className="text-center text-muted">
           {next
             ? `Next up: ${next.name}, at ${numberText(next.from)} points.`
             : "That's the top. Campus eats better because of you."}
-        </Words>
+        </AppText>
       </View>
       <Button label="Keep scouting" onPress={() => celebrate(null)} />
     </Dialog>

@@ -3,15 +3,15 @@ import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette } from "@/config";
-import { useLandmarks } from "@/hooks/finding/useLandmarks";
 import { useMovingCamera } from "@/hooks/finding/useMovingCamera";
+import { useNearbyPins } from "@/hooks/finding/useNearbyPins";
 import { useAppSettings } from "@/hooks/useAppSettings";
-import { useWhereabouts } from "@/stores/whereabouts";
+import { useSearchLocation } from "@/stores/searchLocation";
 import type { Camera } from "@/utils/camera";
 
+import { AppIcon } from "../bases/AppIcon";
+import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
-import { Glyph } from "../bases/Glyph";
-import { Words } from "../bases/Words";
 import type { CanvasProps } from "../map/canvasProps";
 import { ZoomButtons } from "../map/MapButtons";
 import { MapCanvas } from "../map/MapCanvas";
@@ -21,8 +21,8 @@ const STREET_ZOOM = 16;
 const WHOLE_COUNTRY: Camera = { lat: 39, lng: -98, zoom: 3 };
 const PIN_POINTS = 48;
 
-function MapWithLandmarks({ camera, ...canvas }: Omit<CanvasProps, "markers"> & { camera: Camera }) {
-  return <MapCanvas {...canvas} markers={useLandmarks(camera, canvas.size)} />;
+function MapWithNearbyPins({ camera, ...canvas }: Omit<CanvasProps, "markers"> & { camera: Camera }) {
+  return <MapCanvas {...canvas} markers={useNearbyPins(camera, canvas.size)} />;
 }
 
 interface PinPlacerProps {
@@ -33,28 +33,28 @@ interface PinPlacerProps {
 
 /** The pin stays in the middle and the map moves under it. */
 export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
-  const { camera, destination, moveTo, heading, zoomBy, follow, settle } = useMovingCamera(() =>
+  const { camera, destination, moveTo, target, zoomBy, follow, settle } = useMovingCamera(() =>
     start ? { lat: start.lat, lng: start.lng, zoom: STREET_ZOOM } : WHOLE_COUNTRY,
   );
   const { top, bottom } = useSafeAreaInsets();
   const tileUrl = useAppSettings().data?.mapTileUrl;
-  const { place, device } = useWhereabouts();
+  const { place, device } = useSearchLocation();
   const centre = place ?? device;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Place the pin" onRequestClose={onCancel}>
-      <View className="bg-band" style={{ paddingTop: top }}>
-        <Words look="strong" level={2} className="p-4 text-center text-card">
+      <View className="bg-brand" style={{ paddingTop: top }}>
+        <AppText variant="strong" level={2} className="p-4 text-center text-card">
           Move the map until the pin is on the restaurant
-        </Words>
+        </AppText>
       </View>
       <MapFrame>
         {(size) => (
           <>
-            <MapWithLandmarks
+            <MapWithNearbyPins
               camera={camera}
               size={size}
               destination={destination}
-              onMarkerPress={({ lat, lng }) => moveTo({ ...heading(), lat, lng })}
+              onMarkerPress={({ lat, lng }) => moveTo({ ...target(), lat, lng })}
               search={centre ? { centre, radius: "all", isDevice: !place } : undefined}
               tileUrl={tileUrl}
               onMove={follow}
@@ -65,7 +65,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
               className="absolute inset-0 items-center justify-center"
               style={{ paddingBottom: PIN_POINTS }}
             >
-              <Glyph name="location-sharp" size={PIN_POINTS} color={palette.accent} />
+              <AppIcon name="location-sharp" size={PIN_POINTS} color={palette.accent} />
             </View>
             <View className="absolute bottom-4 right-4">
               <ZoomButtons onZoom={zoomBy} />
@@ -74,10 +74,10 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
         )}
       </MapFrame>
       <View className="flex-row justify-center gap-2 bg-card p-4" style={{ paddingBottom: 16 + bottom }}>
-        <Button look="plain" label="Cancel" onPress={onCancel} />
+        <Button variant="outline" label="Cancel" onPress={onCancel} />
         <Button
           label="Use this spot"
-          onPress={() => onPlace({ lat: heading().lat, lng: heading().lng })}
+          onPress={() => onPlace({ lat: target().lat, lng: target().lng })}
           className="max-w-sm flex-1"
         />
       </View>

@@ -3,11 +3,11 @@ import { useEffect } from "react";
 
 import { useOverlays } from "@/stores/overlays";
 
+import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
 import { Dialog } from "../bases/Dialog";
-import { Words } from "../bases/Words";
 
-function dismissLeftBehind() {
+function dismissOnNavigation() {
   const { question } = useOverlays.getState();
   if (!question?.outlivesScreen) question?.reply(null);
 }
@@ -16,19 +16,19 @@ function dismissLeftBehind() {
 export function QuestionDialog() {
   const question = useOverlays((overlays) => overlays.question);
   const pathname = usePathname();
-  useEffect(dismissLeftBehind, [pathname]);
+  useEffect(dismissOnNavigation, [pathname]);
   if (!question) return null;
   const { title, message, choices, dismissLabel = "Cancel", reply } = question;
   return (
     <Dialog label={title} onDismiss={() => reply(null)}>
-      <Words look="banner" level={2}>
+      <AppText variant="banner" level={2}>
         {title}
-      </Words>
-      <Words className="mb-2 text-muted">{message}</Words>
-      {choices.map(({ answer, label, look }) => (
-        <Button key={answer} label={label} look={look ?? "plain"} onPress={() => reply(answer)} />
+      </AppText>
+      <AppText className="mb-2 text-muted">{message}</AppText>
+      {choices.map(({ answer, label, variant }) => (
+        <Button key={answer} label={label} variant={variant ?? "outline"} onPress={() => reply(answer)} />
       ))}
-      <Button look="bare" label={dismissLabel} onPress={() => reply(null)} />
+      <Button variant="text" label={dismissLabel} onPress={() => reply(null)} />
     </Dialog>
   );
 }

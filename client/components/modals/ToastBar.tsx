@@ -6,8 +6,8 @@ import { twMerge } from "tailwind-merge";
 import { shadows } from "@/config";
 import { showToast, useOverlays } from "@/stores/overlays";
 
-import { Tap } from "../bases/Tap";
-import { Words } from "../bases/Words";
+import { AppText } from "../bases/AppText";
+import { Touchable } from "../bases/Touchable";
 import { lendFocus } from "../keyboard/keepFocus";
 
 const SHOWN_MS = { brief: 4000, toActOn: 8000 };
@@ -53,17 +53,17 @@ export function ToastBar() {
           style={shadows.raised}
         >
           {toast.award ? (
-            <Words look="title" isCapped className="text-card">{`+${toast.award}`}</Words>
+            <AppText variant="title" limitScaling className="text-card">{`+${toast.award}`}</AppText>
           ) : null}
-          <Words look="label" isCapped className="shrink py-3 text-card">
+          <AppText variant="label" limitScaling className="shrink py-3 text-card">
             {toast.message}
-          </Words>
+          </AppText>
           {toast.undo && (
-            <Tap ref={undoButton} onPress={toast.undo} className="items-center">
-              <Words look="strong" isCapped className="text-card underline">
+            <Touchable ref={undoButton} onPress={toast.undo} className="items-center">
+              <AppText variant="strong" limitScaling className="text-card underline">
                 Undo
-              </Words>
-            </Tap>
+              </AppText>
+            </Touchable>
           )}
         </View>
       )}

@@ -5,29 +5,29 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 
-import { persistOptions } from "@/hooks/cache/offlineCache";
-import { queryClient } from "@/hooks/cache/queryClient";
-import { useUpkeep } from "@/hooks/useUpkeep";
-import { loadStoredStores } from "@/stores/loadStoredStores";
+import { persistOptions } from "@/data/offlineCache";
+import { queryClient } from "@/data/queryClient";
+import { useBackgroundSync } from "@/hooks/useBackgroundSync";
+import { loadPersistedStores } from "@/stores/loadPersistedStores";
 
-import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
+import { DeferredMount } from "../bases/DeferredMount";
+import { EmptyView } from "../bases/EmptyView";
 import { GestureRoot } from "../bases/GestureRoot";
-import { Unhurried } from "../bases/Unhurried";
 import { keepFocus } from "../keyboard/keepFocus";
 import { LevelUpDialog } from "../modals/LevelUpDialog";
 import { QuestionDialog } from "../modals/QuestionDialog";
 import { ToastBar } from "../modals/ToastBar";
-import { loadScreensAhead } from "./laterScreen";
+import { preloadScreens } from "./lazyScreen";
 
 void SplashScreen.preventAutoHideAsync();
-loadScreensAhead();
+preloadScreens();
 
 // On the web a covered screen would lose its layout, and a list its place with it. It hides itself instead.
 const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 function RunningApp() {
-  useUpkeep();
+  useBackgroundSync();
   useEffect(() => keepFocus(), []);
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
@@ -45,11 +45,11 @@ function RunningApp() {
 function WhenRestored() {
   const isRestoringCache = useIsRestoring();
   const [areStoresLoaded, setStoresLoaded] = useState(false);
-  useEffect(() => void loadStoredStores().then(() => setStoresLoaded(true)), []);
+  useEffect(() => void loadPersistedStores().then(() => setStoresLoaded(true)), []);
   return areStoresLoaded && !isRestoringCache ? (
-    <Unhurried>
+    <DeferredMount>
       <RunningApp />
-    </Unhurried>
+    </DeferredMount>
   ) : null;
 }
 
@@ -66,13 +66,13 @@ export function AppRoot() {
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <View className="flex-1 justify-center bg-page">
-      <Blank
+      <EmptyView
         icon="construct-outline"
         title="Something went wrong"
         message="Your saved deals and your draft are safe."
       >
         <Button label="Try again" onPress={retry} />
-      </Blank>
+      </EmptyView>
     </View>
   );
 }

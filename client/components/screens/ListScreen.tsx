@@ -11,12 +11,12 @@ import { useSections } from "@/hooks/finding/useSections";
 import { useViewer } from "@/stores/account";
 import { useFilters } from "@/stores/filters";
 
-import { Blank } from "../bases/Blank";
-import { GlyphButton } from "../bases/Button";
+import { IconButton } from "../bases/Button";
 import { ChipChoice } from "../bases/Chip";
+import { EmptyView } from "../bases/EmptyView";
 import { NoDealsActions, noDealsText } from "../finding/NoDeals";
 import { SectionList } from "../finding/SectionList";
-import { FinderPage } from "../header/FinderPage";
+import { FinderPage } from "../layout/FinderPage";
 
 const ORDERS: { value: SectionOrder; label: string; color: string }[] = [
   { value: "newest", label: "Newest first", color: palette.ink },
@@ -24,11 +24,11 @@ const ORDERS: { value: SectionOrder; label: string; color: string }[] = [
 ];
 
 /** Behind another screen the rows stay as they were, and they catch up when the student returns. */
-const HeldWhileAway = memo(
-  function HeldWhileAway(props: { isAway: boolean; children: ReactNode }) {
+const FrozenWhenUnfocused = memo(
+  function FrozenWhenUnfocused(props: { isUnfocused: boolean; children: ReactNode }) {
     return props.children;
   },
-  (_before, { isAway }) => isAway,
+  (_before, { isUnfocused }) => isUnfocused,
 );
 
 function DealList({ centre }: { centre: Point }) {
@@ -53,17 +53,17 @@ function DealList({ centre }: { centre: Point }) {
               onChange={(chosen) => useFilters.setState({ order: chosen })}
             />
           </View>
-          <GlyphButton icon="refresh-outline" label="Refresh" onPress={source.reload} />
+          <IconButton icon="refresh-outline" label="Refresh" onPress={source.reload} />
         </View>
       }
       empty={
-        <Blank icon="search-outline" title={noDealsText(filters)}>
+        <EmptyView icon="search-outline" title={noDealsText(filters)}>
           <NoDealsActions filters={filters} centre={centre} />
-        </Blank>
+        </EmptyView>
       }
     />
   );
-  return <HeldWhileAway isAway={!isFocused}>{list}</HeldWhileAway>;
+  return <FrozenWhenUnfocused isUnfocused={!isFocused}>{list}</FrozenWhenUnfocused>;
 }
 
 export const ListScreen = () => (

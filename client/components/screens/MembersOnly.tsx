@@ -2,11 +2,11 @@ import type { User } from "@student-deals/shared/contracts/shapes";
 import { usePathname } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 
-import { goSignIn } from "@/hooks/account/useSignIn";
+import { goSignIn } from "@/actions/account";
 import { useViewer } from "@/stores/account";
 
-import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
+import { EmptyView } from "../bases/EmptyView";
 
 interface MembersOnlyProps {
   /** Completes "Sign in to…". */
@@ -25,8 +25,8 @@ export function MembersOnly({
   const here = usePathname();
   if (user) return <Fragment key={user.id}>{children(user)}</Fragment>;
   return (
-    <Blank icon="person-outline" title={`Sign in to ${to}`} message={message}>
+    <EmptyView icon="person-outline" title={`Sign in to ${to}`} message={message}>
       <Button label="Sign in" onPress={() => goSignIn(here)} />
-    </Blank>
+    </EmptyView>
   );
 }

@@ -1,19 +1,19 @@
-import { returnTo } from "@/hooks/navigation";
+import { returnTo } from "@/services/navigation";
 
-import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
-import { Page } from "../header/Page";
+import { EmptyView } from "../bases/EmptyView";
+import { Page } from "../layout/Page";
 
 export function NotFoundScreen() {
   return (
     <Page title="Not found">
-      <Blank
+      <EmptyView
         icon="help-outline"
         title="There's no page here"
         message="The link may be mistyped or cut short."
       >
         <Button label="See deals nearby" onPress={() => returnTo("/")} />
-      </Blank>
+      </EmptyView>
     </Page>
   );
 }

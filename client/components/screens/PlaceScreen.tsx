@@ -1,15 +1,15 @@
-import { goBack } from "@/hooks/navigation";
+import { goBack } from "@/services/navigation";
 
-import { Column } from "../bases/Column";
+import { ScrollColumn } from "../bases/ScrollColumn";
 import { CentreChooser } from "../forms/CentreChooser";
-import { Page } from "../header/Page";
+import { Page } from "../layout/Page";
 
 export function PlaceScreen() {
   return (
     <Page title="Search near" isWhite>
-      <Column>
+      <ScrollColumn>
         <CentreChooser onChosen={goBack} />
-      </Column>
+      </ScrollColumn>
     </Page>
   );
 }

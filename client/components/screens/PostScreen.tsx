@@ -2,18 +2,19 @@ import type { User } from "@student-deals/shared/contracts/shapes";
 import { POINTS } from "@student-deals/shared/rules/points";
 import { useMemo, useState } from "react";
 
-import { postDeal, useDraftValues } from "@/hooks/deals/usePostDeal";
+import { postDeal } from "@/actions/postDeal";
+import { useDraftValues } from "@/hooks/deals/useDraftValues";
 import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
-import { openDeal } from "@/hooks/navigation";
+import { openDeal } from "@/services/navigation";
 import { keepDraftPhoto } from "@/services/photoFiles";
 import { discardDraft, keepDraft, updateDraft, useDraft } from "@/stores/draft";
 import { confirmFirst } from "@/stores/overlays";
 import { NO_RESTAURANT, type RestaurantChoice } from "@/utils/dealForm";
 
-import { Blank, Waiting } from "../bases/Blank";
 import { Button } from "../bases/Button";
+import { EmptyView, LoadingView } from "../bases/EmptyView";
 import { DealForm } from "../forms/DealForm";
-import { Page } from "../header/Page";
+import { Page } from "../layout/Page";
 import { MembersOnly } from "./MembersOnly";
 
 interface DraftFormProps {
@@ -28,7 +29,7 @@ function DraftForm({
 }: DraftFormProps & { ownRestaurant?: RestaurantChoice }) {
   const values = useDraftValues();
   const hasDraft = useDraft(({ draft }) => draft !== null);
-  if (!values) return <Waiting />;
+  if (!values) return <LoadingView />;
 
   async function discard() {
     if (!(await confirmFirst("Discard this draft?", "Its photo and text will be lost.", "Discard"))) return;
@@ -51,7 +52,7 @@ function DraftForm({
         onFinished();
       }}
     >
-      {hasDraft && <Button look="bare" label="Discard draft" onPress={discard} />}
+      {hasDraft && <Button variant="text" label="Discard draft" onPress={discard} />}
     </DealForm>
   );
 }
@@ -63,7 +64,7 @@ function OwnerForm({ restaurantId, ...form }: DraftFormProps & { restaurantId: s
     () => (name ? { ...NO_RESTAURANT, id: restaurantId, name } : undefined),
     [restaurantId, name],
   );
-  return own ? <DraftForm {...form} ownRestaurant={own} /> : <Waiting error={error} onRetry={reload} />;
+  return own ? <DraftForm {...form} ownRestaurant={own} /> : <LoadingView error={error} onRetry={reload} />;
 }
 
 function Posting({ user }: { user: User }) {
@@ -71,7 +72,7 @@ function Posting({ user }: { user: User }) {
   const form = { user, onFinished: () => setFinished(finished + 1) };
   if (user.suspended)
     return (
-      <Blank
+      <EmptyView
         icon="ban-outline"
         title="Your account is suspended"
         message="You can browse and save deals, but not post or vote."

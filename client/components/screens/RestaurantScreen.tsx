@@ -3,11 +3,11 @@ import { useMemo } from "react";
 
 import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { useDealFilters } from "@/hooks/finding/useSearchFilters";
-import { useCentre } from "@/stores/whereabouts";
+import { useCentre } from "@/stores/searchLocation";
 
-import { Blank } from "../bases/Blank";
+import { EmptyView } from "../bases/EmptyView";
 import { SectionList } from "../finding/SectionList";
-import { Page } from "../header/Page";
+import { Page } from "../layout/Page";
 
 export function RestaurantScreen() {
   const { id, filtered } = useLocalSearchParams<{ id: string; filtered?: string }>();
@@ -24,7 +24,7 @@ export function RestaurantScreen() {
         centre={useCentre()}
         source={source}
         empty={
-          <Blank
+          <EmptyView
             icon="storefront-outline"
             title={`No deals at ${restaurant?.name ?? "this restaurant"} right now`}
           />

@@ -1,15 +1,15 @@
 import { openURL } from "expo-linking";
 import { router, useLocalSearchParams } from "expo-router";
 
-import { isRefusal } from "@/api/failure";
+import { isClientError } from "@/api/errors";
 import { APP_SCHEME } from "@/config";
 import { useLeaveWhen, useSpendLink } from "@/hooks/account/useSignIn";
 import { isPhoneBrowser } from "@/services/browser";
 
-import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
 import { FailureNote } from "../bases/Callout";
-import { Page } from "../header/Page";
+import { EmptyView } from "../bases/EmptyView";
+import { Page } from "../layout/Page";
 
 /** Only a tap spends the link, so a mail scanner that opens this page uses nothing up. */
 export function SignInLinkScreen() {
@@ -18,13 +18,13 @@ export function SignInLinkScreen() {
   useLeaveWhen(spending.isSuccess);
   return (
     <Page title="Sign in" isWhite>
-      <Blank
+      <EmptyView
         icon="key-outline"
         title="One more tap"
         message="Your link works once, so use it where you want to be signed in."
       >
         <FailureNote error={spending.error} />
-        {isRefusal(spending.error) ? (
+        {isClientError(spending.error) ? (
           <Button label="Get a new link" onPress={() => router.replace("/sign-in")} />
         ) : (
           <>
@@ -35,14 +35,14 @@ export function SignInLinkScreen() {
             />
             {isPhoneBrowser() && (
               <Button
-                look="plain"
+                variant="outline"
                 label="Open in the app instead"
                 onPress={() => openURL(`${APP_SCHEME}://sign-in/link?token=${encodeURIComponent(token)}`)}
               />
             )}
           </>
         )}
-      </Blank>
+      </EmptyView>
     </Page>
   );
 }

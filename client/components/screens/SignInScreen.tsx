@@ -13,16 +13,16 @@ import { showFailure } from "@/stores/overlays";
 import { asFormErrors, firstProblem, problemWith } from "@/utils/problems";
 import { BLANK_SIGN_IN, signUpOf, signUpProblems } from "@/utils/signInForm";
 
-import { Blank } from "../bases/Blank";
+import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
 import { FailureNote } from "../bases/Callout";
 import { ChipChoice } from "../bases/Chip";
-import { Column } from "../bases/Column";
+import { EmptyView } from "../bases/EmptyView";
 import { Field, TextField } from "../bases/Field";
-import { Words } from "../bases/Words";
+import { ScrollColumn } from "../bases/ScrollColumn";
 import { GoogleButton } from "../buttons/GoogleButton";
 import { RestaurantFields } from "../forms/RestaurantFields";
-import { Page } from "../header/Page";
+import { Page } from "../layout/Page";
 
 const ROLES = [
   { value: "student", label: "Student", icon: "school-outline" },
@@ -68,23 +68,23 @@ export function SignInScreen() {
     const minutes = SIGN_IN_LINK.lifetimeMs / MINUTE_MS;
     return (
       <Page title="Sign in" isWhite>
-        <Blank
+        <EmptyView
           icon="mail-unread-outline"
           title="Check your email"
           message={`We sent a link to ${link.variables.email}. It works once, for ${minutes} minutes.`}
         >
-          <Button look="plain" label="Send again or change address" onPress={link.reset} />
-        </Blank>
+          <Button variant="outline" label="Send again or change address" onPress={link.reset} />
+        </EmptyView>
       </Page>
     );
   }
 
   return (
     <Page title="Sign in" isWhite>
-      <Column className="max-w-md">
-        <Words className="text-muted">
+      <ScrollColumn className="max-w-md">
+        <AppText className="text-muted">
           No password needed. New here? Signing in makes your free account.
-        </Words>
+        </AppText>
         <form.Field name="role">
           {(field) => (
             <Field label="New account type">
@@ -159,7 +159,7 @@ export function SignInScreen() {
             onFailure={showFailure}
           />
         ) : null}
-      </Column>
+      </ScrollColumn>
     </Page>
   );
 }

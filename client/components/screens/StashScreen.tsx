@@ -1,20 +1,20 @@
 import { router } from "expo-router";
 
-import { goSignIn } from "@/hooks/account/useSignIn";
+import { goSignIn } from "@/actions/account";
+import { openDealMenu } from "@/actions/marks";
 import { useOnRefocus } from "@/hooks/device/useForeground";
 import { useNow } from "@/hooks/device/useNow";
-import { openDealMenu } from "@/hooks/marks/markActions";
 import { useSavedDeals, useStashSync } from "@/hooks/marks/useStashSync";
-import { openDeal } from "@/hooks/navigation";
+import { openDeal } from "@/services/navigation";
 import { useViewer } from "@/stores/account";
-import { useCentre } from "@/stores/whereabouts";
+import { useCentre } from "@/stores/searchLocation";
 
-import { Blank } from "../bases/Blank";
 import { Button } from "../bases/Button";
+import { EmptyView } from "../bases/EmptyView";
 import { LongList } from "../bases/LongList";
 import { DealCard } from "../cards/DealCard";
 import { HiddenNote } from "../finding/HiddenNote";
-import { Page } from "../header/Page";
+import { Page } from "../layout/Page";
 
 export function StashScreen() {
   const isGuest = useViewer() === null;
@@ -31,7 +31,7 @@ export function StashScreen() {
       <LongList
         items={isUnknown ? undefined : deals}
         keyOf={({ id }) => id}
-        draw={(deal) => (
+        renderRow={(deal) => (
           <DealCard deal={deal} now={now} centre={centre} onOpen={openDeal} onMenu={openDealMenu} />
         )}
         source={{ error, reload: refetch }}
@@ -39,19 +39,19 @@ export function StashScreen() {
           <>
             {hiddenNote}
             {isGuest && (
-              <Button look="bare" label="Sign in to sync your Stash" onPress={() => goSignIn("/stash")} />
+              <Button variant="text" label="Sign in to sync your Stash" onPress={() => goSignIn("/stash")} />
             )}
           </>
         }
         empty={
-          <Blank
+          <EmptyView
             icon="bookmark-outline"
             title="Nothing in your Stash"
             message="Tap Save on a deal to keep it here."
           >
             <Button label="Find deals" onPress={() => router.navigate("/")} />
             {hiddenNote}
-          </Blank>
+          </EmptyView>
         }
       />
     </Page>

@@ -5,7 +5,7 @@ import { openApp, press, settle, type, unlabelledControls } from "@/testing/app"
 import { requestsTo } from "@/testing/phone/network";
 
 const location = jest.mocked(Location);
-const fixAt = (latitude: number) => ({ coords: { latitude, longitude: 7 }, timestamp: Date.now() });
+const positionAt = (latitude: number) => ({ coords: { latitude, longitude: 7 }, timestamp: Date.now() });
 const searchedLatitude = () => requestsTo("/deals/pins").at(-1)?.searchParams.get("lat");
 
 beforeEach(async () => {
@@ -19,7 +19,7 @@ test("says why before it asks, then takes the last known position without waitin
   expect(screen).toHavePathname("/welcome");
   expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   expect(unlabelledControls()).toEqual([]);
-  location.getLastKnownPositionAsync.mockResolvedValue(fixAt(11));
+  location.getLastKnownPositionAsync.mockResolvedValue(positionAt(11));
   await press("Use my location");
   expect(screen).toHavePathname("/");
   expect(searchedLatitude()).toBe("11");
@@ -27,7 +27,7 @@ test("says why before it asks, then takes the last known position without waitin
 });
 
 test("with no last known position, it takes a fresh one", async () => {
-  location.getCurrentPositionAsync.mockResolvedValue(fixAt(12));
+  location.getCurrentPositionAsync.mockResolvedValue(positionAt(12));
   await press("Use my location");
   expect(searchedLatitude()).toBe("12");
 });

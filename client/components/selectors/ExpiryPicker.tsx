@@ -1,8 +1,8 @@
 import dayjs from "dayjs";
 
 import { ChipChoice } from "../bases/Chip";
+import { DateTimeInput } from "../bases/DateTimeInput";
 import { Field } from "../bases/Field";
-import { MomentInput } from "../bases/MomentInput";
 
 interface ExpiryPickerProps {
   value: string | null;
@@ -24,7 +24,7 @@ export function ExpiryPicker({ value, error, now, onChange }: ExpiryPickerProps)
     <Field label="Ends" error={error}>
       <ChipChoice label="Ends" options={options} value={value} onChange={onChange} />
       {value !== null && (
-        <MomentInput
+        <DateTimeInput
           label="End date and time"
           mode="datetime"
           value={new Date(value)}

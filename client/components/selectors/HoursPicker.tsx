@@ -2,20 +2,20 @@ import { type Hours, WEEKDAYS } from "@student-deals/shared/rules/hours";
 import dayjs from "dayjs";
 import { View } from "react-native";
 
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { DAY_NAMES, scheduleText } from "@/utils/hoursText";
 
+import { AppText } from "../bases/AppText";
 import { Chip, ChipChoice } from "../bases/Chip";
+import { DateTimeInput } from "../bases/DateTimeInput";
 import { Field } from "../bases/Field";
-import { MomentInput } from "../bases/MomentInput";
-import { useIsCramped } from "../bases/useIsCramped";
-import { Words } from "../bases/Words";
 
 const FIRST_HOURS: Hours = { days: [1, 2, 3, 4, 5], from: "17:00", to: "20:00" };
 const ENDS = [
   ["from", "From"],
   ["to", "Until"],
 ] as const;
-// Any day will do on which no clock changes.
+// The time pickers need a date. Any without a daylight-saving change will do.
 const PLAIN_DAY = "2001-01-15";
 
 interface HoursPickerProps {
@@ -25,7 +25,7 @@ interface HoursPickerProps {
 }
 
 export function HoursPicker({ value, error, onChange }: HoursPickerProps) {
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   const options = [
     { label: "Any time", value: false },
     { label: "Set days and hours", value: true },
@@ -61,9 +61,9 @@ export function HoursPicker({ value, error, onChange }: HoursPickerProps) {
           </View>
           <View className="flex-row flex-wrap gap-2">
             {ENDS.map(([end, label]) => (
-              <View key={end} className={isCramped ? "w-full" : "flex-1"}>
+              <View key={end} className={isCompact ? "w-full" : "flex-1"}>
                 <Field label={label}>
-                  <MomentInput
+                  <DateTimeInput
                     label={label}
                     mode="time"
                     value={dayjs(`${PLAIN_DAY}T${value[end]}`).toDate()}
@@ -74,7 +74,7 @@ export function HoursPicker({ value, error, onChange }: HoursPickerProps) {
             ))}
           </View>
           {value.days.length > 0 && (
-            <Words look="note">{`${scheduleText(value)}, in the restaurant's time zone.`}</Words>
+            <AppText variant="note">{`${scheduleText(value)}, in the restaurant's time zone.`}</AppText>
           )}
         </>
       )}

@@ -2,10 +2,10 @@ import { RADII, type Radius } from "@student-deals/shared/rules/geo";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { counted } from "@/utils/countText";
+import { pluralize } from "@/utils/countText";
 
-import { Tap } from "../bases/Tap";
-import { Words } from "../bases/Words";
+import { AppText } from "../bases/AppText";
+import { Touchable } from "../bases/Touchable";
 
 interface RadiusPickerProps {
   label: string;
@@ -20,19 +20,23 @@ export function RadiusPicker({ label, value, onChange }: RadiusPickerProps) {
       {RADII.map((radius) => {
         const isChosen = radius === value;
         return (
-          <Tap
+          <Touchable
             key={radius}
             role="radio"
             aria-checked={isChosen}
-            aria-label={radius === "all" ? "All" : counted(radius, "mile")}
+            aria-label={radius === "all" ? "All" : pluralize(radius, "mile")}
             onPress={() => onChange(radius)}
           >
             <View className={twMerge("min-h-8 justify-center rounded-full px-2", isChosen && "bg-accent")}>
-              <Words look="label" isCapped className={twMerge("text-center", isChosen && "text-card")}>
+              <AppText
+                variant="label"
+                limitScaling
+                className={twMerge("text-center", isChosen && "text-card")}
+              >
                 {radius === "all" ? "All" : `${radius}${isChosen ? " mi" : ""}`}
-              </Words>
+              </AppText>
             </View>
-          </Tap>
+          </Touchable>
         );
       })}
     </View>

@@ -2,12 +2,10 @@ import { accountApi } from "@student-deals/shared/contracts/account";
 import { useQuery } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
+import { useKey } from "@/data/queryClient";
 import { updateViewer, useAccount, useViewer } from "@/stores/account";
-import { showToast } from "@/stores/overlays";
 
-import { refreshDeals } from "../cache/cachedDeals";
-import { refresh, useKey } from "../cache/queryClient";
-import { usePages } from "../cache/usePages";
+import { usePages } from "../usePages";
 
 /** Keeps the stored user in step with the server: points earned elsewhere, a suspension, a new role. */
 export function useViewerSync(): void {
@@ -27,22 +25,8 @@ export function useViewerSync(): void {
 export const useMyStats = () =>
   useQuery({ queryKey: useKey("stats"), queryFn: ({ signal }) => call(accountApi.stats, { signal }) });
 
-export const refreshProfile = () => refresh("me", "stats", "myDeals");
-
 export const useMyDeals = () =>
   usePages(useKey("myDeals"), (cursor, signal) => call(accountApi.deals, { query: { cursor }, signal }));
 
 export const usePointEvents = () =>
   usePages(useKey("points"), (cursor, signal) => call(accountApi.points, { query: { cursor }, signal }));
-
-export async function renameViewer(displayName: string): Promise<void> {
-  updateViewer((await call(accountApi.rename, { body: { displayName } })).user);
-  refreshDeals("fewer");
-  showToast({ message: "Name saved." });
-}
-
-export async function setMenuLink(restaurantId: string, menuUrl: string): Promise<void> {
-  await call(accountApi.setMenu, { path: { id: restaurantId }, body: { menuUrl } });
-  refreshDeals("fewer");
-  showToast({ message: "Menu link saved." });
-}

@@ -2,16 +2,16 @@ import { dealsApi, type DealViewer } from "@student-deals/shared/contracts/deals
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import { call, stamped } from "@/api/call";
-import { isRefusal } from "@/api/failure";
+import { call, withRequestTime } from "@/api/call";
+import { isClientError } from "@/api/errors";
 import { timing } from "@/config";
+import { type DealDetail, knownDeals, rewriteListedDeals } from "@/data/cachedDeals";
+import { useKey } from "@/data/queryClient";
 import { useStash } from "@/stores/stash";
 
-import { type DealDetail, knownDeals, rewriteListedDeals } from "../cache/cachedDeals";
-import { useKey } from "../cache/queryClient";
-import { useMarkIndex } from "../finding/useOutlook";
+import { useMarkIndex } from "../finding/useVisibilityContext";
 
-const NO_STANDING: DealViewer = {
+const DEFAULT_VIEWER: DealViewer = {
   vote: null,
   earnsAt: null,
   nextVoteAt: null,
@@ -24,7 +24,7 @@ function copyOnDevice(id: string): DealDetail | undefined {
   const { saved, askedAt } = useStash.getState();
   const stashed = saved.find(({ deal, absent }) => deal.id === id && !absent);
   const copy = knownDeals().get(id) ?? (stashed && { deal: stashed.deal, askedAt });
-  return copy && { ...copy, viewer: NO_STANDING };
+  return copy && { ...copy, viewer: DEFAULT_VIEWER };
 }
 
 /** Opens at once on the copy that a list already holds, which also serves when offline. */
@@ -35,14 +35,14 @@ export function useDeal(id: string) {
   const { data, error, refetch } = useQuery({
     queryKey: useKey("deal", id),
     queryFn: async ({ signal }): Promise<DealDetail> => {
-      const detail = await stamped(() => call(dealsApi.read, { path: { id }, signal }));
+      const detail = await withRequestTime(() => call(dealsApi.read, { path: { id }, signal }));
       rewriteListedDeals((listed) => (listed.id === id ? detail.deal : listed));
       return detail;
     },
     refetchInterval: isFocused && timing.liveRefreshMs,
   });
 
-  const isMissing = isRefusal(error) && error.status === 404;
+  const isMissing = isClientError(error) && error.status === 404;
   const detail = isMissing ? undefined : (data ?? copyOnDevice(id));
   if (!detail) return { detail, isMissing, error, reload: refetch };
 

@@ -18,7 +18,7 @@ export function useDirections(deal: Deal, vote: ((kind: VoteKind) => void) | nul
       title: "Was it still there?",
       message: `${deal.title} at ${deal.restaurant.name}`,
       choices: [
-        { answer: "still", label: "Yes, still here", look: "main" },
+        { answer: "still", label: "Yes, still here", variant: "primary" },
         { answer: "gone", label: "No, it's gone" },
       ],
       dismissLabel: "I didn't go",

@@ -6,11 +6,11 @@ import {
 import { useMutation } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
+import { refreshDeals } from "@/data/cachedDeals";
+import { refresh, useKey } from "@/data/queryClient";
 import { showFailure, showToast } from "@/stores/overlays";
 
-import { refreshDeals } from "../cache/cachedDeals";
-import { refresh, useKey } from "../cache/queryClient";
-import { usePages } from "../cache/usePages";
+import { usePages } from "../usePages";
 
 export function useReportDeal(dealId: string) {
   return useMutation({

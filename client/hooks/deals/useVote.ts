@@ -6,16 +6,15 @@ import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 
+import { goSignIn } from "@/actions/account";
 import { call } from "@/api/call";
-import { isRefusal } from "@/api/failure";
+import { isClientError } from "@/api/errors";
+import { refreshDeals, storeDeal } from "@/data/cachedDeals";
+import { refresh } from "@/data/queryClient";
 import { updateViewer, useViewer } from "@/stores/account";
 import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
 import { scheduleText } from "@/utils/hoursText";
-import { momentText } from "@/utils/timeText";
-
-import { goSignIn } from "../account/useSignIn";
-import { refreshDeals, storeDeal } from "../cache/cachedDeals";
-import { refresh } from "../cache/queryClient";
+import { dateTimeText } from "@/utils/timeText";
 
 // The server can answer between the two halves of a double tap.
 const DOUBLE_TAP_MS = 700;
@@ -37,7 +36,7 @@ async function sendVote(deal: Deal, kind: VoteKind, idempotencyKey: string) {
   try {
     return await send(true);
   } catch (error) {
-    if (!isRefusal(error) || error.code !== WOULD_REMOVE) throw error;
+    if (!isClientError(error) || error.code !== WOULD_REMOVE) throw error;
   }
   const isSure = await confirmFirst(
     "Remove this deal for everyone?",
@@ -69,14 +68,14 @@ export function useVote(deal: Deal) {
       );
       updateViewer({ id: user.id, points });
       const thanks = isRemoved ? "Removed for everyone." : "Vote counted.";
-      const paysAgain = `This deal pays again ${momentText(earnsAt, Date.now())}.`;
+      const paysAgain = `This deal pays again ${dateTimeText(earnsAt, Date.now())}.`;
       showToast({ award: pointsAwarded, message: `${thanks} ${pointsAwarded > 0 ? "Thanks!" : paysAgain}` });
       if (isRemoved) refreshDeals("fewer");
       void refresh("deal", "stats", "points", "stash");
     },
     onError: (error) => {
       showFailure(error);
-      if (!isRefusal(error)) return;
+      if (!isClientError(error)) return;
       unanswered.current = null;
       // A refusal means that the screen was out of date; the fresh answers say why.
       void refresh("deal", "me");

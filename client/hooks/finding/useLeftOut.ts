@@ -2,11 +2,11 @@ import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/fi
 import { useQuery } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
+import { useKey } from "@/data/queryClient";
 import { useMarks } from "@/stores/marks";
 import { isInRadius, matchesFilters } from "@/utils/visibility";
 
-import { useKey } from "../cache/queryClient";
-import { useOutlook } from "./useOutlook";
+import { useVisibilityContext } from "./useVisibilityContext";
 
 /** Why a search is empty: how many matches are hidden, and the nearest one beyond the radius. */
 export function useLeftOut(filters: AreaFilters) {
@@ -15,7 +15,7 @@ export function useLeftOut(filters: AreaFilters) {
     queryFn: ({ signal }) => call(findingApi.leftOut, { query: filters, signal }),
     gcTime: 0,
   });
-  const { marks, now } = useOutlook();
+  const { marks, now } = useVisibilityContext();
   const unsentHides = useMarks((state) => state.marks).filter(
     ({ kind, on, syncedAt, deal }) =>
       kind === "hide" &&
@@ -29,6 +29,8 @@ export function useLeftOut(filters: AreaFilters) {
   return {
     hiddenCount: (data?.hiddenCount ?? 0) + unsentHides.length,
     nearest:
-      nearest && !marks.isMarkedOut(nearest) && !isInRadius(nearest.restaurant, filters) ? nearest : null,
+      nearest && !marks.isHiddenOrBlocked(nearest) && !isInRadius(nearest.restaurant, filters)
+        ? nearest
+        : null,
   };
 }

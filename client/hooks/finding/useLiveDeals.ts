@@ -4,9 +4,8 @@ import { useQuery } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
 import { timing } from "@/config";
-
-import { rewriteListedDeals } from "../cache/cachedDeals";
-import { useKey } from "../cache/queryClient";
+import { rewriteListedDeals } from "@/data/cachedDeals";
+import { useKey } from "@/data/queryClient";
 
 /** Keeps the rows on screen true with one small call, however many pages the list has loaded. */
 export function useLiveDeals(shownIds: string[], isShowing: boolean): void {

@@ -9,19 +9,19 @@ import { useMovingCamera } from "./useMovingCamera";
 
 const WIDEST_MILES = 25;
 const CLOSEST_MILES = 0.2;
-/** A fresh fix this near the last one does not disturb the map. */
+/** A new device position this near the last one does not disturb the map. */
 const DRIFT_MILES = 0.25;
 /** Past this many restaurants, a new search opens on the nearest ones instead of on one big cluster. */
 const RESTAURANTS_IN_FIRST_VIEW = 20;
 const OFF_CENTRE_POINTS = 80;
 
-/** The camera that follows a search, and the box that it asks pins for once a pan has rested. */
+/** The camera that follows a search, and the box that it asks pins for once panning stops. */
 export function useMapCamera(centre: Point, radius: Radius, size: Size) {
   const wholeRadius = () => cameraAround(centre, radius === "all" ? WIDEST_MILES : radius, size);
   const moving = useMovingCamera(wholeRadius);
-  const { camera, destination, moveTo, heading } = moving;
-  const [rested, setRested] = useState(() => ({ box: boxToQuery(camera, size), pans: 0 }));
-  const [mayCloseIn, setMayCloseIn] = useState(true);
+  const { camera, destination, moveTo, target } = moving;
+  const [settled, setSettled] = useState(() => ({ box: boxToQuery(camera, size), pans: 0 }));
+  const [mayAutoZoom, setMayAutoZoom] = useState(true);
   const [search, setSearch] = useState({ centre, radius });
 
   const driftMiles = milesBetween(search.centre, centre);
@@ -32,36 +32,36 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
       const whole = wholeRadius();
       moveTo(whole);
       // Asked for at once, without waiting for the map to get there.
-      setRested({ ...rested, box: boxToQuery(whole, size) });
-      setMayCloseIn(search.radius === radius);
+      setSettled({ ...settled, box: boxToQuery(whole, size) });
+      setMayAutoZoom(search.radius === radius);
     }
   }
 
   const rest = useDebouncedCallback(
-    (at: Camera) => setRested(({ pans }) => ({ box: boxToQuery(at, size), pans: pans + 1 })),
+    (at: Camera) => setSettled(({ pans }) => ({ box: boxToQuery(at, size), pans: pans + 1 })),
     timing.panSettleMs,
   );
 
   return {
     ...moving,
-    ...rested,
+    ...settled,
     isOffCentre: pointsApart(camera, centre) > OFF_CENTRE_POINTS,
     settle: (at: Camera) => {
       const hasMoved = moving.settle(at);
       if (!hasMoved) return;
       if (Math.abs(at.zoom - destination.zoom) > 0.5 || pointsApart(destination, at) > 8)
-        setMayCloseIn(false);
+        setMayAutoZoom(false);
       rest(at);
     },
     /** For "Near me" when the search was there already, so that nothing else would move the map. */
-    comeBackTo: ({ lat, lng }: Point) => {
+    recentreOn: ({ lat, lng }: Point) => {
       if (milesBetween(centre, { lat, lng }) < DRIFT_MILES)
-        moveTo({ lat, lng, zoom: Math.max(heading().zoom, wholeRadius().zoom) });
+        moveTo({ lat, lng, zoom: Math.max(target().zoom, wholeRadius().zoom) });
     },
-    /** Takes a search's first pins. Does nothing once the student has moved the map. */
-    closeInOn: (points: Point[]) => {
-      if (!mayCloseIn) return;
-      setMayCloseIn(false);
+    /** Zooms in on a search's nearest pins. Does nothing once the student has moved the map. */
+    zoomToNearest: (points: Point[]) => {
+      if (!mayAutoZoom) return;
+      setMayAutoZoom(false);
       const miles = points.map((point) => milesBetween(centre, point)).sort((a, b) => a - b)[
         RESTAURANTS_IN_FIRST_VIEW
       ];

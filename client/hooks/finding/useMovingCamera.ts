@@ -3,15 +3,15 @@ import { useLayoutEffect, useRef, useState } from "react";
 import { type Camera, pointsApart, withinZooms } from "@/utils/camera";
 
 /**
- * Where a map is sent, and where it last rested, which is what markers are drawn for. A tap may come while the
- * map is still moving, so actions start from its `heading` instead.
+ * A map's camera. `destination` is where the app last sent it, and `camera` is where it last stopped, which
+ * markers are drawn for. A tap may come while the map is moving, so actions start from `target()`.
  */
 export function useMovingCamera(start: () => Camera) {
   const [destination, moveTo] = useState(start);
   const [camera, setCamera] = useState(destination);
-  const course = useRef({ heading: destination, wasSent: false });
+  const motion = useRef({ target: destination, wasSent: false });
   useLayoutEffect(() => {
-    if (course.current.heading !== destination) course.current = { heading: destination, wasSent: true };
+    if (motion.current.target !== destination) motion.current = { target: destination, wasSent: true };
   }, [destination]);
 
   return {
@@ -19,17 +19,17 @@ export function useMovingCamera(start: () => Camera) {
     destination,
     moveTo,
     /** The destination until the map gets there; otherwise wherever the student has moved it so far. */
-    heading: () => course.current.heading,
+    target: () => motion.current.target,
     zoomBy: (steps: number) => {
-      const { heading } = course.current;
-      moveTo({ ...heading, zoom: withinZooms(Math.round(heading.zoom) + steps) });
+      const { target } = motion.current;
+      moveTo({ ...target, zoom: withinZooms(Math.round(target.zoom) + steps) });
     },
     follow: (at: Camera) => {
-      if (!course.current.wasSent) course.current.heading = at;
+      if (!motion.current.wasSent) motion.current.target = at;
     },
-    /** False if the map is where it was: the phone's also reports where it starts, and a resize reports too. */
+    /** Returns whether the map really moved: it also reports its start, and each resize. */
     settle: (at: Camera) => {
-      course.current = { heading: at, wasSent: false };
+      motion.current = { target: at, wasSent: false };
       const hasMoved = Math.abs(at.zoom - camera.zoom) >= 0.1 || pointsApart(camera, at) >= 1;
       if (hasMoved) setCamera(at);
       return hasMoved;

@@ -2,18 +2,18 @@ import { type Area, type AreaFilters, findingApi, type Pin } from "@student-deal
 import { hashKey, replaceEqualDeep, useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 
-import { call, stamped } from "@/api/call";
-import { isUnreachable } from "@/api/failure";
+import { call, withRequestTime } from "@/api/call";
+import { isUnreachable } from "@/api/errors";
 import { timing } from "@/config";
+import { knownDeals } from "@/data/cachedDeals";
+import { cachedAnswers, queryClient, useKey } from "@/data/queryClient";
 import { useMarks } from "@/stores/marks";
 import type { Box } from "@/utils/camera";
 import { discountPins, isInRadius, pinsOfGroups } from "@/utils/visibility";
 
-import { knownDeals } from "../cache/cachedDeals";
-import { cachedAnswers, queryClient, useKey } from "../cache/queryClient";
 import { useOnRefocus } from "../device/useForeground";
-import { useOutlook } from "./useOutlook";
 import { useSections } from "./useSections";
+import { useVisibilityContext } from "./useVisibilityContext";
 
 interface PinsAnswer {
   pins: Pin[];
@@ -35,7 +35,7 @@ function standInFor(prefix: unknown[], filters: AreaFilters, isOffline: boolean)
 }
 
 /** Keeps the same array for as long as its contents are the same, so that nothing is built again. */
-function useSteady<Value>(value: Value): Value {
+function useStableValue<Value>(value: Value): Value {
   const [steady, setSteady] = useState(value);
   const next = useMemo(() => replaceEqualDeep(steady, value), [steady, value]);
   if (next !== steady) setSteady(next);
@@ -51,7 +51,8 @@ export function usePins(filters: AreaFilters, bbox: Box) {
   const isFocused = useOnRefocus(reload);
   const { data, error, isFetching } = useQuery({
     queryKey,
-    queryFn: ({ signal }) => stamped(() => call(findingApi.pins, { query: { ...filters, bbox }, signal })),
+    queryFn: ({ signal }) =>
+      withRequestTime(() => call(findingApi.pins, { query: { ...filters, bbox }, signal })),
     refetchInterval: isFocused && timing.liveRefreshMs,
   });
   const isOffline = isUnreachable(error);
@@ -59,19 +60,19 @@ export function usePins(filters: AreaFilters, bbox: Box) {
 
   // Fetching the list now makes its tab instant, and gives the pins their deals when offline.
   const { groups } = useSections(filters);
-  const outlook = useOutlook();
+  const visibility = useVisibilityContext();
   const marks = useMarks((state) => state.marks);
 
   const current = useMemo((): (Pin | Area)[] => {
     if (!answer) return isOffline ? pinsOfGroups(groups ?? []) : [];
     const known = new Map(marks.flatMap(({ deal }) => (deal ? [[deal.id, deal] as const] : [])));
     knownDeals().forEach(({ deal }) => known.set(deal.id, deal));
-    const points = [...discountPins(answer, [...known.values()], filters, outlook), ...answer.areas];
+    const points = [...discountPins(answer, [...known.values()], filters, visibility), ...answer.areas];
     return answer === data ? points : points.filter((point) => isInRadius(point, filters));
-  }, [answer, data, isOffline, groups, marks, filters, outlook]);
+  }, [answer, data, isOffline, groups, marks, filters, visibility]);
 
   return {
-    points: useSteady(current),
+    points: useStableValue(current),
     /** False while the pins on show belong to an earlier query. */
     isCurrent: data !== undefined,
     hasNoDeals: groups?.length === 0,

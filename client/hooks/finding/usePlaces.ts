@@ -5,10 +5,9 @@ import { useDebounce } from "use-debounce";
 
 import { call } from "@/api/call";
 import { timing } from "@/config";
-import { useCentre } from "@/stores/whereabouts";
+import { useKey } from "@/data/queryClient";
+import { useCentre } from "@/stores/searchLocation";
 import { cleanSearch } from "@/utils/cleanSearch";
-
-import { useKey } from "../cache/queryClient";
 
 export const TOWN_KINDS: Place["kind"][] = ["city", "zip"];
 

@@ -2,34 +2,34 @@ import { type DealFilters, findingApi } from "@student-deals/shared/contracts/fi
 import { useMemo } from "react";
 
 import { call } from "@/api/call";
-import { isRefusal } from "@/api/failure";
+import { isClientError } from "@/api/errors";
+import { knownDeals } from "@/data/cachedDeals";
+import { useKey } from "@/data/queryClient";
 import { matchesFilters, visibleDeals } from "@/utils/visibility";
 
-import { knownDeals } from "../cache/cachedDeals";
-import { useKey } from "../cache/queryClient";
-import { usePages } from "../cache/usePages";
-import { useOutlook } from "./useOutlook";
+import { usePages } from "../usePages";
+import { useVisibilityContext } from "./useVisibilityContext";
 
 export const ALL_DEALS: DealFilters = {};
 
 /** One restaurant's visible deals. Those already on the device show until the answer is in. */
 export function useRestaurantDeals(id: string, filters: DealFilters) {
-  const outlook = useOutlook();
+  const visibility = useVisibilityContext();
   const { pages, ...paging } = usePages(useKey("restaurant", id, filters), async (cursor, signal) => {
     const page = await call(findingApi.atRestaurant, { path: { id }, query: { ...filters, cursor }, signal });
     return { ...page, deals: page.deals.map((deal) => ({ ...deal, restaurant: page.restaurant })) };
   });
-  const wasRefused = isRefusal(paging.error);
+  const wasRefused = isClientError(paging.error);
 
   const deals = useMemo(() => {
-    if (pages) return visibleDeals(pages, outlook);
+    if (pages) return visibleDeals(pages, visibility);
     const known = [...knownDeals().values()]
-      .filter(({ deal }) => deal.restaurant.id === id && matchesFilters(deal, filters, outlook.now))
+      .filter(({ deal }) => deal.restaurant.id === id && matchesFilters(deal, filters, visibility.now))
       .sort((a, b) => Date.parse(b.deal.createdAt) - Date.parse(a.deal.createdAt))
       .map(({ deal, askedAt }) => ({ deals: [deal], askedAt, nextCursor: null }));
-    const standIn = visibleDeals(known, outlook);
+    const standIn = visibleDeals(known, visibility);
     return standIn.length > 0 && !wasRefused ? standIn : undefined;
-  }, [pages, outlook, id, filters, wasRefused]);
+  }, [pages, visibility, id, filters, wasRefused]);
 
   return { restaurant: pages?.[0]?.restaurant ?? deals?.[0]?.restaurant, deals, ...paging };
 }

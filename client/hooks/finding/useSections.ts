@@ -1,16 +1,15 @@
-import { findingApi } from "@student-deals/shared/contracts/finding";
-import type { AreaFilters, SectionOrder } from "@student-deals/shared/contracts/finding";
+import { type AreaFilters, findingApi, type SectionOrder } from "@student-deals/shared/contracts/finding";
 import type { InfiniteData } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { call } from "@/api/call";
-import { isUnreachable } from "@/api/failure";
+import { isUnreachable } from "@/api/errors";
+import { cachedAnswers, useKey } from "@/data/queryClient";
 import { useFilters } from "@/stores/filters";
 import { type DealPage, groupDeals, narrowPages, stillOn } from "@/utils/visibility";
 
-import { cachedAnswers, useKey } from "../cache/queryClient";
-import { usePages } from "../cache/usePages";
-import { useOutlook } from "./useOutlook";
+import { usePages } from "../usePages";
+import { useVisibilityContext } from "./useVisibilityContext";
 
 async function fetchSections(
   filters: AreaFilters,
@@ -34,7 +33,7 @@ async function fetchSections(
 /** The list's restaurant sections. Until its own answer is in, it shows what matches from an earlier one. */
 export function useSections(filters: AreaFilters) {
   const order = useFilters((state) => state.order);
-  const outlook = useOutlook();
+  const visibility = useVisibilityContext();
   const prefix = useKey("sections");
   const [kind, account] = prefix;
   const { pages, ...paging } = usePages([...prefix, filters, order], (cursor, signal) =>
@@ -44,12 +43,14 @@ export function useSections(filters: AreaFilters) {
 
   const groups = useMemo(() => {
     if (pages)
-      return groupDeals(filters.onNow ? stillOn(pages, outlook.now) : pages, outlook, order, filters);
+      return groupDeals(filters.onNow ? stillOn(pages, visibility.now) : pages, visibility, order, filters);
     if (!mayStandIn) return undefined;
     return cachedAnswers<InfiniteData<DealPage>>([kind, account])
-      .map(({ data }) => groupDeals(narrowPages(data.pages, filters, outlook.now), outlook, order, filters))
+      .map(({ data }) =>
+        groupDeals(narrowPages(data.pages, filters, visibility.now), visibility, order, filters),
+      )
       .find((standIn) => standIn.length > 0);
-  }, [pages, outlook, order, filters, mayStandIn, kind, account]);
+  }, [pages, visibility, order, filters, mayStandIn, kind, account]);
 
   return { groups, order, ...paging };
 }

@@ -5,24 +5,12 @@ import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 
 import { localPush } from "@/services/localPush";
-import { showFailure } from "@/stores/overlays";
 import { usePreferences } from "@/stores/preferences";
-import { momentText } from "@/utils/timeText";
+import { dateTimeText } from "@/utils/timeText";
 
 import { useSavedDeals } from "./useStashSync";
 
 const WARN_BEFORE_MS = HOUR_MS;
-
-export async function switchNotices(on: boolean): Promise<void> {
-  if (on && !(await localPush.register())) {
-    showFailure(
-      new Error("Notifications are switched off for this app. Allow them in your device's settings."),
-    );
-    return;
-  }
-  usePreferences.setState({ noticesOn: on, noticeTimes: {} });
-  if (!on) await localPush.unregister();
-}
 
 async function planExpiryNotices(deals: Deal[]): Promise<void> {
   const now = Date.now();
@@ -30,7 +18,7 @@ async function planExpiryNotices(deals: Deal[]): Promise<void> {
   const notices = deals.flatMap(({ id: dealId, title, restaurant, status, expiresAt }) => {
     if (!expiresAt || statusAt({ status, expiresAt }, now) !== "active") return [];
     const at = Math.max(now, Date.parse(expiresAt) - WARN_BEFORE_MS);
-    const body = `${title} at ${restaurant.name} ends ${momentText(expiresAt, at)}.`;
+    const body = `${title} at ${restaurant.name} ends ${dateTimeText(expiresAt, at)}.`;
     return { id: `ending ${dealId} ${expiresAt}`, title: "A saved deal ends soon", body, dealId, at };
   });
   usePreferences.setState({ noticeTimes: Object.fromEntries(notices.map(({ id, at }) => [id, at])) });

@@ -7,14 +7,14 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { call } from "@/api/call";
+import { useKey } from "@/data/queryClient";
 import { useViewer } from "@/stores/account";
 import { useMarks } from "@/stores/marks";
 import { usePreferences } from "@/stores/preferences";
 import { useStash } from "@/stores/stash";
 import { isNewerThan } from "@/utils/marks";
 
-import { useKey } from "../cache/queryClient";
-import { useMarkIndex } from "../finding/useOutlook";
+import { useMarkIndex } from "../finding/useVisibilityContext";
 
 /** Resolves with how many more favorites the server holds back as hidden or blocked. */
 async function mirrorFavorites(ownerId: string, signal: AbortSignal): Promise<number> {
@@ -73,8 +73,9 @@ export function useSavedDeals() {
     const isExcluded = (deal: Deal) => marks.excludes(deal, askedAt);
     return {
       deals: saved.filter(({ deal, absent }) => !absent && !isExcluded(deal)).map(({ deal }) => deal),
-      hiddenCount: saved.filter(({ deal, absent }) => (absent ? marks.isMarkedOut(deal) : isExcluded(deal)))
-        .length,
+      hiddenCount: saved.filter(({ deal, absent }) =>
+        absent ? marks.isHiddenOrBlocked(deal) : isExcluded(deal),
+      ).length,
     };
   }, [saved, askedAt, marks]);
 }

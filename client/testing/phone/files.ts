@@ -1,4 +1,4 @@
-// Stands for expo-file-system and expo-image-manipulator, on real files in a temporary folder.
+// Replaces expo-file-system and expo-image-manipulator, on real files in a temporary folder.
 import { randomUUID } from "node:crypto";
 import { constants, copyFileSync, existsSync, mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";

@@ -1,4 +1,4 @@
-// Stands for expo-secure-store's native half, so that the library's own checks of keys and values run.
+// Replaces expo-secure-store's native half, so that the library's own checks of keys and values run.
 export const keychain = new Map<string, string>();
 
 export const nativeSecureStore = {

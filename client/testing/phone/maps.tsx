@@ -1,4 +1,4 @@
-// Stands for react-native-maps: a map that is ready at once, and reports each move when it ends.
+// Replaces react-native-maps: a map that is ready at once, and reports each move when it ends.
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { View } from "react-native";
 

@@ -1,4 +1,4 @@
-// Stands for global.css. NativeWind leaves its components unregistered under Jest.
+// Replaces global.css. NativeWind leaves its components unregistered under Jest.
 import "react-native-css-interop/dist/runtime/components";
 
 import { StyleSheet } from "react-native-css-interop";

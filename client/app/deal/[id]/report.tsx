@@ -1,3 +1,3 @@
-import { laterScreen } from "@/components/screens/laterScreen";
+import { lazyScreen } from "@/components/screens/lazyScreen";
 
-export default laterScreen("ReportScreen");
+export default lazyScreen("ReportScreen");

@@ -12,7 +12,7 @@ import { palette } from "@/config";
 import { type Camera, pointsPerMile, screenOffset } from "@/utils/camera";
 import { walkText } from "@/utils/distanceText";
 
-import { Words } from "../../bases/Words";
+import { AppText } from "../../bases/AppText";
 import { LeafletMarker } from "./LeafletMarker";
 
 const RING_MILES = [0.1, 0.25, 0.5, 1, 2, 5, 10, 25];
@@ -55,7 +55,7 @@ function Ring({ map, centre: { lat, lng }, miles, isEdge, labelAt }: RingProps) 
     const ring = circle([lat, lng], {
       radius: miles * METRES_PER_MILE,
       interactive: false,
-      color: palette.band,
+      color: palette.brand,
       weight: isEdge ? 2 : 1,
       opacity: isEdge ? 0.7 : 0.45,
       dashArray: isEdge ? undefined : "4 5",
@@ -67,9 +67,13 @@ function Ring({ map, centre: { lat, lng }, miles, isEdge, labelAt }: RingProps) 
   if (!labelAt) return null;
   return (
     <LeafletMarker map={map} at={labelAt}>
-      <Words look="tiny" isCapped className="mt-3.5 block rounded-full bg-bandTint px-1.5 text-band">
+      <AppText
+        variant="tiny"
+        limitScaling
+        className="mt-3.5 block rounded-full bg-brandTint px-1.5 text-brand"
+      >
         {miles <= 1 ? walkText(miles) : `${miles} mi`}
-      </Words>
+      </AppText>
     </LeafletMarker>
   );
 }

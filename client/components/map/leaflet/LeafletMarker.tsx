@@ -21,7 +21,7 @@ interface LeafletMarkerProps {
 
 /**
  * Draws React children as a Leaflet marker, so that both maps share one marker face. React renders the face
- * here and Leaflet carries it off: a portal for each would add over a hundred listeners to each.
+ * here and Leaflet moves the element into its pane. A portal would add over a hundred listeners per marker.
  */
 export function LeafletMarker({ map, at: { lat, lng }, label, onPress, children }: LeafletMarkerProps) {
   const face = useRef<HTMLDivElement>(null);

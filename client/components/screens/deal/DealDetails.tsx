@@ -1,31 +1,32 @@
 import { View } from "react-native";
 
+import { toggleSaved } from "@/actions/marks";
 import { useDirections } from "@/hooks/deals/useDirections";
 import { useShareDeal } from "@/hooks/deals/useShareDeal";
 import { useVote } from "@/hooks/deals/useVote";
 import { useNow } from "@/hooks/device/useNow";
-import { toggleSaved, useIsSaved } from "@/hooks/marks/markActions";
+import { useIsSaved } from "@/hooks/marks/useIsSaved";
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { openMenu } from "@/services/links";
 import { useViewer } from "@/stores/account";
 import { useUnreachable } from "@/stores/connection";
 import { showFailure } from "@/stores/overlays";
-import { useCentre } from "@/stores/whereabouts";
-import { voteBarrier } from "@/utils/voteBarrier";
+import { useCentre } from "@/stores/searchLocation";
+import { voteBlockedReason } from "@/utils/voteBlockedReason";
 
 import { CategoryLine } from "../../badges/CategoryLine";
 import { DealPills } from "../../badges/DealPills";
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
-import { Column } from "../../bases/Column";
-import { useIsCramped } from "../../bases/useIsCramped";
-import { Words } from "../../bases/Words";
+import { ScrollColumn } from "../../bases/ScrollColumn";
 import { ActionTile } from "../../buttons/ActionTile";
 import { DealFacts } from "../../cards/DealFacts";
 import { HeroPhoto } from "../../cards/HeroPhoto";
 import { RestaurantHeading } from "../../cards/RestaurantHeading";
+import type { ShownDeal } from "./DealFromRoute";
 import { DealOptions } from "./DealOptions";
 import { VoteBar } from "./VoteBar";
-import { VoteStanding } from "./VoteStanding";
-import type { ShownDeal } from "./WithRoutedDeal";
+import { VoteStatus } from "./VoteStatus";
 
 // One short paragraph. More would push the restaurant and Directions off the first screen, so it follows them.
 const BRIEF_TEXT = /^.{0,140}$/;
@@ -33,28 +34,34 @@ const BRIEF_TEXT = /^.{0,140}$/;
 export function DealDetails({ deal, viewer }: ShownDeal) {
   const user = useViewer();
   const now = useNow();
-  const barrier = voteBarrier({ deal, viewer, user, isOffline: useUnreachable(), now });
+  const blockedReason = voteBlockedReason({ deal, viewer, user, isOffline: useUnreachable(), now });
   const { vote, sending } = useVote(deal);
-  const openDirections = useDirections(deal, barrier ? null : vote);
+  const openDirections = useDirections(deal, blockedReason ? null : vote);
   const { share, text } = useShareDeal(deal);
   const isSaved = useIsSaved(deal.id);
   const { menuUrl } = deal.restaurant;
-  const description = deal.description ? <Words selectable>{deal.description}</Words> : null;
+  const description = deal.description ? <AppText selectable>{deal.description}</AppText> : null;
   const isBrief = BRIEF_TEXT.test(deal.description ?? "");
   // Pinned with the buttons, large text would take half of the screen.
-  const isCramped = useIsCramped();
-  const standing = (
-    <VoteStanding goneCount={deal.goneCount} viewer={viewer} isGuest={!user} barrier={barrier} now={now} />
+  const isCompact = useIsCompact();
+  const voteStatus = (
+    <VoteStatus
+      goneCount={deal.goneCount}
+      viewer={viewer}
+      isGuest={!user}
+      blockedReason={blockedReason}
+      now={now}
+    />
   );
 
   return (
     <>
-      <Column className="pt-0">
+      <ScrollColumn className="pt-0">
         <HeroPhoto deal={deal} />
         <View className="gap-1.5">
-          <Words look={isCramped ? "banner" : "title"} level={2} selectable>
+          <AppText variant={isCompact ? "banner" : "title"} level={2} selectable>
             {deal.title}
-          </Words>
+          </AppText>
           <CategoryLine deal={deal} now={now} />
           <DealPills deal={deal} now={now} />
         </View>
@@ -64,7 +71,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
           <Button
             icon="navigate-outline"
             label="Directions"
-            look="plain"
+            variant="outline"
             onPress={openDirections}
             className="border-action"
           />
@@ -86,12 +93,12 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
           </View>
         </View>
         {!isBrief && description}
-        {isCramped && standing}
+        {isCompact && voteStatus}
         <DealFacts deal={deal} now={now} />
         <DealOptions deal={deal} />
-      </Column>
-      <VoteBar viewer={viewer} disabled={barrier !== null} sending={sending} onVote={vote}>
-        {!isCramped && standing}
+      </ScrollColumn>
+      <VoteBar viewer={viewer} disabled={blockedReason !== null} sending={sending} onVote={vote}>
+        {!isCompact && voteStatus}
       </VoteBar>
     </>
   );

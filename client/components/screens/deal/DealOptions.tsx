@@ -2,12 +2,12 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { statusAt } from "@student-deals/shared/rules/status";
 import { router } from "expo-router";
 
+import { goSignIn } from "@/actions/account";
+import { blockPoster, hideDeal } from "@/actions/marks";
+import { deleteDeal, endDeal } from "@/actions/ownDeal";
 import { palette } from "@/config";
-import { goSignIn } from "@/hooks/account/useSignIn";
-import { deleteDeal, endDeal } from "@/hooks/deals/ownDeal";
 import { useNow } from "@/hooks/device/useNow";
-import { blockPoster, hideDeal } from "@/hooks/marks/markActions";
-import { goBack, openRestaurant } from "@/hooks/navigation";
+import { goBack, openRestaurant } from "@/services/navigation";
 import { useViewer } from "@/stores/account";
 import { useUnreachable } from "@/stores/connection";
 

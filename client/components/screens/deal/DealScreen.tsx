@@ -1,11 +1,11 @@
-import { Page } from "../../header/Page";
+import { Page } from "../../layout/Page";
 import { DealDetails } from "./DealDetails";
-import { WithRoutedDeal } from "./WithRoutedDeal";
+import { DealFromRoute } from "./DealFromRoute";
 
 export function DealScreen() {
   return (
     <Page title="Deal" isWhite>
-      <WithRoutedDeal>{(detail) => <DealDetails key={detail.deal.id} {...detail} />}</WithRoutedDeal>
+      <DealFromRoute>{(detail) => <DealDetails key={detail.deal.id} {...detail} />}</DealFromRoute>
     </Page>
   );
 }

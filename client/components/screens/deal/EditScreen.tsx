@@ -4,16 +4,16 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 
-import { editDeal } from "@/hooks/deals/ownDeal";
-import { goBack } from "@/hooks/navigation";
+import { editDeal } from "@/actions/ownDeal";
+import { goBack } from "@/services/navigation";
 import { useViewer } from "@/stores/account";
 import { confirmFirst } from "@/stores/overlays";
 import { formValuesOf } from "@/utils/dealForm";
 
-import { Blank } from "../../bases/Blank";
+import { EmptyView } from "../../bases/EmptyView";
 import { DealForm } from "../../forms/DealForm";
-import { Page } from "../../header/Page";
-import { WithRoutedDeal } from "./WithRoutedDeal";
+import { Page } from "../../layout/Page";
+import { DealFromRoute } from "./DealFromRoute";
 
 function EditForm({ deal }: { deal: Deal }) {
   const [initial, setInitial] = useState(() => formValuesOf(deal));
@@ -52,15 +52,15 @@ export function EditScreen() {
   const userId = useViewer()?.id;
   return (
     <Page title="Edit deal" isWhite>
-      <WithRoutedDeal>
+      <DealFromRoute>
         {({ deal }) =>
           deal.poster.id === userId ? (
             <EditForm deal={deal} />
           ) : (
-            <Blank icon="lock-closed-outline" title="Only its poster can edit a deal" />
+            <EmptyView icon="lock-closed-outline" title="Only its poster can edit a deal" />
           )
         }
-      </WithRoutedDeal>
+      </DealFromRoute>
     </Page>
   );
 }

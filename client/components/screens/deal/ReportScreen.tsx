@@ -3,23 +3,23 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 import { useState } from "react";
 
+import { blockPoster, hideDeal } from "@/actions/marks";
 import { useReportDeal } from "@/hooks/deals/useModeration";
-import { blockPoster, hideDeal } from "@/hooks/marks/markActions";
-import { goBack } from "@/hooks/navigation";
+import { goBack } from "@/services/navigation";
 import { useUnreachable } from "@/stores/connection";
 import { ask } from "@/stores/overlays";
 import { problemWith } from "@/utils/problems";
 import { REASON_TEXTS } from "@/utils/reportText";
 
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { FailureNote } from "../../bases/Callout";
 import { ChipChoice } from "../../bases/Chip";
-import { Column } from "../../bases/Column";
 import { Field, TextField } from "../../bases/Field";
-import { Words } from "../../bases/Words";
-import { Page } from "../../header/Page";
+import { ScrollColumn } from "../../bases/ScrollColumn";
+import { Page } from "../../layout/Page";
 import { MembersOnly } from "../MembersOnly";
-import { WithRoutedDeal } from "./WithRoutedDeal";
+import { DealFromRoute } from "./DealFromRoute";
 
 const REASONS = REPORT_REASONS.map((value) => ({ value, label: REASON_TEXTS[value] }));
 
@@ -53,8 +53,8 @@ function ReportForm({ deal }: { deal: Deal }) {
   }
 
   return (
-    <Column>
-      <Words look="heading">{deal.title}</Words>
+    <ScrollColumn>
+      <AppText variant="heading">{deal.title}</AppText>
       <Field label="What's wrong with it?" error={wasTried && !reason ? "Choose a reason." : undefined}>
         <ChipChoice label="Reason" options={REASONS} value={reason} onChange={setReason} />
       </Field>
@@ -68,7 +68,7 @@ function ReportForm({ deal }: { deal: Deal }) {
       />
       <FailureNote error={reporting.error} />
       <Button label="Send report" busy={reporting.isPending} disabled={useUnreachable()} onPress={send} />
-    </Column>
+    </ScrollColumn>
   );
 }
 
@@ -76,7 +76,7 @@ export function ReportScreen() {
   return (
     <Page title="Report deal" isWhite>
       <MembersOnly to="report a deal">
-        {() => <WithRoutedDeal>{({ deal }) => <ReportForm deal={deal} />}</WithRoutedDeal>}
+        {() => <DealFromRoute>{({ deal }) => <ReportForm deal={deal} />}</DealFromRoute>}
       </MembersOnly>
     </Page>
   );

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../bases/Button";
 
 export const VOTES = [
-  { kind: "still", label: "Still here", icon: "checkmark-circle", look: "main" },
-  { kind: "gone", label: "Gone now", icon: "close-circle", look: "wary" },
+  { kind: "still", label: "Still here", icon: "checkmark-circle", variant: "primary" },
+  { kind: "gone", label: "Gone now", icon: "close-circle", variant: "dangerOutline" },
 ] as const;
 
 interface VoteBarProps {
@@ -15,7 +15,7 @@ interface VoteBarProps {
   disabled: boolean;
   sending: VoteKind | null;
   onVote: (kind: VoteKind) => void;
-  /** Stands above the buttons. */
+  /** Shown above the buttons. */
   children: ReactNode;
 }
 
@@ -26,15 +26,15 @@ export function VoteBar({ viewer, disabled, sending, onVote, children }: VoteBar
       <View className="w-full max-w-column gap-2 self-center px-4 py-3">
         {children}
         <View className="flex-row gap-2">
-          {VOTES.map(({ kind, label, icon, look }) => (
+          {VOTES.map(({ kind, label, icon, variant }) => (
             <Button
               key={kind}
               label={label}
-              look={look}
+              variant={variant}
               icon={viewer.vote === kind ? icon : `${icon}-outline`}
               busy={sending === kind}
               disabled={disabled}
-              isCapped
+              limitScaling
               onPress={() => onVote(kind)}
               className={kind === "gone" ? "flex-1 border-danger px-0" : "flex-1 px-0"}
             />

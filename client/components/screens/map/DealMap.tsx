@@ -9,7 +9,7 @@ import { usePins } from "@/hooks/finding/usePins";
 import { useAreaFilters } from "@/hooks/finding/useSearchFilters";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { showFailure } from "@/stores/overlays";
-import { searchAround, useWhereabouts } from "@/stores/whereabouts";
+import { searchAround, useSearchLocation } from "@/stores/searchLocation";
 import { cameraBelow, screenOffset, type Size } from "@/utils/camera";
 import { type MapMarker, tapOutcome } from "@/utils/clusters";
 
@@ -21,16 +21,16 @@ import { PinSheet, SHEET_SHARE } from "./PinSheet";
 export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   const filters = useAreaFilters(centre);
   const view = useMapCamera(centre, filters.radius, size);
-  const { camera, heading, moveTo, box, pans, isOffCentre, comeBackTo, closeInOn } = view;
+  const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, zoomToNearest } = view;
   const { points, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
-  const isDevice = useWhereabouts(({ place }) => place === null);
+  const isDevice = useSearchLocation(({ place }) => place === null);
   const tileUrl = useAppSettings().data?.mapTileUrl;
   const nearMe = useSearchNearMe();
 
   // A pan within the same box has no new query of its own, so it asks the old one again.
   const afterPan = useEffectEvent(reload);
   useEffect(() => afterPan(), [pans]);
-  const afterAnswer = useEffectEvent(() => isCurrent && closeInOn(points));
+  const afterAnswer = useEffectEvent(() => isCurrent && zoomToNearest(points));
   useEffect(() => void afterAnswer(), [isCurrent, points]);
 
   const [opened, setOpened] = useState<{ key: string; pins: Pin[]; filters: typeof filters }>();
@@ -46,8 +46,8 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
     }
     setOpened({ key: marker.key, pins: outcome.pins, filters });
     const clearOfSheet = (size.height * SHEET_SHARE) / 2;
-    if (screenOffset(heading(), marker).y > -clearOfSheet / 2)
-      moveTo(cameraBelow(marker, heading().zoom, clearOfSheet));
+    if (screenOffset(target(), marker).y > -clearOfSheet / 2)
+      moveTo(cameraBelow(marker, target().zoom, clearOfSheet));
   }
 
   return (
@@ -81,7 +81,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
         <View pointerEvents="box-none" className="absolute inset-0 justify-between gap-2 p-3">
           <View pointerEvents="box-none" className="items-center gap-2">
             {isOffCentre && (
-              <SearchAreaButton onPress={() => searchAround({ ...heading(), name: "this area" })} />
+              <SearchAreaButton onPress={() => searchAround({ ...target(), name: "this area" })} />
             )}
             {!isCurrent && !error && points.length === 0 && <LoadingDisc />}
             <MapMessage
@@ -97,7 +97,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
             <ZoomButtons onZoom={view.zoomBy} />
             <NearMeButton
               busy={nearMe.isPending}
-              onPress={() => nearMe.mutate(undefined, { onSuccess: comeBackTo, onError: showFailure })}
+              onPress={() => nearMe.mutate(undefined, { onSuccess: recentreOn, onError: showFailure })}
             />
           </View>
         </View>

@@ -1,12 +1,12 @@
 import type { AreaFilters } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 
-import { isUnreachable } from "@/api/failure";
+import { isUnreachable } from "@/api/errors";
 import { shadows } from "@/config";
 
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { Card } from "../../bases/Card";
-import { Words } from "../../bases/Words";
 import { NoDealsActions, noDealsText } from "../../finding/NoDeals";
 
 interface MapMessageProps {
@@ -24,9 +24,9 @@ export function MapMessage({ filters, centre, isEmpty, hasPins, error, onRetry }
   if (!failure && (hasPins || !isEmpty)) return null;
   return (
     <Card className="z-10 w-full max-w-sm gap-2 p-4" style={shadows.raised}>
-      <Words look="strong" className="mb-1 text-center">
+      <AppText variant="strong" className="mb-1 text-center">
         {failure?.message ?? noDealsText(filters)}
-      </Words>
+      </AppText>
       {failure ? (
         <Button label="Try again" onPress={onRetry} />
       ) : (

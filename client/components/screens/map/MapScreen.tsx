@@ -1,4 +1,4 @@
-import { FinderPage } from "../../header/FinderPage";
+import { FinderPage } from "../../layout/FinderPage";
 import { MapFrame } from "../../map/MapFrame";
 import { DealMap } from "./DealMap";
 

@@ -5,20 +5,20 @@ import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { categoryLooks } from "@/config";
+import { openDealMenu } from "@/actions/marks";
+import { categoryStyles } from "@/config";
 import { useNow } from "@/hooks/device/useNow";
 import { useLiveDeals } from "@/hooks/finding/useLiveDeals";
 import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { useDealFilters } from "@/hooks/finding/useSearchFilters";
-import { openDealMenu } from "@/hooks/marks/markActions";
-import { openDeal, openRestaurant } from "@/hooks/navigation";
+import { openDeal, openRestaurant } from "@/services/navigation";
 import { isPin } from "@/utils/clusters";
-import { counted } from "@/utils/countText";
+import { pluralize } from "@/utils/countText";
 
-import { Waiting } from "../../bases/Blank";
-import { Button, GlyphButton } from "../../bases/Button";
+import { AppText } from "../../bases/AppText";
+import { Button, IconButton } from "../../bases/Button";
+import { LoadingView } from "../../bases/EmptyView";
 import { MenuRow } from "../../bases/MenuRow";
-import { Words } from "../../bases/Words";
 import { DealCard } from "../../cards/DealCard";
 import { RestaurantHeading } from "../../cards/RestaurantHeading";
 import { Sheet } from "../../map/Sheet";
@@ -45,7 +45,7 @@ function RestaurantDeals({
     <>
       <View className="flex-row items-center">
         {onBack && (
-          <GlyphButton
+          <IconButton
             icon="chevron-back"
             label="Back to all places here"
             onPress={onBack}
@@ -55,15 +55,19 @@ function RestaurantDeals({
         <View className="flex-1">
           <RestaurantHeading restaurant={restaurant ?? pin} centre={centre} />
         </View>
-        <GlyphButton icon="close" label="Close" onPress={onClose} className="-mr-2" />
+        <IconButton icon="close" label="Close" onPress={onClose} className="-mr-2" />
       </View>
-      {!shown && <Waiting error={error} onRetry={reload} />}
-      {shown?.length === 0 && <Words className="py-4 text-muted">No deals left here.</Words>}
+      {!shown && <LoadingView error={error} onRetry={reload} />}
+      {shown?.length === 0 && <AppText className="py-4 text-muted">No deals left here.</AppText>}
       {shown?.map((deal) => (
         <DealCard key={deal.id} deal={deal} now={now} onOpen={openDeal} onMenu={openDealMenu} />
       ))}
       {deals && deals.length > PAGE_SIZES.dealsPerSection && (
-        <Button look="plain" label="Show all" onPress={() => openRestaurant(pin.restaurantId, "filtered")} />
+        <Button
+          variant="outline"
+          label="Show all"
+          onPress={() => openRestaurant(pin.restaurantId, "filtered")}
+        />
       )}
     </>
   );
@@ -82,26 +86,26 @@ function PlacesHere({
   return (
     <>
       <View className="flex-row items-center justify-between">
-        <Words look="heading" level={2}>{`${counted(pins.length, "place")} here`}</Words>
-        <GlyphButton icon="close" label="Close" onPress={onClose} className="-mr-2" />
+        <AppText variant="heading" level={2}>{`${pluralize(pins.length, "place")} here`}</AppText>
+        <IconButton icon="close" label="Close" onPress={onClose} className="-mr-2" />
       </View>
       <View className="-mx-4">
         {pins.slice(0, limit).map((pin) => {
-          const { icon, color } = categoryLooks[pin.category];
+          const { icon, color } = categoryStyles[pin.category];
           return (
             <MenuRow
               key={pin.restaurantId}
               icon={icon}
               iconColor={color}
               label={pin.name}
-              detail={counted(pin.count, "deal")}
+              detail={pluralize(pin.count, "deal")}
               onPress={() => onPick(pin)}
             />
           );
         })}
       </View>
       {pins.length > limit && (
-        <Button look="plain" label="Show more" onPress={() => setLimit(limit + PAGE_SIZES.items)} />
+        <Button variant="outline" label="Show more" onPress={() => setLimit(limit + PAGE_SIZES.items)} />
       )}
     </>
   );
@@ -110,7 +114,7 @@ function PlacesHere({
 interface PinSheetProps {
   /** One restaurant, or all those of a cluster that cannot split. */
   opened: Pin[];
-  /** The map's current pins, which say what is left of those. */
+  /** The map's current pins, since some of the opened ones may have changed or gone. */
   points: (Pin | Area)[];
   centre: Point;
   mapHeight: number;

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { Blank } from "../../bases/Blank";
 import { ChipChoice } from "../../bases/Chip";
-import { Page } from "../../header/Page";
+import { EmptyView } from "../../bases/EmptyView";
+import { Page } from "../../layout/Page";
 import { MembersOnly } from "../MembersOnly";
 import { ReportQueue } from "./ReportQueue";
 import { RemovedDeals, SuspendedUsers } from "./Reversals";
@@ -25,7 +25,7 @@ export function ModerationScreen() {
               {LISTS[shown]}
             </>
           ) : (
-            <Blank icon="lock-closed-outline" title="This page is for moderators" />
+            <EmptyView icon="lock-closed-outline" title="This page is for moderators" />
           )
         }
       </MembersOnly>

@@ -3,21 +3,21 @@ import { View } from "react-native";
 
 import { useDecide, useOpenReports } from "@/hooks/deals/useModeration";
 import { useNow } from "@/hooks/device/useNow";
-import { openDeal } from "@/hooks/navigation";
+import { openDeal } from "@/services/navigation";
 import { REASON_TEXTS, reviewTimer } from "@/utils/reportText";
 
-import { Blank } from "../../bases/Blank";
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { Callout } from "../../bases/Callout";
+import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
 import { Pill } from "../../bases/Pill";
-import { Words } from "../../bases/Words";
 import { DealCard } from "../../cards/DealCard";
 
-const ACTIONS: { action: ReportAction; label: string; look: "plain" | "wary" }[] = [
-  { action: "dismiss", label: "Dismiss", look: "plain" },
-  { action: "remove", label: "Remove deal", look: "wary" },
-  { action: "suspend", label: "Suspend poster", look: "wary" },
+const ACTIONS: { action: ReportAction; label: string; variant: "outline" | "dangerOutline" }[] = [
+  { action: "dismiss", label: "Dismiss", variant: "outline" },
+  { action: "remove", label: "Remove deal", variant: "dangerOutline" },
+  { action: "suspend", label: "Suspend poster", variant: "dangerOutline" },
 ];
 
 function ReportCard({ report }: { report: OpenReport }) {
@@ -30,21 +30,21 @@ function ReportCard({ report }: { report: OpenReport }) {
     <DealCard deal={deal} now={now} centre={null} onOpen={openDeal}>
       <View className="gap-2 border-t border-line p-3">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Words look="strong">{`Reported as ${REASON_TEXTS[reason].toLowerCase()}`}</Words>
+          <AppText variant="strong">{`Reported as ${REASON_TEXTS[reason].toLowerCase()}`}</AppText>
           <Pill icon="time-outline" text={timer.text} tone={timer.isOverdue ? "bad" : "quiet"} />
         </View>
-        {note ? <Words>{note}</Words> : null}
+        {note ? <AppText>{note}</AppText> : null}
         {isEditedSince && (
           <Callout tone="warning" icon="create-outline" text="Edited after it was reported" />
         )}
-        {deal.description ? <Words look="note">{`Deal text: ${deal.description}`}</Words> : null}
-        <Words look="note">{`Posted by ${deal.poster.displayName}${posterSuspended ? ", who is suspended" : ""}`}</Words>
+        {deal.description ? <AppText variant="note">{`Deal text: ${deal.description}`}</AppText> : null}
+        <AppText variant="note">{`Posted by ${deal.poster.displayName}${posterSuspended ? ", who is suspended" : ""}`}</AppText>
         <View className="flex-row flex-wrap gap-2">
           {ACTIONS.filter(({ action }) => action !== "suspend" || !posterSuspended).map(
-            ({ action, ...look }) => (
+            ({ action, ...variant }) => (
               <Button
                 key={action}
-                {...look}
+                {...variant}
                 busy={deciding.isPending && deciding.variables === action}
                 onPress={() => deciding.mutate(action)}
                 className="min-h-11 grow px-2"
@@ -63,9 +63,9 @@ export function ReportQueue() {
     <LongList
       items={pages?.flatMap(({ reports }) => reports)}
       keyOf={({ id }) => id}
-      draw={(report) => <ReportCard report={report} />}
+      renderRow={(report) => <ReportCard report={report} />}
       source={source}
-      empty={<Blank icon="checkmark-done-outline" title="No open reports" />}
+      empty={<EmptyView icon="checkmark-done-outline" title="No open reports" />}
     />
   );
 }

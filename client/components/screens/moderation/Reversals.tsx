@@ -2,10 +2,10 @@ import type { Deal, Person } from "@student-deals/shared/contracts/shapes";
 
 import { useDecide, useRemovedDeals, useSuspendedUsers } from "@/hooks/deals/useModeration";
 import { useNow } from "@/hooks/device/useNow";
-import { openDeal } from "@/hooks/navigation";
+import { openDeal } from "@/services/navigation";
 
-import { Blank } from "../../bases/Blank";
 import { Button } from "../../bases/Button";
+import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
 import { DealCard } from "../../cards/DealCard";
 import { PersonCard } from "../../cards/PersonCard";
@@ -15,7 +15,7 @@ function RemovedDeal({ deal }: { deal: Deal }) {
   return (
     <DealCard deal={deal} now={useNow()} centre={null} onOpen={openDeal}>
       <Button
-        look="plain"
+        variant="outline"
         label="Restore"
         aria-label={`Restore ${deal.title}`}
         busy={isPending}
@@ -32,9 +32,9 @@ export function RemovedDeals() {
     <LongList
       items={pages?.flatMap(({ deals }) => deals)}
       keyOf={({ id }) => id}
-      draw={(deal) => <RemovedDeal deal={deal} />}
+      renderRow={(deal) => <RemovedDeal deal={deal} />}
       source={source}
-      empty={<Blank icon="checkmark-done-outline" title="No removed deals" />}
+      empty={<EmptyView icon="checkmark-done-outline" title="No removed deals" />}
     />
   );
 }
@@ -52,9 +52,9 @@ export function SuspendedUsers() {
     <LongList
       items={pages?.flatMap(({ users }) => users)}
       keyOf={({ id }) => id}
-      draw={(person) => <SuspendedUser person={person} />}
+      renderRow={(person) => <SuspendedUser person={person} />}
       source={source}
-      empty={<Blank icon="checkmark-done-outline" title="No suspended users" />}
+      empty={<EmptyView icon="checkmark-done-outline" title="No suspended users" />}
     />
   );
 }

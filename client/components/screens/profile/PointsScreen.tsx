@@ -4,15 +4,15 @@ import { twMerge } from "tailwind-merge";
 
 import { usePointEvents } from "@/hooks/account/useProfile";
 import { useNow } from "@/hooks/device/useNow";
-import { openDeal } from "@/hooks/navigation";
+import { openDeal } from "@/services/navigation";
 import { ageText } from "@/utils/timeText";
 
-import { Blank } from "../../bases/Blank";
+import { AppText } from "../../bases/AppText";
 import { Card } from "../../bases/Card";
+import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
-import { Tap } from "../../bases/Tap";
-import { Words } from "../../bases/Words";
-import { Page } from "../../header/Page";
+import { Touchable } from "../../bases/Touchable";
+import { Page } from "../../layout/Page";
 import { MembersOnly } from "../MembersOnly";
 
 const ROW = "flex-row items-center gap-3 px-4 py-3";
@@ -22,23 +22,23 @@ function EventCard({ event: { amount, reason, dealId, dealTitle, createdAt } }: 
   const content = (
     <>
       <View className="flex-1">
-        <Words look="strong" className={twMerge(dealTitle === null && "text-muted")}>
+        <AppText variant="strong" className={twMerge(dealTitle === null && "text-muted")}>
           {dealTitle ?? "Deleted deal"}
-        </Words>
-        <Words look="note">{`${action} ${ageText(createdAt, useNow())}`}</Words>
+        </AppText>
+        <AppText variant="note">{`${action} ${ageText(createdAt, useNow())}`}</AppText>
       </View>
-      <Words
-        look="heading"
+      <AppText
+        variant="heading"
         className={amount < 0 ? "text-danger" : "text-points"}
-      >{`${amount < 0 ? "−" : "+"}${Math.abs(amount)}`}</Words>
+      >{`${amount < 0 ? "−" : "+"}${Math.abs(amount)}`}</AppText>
     </>
   );
   return (
     <Card>
       {dealId && dealTitle ? (
-        <Tap role="link" onPress={() => openDeal({ id: dealId })} className={ROW}>
+        <Touchable role="link" onPress={() => openDeal({ id: dealId })} className={ROW}>
           {content}
-        </Tap>
+        </Touchable>
       ) : (
         <View accessible className={ROW}>
           {content}
@@ -54,10 +54,10 @@ function History() {
     <LongList
       items={pages?.flatMap(({ events }) => events)}
       keyOf={({ id }) => id}
-      draw={(event) => <EventCard event={event} />}
+      renderRow={(event) => <EventCard event={event} />}
       source={source}
       empty={
-        <Blank
+        <EmptyView
           icon="sparkles-outline"
           title="No points yet"
           message="Post a deal, or vote on one, to earn your first."

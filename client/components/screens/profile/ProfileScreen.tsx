@@ -1,37 +1,37 @@
 import { POINTS } from "@student-deals/shared/rules/points";
 import { router } from "expo-router";
 
-import { goSignIn } from "@/hooks/account/useSignIn";
+import { goSignIn } from "@/actions/account";
 import { useViewer } from "@/stores/account";
 
 import { LevelMedal } from "../../badges/LevelMedal";
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { Card } from "../../bases/Card";
-import { Column } from "../../bases/Column";
 import { MenuRow } from "../../bases/MenuRow";
-import { Words } from "../../bases/Words";
+import { ScrollColumn } from "../../bases/ScrollColumn";
 import { LevelLadder } from "../../cards/LevelLadder";
-import { Page } from "../../header/Page";
+import { Page } from "../../layout/Page";
 import { ScoutProfile } from "./ScoutProfile";
 
 function GuestProfile() {
   return (
-    <Column>
+    <ScrollColumn>
       <Card className="items-center gap-2 p-4">
         <LevelMedal level="legend" size={72} />
-        <Words look="title" level={2} className="text-center">
+        <AppText variant="title" level={2} className="text-center">
           Become a scout
-        </Words>
-        <Words className="mb-2 text-center text-muted">
+        </AppText>
+        <AppText className="mb-2 text-center text-muted">
           {`Sign in to earn ${POINTS.post} points for each deal that you post and ${POINTS.vote} for each vote, and to keep your Stash on every device.`}
-        </Words>
+        </AppText>
         <Button label="Sign in" onPress={() => goSignIn("/profile")} className="self-stretch" />
       </Card>
       <Card>
         <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
       </Card>
       <LevelLadder points={null} />
-    </Column>
+    </ScrollColumn>
   );
 }
 

@@ -5,31 +5,32 @@ import { POINTS } from "@student-deals/shared/rules/points";
 import { router } from "expo-router";
 import { View } from "react-native";
 
-import { refreshProfile, useMyDeals, useMyStats } from "@/hooks/account/useProfile";
-import { deleteDeal } from "@/hooks/deals/ownDeal";
+import { deleteDeal } from "@/actions/ownDeal";
+import { refreshProfile } from "@/actions/profile";
+import { useMyDeals, useMyStats } from "@/hooks/account/useProfile";
 import { useOnRefocus } from "@/hooks/device/useForeground";
 import { useNow } from "@/hooks/device/useNow";
-import { openDeal } from "@/hooks/navigation";
+import { openDeal } from "@/services/navigation";
 import { useUnreachable } from "@/stores/connection";
-import { useCentre } from "@/stores/whereabouts";
-import { momentText } from "@/utils/timeText";
+import { useCentre } from "@/stores/searchLocation";
+import { dateTimeText } from "@/utils/timeText";
 
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { Callout } from "../../bases/Callout";
 import { Card } from "../../bases/Card";
 import { LongList } from "../../bases/LongList";
 import { MenuRow } from "../../bases/MenuRow";
-import { Words } from "../../bases/Words";
 import { DealCard } from "../../cards/DealCard";
 import { LevelCard } from "../../cards/LevelCard";
 import { LevelLadder } from "../../cards/LevelLadder";
 import { StatTile } from "../../cards/StatTile";
 
 function allowanceText(what: "posts" | "votes", { left, nextAt }: Allowance, now: number): string {
-  return `${left} of ${DAILY_LIMITS[what]} ${what} left today${nextAt ? ` (next ${momentText(nextAt, now)})` : ""}`;
+  return `${left} of ${DAILY_LIMITS[what]} ${what} left today${nextAt ? ` (next ${dateTimeText(nextAt, now)})` : ""}`;
 }
 
-function Standing({ user }: { user: User }) {
+function ProfileSummary({ user }: { user: User }) {
   const stats = useMyStats().data;
   const now = useNow();
   const allowances = user.role === "restaurant" ? (["posts"] as const) : (["posts", "votes"] as const);
@@ -53,9 +54,9 @@ function Standing({ user }: { user: User }) {
         />
       </View>
       {stats && (
-        <Words look="note" className="text-center">
+        <AppText variant="note" className="text-center">
           {allowances.map((what) => allowanceText(what, stats[what], now)).join(" · ")}
-        </Words>
+        </AppText>
       )}
       <Card className="py-1">
         <MenuRow icon="receipt-outline" label="Points history" onPress={() => router.push("/points")} />
@@ -64,9 +65,9 @@ function Standing({ user }: { user: User }) {
         )}
         <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
       </Card>
-      <Words look="heading" level={2} className="px-1 pt-3">
+      <AppText variant="heading" level={2} className="px-1 pt-3">
         Your deals
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -77,7 +78,7 @@ function OwnDealCard({ deal, mayEdit }: { deal: Deal; mayEdit: boolean }) {
     <DealCard deal={deal} now={useNow()} centre={useCentre()} onOpen={openDeal}>
       <View className="flex-row border-t border-line">
         <Button
-          look="bare"
+          variant="text"
           label="Edit"
           aria-label={`Edit ${deal.title}`}
           disabled={isOffline || !mayEdit}
@@ -85,7 +86,7 @@ function OwnDealCard({ deal, mayEdit }: { deal: Deal; mayEdit: boolean }) {
           className="min-h-11 flex-1"
         />
         <Button
-          look="wary"
+          variant="dangerOutline"
           label="Delete"
           aria-label={`Delete ${deal.title}`}
           disabled={isOffline}
@@ -109,14 +110,14 @@ export function ScoutProfile({ user }: { user: User }) {
     <LongList
       items={pages?.flatMap(({ deals }) => deals)}
       keyOf={({ id }) => id}
-      draw={(deal) => <OwnDealCard deal={deal} mayEdit={!user.suspended} />}
+      renderRow={(deal) => <OwnDealCard deal={deal} mayEdit={!user.suspended} />}
       source={{ ...source, reload: refreshProfile }}
-      header={<Standing user={user} />}
+      header={<ProfileSummary user={user} />}
       footer={ladder}
       empty={
         <>
           <Button
-            look="plain"
+            variant="outline"
             icon="add-circle-outline"
             label={`Post your first deal for +${POINTS.post}`}
             onPress={() => router.navigate("/post")}

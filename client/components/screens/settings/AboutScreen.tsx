@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { Column } from "../../bases/Column";
-import { Words } from "../../bases/Words";
-import { Page } from "../../header/Page";
+import { AppText } from "../../bases/AppText";
+import { ScrollColumn } from "../../bases/ScrollColumn";
+import { Page } from "../../layout/Page";
 
 const SECTIONS = {
   "Your location":
@@ -20,16 +20,16 @@ const SECTIONS = {
 export function AboutScreen() {
   return (
     <Page title="Privacy and rules" isWhite>
-      <Column className="gap-6">
+      <ScrollColumn className="gap-6">
         {Object.entries(SECTIONS).map(([heading, text]) => (
           <View key={heading} className="gap-1">
-            <Words look="heading" level={2}>
+            <AppText variant="heading" level={2}>
               {heading}
-            </Words>
-            <Words>{text}</Words>
+            </AppText>
+            <AppText>{text}</AppText>
           </View>
         ))}
-      </Column>
+      </ScrollColumn>
     </Page>
   );
 }

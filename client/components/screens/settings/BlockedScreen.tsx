@@ -1,10 +1,10 @@
-import { unblockPoster } from "@/hooks/marks/markActions";
-import { useBlockedPosters } from "@/hooks/marks/useMarkedOut";
+import { unblockPoster } from "@/actions/marks";
+import { useBlockedPosters } from "@/hooks/marks/useHiddenAndBlocked";
 
-import { Blank } from "../../bases/Blank";
+import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
 import { PersonCard } from "../../cards/PersonCard";
-import { Page } from "../../header/Page";
+import { Page } from "../../layout/Page";
 import { MembersOnly } from "../MembersOnly";
 
 function BlockedPosters() {
@@ -14,11 +14,11 @@ function BlockedPosters() {
       items={posters}
       keyOf={({ id }) => id}
       source={source}
-      draw={(person) => (
+      renderRow={(person) => (
         <PersonCard person={person} action="Unblock" onAction={() => unblockPoster(person)} />
       )}
       empty={
-        <Blank
+        <EmptyView
           icon="people-outline"
           title="No blocked users"
           message="Block a poster from one of their deals, and they are listed here."

@@ -2,12 +2,12 @@ import { useState } from "react";
 
 import { useDeleteAccount } from "@/hooks/account/useSignOut";
 
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { FailureNote } from "../../bases/Callout";
-import { Column } from "../../bases/Column";
 import { TextField } from "../../bases/Field";
-import { Words } from "../../bases/Words";
-import { Page } from "../../header/Page";
+import { ScrollColumn } from "../../bases/ScrollColumn";
+import { Page } from "../../layout/Page";
 import { MembersOnly } from "../MembersOnly";
 
 const CONFIRMATION = "DELETE";
@@ -19,8 +19,8 @@ export function DeleteAccountScreen() {
     <Page title="Delete account" isWhite>
       <MembersOnly to="delete your account">
         {({ email }) => (
-          <Column>
-            <Words>{`This erases ${email} with its deals, photos, votes, points, Stash, hides and blocks. It can't be undone.`}</Words>
+          <ScrollColumn>
+            <AppText>{`This erases ${email} with its deals, photos, votes, points, Stash, hides and blocks. It can't be undone.`}</AppText>
             <TextField
               label={`Type ${CONFIRMATION} to confirm`}
               value={typed}
@@ -30,13 +30,13 @@ export function DeleteAccountScreen() {
             />
             <FailureNote error={deleting.error} />
             <Button
-              look="danger"
+              variant="danger"
               label="Delete my account"
               disabled={typed.trim().toUpperCase() !== CONFIRMATION}
               busy={deleting.isPending}
               onPress={() => deleting.mutate()}
             />
-          </Column>
+          </ScrollColumn>
         )}
       </MembersOnly>
     </Page>

@@ -1,15 +1,15 @@
 import { View } from "react-native";
 
-import { unhideDeal } from "@/hooks/marks/markActions";
-import { useHiddenDeals } from "@/hooks/marks/useMarkedOut";
+import { unhideDeal } from "@/actions/marks";
+import { useHiddenDeals } from "@/hooks/marks/useHiddenAndBlocked";
 
-import { Blank } from "../../bases/Blank";
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
+import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
-import { Words } from "../../bases/Words";
 import { ActionCard } from "../../cards/ActionCard";
 import { DealPhoto } from "../../cards/DealPhoto";
-import { Page } from "../../header/Page";
+import { Page } from "../../layout/Page";
 
 export function HiddenScreen() {
   const { deals, ...source } = useHiddenDeals();
@@ -19,12 +19,12 @@ export function HiddenScreen() {
         items={deals}
         keyOf={({ id }) => id}
         source={source}
-        draw={(deal) => (
+        renderRow={(deal) => (
           <ActionCard
             className="py-2 pl-2"
             action={
               <Button
-                look="bare"
+                variant="text"
                 label="Unhide"
                 aria-label={`Unhide ${deal.title}`}
                 onPress={() => unhideDeal(deal)}
@@ -33,13 +33,13 @@ export function HiddenScreen() {
           >
             <DealPhoto deal={deal} size="thumb" className="size-14 rounded-lg" />
             <View className="flex-1">
-              <Words look="strong">{deal.title}</Words>
-              <Words look="note">{deal.restaurant.name}</Words>
+              <AppText variant="strong">{deal.title}</AppText>
+              <AppText variant="note">{deal.restaurant.name}</AppText>
             </View>
           </ActionCard>
         )}
         empty={
-          <Blank
+          <EmptyView
             icon="eye-outline"
             title="No hidden deals"
             message="Deals that you hide wait here, in case you want them back."

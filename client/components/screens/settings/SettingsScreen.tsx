@@ -4,25 +4,25 @@ import type { User } from "@student-deals/shared/contracts/shapes";
 import { router } from "expo-router";
 import { Switch, View } from "react-native";
 
+import { goSignIn } from "@/actions/account";
+import { switchNotices } from "@/actions/notices";
+import { renameViewer, setMenuLink } from "@/actions/profile";
 import { palette } from "@/config";
-import { renameViewer, setMenuLink } from "@/hooks/account/useProfile";
-import { goSignIn } from "@/hooks/account/useSignIn";
 import { useSignOut } from "@/hooks/account/useSignOut";
 import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
-import { switchNotices } from "@/hooks/marks/useSavedDealNotices";
 import { useViewer } from "@/stores/account";
 import { chooseRadius } from "@/stores/filters";
 import { showFailure } from "@/stores/overlays";
 import { usePreferences } from "@/stores/preferences";
 
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { Card } from "../../bases/Card";
-import { Column } from "../../bases/Column";
 import { Field } from "../../bases/Field";
 import { MenuRow } from "../../bases/MenuRow";
-import { Words } from "../../bases/Words";
+import { ScrollColumn } from "../../bases/ScrollColumn";
 import { OneLineForm } from "../../forms/OneLineForm";
-import { Page } from "../../header/Page";
+import { Page } from "../../layout/Page";
 import { RadiusPicker } from "../../selectors/RadiusPicker";
 
 function MenuLinkForm({ restaurantId }: { restaurantId: string }) {
@@ -44,7 +44,7 @@ function AccountSettings({ user }: { user: User }) {
   return (
     <>
       <Card className="gap-4 p-4">
-        <Words look="note">{`Signed in as ${user.email}`}</Words>
+        <AppText variant="note">{`Signed in as ${user.email}`}</AppText>
         <OneLineForm
           label="Display name"
           saved={user.displayName}
@@ -53,8 +53,12 @@ function AccountSettings({ user }: { user: User }) {
         />
         {user.restaurantId && <MenuLinkForm restaurantId={user.restaurantId} />}
       </Card>
-      <Button look="plain" label="Sign out" busy={signOut.isPending} onPress={() => signOut.mutate()} />
-      <Button look="wary" label="Delete account" onPress={() => router.push("/settings/delete-account")} />
+      <Button variant="outline" label="Sign out" busy={signOut.isPending} onPress={() => signOut.mutate()} />
+      <Button
+        variant="dangerOutline"
+        label="Delete account"
+        onPress={() => router.push("/settings/delete-account")}
+      />
     </>
   );
 }
@@ -64,7 +68,7 @@ export function SettingsScreen() {
   const { defaultRadius, noticesOn } = usePreferences();
   return (
     <Page title="Settings">
-      <Column>
+      <ScrollColumn>
         <Card className="gap-4 p-4">
           <Field label="Default radius">
             <RadiusPicker
@@ -78,8 +82,8 @@ export function SettingsScreen() {
           </Field>
           <View className="flex-row items-center gap-4">
             <View className="flex-1">
-              <Words look="label">Notifications</Words>
-              <Words look="note">When a saved deal is about to end, or is gone.</Words>
+              <AppText variant="label">Notifications</AppText>
+              <AppText variant="note">When a saved deal is about to end, or is gone.</AppText>
             </View>
             <Switch
               accessibilityLabel="Notifications"
@@ -111,7 +115,7 @@ export function SettingsScreen() {
         ) : (
           <Button label="Sign in" onPress={() => goSignIn("/settings")} />
         )}
-      </Column>
+      </ScrollColumn>
     </Page>
   );
 }

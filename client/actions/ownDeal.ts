@@ -1,0 +1,57 @@
+import { dealsApi } from "@student-deals/shared/contracts/deals";
+import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { levelFor, POINTS } from "@student-deals/shared/rules/points";
+
+import { call } from "@/api/call";
+import { refreshDeals, rewriteListedDeals, storeDeal } from "@/data/cachedDeals";
+import { refresh } from "@/data/queryClient";
+import { useAccount } from "@/stores/account";
+import { tickNow } from "@/stores/clock";
+import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
+import { removeFromStash } from "@/stores/stash";
+import { changedContent, type DealFormValues } from "@/utils/dealForm";
+
+import { uploadPhoto } from "./postDeal";
+
+export async function editDeal(id: string, before: DealFormValues, after: DealFormValues): Promise<void> {
+  const photoKey = after.photoUri ? await uploadPhoto(after.photoUri) : undefined;
+  const body = { ...changedContent(before, after), photoKey };
+  storeDeal((await call(dealsApi.edit, { path: { id }, body })).deal);
+  refreshDeals("any");
+  showToast({ message: "Changes saved." });
+}
+
+export async function endDeal({ id }: Deal): Promise<void> {
+  const message = `It leaves the map and the list. You keep its ${POINTS.post} points, and a later end date brings it back.`;
+  if (!(await confirmFirst("End this deal?", message, "End deal"))) return;
+  await call(dealsApi.end, { path: { id } }).then(({ deal }) => {
+    tickNow();
+    storeDeal(deal);
+    refreshDeals("fewer");
+    showToast({ message: "Deal ended." });
+  }, showFailure);
+}
+
+function deletionWarning(points: number): string {
+  const [before, after] = [levelFor(points), levelFor(points - POINTS.post)];
+  const levelLoss = before === after ? "" : ` and drop from ${before.name} to ${after.name}`;
+  return `You'll lose its ${POINTS.post} points${levelLoss}. This can't be undone. Ending a deal keeps the points.`;
+}
+
+/** Tells whether the deal was deleted. */
+export async function deleteDeal({ id }: Deal): Promise<boolean> {
+  const warning = deletionWarning(useAccount.getState().user?.points ?? 0);
+  if (!(await confirmFirst("Delete this deal?", warning, "Delete deal"))) return false;
+  try {
+    await call(dealsApi.delete, { path: { id } });
+  } catch (error) {
+    showFailure(error);
+    return false;
+  }
+  rewriteListedDeals((deal) => (deal.id === id ? null : deal));
+  removeFromStash(id);
+  refreshDeals("fewer");
+  void refresh("me", "stats", "points");
+  showToast({ message: `Deal deleted. −${POINTS.post} points.` });
+  return true;
+}

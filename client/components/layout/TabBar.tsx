@@ -1,0 +1,49 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { View } from "react-native";
+
+import { palette } from "@/config";
+import { useUnreachable } from "@/stores/connection";
+
+import { AppIcon } from "../bases/AppIcon";
+import { AppText } from "../bases/AppText";
+import { Touchable } from "../bases/Touchable";
+
+const TABS = [
+  { name: "index", label: "Map", icon: "map-outline", size: 24 },
+  { name: "list", label: "List", icon: "list-outline", size: 24 },
+  { name: "post", label: "Post", icon: "add-circle-outline", size: 32 },
+  { name: "stash", label: "Stash", icon: "bookmark-outline", size: 24 },
+  { name: "profile", label: "Profile", icon: "person-outline", size: 24 },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const isOffline = useUnreachable();
+  return (
+    <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-column flex-row self-center">
+        {TABS.map(({ name, label, icon, size }) => {
+          const isOpen = state.routes[state.index]?.name === name;
+          const color = isOpen ? palette.accent : palette.muted;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isOpen}
+              disabled={name === "post" && isOffline}
+              onPress={() => navigation.navigate(name)}
+              className="flex-1 items-center pb-1.5 pt-1 web:focus-visible:-outline-offset-2"
+            >
+              <View className="h-8 justify-center">
+                <AppIcon name={icon} size={size} color={color} />
+              </View>
+              <AppText variant="tiny" limitScaling style={{ color }}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { unblockPoster, unhideDeal } from "@/actions/marks";
+import type { DealDetail } from "@/data/cachedDeals";
+import { useDeal } from "@/hooks/deals/useDeal";
+import { returnTo } from "@/services/navigation";
+
+import { Button } from "../../bases/Button";
+import { EmptyView, LoadingView } from "../../bases/EmptyView";
+
+export type ShownDeal = Pick<DealDetail, "deal" | "viewer">;
+
+/** The deal that the route names, or a placeholder: loading, missing, hidden or blocked. */
+export function DealFromRoute({ children }: { children: (detail: ShownDeal) => ReactNode }) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { detail, isMissing, error, reload } = useDeal(id);
+  const toMap = <Button variant="outline" label="See deals nearby" onPress={() => returnTo("/")} />;
+
+  if (isMissing) {
+    return (
+      <EmptyView
+        icon="help-outline"
+        title="This deal isn't available"
+        message="It was deleted, or it is being reviewed."
+      >
+        {toMap}
+      </EmptyView>
+    );
+  }
+  if (!detail) return <LoadingView error={error} onRetry={reload} />;
+
+  const { deal, viewer } = detail;
+  if (!viewer.blocked && !viewer.hidden) return children(detail);
+  return (
+    <EmptyView
+      icon="eye-off-outline"
+      title={viewer.blocked ? "You blocked this deal's poster" : "You hid this deal"}
+    >
+      {viewer.blocked ? (
+        <Button label="Unblock" onPress={() => unblockPoster(deal.poster)} />
+      ) : (
+        <Button label="Unhide" onPress={() => unhideDeal(deal)} />
+      )}
+      {toMap}
+    </EmptyView>
+  );
+}

@@ -1,0 +1,42 @@
+import type { DealViewer } from "@student-deals/shared/contracts/deals";
+import { POINTS } from "@student-deals/shared/rules/points";
+import { View } from "react-native";
+
+import { useIsCompact } from "@/hooks/ui/useIsCompact";
+import { dateTimeText } from "@/utils/timeText";
+
+import { GoneMeter } from "../../badges/GoneMeter";
+import { AppText } from "../../bases/AppText";
+import { VOTES } from "./VoteBar";
+
+interface VoteStatusProps {
+  goneCount: number;
+  viewer: DealViewer;
+  isGuest: boolean;
+  /** Why voting is not possible, if it is not. */
+  blockedReason: string | null;
+  now: number;
+}
+
+function ownVoteText({ viewer: { vote, earnsAt }, isGuest, now }: VoteStatusProps): string {
+  if (isGuest) return `Sign in and vote to earn +${POINTS.vote}`;
+  const ownVote = VOTES.find(({ kind }) => kind === vote);
+  if (!ownVote) return `Been there? Vote to earn +${POINTS.vote}`;
+  const pay =
+    earnsAt && Date.parse(earnsAt) > now
+      ? `Pays again ${dateTimeText(earnsAt, now)}.`
+      : `Voting again earns +${POINTS.vote}.`;
+  return `You voted ${ownVote.label}, and can change it. ${pay}`;
+}
+
+export function VoteStatus(props: VoteStatusProps) {
+  const isCompact = useIsCompact();
+  return (
+    <View className={isCompact ? "gap-1" : "flex-row items-center gap-3"}>
+      <AppText variant="note" className={isCompact ? "w-full" : "flex-1"}>
+        {props.blockedReason ?? ownVoteText(props)}
+      </AppText>
+      <GoneMeter goneCount={props.goneCount} />
+    </View>
+  );
+}
