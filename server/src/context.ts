@@ -3,8 +3,8 @@ import type { Db } from "./db/types";
 import type { Clock } from "./services/clock";
 import type { GoogleVerifier } from "./services/google";
 import type { Log } from "./services/log";
-import type { Mailer } from "./services/mail";
-import type { PhotoStore } from "./services/photoStore";
+import type { Mailer } from "./services/mail/mailer";
+import type { PhotoStore } from "./services/photos/photoStore";
 
 /** All that a request may use of the outside world. */
 export interface Context {

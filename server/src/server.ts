@@ -13,13 +13,13 @@ import { openPostgres } from "./db/postgres";
 import type { DrizzleOptions } from "./db/types";
 import { sweep } from "./models/housekeeping";
 import { renderAllIfOutdated } from "./models/rendering";
-import { writeAlone } from "./models/transactions";
+import { writeExclusively } from "./models/transactions";
 import { WEB_DIR } from "./paths";
 import { type Clock, systemClock } from "./services/clock";
 import { createGoogleVerifier } from "./services/google";
 import { createLog, type Log } from "./services/log";
-import { createMailer } from "./services/mail";
-import { createPhotoStore } from "./services/photoStore";
+import { createMailer } from "./services/mail/mailer";
+import { createPhotoStore } from "./services/photos/photoStore";
 
 const DRAIN_MS = 20_000;
 // Longer than a proxy keeps an idle connection, so that the proxy is the one to close it.
@@ -66,7 +66,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
   const log = overrides.log ?? createLog();
   const database = await openDatabase(settings, overrides, log);
   const clock = overrides.clock ?? systemClock;
-  await writeAlone({ db: database.db, clock }, renderAllIfOutdated);
+  await writeExclusively({ db: database.db, clock }, renderAllIfOutdated);
 
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }).listen(settings.port, settings.host);
   await once(http, "listening").catch(async (cause: unknown) => {

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import type { DealFilters } from "../rules/filters";
 import { RADII, roundCoordinate } from "../rules/geo";
 import { PAGE_SIZES, TEXT_LIMITS } from "../rules/limits";
 import { endpoint } from "./endpoint";
@@ -15,7 +16,7 @@ const dealFilters = z.object({
   category: listParameter(z.array(z.string().toLowerCase().pipe(category))).optional(),
   q: searchText.optional(),
   onNow: flagParameter.optional(),
-});
+} satisfies { [Name in keyof Required<DealFilters>]: z.ZodType<DealFilters[Name]> });
 
 const areaFilters = dealFilters.extend({
   lat: queryLatitude,
@@ -47,7 +48,7 @@ const place = z.object({
   address: z.string().nullable(),
 });
 
-export type DealFilters = z.output<typeof dealFilters>;
+export type { DealFilters };
 export type AreaFilters = z.output<typeof areaFilters>;
 export type SectionOrder = (typeof SECTION_ORDERS)[number];
 export type Section = z.output<typeof section>;

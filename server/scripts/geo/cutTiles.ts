@@ -5,8 +5,8 @@ import {
   type Outlines,
   TILE_PX,
   tileNumber,
-} from "../../src/services/basemapData";
-import { nameReach, RAISED } from "../../src/services/basemapTowns";
+} from "../../src/services/geography/basemapData";
+import { nameReach, RAISED } from "../../src/services/geography/basemapTowns";
 
 /** The columns or rows of tiles that lie within some pixels of a place. */
 function tilesNear(place: number, px: number, z: number) {

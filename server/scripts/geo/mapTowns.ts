@@ -1,6 +1,6 @@
-import { project, TILE_PX, type MapTown } from "../../src/services/basemapData";
-import { nameReach } from "../../src/services/basemapTowns";
-import type { Town } from "../../src/services/gazetteerData";
+import { project, TILE_PX, type MapTown } from "../../src/services/geography/basemapData";
+import { nameReach } from "../../src/services/geography/basemapTowns";
+import type { Town } from "../../src/services/geography/gazetteerData";
 
 /** The smallest population named at each zoom, from 0. Past the end, every town that fits. */
 const SMALLEST_NAMED = [Infinity, 7e6, 1.4e6, 5e5, 2e5, 8e4, 3e4, 12_000, 4000, 1500];

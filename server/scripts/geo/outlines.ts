@@ -12,7 +12,7 @@ import {
   tileNumber,
   type Layer,
   type Outlines,
-} from "../../src/services/basemapData";
+} from "../../src/services/geography/basemapData";
 
 type Atlas<Name extends string> = Topology<Record<Name, GeometryCollection>>;
 

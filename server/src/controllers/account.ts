@@ -1,15 +1,15 @@
 import type { accountApi, SignUp } from "@student-deals/shared/contracts/account";
 
+import { badInput } from "../errors";
 import { bearerTokenOf } from "../middlewares/identify";
 import { deleteAccount, readStats, renameUser } from "../models/accounts";
 import { listOwnDeals } from "../models/deals";
-import { serialOf } from "../models/ids";
+import { parseId } from "../models/ids";
 import { listPointEvents } from "../models/points";
 import { setMenuLink } from "../models/restaurants";
 import { closeSession, signInVerified } from "../models/sessions";
 import * as links from "../models/signInLinks";
 import type { Viewer } from "../models/visibility";
-import { badInput } from "../services/refusal";
 import type { Controller } from "./types";
 
 type Api = typeof accountApi;
@@ -50,4 +50,4 @@ export const points: Controller<Api["points"]> = ({ context, caller, query }) =>
   listPointEvents(context, caller, query.cursor);
 
 export const setMenu: Controller<Api["setMenu"]> = ({ context, caller, path, body }) =>
-  setMenuLink(context, caller, serialOf("restaurant", path.id), body.menuUrl);
+  setMenuLink(context, caller, parseId("restaurant", path.id), body.menuUrl);

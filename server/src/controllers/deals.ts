@@ -2,33 +2,33 @@ import type { dealsApi } from "@student-deals/shared/contracts/deals";
 
 import { readPhotoBody } from "../middlewares/bodies";
 import { readDeal } from "../models/deals";
-import { serialOf } from "../models/ids";
+import { parseId } from "../models/ids";
 import { checkPhotoAccess, uploadPhoto } from "../models/photos";
 import { deleteDeal, editDeal, endDeal, postDeal } from "../models/posting";
 import type { Viewer } from "../models/visibility";
 import { castVote } from "../models/votes";
-import { photoFileName } from "../services/photoStore";
+import { photoFileName } from "../services/photos/photoStore";
 import type { Controller } from "./types";
 
 type Api = typeof dealsApi;
 
 export const read: Controller<Api["read"], Viewer> = ({ context, caller, path }) =>
-  readDeal(context, caller, serialOf("deal", path.id));
+  readDeal(context, caller, parseId("deal", path.id));
 
 export const post: Controller<Api["post"]> = ({ context, caller, body, request }) =>
   postDeal(context, caller, body, request.get("Idempotency-Key"));
 
 export const edit: Controller<Api["edit"]> = ({ context, caller, path, body }) =>
-  editDeal(context, caller, serialOf("deal", path.id), body);
+  editDeal(context, caller, parseId("deal", path.id), body);
 
 export const end: Controller<Api["end"]> = ({ context, caller, path }) =>
-  endDeal(context, caller, serialOf("deal", path.id));
+  endDeal(context, caller, parseId("deal", path.id));
 
 export const remove: Controller<Api["delete"]> = ({ context, caller, path }) =>
-  deleteDeal(context, caller, serialOf("deal", path.id));
+  deleteDeal(context, caller, parseId("deal", path.id));
 
 export const vote: Controller<Api["vote"]> = ({ context, caller, path, body, request }) =>
-  castVote(context, caller, serialOf("deal", path.id), body, request.get("Idempotency-Key"));
+  castVote(context, caller, parseId("deal", path.id), body, request.get("Idempotency-Key"));
 
 export const upload: Controller<Api["uploadPhoto"]> = async ({ context, caller, request, response }) =>
   uploadPhoto(context, caller, await readPhotoBody(request, response));

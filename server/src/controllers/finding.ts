@@ -5,9 +5,9 @@ import { explainLeftOut } from "../models/finding/leftOut";
 import { listPins } from "../models/finding/pins";
 import { searchRestaurants } from "../models/finding/restaurantSearch";
 import { listRestaurantDeals, listSections } from "../models/finding/sections";
-import { serialOf, serialsAmong } from "../models/ids";
+import { parseId, validIds } from "../models/ids";
 import type { Viewer } from "../models/visibility";
-import { searchTowns } from "../services/gazetteer";
+import { searchTowns } from "../services/geography/gazetteer";
 import type { Controller } from "./types";
 
 type Api = typeof findingApi;
@@ -27,10 +27,10 @@ export const leftOut: Controller<Api["leftOut"], Viewer> = ({ context, caller, q
   explainLeftOut(context, caller, query);
 
 export const lookup: Controller<Api["lookup"], Viewer> = ({ context, caller, query }) =>
-  lookUpDeals(context, caller, serialsAmong(query.ids));
+  lookUpDeals(context, caller, validIds(query.ids));
 
 export const atRestaurant: Controller<Api["atRestaurant"], Viewer> = ({ context, caller, path, query }) =>
-  listRestaurantDeals(context, caller, serialOf("restaurant", path.id), query);
+  listRestaurantDeals(context, caller, parseId("restaurant", path.id), query);
 
 export const places: Controller<Api["places"], Viewer> = async ({
   context,

@@ -1,9 +1,9 @@
 import type { serviceApi } from "@student-deals/shared/contracts/service";
 import { sql } from "drizzle-orm";
 
+import { notFound } from "../errors";
 import type { Viewer } from "../models/visibility";
-import { basemapTile } from "../services/basemap";
-import { notFound } from "../services/refusal";
+import { basemapTile } from "../services/geography/basemap";
 import type { Controller } from "./types";
 
 type Api = typeof serviceApi;

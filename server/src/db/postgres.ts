@@ -3,8 +3,8 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 
 import { MIGRATIONS_DIR } from "../paths";
-import { fieldsOf } from "../services/fieldsOf";
 import type { Log } from "../services/log";
+import { asRecord } from "../utils/asRecord";
 import type { DrizzleOptions, OpenDatabase } from "./types";
 
 const CONNECTION_SETTINGS = [
@@ -75,7 +75,7 @@ const OUTAGE_MESSAGE = /^(Connection terminated|Client has encountered a connect
 
 /** Whether an error says that PostgreSQL is out of reach, rather than that a statement is wrong. */
 export function isOutage(error: unknown): boolean {
-  const { code, message, cause } = fieldsOf(error);
+  const { code, message, cause } = asRecord(error);
   return (
     OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(String(message)) || (!!cause && isOutage(cause))
   );

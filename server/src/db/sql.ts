@@ -42,7 +42,7 @@ export async function queryRows<Row>(db: Db, statement: SQL): Promise<Row[]> {
 export const digestOf = (statement: SQL) => hash("sha1", dialect.sqlToQuery(statement).sql);
 
 /** A number of the code's own, written into the statement where a kept plan can see it. */
-export const constant = (value: number) => sql.raw(String(value));
+export const inlineNumber = (value: number) => sql.raw(String(value));
 
 /** The row of a statement that always gives one. */
 export function onlyRow<Row>([row]: Row[]): Row {
@@ -50,12 +50,12 @@ export function onlyRow<Row>([row]: Row[]): Row {
   return row;
 }
 
-export const moment = (time: Date) => sql`${time.toISOString()}::timestamptz`;
+export const timeParam = (time: Date) => sql`${time.toISOString()}::timestamptz`;
 
 export const isoTime = (time: SQL) =>
   sql`to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-export const integers = (values: number[]) => sql`${sql.param(values)}::int[]`;
+export const intArrayParam = (values: number[]) => sql`${sql.param(values)}::int[]`;
 
 export const allOf = (...conditions: (SQL | false | null | undefined)[]) =>
   sql`(${sql.join([sql`true`, ...conditions.filter((condition) => !!condition)], sql` and `)})`;
@@ -64,7 +64,7 @@ export const allOf = (...conditions: (SQL | false | null | undefined)[]) =>
  * Tests each row that the rest of the statement reaches. The planner cannot see into it, so it neither
  * reaches for another index nor guesses how few rows will pass.
  */
-export const rowByRow = (...conditions: Parameters<typeof allOf>) =>
+export const conditionFence = (...conditions: Parameters<typeof allOf>) =>
   sql`coalesce(${allOf(...conditions)}, false)`;
 
 /** Makes transactions that name the same thing take turns, in every server process. */

@@ -10,16 +10,16 @@ import { sql } from "drizzle-orm";
 import request from "supertest";
 
 import { startServer } from "../server";
-import { createDice } from "./dice";
 import { categoryOf } from "./menus/menu";
 import { planCampus } from "./plan";
+import { createRandom } from "./random";
 import { seedCampus } from "./seed";
 import { demoSettings } from "./settings";
 
 describe("the plan", () => {
   test("depends only on the seed and the place", () => {
     const campus = { lat: 42.278, lng: -83.738 };
-    expect(planCampus(campus, createDice(7))).toEqual(planCampus(campus, createDice(7)));
+    expect(planCampus(campus, createRandom(7))).toEqual(planCampus(campus, createRandom(7)));
   });
 
   test.each([
@@ -27,7 +27,7 @@ describe("the plan", () => {
     ["a place with no towns around", { lat: 71.29, lng: -156.79 }],
     ["the date line", { lat: -16.8, lng: 179.99 }],
   ])("at %s, every deal is one that a user could post, within 25 miles", (_, campus) => {
-    for (const { restaurant, offer } of planCampus(campus, createDice(7))) {
+    for (const { restaurant, offer } of planCampus(campus, createRandom(7))) {
       const [subject, title, description, hours] = offer;
       dealContent.parse({ photoKey: "key", title, description, hours, category: categoryOf(subject) });
       expect(milesBetween(campus, restaurant)).toBeLessThan(25);

@@ -3,8 +3,8 @@ import type { RequestHandler } from "express";
 import { type AugmentedRequest, rateLimit } from "express-rate-limit";
 
 import type { Context } from "../context";
+import { RequestError } from "../errors";
 import { after } from "../services/clock";
-import { Refusal } from "../services/refusal";
 
 /** Sized for a whole campus behind one address. The tight limits are those per user and per email. */
 export const ADDRESS_LIMITS = {
@@ -28,9 +28,14 @@ export function limitByAddress(
       const waitMs = Number((request as AugmentedRequest).rateLimit?.resetTime) - Date.now();
       const retryAt = after(clock.now(), waitMs);
       next(
-        new Refusal(429, "network_busy", "Too many requests have come from your network. Try again soon.", {
-          retryAt,
-        }),
+        new RequestError(
+          429,
+          "network_busy",
+          "Too many requests have come from your network. Try again soon.",
+          {
+            retryAt,
+          },
+        ),
       );
     },
   });

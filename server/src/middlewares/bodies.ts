@@ -4,8 +4,8 @@ import { PHOTO_LIMITS } from "@student-deals/shared/rules/limits";
 import express, { type Request, type Response } from "express";
 import multer, { MulterError } from "multer";
 
-import { fieldsOf } from "../services/fieldsOf";
-import { badInput, Refusal } from "../services/refusal";
+import { badInput, RequestError } from "../errors";
+import { asRecord } from "../utils/asRecord";
 
 const MAX_JSON_KB = 128;
 const FORM_OVERHEAD_BYTES = 16 * 1024;
@@ -15,15 +15,16 @@ const parseForm = promisify(
   multer({ limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 10, fieldSize: 1024 } }).single("photo"),
 );
 
-const jsonTooLarge = () => new Refusal(413, "too_large", `The request can be at most ${MAX_JSON_KB} KB.`);
+const jsonTooLarge = () =>
+  new RequestError(413, "too_large", `The request can be at most ${MAX_JSON_KB} KB.`);
 const photoTooLarge = () =>
-  new Refusal(413, "too_large", `The photo can be at most ${PHOTO_LIMITS.bytes / 2 ** 20} MB.`, {
+  new RequestError(413, "too_large", `The photo can be at most ${PHOTO_LIMITS.bytes / 2 ** 20} MB.`, {
     field: "photo",
   });
 const noPhoto = () => badInput("photo", 'Send one JPEG in the multipart field "photo".');
 
 /** Rejects as soon as the body passes the limit. Both parsers would first read it to its end. */
-const overflow = (request: Request, maxBytes: number, tooLarge: () => Refusal) =>
+const overflow = (request: Request, maxBytes: number, tooLarge: () => RequestError) =>
   new Promise<never>((_resolve, reject) => {
     if (Number(request.get("Content-Length")) > maxBytes) reject(tooLarge());
     let bytes = 0;
@@ -37,7 +38,7 @@ const overflow = (request: Request, maxBytes: number, tooLarge: () => Refusal) =
 
 export async function readJsonBody(request: Request, response: Response): Promise<unknown> {
   const parsing = parseJson(request, response).catch((error: unknown) => {
-    throw fieldsOf(error).status === 413
+    throw asRecord(error).status === 413
       ? jsonTooLarge()
       : badInput(undefined, "The request's body is not valid JSON.");
   });

@@ -1,10 +1,10 @@
 import type { Request } from "express";
 
 import type { Context } from "../context";
+import { badInput, sessionEnded } from "../errors";
 import { isUuid } from "../models/ids";
 import { findSessionViewer } from "../models/sessions";
 import type { Viewer } from "../models/visibility";
-import { badInput, sessionEnded } from "../services/refusal";
 
 export function bearerTokenOf(request: Request): string {
   const token = /^Bearer +(\S+)$/i.exec(request.get("Authorization") ?? "")?.[1];

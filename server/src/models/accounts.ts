@@ -8,14 +8,14 @@ import type { Context } from "../context";
 import { deals, reports, restaurants, signInLinks, uploads, users, votes } from "../db/schema";
 import { isoTime, lockName, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { inventDisplayName } from "../services/displayNames";
-import { mailboxOf } from "../services/mail";
-import { sessionEnded } from "../services/refusal";
+import { sessionEnded } from "../errors";
+import { mailboxOf } from "../services/mail/mailer";
+import { inventDisplayName } from "../utils/displayNames";
 import { allowanceRecord } from "./allowances";
-import { deleteDiscarded, discard } from "./discards";
+import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { noteChangedPoster } from "./rendering";
 import { claimRestaurant } from "./restaurants";
-import { writeAlone, writeAs } from "./transactions";
+import { writeExclusively, writeAs } from "./transactions";
 import type { Viewer } from "./visibility";
 import { recount } from "./votes";
 
@@ -79,19 +79,19 @@ export async function readStats({ db, clock }: Context, user: User) {
 }
 
 export async function deleteAccount(context: Context, { id, email }: User) {
-  await writeAlone(context, async (tx, now) => {
+  await writeExclusively(context, async (tx, now) => {
     const posted = await tx
       .delete(deals)
       .where(eq(deals.posterId, id))
       .returning({ photoKey: deals.photoKey });
     const unused = await tx.delete(uploads).where(eq(uploads.userId, id)).returning();
-    await discard(
+    await scheduleDeletion(
       tx,
       "photo",
       [...posted, ...unused].map(({ photoKey }) => photoKey),
       now,
     );
-    await discard(tx, "mailbox", [mailboxOf(email)], now);
+    await scheduleDeletion(tx, "mailbox", [mailboxOf(email)], now);
 
     const cast = await tx.delete(votes).where(eq(votes.userId, id)).returning();
     await recount(
@@ -108,5 +108,5 @@ export async function deleteAccount(context: Context, { id, email }: User) {
     // The rest of the user's rows follow by cascade.
     await tx.delete(users).where(eq(users.id, id));
   });
-  await deleteDiscarded(context);
+  await deleteDueFiles(context);
 }

@@ -4,10 +4,10 @@ import { DAY_MS } from "@student-deals/shared/rules/time";
 import { type SQL, sql } from "drizzle-orm";
 
 import { dailyUses } from "../db/schema";
-import { isoTime, moment, onlyRow, queryRows } from "../db/sql";
+import { isoTime, timeParam, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
+import { RequestError } from "../errors";
 import { after } from "../services/clock";
-import { Refusal } from "../services/refusal";
 
 type Limited = keyof typeof DAILY_LIMITS;
 
@@ -18,13 +18,13 @@ export const allowanceRecord = (userId: string, kind: Limited, now: Date) => sql
     'nextAt', case when count(*) >= ${DAILY_LIMITS[kind]}
       then ${isoTime(sql`min(u.created_at) + interval '24 hours'`)} end)
   from daily_uses u
-  where u.user_id = ${userId} and u.kind = ${kind} and u.created_at > ${moment(after(now, -DAY_MS))})`;
+  where u.user_id = ${userId} and u.kind = ${kind} and u.created_at > ${timeParam(after(now, -DAY_MS))})`;
 
 export async function checkAllowance(db: Db, userId: string, kind: Limited, now: Date) {
   const statement = sql`select ${allowanceRecord(userId, kind, now)} as allowance`;
   const { nextAt } = onlyRow(await queryRows<{ allowance: Allowance }>(db, statement)).allowance;
   if (!nextAt) return;
-  throw new Refusal(
+  throw new RequestError(
     429,
     "daily_limit",
     `You've reached the limit of ${DAILY_LIMITS[kind]} ${kind} in 24 hours.`,
@@ -46,7 +46,7 @@ const HOLDINGS = { favorites: "saved deals", hides: "hidden deals", blocks: "blo
 export async function checkHolding(tx: Db, table: keyof typeof HOLDING_LIMITS, isOwn: SQL) {
   const limit = HOLDING_LIMITS[table];
   if ((await tx.$count(sql`${sql.identifier(table)}`, isOwn)) <= limit) return;
-  throw new Refusal(
+  throw new RequestError(
     409,
     `too_many_${table}`,
     `You can have at most ${limit} ${HOLDINGS[table]}. Clear some first.`,

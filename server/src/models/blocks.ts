@@ -3,10 +3,10 @@ import { and, eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { blocks, users } from "../db/schema";
-import { badInput, notFound } from "../services/refusal";
+import { badInput, notFound } from "../errors";
 import { checkHolding } from "./allowances";
 import { isUuid } from "./ids";
-import { readTimeline } from "./paging";
+import { readPageByTime } from "./paging";
 import { PERSON_RECORD } from "./records";
 import { writeAs } from "./transactions";
 
@@ -24,7 +24,7 @@ export async function unblockUser({ db }: Context, user: User, blockedId: string
 }
 
 export async function listBlocks({ db }: Context, user: User, cursor?: string) {
-  const { items, nextCursor } = await readTimeline<Person>(
+  const { items, nextCursor } = await readPageByTime<Person>(
     db,
     {
       item: PERSON_RECORD,

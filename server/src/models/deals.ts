@@ -3,8 +3,8 @@ import type { User } from "@student-deals/shared/contracts/shapes";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { integers, isoTime, queryRows } from "../db/sql";
-import { notFound } from "../services/refusal";
+import { intArrayParam, isoTime, queryRows } from "../db/sql";
+import { notFound } from "../errors";
 import { allowanceRecord } from "./allowances";
 import { type DealRecord, dealRecord, readDealPage, showDeal } from "./records";
 import { isBlocked, isHidden, isReadable, isWanted, type Viewer } from "./visibility";
@@ -41,9 +41,9 @@ export async function lookUpDeals({ db, clock }: Context, viewer: Viewer, ids: n
   const rows = await queryRows<{ deal: DealRecord }>(
     db,
     sql`select ${dealRecord(sql`deals.id`)} as deal from deals
-      where deals.id = any(${integers(ids)}) and ${isReadable(viewer)}
+      where deals.id = any(${intArrayParam(ids)}) and ${isReadable(viewer)}
         and ${isWanted(viewer, sql`deals.id`, sql`deals.poster_id`)}
-      order by array_position(${integers(ids)}, deals.id)`,
+      order by array_position(${intArrayParam(ids)}, deals.id)`,
   );
   const now = clock.now();
   return { deals: rows.map(({ deal }) => showDeal(deal, viewer.user, now)) };

@@ -2,16 +2,16 @@ import { DAY_MS } from "@student-deals/shared/rules/time";
 import { lte } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { dailyUses, firstAnswers, listings, sessions, signInLinks, uploads } from "../db/schema";
+import { dailyUses, idempotencyKeys, listings, sessions, signInLinks, uploads } from "../db/schema";
 import { lockName } from "../db/sql";
 import { after } from "../services/clock";
-import { deleteDiscarded, discard } from "./discards";
+import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { compactCellCounts } from "./finding/cellCounts";
 import { write } from "./transactions";
 
 const UNUSED_UPLOAD_MS = DAY_MS;
 // A draft can wait on a phone for weeks before it is sent again.
-const FIRST_ANSWER_MS = 30 * DAY_MS;
+const IDEMPOTENCY_KEY_MS = 30 * DAY_MS;
 
 /** Frees space. No rule depends on it having run. */
 export async function sweep(context: Context) {
@@ -20,12 +20,12 @@ export async function sweep(context: Context) {
     await tx.delete(sessions).where(lte(sessions.expiresAt, now));
     await tx.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
     await tx.delete(dailyUses).where(lte(dailyUses.createdAt, after(now, -DAY_MS)));
-    await tx.delete(firstAnswers).where(lte(firstAnswers.createdAt, after(now, -FIRST_ANSWER_MS)));
+    await tx.delete(idempotencyKeys).where(lte(idempotencyKeys.createdAt, after(now, -IDEMPOTENCY_KEY_MS)));
     const unused = await tx
       .delete(uploads)
       .where(lte(uploads.createdAt, after(now, -UNUSED_UPLOAD_MS)))
       .returning();
-    await discard(
+    await scheduleDeletion(
       tx,
       "photo",
       unused.map(({ photoKey }) => photoKey),
@@ -35,5 +35,5 @@ export async function sweep(context: Context) {
     await tx.delete(listings).where(lte(listings.expiresAt, after(now, -DAY_MS)));
     await compactCellCounts(tx);
   });
-  await deleteDiscarded(context);
+  await deleteDueFiles(context);
 }

@@ -1,4 +1,4 @@
-import { notFound, type Thing } from "../services/refusal";
+import { notFound, type EntityName } from "../errors";
 
 const LARGEST_SERIAL = 2 ** 31 - 1;
 
@@ -6,14 +6,14 @@ export const isSerial = (id: string) => /^[1-9]\d*$/.test(id) && Number(id) <= L
 export const isUuid = (id: string) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(id);
 
 /** Ids are opaque to clients, so one of the wrong form is just one that does not exist. */
-export function serialOf(thing: Thing, id: string): number {
+export function parseId(thing: EntityName, id: string): number {
   if (!isSerial(id)) throw notFound(thing);
   return Number(id);
 }
 
-export function userIdOf(id: string): string {
+export function parseUserId(id: string): string {
   if (!isUuid(id)) throw notFound("user");
   return id;
 }
 
-export const serialsAmong = (ids: string[]) => ids.filter(isSerial).map(Number);
+export const validIds = (ids: string[]) => ids.filter(isSerial).map(Number);

@@ -4,9 +4,9 @@ import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { favorites, hides } from "../db/schema";
-import { allOf, integers, lockName, moment, onlyRow, queryRows } from "../db/sql";
+import { allOf, intArrayParam, lockName, timeParam, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { notFound } from "../services/refusal";
+import { notFound } from "../errors";
 import { checkHolding } from "./allowances";
 import { readDealPage } from "./records";
 import { write, writeAs } from "./transactions";
@@ -23,7 +23,7 @@ async function mark(tx: Db, kind: Kind, { user, deviceId }: Viewer, condition: S
       sql`with found as (select id from deals where ${condition} for key share),
         added as (
           insert into ${sql.identifier(kind)} (${ownerColumn}, deal_id, created_at)
-          select ${ownerId}::uuid, id, ${moment(now)} from found on conflict do nothing returning 1)
+          select ${ownerId}::uuid, id, ${timeParam(now)} from found on conflict do nothing returning 1)
         select (select count(*)::int from found) as found, (select count(*)::int from added) as added`,
     ),
   );
@@ -85,8 +85,8 @@ export function adoptGuestMarks(context: Context, user: User, guest: GuestMarks)
   return writeAs(context, user, async (tx, now) => {
     if (deviceId) await lockName(tx, "device", deviceId);
     const onDevice = ownsHide({ user: null, deviceId });
-    const hidden = sql`${integers(guest.hides)} || array(select deal_id from hides where ${onDevice})`;
-    await mark(tx, "favorites", asViewer(user), sql`deals.id = any(${integers(guest.favorites)})`, now);
+    const hidden = sql`${intArrayParam(guest.hides)} || array(select deal_id from hides where ${onDevice})`;
+    await mark(tx, "favorites", asViewer(user), sql`deals.id = any(${intArrayParam(guest.favorites)})`, now);
     await mark(tx, "hides", asViewer(user), sql`deals.id = any(${hidden})`, now);
     await tx.delete(hides).where(onDevice);
   });

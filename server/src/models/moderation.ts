@@ -3,12 +3,12 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { users } from "../db/schema";
-import { moment } from "../db/sql";
+import { timeParam } from "../db/sql";
 import type { Db } from "../db/types";
-import { notFound } from "../services/refusal";
+import { notFound } from "../errors";
 import { changeDeal } from "./dealState";
 import { isUuid } from "./ids";
-import { readTimeline } from "./paging";
+import { readPageByTime } from "./paging";
 import { PERSON_RECORD, readDealPage } from "./records";
 import { noteChangedPoster } from "./rendering";
 import { lockDeal, write } from "./transactions";
@@ -35,7 +35,7 @@ export function restoreDeal(context: Context, moderator: User, dealId: number) {
 }
 
 export async function listSuspendedUsers({ db }: Context, cursor?: string) {
-  const { items, nextCursor } = await readTimeline<Person>(
+  const { items, nextCursor } = await readPageByTime<Person>(
     db,
     {
       item: PERSON_RECORD,
@@ -54,7 +54,7 @@ export async function listSuspendedUsers({ db }: Context, cursor?: string) {
 export async function setSuspension(tx: Db, userId: string, from: Date | null) {
   const found = await tx
     .update(users)
-    .set({ suspendedAt: from && sql`coalesce(suspended_at, ${moment(from)})` })
+    .set({ suspendedAt: from && sql`coalesce(suspended_at, ${timeParam(from)})` })
     .where(eq(users.id, userId))
     .returning({ id: users.id });
   if (found.length === 0) throw notFound("user");

@@ -4,16 +4,16 @@ import * as z from "zod";
 
 import { allOf, isoTime, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { badInput } from "../services/refusal";
+import { badInput } from "../errors";
 import { isSerial } from "./ids";
 
 /** A row's place in its list: the value that it is ordered by, and an id that settles ties. */
-export interface Placed {
+export interface SortKey {
   rank: string;
   tiebreak: string;
 }
 
-export interface CursorForm {
+export interface CursorFormat {
   isRank(text: string): boolean;
   isTiebreak(text: string): boolean;
 }
@@ -21,12 +21,12 @@ export interface CursorForm {
 // PostgreSQL has no year 0.
 const instant = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
 
-export const BY_TIME: CursorForm = {
+export const BY_TIME: CursorFormat = {
   isRank: (text) => instant.safeParse(text).success,
   isTiebreak: isSerial,
 };
 
-export function readCursor(cursor: string | undefined, form: CursorForm): Placed | null {
+export function readCursor(cursor: string | undefined, form: CursorFormat): SortKey | null {
   if (!cursor) return null;
   const [rank = "", tiebreak = ""] = Buffer.from(cursor, "base64url").toString().split(" ");
   if (form.isRank(rank) && form.isTiebreak(tiebreak)) return { rank, tiebreak };
@@ -34,13 +34,13 @@ export function readCursor(cursor: string | undefined, form: CursorForm): Placed
 }
 
 /** Takes one row more than a page holds, which shows whether another page follows. */
-export function cutPage<Row extends Placed>(rows: Row[], size: number) {
+export function cutPage<Row extends SortKey>(rows: Row[], size: number) {
   const last = rows.length > size ? rows[size - 1] : undefined;
   const nextCursor = last ? Buffer.from(`${last.rank} ${last.tiebreak}`).toString("base64url") : null;
   return { rows: rows.slice(0, size), nextCursor };
 }
 
-export interface Timeline {
+export interface TimeOrderedList {
   /** One JSON value for each row. */
   item: SQL;
   from: SQL;
@@ -52,11 +52,11 @@ export interface Timeline {
 }
 
 /** A page of any list that is ordered by time. */
-export async function readTimeline<Item>(db: Db, list: Timeline, cursor: string | undefined) {
+export async function readPageByTime<Item>(db: Db, list: TimeOrderedList, cursor: string | undefined) {
   const { item, from, where, time, id, isId = isSerial, oldestFirst } = list;
   const last = readCursor(cursor, { ...BY_TIME, isTiebreak: isId });
   const [direction, beyond] = oldestFirst ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
-  const found = await queryRows<Placed & { item: Item }>(
+  const found = await queryRows<SortKey & { item: Item }>(
     db,
     sql`select ${item} as item, ${isoTime(time)} as rank, ${id}::text as tiebreak
       from ${from}

@@ -3,17 +3,17 @@ import { HOUR_MS } from "@student-deals/shared/rules/time";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { discards, uploads } from "../db/schema";
+import { fileDeletions, uploads } from "../db/schema";
 import { queryRows } from "../db/sql";
 import type { Db } from "../db/types";
+import { notFound, RequestError } from "../errors";
 import { after } from "../services/clock";
-import { renderPhoto } from "../services/images";
-import { isPhotoKey, newPhotoKey } from "../services/photoStore";
-import { notFound, Refusal } from "../services/refusal";
+import { renderPhoto } from "../services/photos/images";
+import { isPhotoKey, newPhotoKey } from "../services/photos/photoStore";
 import { checkAllowance, spendAllowance } from "./allowances";
-import { discard } from "./discards";
+import { scheduleDeletion } from "./fileDeletions";
 import { writeAs } from "./transactions";
-import { isInsider } from "./visibility";
+import { isPosterOrModerator } from "./visibility";
 
 export async function uploadPhoto(context: Context, user: User, bytes: Buffer) {
   const { db, clock, photos } = context;
@@ -22,11 +22,11 @@ export async function uploadPhoto(context: Context, user: User, bytes: Buffer) {
   const renditions = await renderPhoto(bytes);
   const photoKey = newPhotoKey();
   // The files are on disk before a row names them, and count as litter until one does.
-  await discard(db, "photo", [photoKey], after(clock.now(), HOUR_MS));
+  await scheduleDeletion(db, "photo", [photoKey], after(clock.now(), HOUR_MS));
   await photos.save(photoKey, renditions);
   await writeAs(context, user, async (tx, now) => {
     await spendAllowance(tx, user.id, "uploads", now);
-    await tx.delete(discards).where(eq(discards.name, photoKey));
+    await tx.delete(fileDeletions).where(eq(fileDeletions.name, photoKey));
     await tx.insert(uploads).values({ photoKey, userId: user.id, createdAt: now });
   });
   return { photoKey };
@@ -37,7 +37,7 @@ export async function claimUpload(tx: Db, user: User, photoKey: string) {
   const own = and(eq(uploads.photoKey, photoKey), eq(uploads.userId, user.id));
   const claimed = isPhotoKey(photoKey) ? await tx.delete(uploads).where(own).returning() : [];
   if (claimed.length > 0) return;
-  throw new Refusal(400, "unknown_photo", "That photo is no longer available. Add it again.", {
+  throw new RequestError(400, "unknown_photo", "That photo is no longer available. Add it again.", {
     field: "photoKey",
   });
 }
@@ -51,6 +51,6 @@ export async function checkPhotoAccess({ db }: Context, user: User | null, photo
       from deals where photo_key = ${photoKey}
       union all select user_id, false from uploads where photo_key = ${photoKey}`,
   );
-  if (!photo || (photo.restricted && !isInsider(user, photo.posterId))) throw notFound("photo");
+  if (!photo || (photo.restricted && !isPosterOrModerator(user, photo.posterId))) throw notFound("photo");
   return { restricted: photo.restricted };
 }

@@ -7,7 +7,7 @@ import type { Context } from "../context";
 import { pointEvents, users } from "../db/schema";
 import { isoTime, onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
-import { readTimeline } from "./paging";
+import { readPageByTime } from "./paging";
 import { noteChangedPoster } from "./rendering";
 
 /** The only way that a balance changes. Gives the new balance. */
@@ -24,7 +24,7 @@ export async function addPoints(tx: Db, event: typeof pointEvents.$inferInsert):
 }
 
 export async function listPointEvents({ db }: Context, user: User, cursor?: string) {
-  const { items, nextCursor } = await readTimeline<PointEvent>(
+  const { items, nextCursor } = await readPageByTime<PointEvent>(
     db,
     {
       item: sql`json_build_object(

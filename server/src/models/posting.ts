@@ -8,17 +8,17 @@ import type { Context } from "../context";
 import { deals } from "../db/schema";
 import { onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
-import { badInput, Refusal } from "../services/refusal";
+import { badInput, RequestError } from "../errors";
 import { spendAllowance } from "./allowances";
 import { changeDeal, statusOf } from "./dealState";
-import { deleteDiscarded, discard } from "./discards";
+import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { relist } from "./finding/listings";
-import { serialOf } from "./ids";
+import { withIdempotencyKey } from "./idempotency";
+import { parseId } from "./ids";
 import { claimUpload } from "./photos";
 import { addPoints } from "./points";
 import { showWrittenDeal } from "./records";
 import { findOrAddRestaurant, readRestaurant } from "./restaurants";
-import { answerOnce } from "./retries";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
 export type NewDeal = BodyOf<typeof dealsApi.post>;
@@ -52,20 +52,20 @@ async function chooseRestaurant(tx: Db, user: User, { restaurantId, restaurant }
     : (restaurantId ?? ownId);
   if (!chosenId) throw badInput("restaurant", "Choose a restaurant.");
   if (user.role === "restaurant" && chosenId !== ownId) {
-    throw new Refusal(
+    throw new RequestError(
       403,
       "not_your_restaurant",
       "A restaurant account can post only for its own restaurant.",
     );
   }
-  const id = serialOf("restaurant", chosenId);
+  const id = parseId("restaurant", chosenId);
   await readRestaurant(tx, id);
   return id;
 }
 
 export function postDeal(context: Context, user: User, draft: NewDeal, idempotencyKey?: string) {
   return writeAs(context, user, (tx, now) =>
-    answerOnce(tx, { userId: user.id, action: "post", idempotencyKey, now }, async () => {
+    withIdempotencyKey(tx, { userId: user.id, action: "post", idempotencyKey, now }, async () => {
       const { photoKey, title, category } = draft;
       const content = { ...toColumns(draft), photoKey, title, category };
       checkExpiry(content.expiresAt, now);
@@ -98,7 +98,7 @@ export function postDeal(context: Context, user: User, draft: NewDeal, idempoten
 async function lockOwnDeal(tx: Db, user: User, dealId: number): Promise<DealRow> {
   const deal = await lockDeal(tx, user, dealId);
   if (deal.posterId !== user.id)
-    throw new Refusal(403, "not_your_deal", "Only its poster can change this deal.");
+    throw new RequestError(403, "not_your_deal", "Only its poster can change this deal.");
   return deal;
 }
 
@@ -113,7 +113,7 @@ export async function editDeal(context: Context, user: User, dealId: number, edi
     if (changed("expiresAt")) checkExpiry(given.expiresAt, now);
     if (given.photoKey && changed("photoKey")) {
       await claimUpload(tx, user, given.photoKey);
-      await discard(tx, "photo", [stored.photoKey], now);
+      await scheduleDeletion(tx, "photo", [stored.photoKey], now);
     }
     if ((Object.keys(given) as (keyof typeof given)[]).some(changed)) {
       const endedByPoster = stored.endedByPoster && !changed("expiresAt");
@@ -121,14 +121,15 @@ export async function editDeal(context: Context, user: User, dealId: number, edi
     }
     return showWrittenDeal(tx, dealId, user, now);
   });
-  if (edit.photoKey) await deleteDiscarded(context);
+  if (edit.photoKey) await deleteDueFiles(context);
   return { deal };
 }
 
 export function endDeal(context: Context, user: User, dealId: number) {
   return writeAs(context, user, async (tx, now) => {
     const status = statusOf(await lockOwnDeal(tx, user, dealId), now);
-    if (status === "removed") throw new Refusal(409, "deal_removed", "This deal has already been removed.");
+    if (status === "removed")
+      throw new RequestError(409, "deal_removed", "This deal has already been removed.");
     if (status === "active") await changeDeal(tx, dealId, { expiresAt: now, endedByPoster: true });
     return { deal: await showWrittenDeal(tx, dealId, user, now) };
   });
@@ -138,8 +139,8 @@ export async function deleteDeal(context: Context, user: User, dealId: number) {
   await writeAs(context, user, async (tx, now) => {
     const { photoKey } = await lockOwnDeal(tx, user, dealId);
     await tx.delete(deals).where(eq(deals.id, dealId));
-    await discard(tx, "photo", [photoKey], now);
+    await scheduleDeletion(tx, "photo", [photoKey], now);
     await addPoints(tx, { userId: user.id, amount: -POINTS.post, reason: "post", dealId, createdAt: now });
   });
-  await deleteDiscarded(context);
+  await deleteDueFiles(context);
 }

@@ -17,8 +17,8 @@ import {
 } from "../db/json";
 import { onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { readTimeline, type Timeline } from "./paging";
-import { isInsider } from "./visibility";
+import { readPageByTime, type TimeOrderedList } from "./paging";
+import { isPosterOrModerator } from "./visibility";
 
 /** What a suspended owner gave is not shown. */
 const RESTAURANT = jsonText(
@@ -92,7 +92,7 @@ export const PERSON_RECORD = sql`json_build_object('id', users.id, 'displayName'
 /** The deal as this user sees it at this moment. */
 export function showDeal({ stored }: DealRecord, user: User | null, now: Date): Deal {
   const status = statusAt(stored, now.getTime());
-  const withheld = stored.endedBy === "moderator" && !isInsider(user, stored.poster.id);
+  const withheld = stored.endedBy === "moderator" && !isPosterOrModerator(user, stored.poster.id);
   return {
     ...stored,
     ...(withheld && { description: null, photoKey: null }),
@@ -113,11 +113,11 @@ export async function showWrittenDeal(tx: Db, dealId: number, user: User, now: D
 export async function readDealPage(
   { db, clock }: Context,
   user: User | null,
-  list: Pick<Timeline, "from" | "where" | "time">,
+  list: Pick<TimeOrderedList, "from" | "where" | "time">,
   cursor: string | undefined,
 ) {
   const id = sql`deals.id`;
-  const { items, nextCursor } = await readTimeline<DealRecord>(
+  const { items, nextCursor } = await readPageByTime<DealRecord>(
     db,
     { ...list, id, item: dealRecord(id) },
     cursor,

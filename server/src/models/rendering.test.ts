@@ -4,7 +4,7 @@ import { HOUR_MS } from "@student-deals/shared/rules/time";
 import { CAMPUS } from "../testing/client";
 import { startTestServer } from "../testing/testServer";
 import { renderAllIfOutdated } from "./rendering";
-import { writeAlone } from "./transactions";
+import { writeExclusively } from "./transactions";
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -112,7 +112,7 @@ test("a start renders every deal again, but only after another release rendered 
   await (await server.signIn()).postDeal({ title: "Old title" });
   await server.query("update deals set title = 'New title'");
   const titlesAfterStart = async () => {
-    await writeAlone(server.context, renderAllIfOutdated);
+    await writeExclusively(server.context, renderAllIfOutdated);
     const { sections } = await server.guest.read("/deals", { ...CAMPUS, radius: 1 });
     return sections[0].deals.map(({ title }) => title);
   };

@@ -2,7 +2,7 @@
 import { eq, type SQL, sql } from "drizzle-orm";
 
 import { deals, renderedDeals, renderers } from "../db/schema";
-import { digestOf, integers, queryRows } from "../db/sql";
+import { digestOf, intArrayParam, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { listedDeals } from "./records";
 
@@ -30,7 +30,7 @@ export const renderDeals = (tx: Db, isPicked: SQL) => queryRows(tx, rendering(is
 export async function renderChanges(tx: Db) {
   const noted = changes.get(tx);
   if (!noted) return;
-  const ids = sql`${integers(noted.dealIds)}
+  const ids = sql`${intArrayParam(noted.dealIds)}
     || array(select id from deals where poster_id = any(${sql.param(noted.posterIds)}::uuid[]))`;
   // A deal and its poster can change at once. Whoever gets the lock second then reads both changes.
   await queryRows(

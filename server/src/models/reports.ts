@@ -7,13 +7,13 @@ import type { Context } from "../context";
 import { deals, reports } from "../db/schema";
 import { isoTime } from "../db/sql";
 import type { Db } from "../db/types";
-import { notFound, Refusal } from "../services/refusal";
+import { notFound, RequestError } from "../errors";
 import { spendAllowance } from "./allowances";
 import { changeDeal } from "./dealState";
 import { setSuspension } from "./moderation";
-import { readTimeline } from "./paging";
+import { readPageByTime } from "./paging";
 import { type DealRecord, dealRecord, showDeal } from "./records";
-import { stopSuggestingIfBare } from "./restaurants";
+import { stopSuggestingIfNoDeals } from "./restaurants";
 import { lockDeal, write, writeAs } from "./transactions";
 
 const openOn = (dealId: number) => and(eq(reports.dealId, dealId), eq(reports.state, "open"));
@@ -41,7 +41,7 @@ export function reportDeal(
 }
 
 export async function listOpenReports({ db, clock }: Context, moderator: User, cursor?: string) {
-  const { items, nextCursor } = await readTimeline<
+  const { items, nextCursor } = await readPageByTime<
     Omit<OpenReport, "deal" | "overdue"> & { deal: DealRecord }
   >(
     db,
@@ -74,7 +74,7 @@ async function readOpenReport(tx: Db, reportId: number) {
     .where(eq(reports.id, reportId));
   if (!report) throw notFound("report");
   if (report.state !== "open")
-    throw new Refusal(409, "report_closed", "That report has already been dealt with.");
+    throw new RequestError(409, "report_closed", "That report has already been dealt with.");
   return report;
 }
 
@@ -82,7 +82,7 @@ export function actOnReport(context: Context, moderator: User, reportId: number,
   return write(context, async (tx, now) => {
     const { dealId, posterId } = await readOpenReport(tx, reportId);
     if (action === "suspend") {
-      if (posterId === moderator.id) throw new Refusal(409, "own_deal", "You can't suspend yourself.");
+      if (posterId === moderator.id) throw new RequestError(409, "own_deal", "You can't suspend yourself.");
       await setSuspension(tx, posterId, now);
       return;
     }
@@ -95,6 +95,6 @@ export function actOnReport(context: Context, moderator: User, reportId: number,
       .set({ state: removes ? "actioned" : "dismissed", resolvedAt: now })
       .where(openOn(dealId));
     await changeDeal(tx, dealId, { held: false, ...(removes && { removedBy: "moderator", removedAt: now }) });
-    if (removes) await stopSuggestingIfBare(tx, restaurantId);
+    if (removes) await stopSuggestingIfNoDeals(tx, restaurantId);
   });
 }

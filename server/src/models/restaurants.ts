@@ -9,9 +9,9 @@ import type { Context } from "../context";
 import { listings, restaurants } from "../db/schema";
 import { lockName, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { nearestCity } from "../services/gazetteer";
-import { notFound, Refusal } from "../services/refusal";
-import { boxAround, milesFrom, standsIn, withinMiles } from "./finding/geometry";
+import { notFound, RequestError } from "../errors";
+import { nearestCity } from "../services/geography/gazetteer";
+import { boxAround, milesFrom, positionInBox, withinMiles } from "./finding/geometry";
 import { wordsOf } from "./finding/words";
 import { restaurantRecord } from "./records";
 import { writeAs } from "./transactions";
@@ -31,7 +31,7 @@ export async function findOrAddRestaurant(tx: Db, given: NewRestaurant, now: Dat
   const [match] = await queryRows<{ id: number }>(
     tx,
     sql`select id from restaurants
-      where name_key = ${key} and ${standsIn(boxAround(given, SAME_RESTAURANT_MILES))}
+      where name_key = ${key} and ${positionInBox(boxAround(given, SAME_RESTAURANT_MILES))}
         and ${withinMiles(given, SAME_RESTAURANT_MILES)}
       order by ${milesFrom(given)}, id limit 1`,
   );
@@ -65,11 +65,11 @@ export async function claimRestaurant(
     .where(and(eq(restaurants.id, id), isNull(restaurants.ownerId)))
     .returning({ id: restaurants.id });
   if (claimed.length === 0)
-    throw new Refusal(409, "restaurant_owned", "That restaurant already has an account.");
+    throw new RequestError(409, "restaurant_owned", "That restaurant already has an account.");
 }
 
 /** The name or address may be what got its deal removed, so a restaurant with nothing else leaves autocomplete. */
-export async function stopSuggestingIfBare(tx: Db, id: number) {
+export async function stopSuggestingIfNoDeals(tx: Db, id: number) {
   const listed = tx.select().from(listings).where(eq(listings.restaurantId, id));
   await tx
     .update(restaurants)
@@ -81,7 +81,7 @@ export function setMenuLink(context: Context, user: User, id: number, menuUrl: s
   return writeAs(context, user, async (tx) => {
     const restaurant = await readRestaurant(tx, id);
     if (restaurant.id !== user.restaurantId) {
-      throw new Refusal(
+      throw new RequestError(
         403,
         "not_your_restaurant",
         "Only this restaurant's account can change its menu link.",

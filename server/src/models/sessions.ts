@@ -5,10 +5,10 @@ import { eq, sql } from "drizzle-orm";
 import type { Settings } from "../config";
 import type { Context } from "../context";
 import { sessions } from "../db/schema";
-import { moment } from "../db/sql";
+import { timeParam } from "../db/sql";
 import type { Db } from "../db/types";
 import { after } from "../services/clock";
-import { digest, newToken } from "../services/secrets";
+import { digest, newToken } from "../utils/secrets";
 import { findOrAddUser, findViewer } from "./accounts";
 import { write } from "./transactions";
 
@@ -37,7 +37,7 @@ export function findSessionViewer({ db, settings, clock }: Context, token: strin
     db,
     settings,
     sql`users.id = (select user_id from sessions
-      where token_hash = ${digest(token)} and expires_at > ${moment(clock.now())})`,
+      where token_hash = ${digest(token)} and expires_at > ${timeParam(clock.now())})`,
   );
 }
 

@@ -6,9 +6,9 @@ import type { Context } from "../context";
 import { signInLinks } from "../db/schema";
 import { lockName } from "../db/sql";
 import type { Db } from "../db/types";
+import { RequestError } from "../errors";
 import { after } from "../services/clock";
-import { Refusal } from "../services/refusal";
-import { digest, newToken } from "../services/secrets";
+import { digest, newToken } from "../utils/secrets";
 import { openSession } from "./sessions";
 import { write } from "./transactions";
 
@@ -30,7 +30,7 @@ async function checkLinkLimit(tx: Db, email: string, now: Date) {
     .where(and(eq(signInLinks.email, email), gt(signInLinks.expiresAt, now)))
     .orderBy(signInLinks.expiresAt);
   if (recent.length < SIGN_IN_LINK.perLifetime) return;
-  throw new Refusal(
+  throw new RequestError(
     429,
     "too_many_links",
     "We've already sent several links. Check your inbox and spam folder.",
@@ -79,9 +79,14 @@ export function spendLink(context: Context, token: string): Promise<Session> {
       .returning();
     // Not a 401, which would sign out someone who taps their link a second time.
     if (!link)
-      throw new Refusal(400, "bad_link", "That link has expired or was already used. Ask for a new one.", {
-        field: "token",
-      });
+      throw new RequestError(
+        400,
+        "bad_link",
+        "That link has expired or was already used. Ask for a new one.",
+        {
+          field: "token",
+        },
+      );
     return openSession(tx, context.settings, link.email, link.signUp, now);
   });
 }

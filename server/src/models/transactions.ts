@@ -7,15 +7,15 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { deals, users } from "../db/schema";
 import type { Db } from "../db/types";
-import { notFound, sessionEnded } from "../services/refusal";
+import { notFound, sessionEnded } from "../errors";
 import { renderChanges } from "./rendering";
-import { isInsider } from "./visibility";
+import { isPosterOrModerator } from "./visibility";
 
 type Work<Result> = (tx: Db, now: Date) => Promise<Result>;
 
 export type DealRow = typeof deals.$inferSelect;
 
-function behindGate<Result>(lock: SQL, { db, clock }: Pick<Context, "db" | "clock">, work: Work<Result>) {
+function withWriteLock<Result>(lock: SQL, { db, clock }: Pick<Context, "db" | "clock">, work: Work<Result>) {
   return db.transaction(async (tx) => {
     await tx.execute(sql`select ${lock}(hashtext('writes'))`);
     const result = await work(tx, clock.now());
@@ -25,11 +25,11 @@ function behindGate<Result>(lock: SQL, { db, clock }: Pick<Context, "db" | "cloc
 }
 
 export const write = <Result>(context: Context, work: Work<Result>) =>
-  behindGate(sql`pg_advisory_xact_lock_shared`, context, work);
+  withWriteLock(sql`pg_advisory_xact_lock_shared`, context, work);
 
 /** Runs with no other write under way. For work that reaches into many people's rows, as deleting an account does. */
-export const writeAlone = <Result>(context: Pick<Context, "db" | "clock">, work: Work<Result>) =>
-  behindGate(sql`pg_advisory_xact_lock`, context, work);
+export const writeExclusively = <Result>(context: Pick<Context, "db" | "clock">, work: Work<Result>) =>
+  withWriteLock(sql`pg_advisory_xact_lock`, context, work);
 
 /** One user's writes take turns, which keeps their limits, retries and balance exact. */
 export function writeAs<Result>(context: Context, user: User, work: Work<Result>): Promise<Result> {
@@ -47,6 +47,6 @@ export function writeAs<Result>(context: Context, user: User, work: Work<Result>
 /** Whoever changes a deal, its votes or its reports holds this lock. */
 export async function lockDeal(tx: Db, user: User, dealId: number): Promise<DealRow> {
   const [deal] = await tx.select().from(deals).where(eq(deals.id, dealId)).for("no key update");
-  if (!deal || (deal.held && !isInsider(user, deal.posterId))) throw notFound("deal");
+  if (!deal || (deal.held && !isPosterOrModerator(user, deal.posterId))) throw notFound("deal");
   return deal;
 }

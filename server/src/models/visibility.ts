@@ -2,7 +2,7 @@
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { type SQL, sql } from "drizzle-orm";
 
-import { moment } from "../db/sql";
+import { timeParam } from "../db/sql";
 
 /** Whoever is asking: a user, a guest known by a device id, or neither. */
 export interface Viewer {
@@ -36,7 +36,7 @@ export const isHidden = (viewer: Viewer, dealId: SQL, tested: Tested) =>
 export const isBlocked = (viewer: Viewer, posterId: SQL) => sql`(${posterId} in (${blockedUserIds(viewer)}))`;
 
 /** The deals that `isWanted` refuses, found from the viewer's side. */
-export const unwantedDealIds = (viewer: Viewer) =>
+export const hiddenOrBlockedDealIds = (viewer: Viewer) =>
   sql`${hiddenDealIds(viewer)} union all select id from deals where poster_id = any(array(${blockedUserIds(viewer)}))`;
 
 /** Neither hidden by the viewer nor posted by someone they blocked. */
@@ -46,7 +46,7 @@ export function isWanted(viewer: Viewer, dealId: SQL, posterId: SQL, tested: Tes
 }
 
 /** For a row of `listings`, which removed and held deals do not have. */
-export const isExpired = (now: Date) => sql`listings.expires_at <= ${moment(now)}`;
+export const isExpired = (now: Date) => sql`listings.expires_at <= ${timeParam(now)}`;
 export const isLive = (now: Date) => sql`(${isExpired(now)} is not true)`;
 
 /** The one test of whether a deal shows on the map and in lists. */
@@ -54,7 +54,7 @@ export const isVisible = (viewer: Viewer, now: Date, tested: Tested) =>
   sql`(${isLive(now)} and ${isWanted(viewer, sql`listings.deal_id`, sql`listings.poster_id`, tested)})`;
 
 /** A deal's poster and the moderators see what reports and moderation keep from everyone else. */
-export const isInsider = (user: User | null, posterId: string) =>
+export const isPosterOrModerator = (user: User | null, posterId: string) =>
   user?.role === "moderator" || user?.id === posterId;
 
 /** For a row of `deals`: a held deal does not exist for outsiders. */

@@ -7,18 +7,18 @@ import { and, eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { deals, users, votes } from "../db/schema";
-import { integers, onlyRow } from "../db/sql";
+import { intArrayParam, onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
+import { RequestError } from "../errors";
 import { after } from "../services/clock";
-import { Refusal } from "../services/refusal";
 import { spendAllowance } from "./allowances";
 import { changeDeal, statusOf } from "./dealState";
+import { withIdempotencyKey } from "./idempotency";
 import { addPoints } from "./points";
 import { noteChangedDeals } from "./rendering";
-import { answerOnce } from "./retries";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
-type Ballot = BodyOf<typeof dealsApi.vote>;
+type VoteRequest = BodyOf<typeof dealsApi.vote>;
 type Outcome = ResponseOf<typeof dealsApi.vote>;
 
 export const paysAgainAt = (votedAt: Date) => after(votedAt, VOTE_PAY_GAP_MS);
@@ -38,17 +38,17 @@ export function recount(tx: Db, dealIds: number[], lastConfirmedAt?: Date) {
   return tx
     .update(deals)
     .set({ goneCount, lastConfirmedAt })
-    .where(sql`id = any(${integers(dealIds)})`)
+    .where(sql`id = any(${intArrayParam(dealIds)})`)
     .returning();
 }
 
 function checkOpenTo(user: User, deal: DealRow, now: Date) {
-  if (deal.posterId === user.id) throw new Refusal(403, "own_deal", "You can't vote on your own deal.");
+  if (deal.posterId === user.id) throw new RequestError(403, "own_deal", "You can't vote on your own deal.");
   const status = statusOf(deal, now);
   if (status === "removed")
-    throw new Refusal(409, "deal_removed", "This deal is gone, so voting has closed.");
+    throw new RequestError(409, "deal_removed", "This deal is gone, so voting has closed.");
   if (status === "expired")
-    throw new Refusal(409, "deal_expired", "This deal has expired, so voting has closed.");
+    throw new RequestError(409, "deal_expired", "This deal has expired, so voting has closed.");
 }
 
 /** Replaces the user's standing vote, and tells whether the new one pays. */
@@ -72,42 +72,52 @@ export function castVote(
   context: Context,
   user: User,
   dealId: number,
-  ballot: Ballot,
+  request: VoteRequest,
   idempotencyKey?: string,
 ) {
-  const { kind, unlessRemoving } = ballot;
+  const { kind, unlessRemoving } = request;
   const userId = user.id;
   return writeAs(context, user, (tx, now) =>
-    answerOnce(tx, { userId, action: `vote ${dealId}`, idempotencyKey, now }, async (): Promise<Outcome> => {
-      checkOpenTo(user, await lockDeal(tx, user, dealId), now);
-      await spendAllowance(tx, userId, "votes", now);
+    withIdempotencyKey(
+      tx,
+      { userId, action: `vote ${dealId}`, idempotencyKey, now },
+      async (): Promise<Outcome> => {
+        checkOpenTo(user, await lockDeal(tx, user, dealId), now);
+        await spendAllowance(tx, userId, "votes", now);
 
-      const pays = await replaceVote(tx, { dealId, userId, kind, counted: kind === "gone", createdAt: now });
-      if (kind === "still") await resetGoneVotes(tx, dealId);
-      const { goneCount, lastConfirmedAt } = onlyRow(
-        await recount(tx, [dealId], kind === "still" ? now : undefined),
-      );
-
-      const removes = goneCount >= GONE_VOTES_TO_REMOVE;
-      if (removes && unlessRemoving)
-        throw new Refusal(409, WOULD_REMOVE, "Your vote would remove this deal for everyone.");
-      if (removes) await changeDeal(tx, dealId, { removedBy: "votes", removedAt: now });
-
-      const pointsAwarded = pays ? POINTS.vote : 0;
-      return {
-        goneCount,
-        status: removes ? "removed" : "active",
-        lastConfirmedAt: lastConfirmedAt.toISOString(),
-        pointsAwarded,
-        points: await addPoints(tx, {
-          userId,
-          amount: pointsAwarded,
-          reason: "vote",
+        const pays = await replaceVote(tx, {
           dealId,
+          userId,
+          kind,
+          counted: kind === "gone",
           createdAt: now,
-        }),
-        earnsAt: paysAgainAt(now).toISOString(),
-      };
-    }),
+        });
+        if (kind === "still") await resetGoneVotes(tx, dealId);
+        const { goneCount, lastConfirmedAt } = onlyRow(
+          await recount(tx, [dealId], kind === "still" ? now : undefined),
+        );
+
+        const removes = goneCount >= GONE_VOTES_TO_REMOVE;
+        if (removes && unlessRemoving)
+          throw new RequestError(409, WOULD_REMOVE, "Your vote would remove this deal for everyone.");
+        if (removes) await changeDeal(tx, dealId, { removedBy: "votes", removedAt: now });
+
+        const pointsAwarded = pays ? POINTS.vote : 0;
+        return {
+          goneCount,
+          status: removes ? "removed" : "active",
+          lastConfirmedAt: lastConfirmedAt.toISOString(),
+          pointsAwarded,
+          points: await addPoints(tx, {
+            userId,
+            amount: pointsAwarded,
+            reason: "vote",
+            dealId,
+            createdAt: now,
+          }),
+          earnsAt: paysAgainAt(now).toISOString(),
+        };
+      },
+    ),
   );
 }

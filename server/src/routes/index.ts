@@ -15,11 +15,11 @@ import * as moderation from "../controllers/moderation";
 import * as service from "../controllers/service";
 import { limitByAddress } from "../middlewares/addressLimits";
 import { anyone, inGoodStanding, moderator, signedIn, userOrDevice, voter } from "../middlewares/guards";
-import { mounter } from "./mount";
+import { createMount } from "./mount";
 
 export function apiRoutes(context: Context): Router {
   const router = Router();
-  const mount = mounter(router, context);
+  const mount = createMount(router, context);
 
   // These come first, or `/deals/:id` would take `/deals/pins`.
   mount(findingApi.sections, anyone, finding.sections);

@@ -7,10 +7,10 @@ import type * as z from "zod";
 
 import type { Context } from "../context";
 import type { Call, Controller } from "../controllers/types";
+import { badInput } from "../errors";
 import { readJsonBody } from "../middlewares/bodies";
 import type { Guard } from "../middlewares/guards";
 import { identify } from "../middlewares/identify";
-import { badInput } from "../services/refusal";
 import { WrittenJson } from "../services/writtenJson";
 
 // Brotli at this quality takes a quarter of its default's time, for a tenth more bytes.
@@ -24,7 +24,7 @@ function parse(schema: z.ZodType, input: unknown): unknown {
 }
 
 /** Gives the function that serves an endpoint: it admits the caller, checks the input and sends the reply. */
-export function mounter(router: Router, context: Context) {
+export function createMount(router: Router, context: Context) {
   return <E extends Endpoint, Caller>(
     endpoint: E,
     guard: Guard<Caller>,

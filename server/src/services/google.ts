@@ -2,7 +2,7 @@ import { email } from "@student-deals/shared/contracts/fields";
 import { OAuth2Client } from "google-auth-library";
 import * as z from "zod";
 
-import { Refusal } from "./refusal";
+import { RequestError } from "../errors";
 
 /** Gives the verified email address in a Google ID token. */
 export type GoogleVerifier = (idToken: string) => Promise<string>;
@@ -18,20 +18,22 @@ export function createGoogleVerifier(clientIds: string[], keysUrl?: string): Goo
 
   return async (idToken) => {
     if (clientIds.length === 0) {
-      throw new Refusal(403, "google_off", "Google sign-in isn't set up here. Use an email link.");
+      throw new RequestError(403, "google_off", "Google sign-in isn't set up here. Use an email link.");
     }
     // The two halves of `verifyIdToken`, so that an outage is not taken for a bad token.
     const { certs } = await client.getFederatedSignonCertsAsync().catch((cause: unknown) => {
-      throw new Refusal(503, "google_down", "We can't reach Google right now. Try an email link.", { cause });
+      throw new RequestError(503, "google_down", "We can't reach Google right now. Try an email link.", {
+        cause,
+      });
     });
     const ticket = await client
       .verifySignedJwtWithCertsAsync(idToken, certs, clientIds, ISSUERS)
       .catch(() => {
-        throw new Refusal(401, "google_refused", "Google sign-in didn't go through. Try again.");
+        throw new RequestError(401, "google_refused", "Google sign-in didn't go through. Try again.");
       });
     const claims = verifiedClaims.safeParse(ticket.getPayload());
     if (!claims.success) {
-      throw new Refusal(
+      throw new RequestError(
         401,
         "google_unverified",
         "Google hasn't verified that email address. Use an email link.",

@@ -1,12 +1,12 @@
 import { type DestinationStream, type Logger, pino } from "pino";
 
-import { fieldsOf } from "./fieldsOf";
+import { asRecord } from "../utils/asRecord";
 
 export type Log = Logger;
 
 /** Messages are left out: those of SQL, SMTP and token errors quote coordinates, emails and tokens. */
 function describe(error: unknown): object {
-  const { name, message, stack, code, query, constraint, cause } = fieldsOf(error);
+  const { name, message, stack, code, query, constraint, cause } = asRecord(error);
   const frames = String(stack)
     .replace(String(message), "")
     .match(/(?<=^ +at ).*/gm);

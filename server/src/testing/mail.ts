@@ -1,7 +1,7 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { mailboxOf } from "../services/mail";
+import { mailboxOf } from "../services/mail/mailer";
 
 /** The sign-in link in a raw, quoted-printable mail. */
 export function linkInMail(mail: string): URL {

@@ -76,7 +76,7 @@ export const dailyUses = pgTable(
 );
 
 /** The first answer to each request that carried an `Idempotency-Key`. */
-export const firstAnswers = pgTable(
+export const idempotencyKeys = pgTable(
   "first_answers",
   {
     userId: userReference().notNull(),

@@ -2,10 +2,10 @@
 import type { DealFilters } from "@student-deals/shared/contracts/finding";
 import { sql } from "drizzle-orm";
 
-import { queryRows, rowByRow } from "../../db/sql";
+import { queryRows, conditionFence } from "../../db/sql";
 import type { Db } from "../../db/types";
-import { isExpired, isLive, unwantedDealIds, type Viewer } from "../visibility";
-import { inStrips, type Strip } from "./geometry";
+import { isExpired, isLive, hiddenOrBlockedDealIds, type Viewer } from "../visibility";
+import { inStrips, type CellRange } from "./geometry";
 import { passesFilters } from "./matching";
 
 /** What the listings that are counted together have in common. */
@@ -23,13 +23,13 @@ export const compactCellCounts = (tx: Db) =>
   );
 
 /** The `lats`, `lngs` and `deals` of each cell: all its listings, less those that the viewer cannot see. */
-export function countCells(strips: Strip[], viewer: Viewer, { category, onNow }: DealFilters, now: Date) {
+export function countCells(ranges: CellRange[], viewer: Viewer, { category, onNow }: DealFilters, now: Date) {
   const less = sql`union all select ${KIND}, -1, -lat, -lng from listings`;
   return sql`select sum(lats) as lats, sum(lngs) as lngs, sum(deals) as deals
     from (
       select ${KIND}, deals, lats, lngs from cell_counts
       ${less} where ${isExpired(now)}
-      ${less} where deal_id = any(array(${unwantedDealIds(viewer)})) and ${rowByRow(isLive(now))}) parts
-    where ${rowByRow(inStrips(strips), passesFilters({ category, onNow }, now))}
+      ${less} where deal_id = any(array(${hiddenOrBlockedDealIds(viewer)})) and ${conditionFence(isLive(now))}) parts
+    where ${conditionFence(inStrips(ranges), passesFilters({ category, onNow }, now))}
     group by cell having sum(deals) > 0`;
 }

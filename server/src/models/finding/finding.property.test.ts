@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 import fc from "fast-check";
 
 import { uploads } from "../../db/schema";
-import { newPhotoKey } from "../../services/photoStore";
+import { newPhotoKey } from "../../services/photos/photoStore";
 import { readAllPages } from "../../testing/client";
 import { startTestServer } from "../../testing/testServer";
 import { sweep } from "../housekeeping";
@@ -80,7 +80,7 @@ const anyPoint = fc.oneof(...SITES.map(pointAt));
 const phrase = fc
   .array(fc.constantFrom(...WORDS), { minLength: 1, maxLength: 2 })
   .map((words) => words.join(" "));
-const maybe = (arbitrary) => fc.oneof(fc.constant(undefined), fc.constant(undefined), arbitrary);
+const maybe = (arbitrary) => fc.oneof(fc.inlineNumber(undefined), fc.inlineNumber(undefined), arbitrary);
 const draw = (arbitrary, count, salt) =>
   fc.sample(fc.noBias(arbitrary), { numRuns: count, seed: SEED + salt });
 
@@ -101,7 +101,7 @@ const plannedDeal = fc.record({
   ),
   expiresAt: maybe(fc.nat(48).map((hours) => new Date(DAYLIGHT_SAVING_DAY + hours * HOUR_MS).toISOString())),
   // One restaurant gets more deals than a section shows.
-  place: fc.oneof({ weight: 12, arbitrary: fc.nat(174) }, { weight: 1, arbitrary: fc.constant(1) }),
+  place: fc.oneof({ weight: 12, arbitrary: fc.nat(174) }, { weight: 1, arbitrary: fc.inlineNumber(1) }),
   // Many deals share a creation time.
   wait: fc.constantFrom(0, 0, 0, 1, MINUTE_MS),
   fate: fc.constantFrom(...Array(30).fill("kept"), "removed", "held", "ended", "deleted", "edited"),

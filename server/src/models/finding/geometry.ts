@@ -8,7 +8,7 @@ import {
 } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
-import { constant, integers } from "../../db/sql";
+import { inlineNumber, intArrayParam } from "../../db/sql";
 
 export const CELLS_PER_DEGREE = 10;
 const COLUMNS = 360 * CELLS_PER_DEGREE;
@@ -38,13 +38,13 @@ const upTo = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 /** A run of cells with consecutive numbers. */
-export interface Strip {
+export interface CellRange {
   first: number;
   last: number;
 }
 
 /** The cells that a box touches: a strip for each row, or two at the date line. */
-export function stripsIn({ west, south, east, north }: Bounds): Strip[] {
+export function cellRangesIn({ west, south, east, north }: Bounds): CellRange[] {
   const [from, to] = [columnOf(west), columnOf(east)];
   const wrapped =
     from > to + 1 ? [[from, COLUMNS - 1] as const, [0, to] as const] : [[0, COLUMNS - 1] as const];
@@ -55,12 +55,12 @@ export function stripsIn({ west, south, east, north }: Bounds): Strip[] {
 }
 
 const countCellsIn = (box: Bounds) =>
-  stripsIn(box).reduce((sum, { first, last }) => sum + last - first + 1, 0);
+  cellRangesIn(box).reduce((sum, { first, last }) => sum + last - first + 1, 0);
 
 /** Splits a box's cells into those that its sides run through, and those that lie wholly inside it. */
 export function rimAndCore(box: Bounds) {
-  const [rim, core]: [Strip[], Strip[]] = [[], []];
-  for (const { first, last } of stripsIn(box)) {
+  const [rim, core]: [CellRange[], CellRange[]] = [[], []];
+  for (const { first, last } of cellRangesIn(box)) {
     const row = Math.floor(first / COLUMNS);
     const between = row === rowOf(box.south) || row === rowOf(box.north) ? rim : core;
     const sides = [box.west, box.east].map((lng) => row * COLUMNS + columnOf(lng)).sort((a, b) => a - b);
@@ -76,14 +76,14 @@ export function rimAndCore(box: Bounds) {
   return { rim, core };
 }
 
-export const inStrips = (strips: Strip[]) =>
-  sql`cell <@ ${`{${strips.map(({ first, last }) => `[${first},${last}]`).join()}}`}::int4multirange`;
+export const inStrips = (ranges: CellRange[]) =>
+  sql`cell <@ ${`{${ranges.map(({ first, last }) => `[${first},${last}]`).join()}}`}::int4multirange`;
 
 /** Runs a query once for each strip, and gives all the rows as a table. */
-export function inEachStrip(strips: Strip[], query: (inStrip: SQL) => SQL) {
+export function inEachCellRange(ranges: CellRange[], query: (inRange: SQL) => SQL) {
   return sql`(
     select found.*
-    from unnest(${integers(strips.map(({ first }) => first))}, ${integers(strips.map(({ last }) => last))})
+    from unnest(${intArrayParam(ranges.map(({ first }) => first))}, ${intArrayParam(ranges.map(({ last }) => last))})
       strip(first, last),
     lateral (${query(sql`cell between strip.first and strip.last`)} offset 0) found)`;
 }
@@ -101,10 +101,10 @@ const BATCH = sql.raw(`(${byAge(`(${CELLS.join(" union all ")}) merged`)} offset
  */
 export function inEachBatch(box: Bounds, query: (listings: SQL) => SQL) {
   if (box === GLOBE || countCellsIn(box) > MAX_CELLS) return sql`(${query(sql`listings`)})`;
-  const cells = stripsIn(box).flatMap(({ first, last }) => upTo(first, last));
+  const cells = cellRangesIn(box).flatMap(({ first, last }) => upTo(first, last));
   return sql`(
-    select found.* from (select ${integers(cells)} as cells) nearby,
-    generate_series(0, ${cells.length - 1}, ${constant(CELLS_PER_BATCH)}) skipped, lateral (${query(BATCH)}) found)`;
+    select found.* from (select ${intArrayParam(cells)} as cells) nearby,
+    generate_series(0, ${cells.length - 1}, ${inlineNumber(CELLS_PER_BATCH)}) skipped, lateral (${query(BATCH)}) found)`;
 }
 
 /** A PostgreSQL `box`, which cannot wrap: across the date line it takes every longitude. */
@@ -114,7 +114,7 @@ export function boxAround(centre: Point, miles: number) {
 }
 
 /** For a row of `restaurants`, whose index answers it. */
-export const standsIn = (box: SQL | string) => sql`point(lng, lat) <@ ${box}::box`;
+export const positionInBox = (box: SQL | string) => sql`point(lng, lat) <@ ${box}::box`;
 
 /** The same haversine as `milesBetween`. */
 export const milesFrom = ({ lat, lng }: Point) => sql`(${2 * EARTH_RADIUS_MILES}::float8 * asin(least(1, sqrt(

@@ -2,9 +2,9 @@ import type { AreaFilters } from "@student-deals/shared/contracts/finding";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { onlyRow, queryRows, rowByRow } from "../../db/sql";
+import { onlyRow, queryRows, conditionFence } from "../../db/sql";
 import { type DealRecord, dealRecord, showDeal } from "../records";
-import { isLive, unwantedDealIds, type Viewer } from "../visibility";
+import { isLive, hiddenOrBlockedDealIds, type Viewer } from "../visibility";
 import { inCircle } from "./geometry";
 import { findMatches, passesFilters } from "./matching";
 import { ORDERS } from "./orders";
@@ -18,8 +18,8 @@ export async function explainLeftOut({ db, clock }: Context, viewer: Viewer, fil
     select deal_id from ${matches.all} match
     where restaurant_id = (select restaurant_id from (${ORDERS.nearest(matches, anywhere, undefined, 1)}) page)
     order by created_at desc, deal_id desc limit 1)`;
-  const hidden = sql`listings where deal_id = any(array(${unwantedDealIds(viewer)}))
-    and ${rowByRow(inCircle(filters), isLive(now), passesFilters(filters, now))}`;
+  const hidden = sql`listings where deal_id = any(array(${hiddenOrBlockedDealIds(viewer)}))
+    and ${conditionFence(inCircle(filters), isLive(now), passesFilters(filters, now))}`;
   const { hiddenCount, nearest } = onlyRow(
     await queryRows<{ hiddenCount: number; nearest: DealRecord | null }>(
       db,

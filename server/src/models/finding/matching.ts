@@ -2,13 +2,13 @@ import type { AreaFilters, DealFilters, SectionOrder } from "@student-deals/shar
 import { MINUTES_PER_DAY } from "@student-deals/shared/rules/hours";
 import { type SQL, sql } from "drizzle-orm";
 
-import { allOf, moment, rowByRow } from "../../db/sql";
+import { allOf, timeParam, conditionFence } from "../../db/sql";
 import type { Db } from "../../db/types";
 import { isVisible, type Tested, type Viewer } from "../visibility";
 import { areRare, hasWordsStarting, listingHasWords } from "./words";
 
 function isOnAt(now: Date): SQL {
-  const wallClock = sql`(${moment(now)} at time zone time_zone)`;
+  const wallClock = sql`(${timeParam(now)} at time zone time_zone)`;
   return sql`(on_minutes is null or on_minutes @> (date_part('dow', ${wallClock}) * ${MINUTES_PER_DAY}
     + floor(date_part('epoch', ${wallClock}::time) / 60))::int)`;
 }
@@ -29,7 +29,7 @@ export const matchingListings = (
   among = sql`listings`,
   tested: Tested = "many",
 ) =>
-  sql`(select * from ${among} where ${rowByRow(passesFilters(filters, now), isVisible(viewer, now, tested))})`;
+  sql`(select * from ${among} where ${conditionFence(passesFilters(filters, now), isVisible(viewer, now, tested))})`;
 
 /** The same, fetched from the index of words. Only for filters that have some. */
 export const matchingByWords = (viewer: Viewer, { q, ...filters }: DealFilters, now: Date) =>

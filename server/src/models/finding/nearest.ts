@@ -1,14 +1,14 @@
 import { type SQL, sql } from "drizzle-orm";
 
-import { allOf, constant, rowByRow } from "../../db/sql";
-import type { Placed } from "../paging";
+import { allOf, inlineNumber, conditionFence } from "../../db/sql";
+import type { SortKey } from "../paging";
 import { type Circle, inCircle, milesFrom } from "./geometry";
 import { inEachRing } from "./rings";
 
 export interface NearestSearch {
   circle: Circle;
   limit: number;
-  last?: Placed | null;
+  last?: SortKey | null;
   /** Tests a row of `restaurants`. */
   isWanted: SQL;
   /** A table of the wanted restaurants' `id`, `lat` and `lng`, when they are few enough to measure them all. */
@@ -21,12 +21,13 @@ export function nearestRestaurants({ circle, limit, last, isWanted, few }: Neare
   const byDistance = (places: SQL, inRing?: SQL) => sql`(
     select * from (select *, ${milesFrom(circle)} as miles from ${places} offset 0) measured
     where ${allOf(inRing, isOnPage, inCircle(circle))} order by miles, id offset 0) restaurants`;
-  if (few) return sql`(select id, miles from ${byDistance(sql`${few} few`)} limit ${constant(limit)})`;
+  if (few) return sql`(select id, miles from ${byDistance(sql`${few} few`)} limit ${inlineNumber(limit)})`;
 
   const wanted = inEachRing(
     circle,
     Number(last?.rank ?? 0),
-    (places, inRing) => sql`select id, miles from ${byDistance(places, inRing)} where ${rowByRow(isWanted)}`,
+    (places, inRing) =>
+      sql`select id, miles from ${byDistance(places, inRing)} where ${conditionFence(isWanted)}`,
   );
-  return sql`(select * from ${wanted} wanted limit ${constant(limit)})`;
+  return sql`(select * from ${wanted} wanted limit ${inlineNumber(limit)})`;
 }

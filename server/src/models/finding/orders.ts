@@ -2,15 +2,15 @@
 import type { SectionOrder } from "@student-deals/shared/contracts/finding";
 import { type SQL, sql } from "drizzle-orm";
 
-import { constant, isoTime, rowByRow } from "../../db/sql";
+import { inlineNumber, isoTime, conditionFence } from "../../db/sql";
 import { isSerial } from "../ids";
-import { BY_TIME, type CursorForm, readCursor } from "../paging";
+import { BY_TIME, type CursorFormat, readCursor } from "../paging";
 import { boundsOf, type Circle, inCircle, inEachBatch } from "./geometry";
 import type { Matches } from "./matching";
 import { nearestRestaurants } from "./nearest";
 import { LONGEST_WALK } from "./words";
 
-const BY_DISTANCE: CursorForm = {
+const BY_DISTANCE: CursorFormat = {
   isRank: (text) => /^\d{1,5}(\.\d+)?(e-\d\d)?$/.test(text),
   isTiebreak: isSerial,
 };
@@ -21,8 +21,8 @@ export type Order = (matches: Matches, circle: Circle, cursor: string | undefine
 /** The tried query's rows if they fill a page. Only if they do not is the other query run, in its place. */
 const fullPageOr = (tried: SQL, limit: number, other: SQL) => sql`(
   with tried as (${tried})
-  select * from tried where (select count(*) from tried) = ${constant(limit)}
-  union all select * from (${other}) other where (select count(*) from tried) < ${constant(limit)})`;
+  select * from tried where (select count(*) from tried) = ${inlineNumber(limit)}
+  union all select * from (${other}) other where (select count(*) from tried) < ${inlineNumber(limit)})`;
 
 /** A restaurant stands where its newest match does, so listings are read only until they have filled a page. */
 const newestFirst: Order = ({ all, among, byWords, isRare }, circle, cursor, limit) => {
@@ -38,16 +38,16 @@ const newestFirst: Order = ({ all, among, byWords, isRare }, circle, cursor, lim
     from (
       select restaurant_id, created_at, deal_id, lat, lng from ${matches} match where ${isOnPage}
       order by created_at desc, deal_id desc offset 0) head
-    where ${rowByRow(inCircle(circle), isNewestHere)} limit ${constant(limit)}`;
+    where ${conditionFence(inCircle(circle), isNewestHere)} limit ${inlineNumber(limit)}`;
   const nextByAge = sql`(
     select * from listings where ${isOnPage}
-    order by created_at desc, deal_id desc limit ${constant(isRare ? 0 : LONGEST_WALK)}) listings`;
+    order by created_at desc, deal_id desc limit ${inlineNumber(isRare ? 0 : LONGEST_WALK)}) listings`;
   const found = byWords
     ? fullPageOr(heads(among(nextByAge)), limit, heads(byWords))
     : inEachBatch(boundsOf(circle), (listings) => heads(among(listings)));
   return sql`select restaurant_id, ${isoTime(sql`created_at`)} as rank, deal_id::text as tiebreak,
       row_number() over (order by created_at desc, deal_id desc) as position
-    from (select * from ${found} heads order by created_at desc, deal_id desc limit ${constant(limit)}) page`;
+    from (select * from ${found} heads order by created_at desc, deal_id desc limit ${inlineNumber(limit)}) page`;
 };
 
 const nearestFirst: Order = ({ all, byWords, isRare }, circle, cursor, limit) => {

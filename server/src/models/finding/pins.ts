@@ -5,11 +5,19 @@ import { type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { jsonArray, jsonNumber, jsonObject, jsonText, jsonToken, jsonValue } from "../../db/json";
-import { constant, onlyRow, queryRows, rowByRow } from "../../db/sql";
+import { inlineNumber, onlyRow, queryRows, conditionFence } from "../../db/sql";
 import { WrittenJson } from "../../services/writtenJson";
 import type { Viewer } from "../visibility";
 import { countCells } from "./cellCounts";
-import { boundsOf, CELLS_PER_DEGREE, inBox, inCircle, inEachStrip, rimAndCore, stripsIn } from "./geometry";
+import {
+  boundsOf,
+  CELLS_PER_DEGREE,
+  inBox,
+  inCircle,
+  inEachCellRange,
+  rimAndCore,
+  cellRangesIn,
+} from "./geometry";
 import { matchingByWords, matchingListings } from "./matching";
 import { hasWordsStarting } from "./words";
 
@@ -27,9 +35,10 @@ function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, n
   const degrees = degreesAcross(bounds);
   const hasWords = degrees > WIDE_VIEW_DEGREES && hasWordsStarting(filters.q);
   const matching = (hasWords ? matchingByWords : matchingListings)(viewer, filters, now);
-  const part = (inPart: SQL) => sql`${matching} match where ${inPart} and ${rowByRow(box && inBox(box))}`;
-  const inEachPart = (query: (listings: SQL) => SQL, strips = stripsIn(bounds)) =>
-    hasWords ? sql`(${query(part(sql`true`))})` : inEachStrip(strips, (inStrip) => query(part(inStrip)));
+  const part = (inPart: SQL) =>
+    sql`${matching} match where ${inPart} and ${conditionFence(box && inBox(box))}`;
+  const inEachPart = (query: (listings: SQL) => SQL, ranges = cellRangesIn(bounds)) =>
+    hasWords ? sql`(${query(part(sql`true`))})` : inEachCellRange(ranges, (inRange) => query(part(inRange)));
   return { viewer, filters, now, box: box ?? circle, degrees, inEachPart };
 }
 
@@ -57,8 +66,8 @@ function pinsIn({ inEachPart, filters }: View, most: number) {
       order by restaurant_id, created_at desc, deal_id desc`,
   );
   return sql`with found as (
-      select * from ${counted} counted where ${inCircle(filters)} limit ${constant(most + 1)})
-    select case when count(*) <= ${constant(most)}
+      select * from ${counted} counted where ${inCircle(filters)} limit ${inlineNumber(most + 1)})
+    select case when count(*) <= ${inlineNumber(most)}
       then ${jsonText(jsonArray(sql`select ${PIN} from found order by restaurant_id`))} end as pins
     from found`;
 }
@@ -70,7 +79,7 @@ function areasIn({ viewer, filters, now, box, degrees, inEachPart }: View) {
   // Listings come ordered by cell, so large areas are quickest summed from whole cells.
   const isByCell = side > 1 / CELLS_PER_DEGREE;
   const sum = (listings: SQL) => sql`
-    select sum(lat) as lats, sum(lng) as lngs, count(*) as deals from ${listings} and ${rowByRow(inCircle(filters))}
+    select sum(lat) as lats, sum(lng) as lngs, count(*) as deals from ${listings} and ${conditionFence(inCircle(filters))}
     group by ${isByCell ? sql`cell` : areaOf(sql`lat`, sql`lng`)}`;
   const { rim, core } = rimAndCore(box);
   const summed =

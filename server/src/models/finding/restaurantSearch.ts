@@ -4,7 +4,7 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { constant, queryRows, rowByRow } from "../../db/sql";
+import { inlineNumber, queryRows, conditionFence } from "../../db/sql";
 import { restaurantRecord } from "../records";
 import { nearestRestaurants } from "./nearest";
 import { areRare, hasWordsStarting } from "./words";
@@ -15,7 +15,7 @@ const MAX_RESTAURANTS = 8;
 export async function searchRestaurants({ db }: Context, query: string, near?: Point): Promise<Place[]> {
   const hasWords = hasWordsStarting(query);
   if (!hasWords) return [];
-  const isWanted = rowByRow(hasWords, sql`suggested`);
+  const isWanted = conditionFence(hasWords, sql`suggested`);
   const few = (await areRare(db, "restaurants", hasWords))
     ? sql`(select * from restaurants where ${hasWords} and suggested offset 0)`
     : null;
@@ -23,7 +23,7 @@ export async function searchRestaurants({ db }: Context, query: string, near?: P
     ? sql`${nearestRestaurants({ circle: { ...near, radius: "all" }, limit: MAX_RESTAURANTS, isWanted, few })} found
         order by miles, id`
     : sql`${few ?? sql`restaurants`} found where ${isWanted}
-        order by length(name), id limit ${constant(MAX_RESTAURANTS)}`;
+        order by length(name), id limit ${inlineNumber(MAX_RESTAURANTS)}`;
   const rows = await queryRows<{ restaurant: Restaurant }>(
     db,
     sql`select ${restaurantRecord(sql`found.id`)} as restaurant from ${found}`,

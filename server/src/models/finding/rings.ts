@@ -2,8 +2,8 @@
 import { EARTH_RADIUS_MILES } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
-import { constant, rowByRow } from "../../db/sql";
-import { boxAround, type Circle, milesFrom, standsIn } from "./geometry";
+import { inlineNumber, conditionFence } from "../../db/sql";
+import { boxAround, type Circle, milesFrom, positionInBox } from "./geometry";
 
 /** Past this, the box around a ring holds far more than the ring does. */
 const NEAR_MILES = 300;
@@ -17,22 +17,22 @@ const FARTHEST_MILES = Math.ceil(Math.PI * EARTH_RADIUS_MILES);
 const IN_RING = sql`miles > ring.beyond and miles <= ring.within`;
 
 const square = (degrees: number) =>
-  sql`box(point(west, south), point(west + ${constant(degrees)}, south + ${constant(degrees)}))`;
+  sql`box(point(west, south), point(west + ${inlineNumber(degrees)}, south + ${inlineNumber(degrees)}))`;
 
 /** The 1° tiles of each 10° square that has a restaurant, with their middles. */
 const TILES = sql`(
   select tile_south as south, tile_west as west, tile_south + 0.5::float8 as lat, tile_west + 0.5::float8 as lng
   from (
     select * from generate_series(-90, 90, 10) south, generate_series(-180, 180, 10) west
-    where ${rowByRow(sql`exists (select from restaurants where ${standsIn(square(10))})`)} offset 0) occupied,
+    where ${conditionFence(sql`exists (select from restaurants where ${positionInBox(square(10))})`)} offset 0) occupied,
   generate_series(south, south + 9) tile_south, generate_series(west, west + 9) tile_west)`;
 
 /** A box includes its sides, so a restaurant on a side is left to just one of the tiles that share it. */
 const IN_TILES_OF_RING = sql`(
   select restaurants.* from tiles,
-  lateral (select * from restaurants where ${standsIn(square(1))} offset 0) restaurants
-  where tiles.miles between ring.beyond - ${constant(TILE_REACH_MILES)} and ring.within + ${constant(TILE_REACH_MILES)}
-    and ${rowByRow(sql`floor(lat) = south and floor(lng) = west`)}) restaurants`;
+  lateral (select * from restaurants where ${positionInBox(square(1))} offset 0) restaurants
+  where tiles.miles between ring.beyond - ${inlineNumber(TILE_REACH_MILES)} and ring.within + ${inlineNumber(TILE_REACH_MILES)}
+    and ${conditionFence(sql`floor(lat) = south and floor(lng) = west`)}) restaurants`;
 
 /**
  * Runs a query for each ring, from `startMiles` outwards, and gives all the rows as a table. The query gets
@@ -48,15 +48,15 @@ export function inEachRing(circle: Circle, startMiles: number, query: (places: S
     .map((ring) => ({ ...ring, box: boxAround(circle, Math.min(ring.within, radius)) }));
   const near = sql`select found.*
     from json_to_recordset(${JSON.stringify(rings)}::text::json) ring(beyond float8, within float8, box box),
-    lateral (${query(sql`restaurants where ${standsIn(sql`ring.box`)}`, IN_RING)}) found`;
+    lateral (${query(sql`restaurants where ${positionInBox(sql`ring.box`)}`, IN_RING)}) found`;
   if (circle.radius !== "all") return sql`(${near})`;
 
   const farStart = sql`${reaches.at(-1) ?? startMiles - 1}::float8`;
-  const width = constant(FAR_RING_MILES);
+  const width = inlineNumber(FAR_RING_MILES);
   const far = sql`with tiles as materialized (select south, west, ${milesFrom(circle)} as miles from ${TILES} tile)
     select found.* from (
       select ${farStart} + nth * ${width} as beyond, ${farStart} + (nth + 1) * ${width} as within
-      from generate_series(0, ${constant(Math.ceil(FARTHEST_MILES / FAR_RING_MILES))}) nth offset 0) ring,
+      from generate_series(0, ${inlineNumber(Math.ceil(FARTHEST_MILES / FAR_RING_MILES))}) nth offset 0) ring,
     lateral (${query(IN_TILES_OF_RING, IN_RING)}) found`;
   return sql`(${near} union all (${far}))`;
 }

@@ -10,9 +10,9 @@ import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { jsonArray, jsonNumber, jsonObject, jsonText } from "../../db/json";
-import { constant, queryRows } from "../../db/sql";
+import { inlineNumber, queryRows } from "../../db/sql";
 import { WrittenJson } from "../../services/writtenJson";
-import { cutPage, type Placed, readTimeline } from "../paging";
+import { cutPage, type SortKey, readPageByTime } from "../paging";
 import { restaurantText } from "../records";
 import { renderedDeal } from "../rendering";
 import { readRestaurant } from "../restaurants";
@@ -27,7 +27,7 @@ const SECTION = jsonText(
     dealCount: jsonNumber(sql`cardinality(deal_ids)`),
     deals: jsonArray(sql`
       select ${renderedDeal(sql`page.restaurant_id`, sql`shown.id`)}
-      from unnest(deal_ids[:${constant(PAGE_SIZES.dealsPerSection)}]) with ordinality shown(id, place) order by place`),
+      from unnest(deal_ids[:${inlineNumber(PAGE_SIZES.dealsPerSection)}]) with ordinality shown(id, place) order by place`),
   }),
 );
 
@@ -37,9 +37,9 @@ export async function listSections(
   query: AreaFilters & { sort: SectionOrder; cursor?: string },
 ) {
   const matches = await findMatches(db, viewer, query, clock.now());
-  const found = await queryRows<Placed & { section: string }>(
+  const found = await queryRows<SortKey & { section: string }>(
     db,
-    sql`select rank, tiebreak, case when position <= ${constant(PAGE_SIZES.sections)} then (
+    sql`select rank, tiebreak, case when position <= ${inlineNumber(PAGE_SIZES.sections)} then (
         select ${SECTION} from (
           select array(
             select deal_id from ${matches.all} match where match.restaurant_id = page.restaurant_id
@@ -60,7 +60,7 @@ export async function listRestaurantDeals(
   query: DealFilters & { cursor?: string },
 ) {
   const restaurant = await readRestaurant(db, restaurantId);
-  const { items, nextCursor } = await readTimeline<ListedDeal>(
+  const { items, nextCursor } = await readPageByTime<ListedDeal>(
     db,
     {
       item: sql`${renderedDeal(sql`match.restaurant_id`, sql`match.deal_id`)}::json`,

@@ -2,7 +2,7 @@
 import { searchableWords, searchTerms } from "@student-deals/shared/rules/text";
 import { type SQL, sql } from "drizzle-orm";
 
-import { constant, queryRows } from "../../db/sql";
+import { inlineNumber, queryRows } from "../../db/sql";
 import type { Db } from "../../db/types";
 
 /** A lexeme holds under 2 KB, and a character takes up to four bytes. */
@@ -42,8 +42,8 @@ export function listingHasWords(query = ""): SQL | null {
 export async function areRare(db: Db, table: keyof typeof RARE_BELOW, isMatch: SQL) {
   const matches = await queryRows(
     db,
-    sql`select from (select * from ${sql.identifier(table)} limit ${constant(SAMPLE_ROWS)}) sample
-      where ${isMatch} limit ${constant(RARE_BELOW[table])}`,
+    sql`select from (select * from ${sql.identifier(table)} limit ${inlineNumber(SAMPLE_ROWS)}) sample
+      where ${isMatch} limit ${inlineNumber(RARE_BELOW[table])}`,
   );
   return matches.length < RARE_BELOW[table];
 }

@@ -1,8 +1,8 @@
 import { and, eq } from "drizzle-orm";
 
-import { firstAnswers } from "../db/schema";
+import { idempotencyKeys } from "../db/schema";
 import type { Db } from "../db/types";
-import { digest } from "../services/secrets";
+import { digest } from "../utils/secrets";
 
 interface Attempt {
   userId: string;
@@ -13,7 +13,7 @@ interface Attempt {
 }
 
 /** Call it inside `writeAs`. A retry gets the first answer, and `work` does not run again. */
-export async function answerOnce<Answer>(
+export async function withIdempotencyKey<Answer>(
   tx: Db,
   attempt: Attempt,
   work: () => Promise<Answer>,
@@ -23,10 +23,10 @@ export async function answerOnce<Answer>(
   const key = digest(`${action} ${idempotencyKey}`);
   const [first] = await tx
     .select()
-    .from(firstAnswers)
-    .where(and(eq(firstAnswers.userId, userId), eq(firstAnswers.key, key)));
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
   if (first) return first.answer as Answer;
   const answer = await work();
-  await tx.insert(firstAnswers).values({ userId, key, answer, createdAt: now });
+  await tx.insert(idempotencyKeys).values({ userId, key, answer, createdAt: now });
   return answer;
 }

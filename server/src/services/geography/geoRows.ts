@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { GEO_DIR } from "../paths";
+import { GEO_DIR } from "../../paths";
 
 export interface Rows<Row> {
   length: number;

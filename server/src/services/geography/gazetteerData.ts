@@ -3,7 +3,7 @@ import path from "node:path";
 
 import type { Point } from "@student-deals/shared/rules/geo";
 
-import { GEO_DIR } from "../paths";
+import { GEO_DIR } from "../../paths";
 import { lazyGeoRows } from "./geoRows";
 
 /** A US state or territory, or another country. */

@@ -2,7 +2,7 @@ import { PHOTO_LIMITS } from "@student-deals/shared/rules/limits";
 import pLimit from "p-limit";
 import sharp from "sharp";
 
-import { Refusal } from "./refusal";
+import { RequestError } from "../../errors";
 
 // A baseline JPEG shrinks as it is read, but a progressive one is held whole in memory.
 const MAX_MEGAPIXELS = { baseline: 50, progressive: 8 };
@@ -19,7 +19,7 @@ export interface Renditions {
   thumb: Buffer;
 }
 
-const badPhoto = (message: string) => new Refusal(400, "bad_photo", message, { field: "photo" });
+const badPhoto = (message: string) => new RequestError(400, "bad_photo", message, { field: "photo" });
 
 function damaged(): never {
   throw badPhoto("That JPEG is damaged. Try another photo.");
@@ -41,7 +41,7 @@ export async function renderPhoto(bytes: Buffer): Promise<Renditions> {
     .catch(damaged);
   const megapixels = MAX_MEGAPIXELS[isProgressive ? "progressive" : "baseline"];
   if (width * height > megapixels * 1e6) {
-    throw new Refusal(413, "too_large", `The photo can have at most ${megapixels} megapixels.`, {
+    throw new RequestError(413, "too_large", `The photo can have at most ${megapixels} megapixels.`, {
       field: "photo",
     });
   }

@@ -4,7 +4,7 @@ interface Details extends ErrorOptions {
 }
 
 /** An answer other than success. Its message is shown to the user. */
-export class Refusal extends Error {
+export class RequestError extends Error {
   constructor(
     readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503,
     readonly code: string,
@@ -16,10 +16,12 @@ export class Refusal extends Error {
 }
 
 export const badInput = (field: string | undefined, message: string) =>
-  new Refusal(400, "bad_input", message, { field });
+  new RequestError(400, "bad_input", message, { field });
 
-export type Thing = "deal" | "restaurant" | "user" | "report" | "photo" | "page" | "tile";
+export type EntityName = "deal" | "restaurant" | "user" | "report" | "photo" | "page" | "tile";
 
-export const notFound = (thing: Thing) => new Refusal(404, "not_found", `We couldn't find that ${thing}.`);
+export const notFound = (thing: EntityName) =>
+  new RequestError(404, "not_found", `We couldn't find that ${thing}.`);
 
-export const sessionEnded = () => new Refusal(401, "session_ended", "You've been signed out. Sign in again.");
+export const sessionEnded = () =>
+  new RequestError(401, "session_ended", "You've been signed out. Sign in again.");

@@ -6,10 +6,10 @@ import { SIGN_IN_LINK } from "@student-deals/shared/rules/limits";
 import { MINUTE_MS } from "@student-deals/shared/rules/time";
 import { createTransport } from "nodemailer";
 
-import type { Settings } from "../config";
-import { fieldsOf } from "./fieldsOf";
-import { Refusal } from "./refusal";
-import { digest } from "./secrets";
+import type { Settings } from "../../config";
+import { RequestError } from "../../errors";
+import { asRecord } from "../../utils/asRecord";
+import { digest } from "../../utils/secrets";
 
 const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
@@ -54,13 +54,15 @@ export function createMailer({ smtpUrl, mailFrom, dataDir }: Settings, print: (l
     async sendLink(mail: LinkMail) {
       if (!smtp) return writeToOutbox(mail);
       await smtp.sendMail(compose(mailFrom, mail)).catch((cause: unknown) => {
-        const { command, responseCode } = fieldsOf(cause);
+        const { command, responseCode } = asRecord(cause);
         throw command === "RCPT TO" && [550, 551, 553].includes(Number(responseCode))
-          ? new Refusal(400, "mail_refused", "We can't send mail to that address. Check its spelling.", {
+          ? new RequestError(400, "mail_refused", "We can't send mail to that address. Check its spelling.", {
               field: "email",
               cause,
             })
-          : new Refusal(503, "mail_down", "We can't send mail right now. Try again in a minute.", { cause });
+          : new RequestError(503, "mail_down", "We can't send mail right now. Try again in a minute.", {
+              cause,
+            });
       });
     },
 

@@ -1,0 +1,49 @@
+import type { DealCategory } from "./categories";
+import { type Hours, isOnAt } from "./hours";
+import { matchesSearch } from "./text";
+
+/** Every way to narrow deals. The query, the SQL, the offline rule and the filter bar must each cover all of them. */
+export interface DealFilters {
+  category?: DealCategory[];
+  q?: string;
+  onNow?: boolean;
+}
+
+export type FilterName = keyof DealFilters;
+
+/** Something for each filter, so that leaving one out is a type error. */
+export type PerFilter<Value> = Record<FilterName, Value>;
+
+/** A function of each filter's value. */
+export type FilterHandlers<Result> = {
+  [Name in FilterName]: (value: Required<DealFilters>[Name]) => Result;
+};
+
+/** False, empty text and an empty list narrow nothing, while 0 is a value like any other. */
+const isSet = (value: unknown) =>
+  Array.isArray(value) ? value.length > 0 : value !== undefined && value !== false && value !== "";
+
+/** Calls the handler of each filter that is set. */
+export function mapFilters<Result>(filters: DealFilters, handlers: FilterHandlers<Result>): Result[] {
+  const handle = <Name extends FilterName>(name: Name) =>
+    handlers[name]((filters as Required<DealFilters>)[name]);
+  return (Object.keys(handlers) as FilterName[]).filter((name) => isSet(filters[name])).map(handle);
+}
+
+/** What the filters read of a deal. */
+export interface FilterableDeal {
+  title: string;
+  description: string | null;
+  category: DealCategory;
+  hours: Hours | null;
+  restaurant: { name: string; timeZone: string };
+}
+
+export function matchesFilters(deal: FilterableDeal, filters: DealFilters, nowMs: number): boolean {
+  const { title, description, restaurant } = deal;
+  return mapFilters(filters, {
+    category: (categories) => categories.includes(deal.category),
+    q: (query) => matchesSearch([title, description, restaurant.name].join("\n"), query),
+    onNow: () => isOnAt(deal.hours, restaurant.timeZone, nowMs),
+  }).every(Boolean);
+}
