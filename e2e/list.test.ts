@@ -119,7 +119,7 @@ test("cards stack as soon as the browser's text is made large", async () => {
 test("the map fetches the list's code and rows ahead, so that its tab needs no network", async () => {
   await campus.postDeal("Early bird");
   const phone = await campus.openPhone("about:blank");
-  const code = phone.page.waitForResponse(/laterScreens/);
+  const code = phone.page.waitForResponse(/lazyScreens/);
   await phone.page.goto("/");
   await (await code).finished();
   await phone.page.context().setOffline(true);

@@ -1,38 +1,57 @@
 import type { SectionOrder } from "@student-deals/shared/contracts/finding";
 import { DEAL_CATEGORIES, type DealCategory } from "@student-deals/shared/rules/categories";
+import type { DealFilters } from "@student-deals/shared/rules/filters";
 import type { Radius } from "@student-deals/shared/rules/geo";
 import { create } from "zustand";
 
 import { usePreferences } from "./preferences";
 
-interface Filters {
+interface Search {
+  /** Used whole as the query and as the cache key, so a filter that is off is undefined. */
+  filters: DealFilters;
+  /** What is in the search field. It becomes `filters.q` once the typing pauses. */
+  typed: string;
   /** Null until one is chosen; the default radius applies. */
   radius: Radius | null;
-  categories: DealCategory[];
-  /** What is in the search field. It becomes `search` once the typing pauses. */
-  typed: string;
-  search: string;
-  onNow: boolean;
   order: SectionOrder;
 }
 
-const UNFILTERED = { categories: [], typed: "", search: "", onNow: false };
+export const NO_FILTERS: DealFilters = {};
 
-export const useFilters = create<Filters>(() => ({ ...UNFILTERED, radius: null, order: "newest" }));
+export const useSearch = create<Search>(() => ({
+  filters: NO_FILTERS,
+  typed: "",
+  radius: null,
+  order: "newest",
+}));
+
+export const useDealFilters = () => useSearch(({ filters }) => filters);
+
+export const useHasFilters = () =>
+  useSearch(({ filters }) => Object.values(filters).some((value) => value !== undefined));
 
 export function useRadius(): Radius {
   const defaultRadius = usePreferences((preferences) => preferences.defaultRadius);
-  return useFilters(({ radius }) => radius) ?? defaultRadius;
+  return useSearch(({ radius }) => radius) ?? defaultRadius;
 }
 
-export const chooseRadius = (radius: Radius) => useFilters.setState({ radius });
+export const chooseRadius = (radius: Radius) => useSearch.setState({ radius });
 
-export const clearFilters = () => useFilters.setState(UNFILTERED);
+/** `undefined` switches the filter off. */
+export function setFilter<Name extends keyof DealFilters>(name: Name, value: DealFilters[Name]): void {
+  const { filters } = useSearch.getState();
+  if (filters[name] !== value) useSearch.setState({ filters: { ...filters, [name]: value } });
+}
+
+export const clearFilters = () => useSearch.setState({ filters: NO_FILTERS, typed: "" });
+
+export function clearSearchText(): void {
+  useSearch.setState({ typed: "" });
+  setFilter("q", undefined);
+}
 
 export function toggleCategory(toggled: DealCategory): void {
-  useFilters.setState(({ categories }) => ({
-    categories: DEAL_CATEGORIES.filter(
-      (category) => categories.includes(category) !== (category === toggled),
-    ),
-  }));
+  const { category: before = [] } = useSearch.getState().filters;
+  const after = DEAL_CATEGORIES.filter((category) => before.includes(category) !== (category === toggled));
+  setFilter("category", after.length > 0 ? after : undefined);
 }

@@ -1,8 +1,6 @@
-import { dealContent, newRestaurant } from "@student-deals/shared/contracts/deals";
+import { dealContent, type DealContent, newRestaurant } from "@student-deals/shared/contracts/deals";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
-import type { DealCategory } from "@student-deals/shared/rules/categories";
 import type { Point } from "@student-deals/shared/rules/geo";
-import type { Hours } from "@student-deals/shared/rules/hours";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 
 import { categoryStyles } from "@/config";
@@ -17,17 +15,25 @@ export interface RestaurantChoice {
   address: string;
 }
 
-export interface DealFormValues {
+// The photo is edited as a file on the device, and gets its key only when it is uploaded.
+const editable = dealContent.omit({ photoKey: true });
+const CONTENT_FIELDS = editable.keyof().options;
+
+export type ContentField = (typeof CONTENT_FIELDS)[number];
+type Content = Required<Pick<DealContent, ContentField>>;
+
+/** A field that is added to `dealContent` joins these, and then needs a blank value and an input to compile. */
+export interface DealFormValues extends Omit<Content, "title" | "description"> {
   /** A photo on this device; null while editing keeps the posted one. */
   photoUri: string | null;
   restaurant: RestaurantChoice;
-  category: DealCategory;
   /** Null until the poster types one. */
   title: string | null;
   description: string;
-  expiresAt: string | null;
-  hours: Hours | null;
 }
+
+const pickContent = <Source extends Record<ContentField, unknown>>(source: Source) =>
+  Object.fromEntries(CONTENT_FIELDS.map((field) => [field, source[field]])) as Pick<Source, ContentField>;
 
 export const NO_RESTAURANT: RestaurantChoice = { name: "", id: null, position: null, address: "" };
 
@@ -41,21 +47,11 @@ export const BLANK_DEAL: DealFormValues = {
   hours: null,
 };
 
-export const formValuesOf = ({
-  restaurant,
-  category,
-  title,
-  description,
-  expiresAt,
-  hours,
-}: Deal): DealFormValues => ({
+export const formValuesOf = (deal: Deal): DealFormValues => ({
+  ...pickContent(deal),
   photoUri: null,
-  restaurant: { ...NO_RESTAURANT, id: restaurant.id, name: restaurant.name },
-  category,
-  title,
-  description: description ?? "",
-  expiresAt,
-  hours,
+  restaurant: { ...NO_RESTAURANT, id: deal.restaurant.id, name: deal.restaurant.name },
+  description: deal.description ?? "",
 });
 
 export function titleOf({ title, category, restaurant }: DealFormValues): string {
@@ -65,18 +61,18 @@ export function titleOf({ title, category, restaurant }: DealFormValues): string
   return prefilled.slice(0, TEXT_LIMITS.title.max).replace(/[\ud800-\udbff]$/, "");
 }
 
-export function contentOf(values: DealFormValues) {
-  const { category, description, expiresAt, hours } = values;
-  return { title: titleOf(values), category, description, expiresAt, hours };
-}
+export const contentOf = (values: DealFormValues): Content => ({
+  ...pickContent(values),
+  title: titleOf(values),
+});
 
 /** Only what differs, so that an edit leaves alone whatever another device has changed meanwhile. */
-export function changedContent(before: DealFormValues, after: DealFormValues) {
-  const old: Record<string, unknown> = contentOf(before);
-  const changes = Object.entries(contentOf(after)).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(old[field]),
+export function changedContent(before: DealFormValues, after: DealFormValues): Partial<Content> {
+  const [old, changed] = [contentOf(before), contentOf(after)];
+  const fields = CONTENT_FIELDS.filter(
+    (field) => JSON.stringify(changed[field]) !== JSON.stringify(old[field]),
   );
-  return Object.fromEntries(changes) as Partial<ReturnType<typeof contentOf>>;
+  return Object.fromEntries(fields.map((field) => [field, changed[field]]));
 }
 
 export function restaurantProblems({ name, position, address }: RestaurantChoice) {
@@ -92,7 +88,7 @@ export const restaurantProblem = (choice: RestaurantChoice) =>
 
 /** What is wrong, by field. `posted` is the deal being edited. */
 export function dealProblems(values: DealFormValues, posted?: Deal) {
-  const { shape } = dealContent;
+  const content = contentOf(values);
   const endsInThePast =
     values.expiresAt !== null &&
     values.expiresAt !== posted?.expiresAt &&
@@ -100,11 +96,9 @@ export function dealProblems(values: DealFormValues, posted?: Deal) {
   return {
     photoUri: values.photoUri || posted ? undefined : "Add a photo of the deal.",
     restaurant: restaurantProblem(values.restaurant),
-    title: problemWith(shape.title, titleOf(values)),
-    description: problemWith(shape.description, values.description),
-    expiresAt: endsInThePast
-      ? "Choose an end that is still to come."
-      : problemWith(shape.expiresAt, values.expiresAt),
-    hours: problemWith(shape.hours, values.hours),
+    ...Object.fromEntries(
+      CONTENT_FIELDS.map((field) => [field, problemWith(editable.shape[field], content[field])]),
+    ),
+    ...(endsInThePast && { expiresAt: "Choose an end that is still to come." }),
   };
 }

@@ -1,10 +1,9 @@
 // The server filters each answer. These apply what has changed since to answers already on the device.
-import type { AreaFilters, DealFilters, Pin, SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { AreaFilters, Pin, SectionOrder } from "@student-deals/shared/contracts/finding";
 import type { Deal, Restaurant } from "@student-deals/shared/contracts/shapes";
+import { type DealFilters, matchesFilters } from "@student-deals/shared/rules/filters";
 import { milesBetween, type Point } from "@student-deals/shared/rules/geo";
-import { isOnAt } from "@student-deals/shared/rules/hours";
 import { statusAt } from "@student-deals/shared/rules/status";
-import { matchesSearch } from "@student-deals/shared/rules/text";
 
 import type { MarkIndex } from "./marks";
 
@@ -25,14 +24,6 @@ export interface DealGroup {
 export interface VisibilityContext {
   marks: MarkIndex;
   now: number;
-}
-
-export function matchesFilters(deal: Deal, { category, q, onNow }: DealFilters, at: number): boolean {
-  return (
-    (!category || category.includes(deal.category)) &&
-    (!q || matchesSearch(`${deal.title} ${deal.description ?? ""} ${deal.restaurant.name}`, q)) &&
-    (!onNow || isOnAt(deal.hours, deal.restaurant.timeZone, at))
-  );
 }
 
 export const isInRadius = (point: Point, filters: AreaFilters) =>

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { TEXT_LIMITS } from "../rules/limits";
 import { newRestaurant } from "./deals";
 import { endpoint } from "./endpoint";
-import { count, email, id, instant, lineOfText, menuLink } from "./fields";
+import { count, email, id, instant, lineOfText, menuLink, openEnum } from "./fields";
 import { nextCursor, paging } from "./parameters";
 import { dealPage, restaurant, user } from "./shapes";
 
@@ -28,7 +28,7 @@ const allowance = z.object({ left: count, nextAt: instant.nullable() });
 const pointEvent = z.object({
   id,
   amount: z.int(),
-  reason: z.enum(["post", "vote"]),
+  reason: openEnum(["post", "vote", "other"], "other"),
   dealId: id.nullable(),
   /** Null once the deal is deleted. */
   dealTitle: z.string().nullable(),

@@ -1,10 +1,20 @@
 import * as z from "zod";
 
 import { TEXT_LIMITS } from "../rules/limits";
-import { DEAL_STATUSES } from "../rules/status";
 import { endpoint } from "./endpoint";
-import { category, count, hours, id, instant, latitude, lineOfText, longitude, paragraph } from "./fields";
-import { deal } from "./shapes";
+import {
+  category,
+  count,
+  hours,
+  id,
+  instant,
+  latitude,
+  lineOfText,
+  longitude,
+  openEnum,
+  paragraph,
+} from "./fields";
+import { deal, dealStatus } from "./shapes";
 
 export const newRestaurant = z.object({
   name: lineOfText("The restaurant's name", TEXT_LIMITS.restaurantName),
@@ -28,7 +38,7 @@ export const VOTE_KINDS = ["still", "gone"] as const;
 const voteKind = z.enum(VOTE_KINDS, "A vote is still or gone.");
 
 const viewer = z.object({
-  vote: voteKind.nullable(),
+  vote: openEnum(VOTE_KINDS, "still").nullable(),
   /** When a vote on this deal pays again; null when it pays now. */
   earnsAt: instant.nullable(),
   /** Set while the viewer is at the daily vote limit. */
@@ -90,7 +100,7 @@ export const dealsApi = {
     body: z.object({ kind: voteKind, unlessRemoving: z.boolean().optional() }),
     response: z.object({
       goneCount: count,
-      status: z.enum(DEAL_STATUSES),
+      status: dealStatus,
       lastConfirmedAt: instant,
       pointsAwarded: count,
       points: count,

@@ -21,6 +21,13 @@ export const longitude = degrees("Longitude", 180);
 
 export const category = z.enum(DEAL_CATEGORIES, `Choose a category: ${DEAL_CATEGORIES.join(", ")}.`);
 
+/** For responses only: reads a value that a newer server has added as `fallback`, so that older apps keep working. */
+export const openEnum = <const Value extends string>(values: readonly Value[], fallback: NoInfer<Value>) =>
+  z.preprocess(
+    (value) => (typeof value === "string" && !values.some((known) => known === value) ? fallback : value),
+    z.enum(values),
+  );
+
 // PostgreSQL cannot store NUL or half of a surrogate pair, and nobody types the other control codes.
 const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 

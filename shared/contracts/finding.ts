@@ -4,9 +4,9 @@ import type { DealFilters } from "../rules/filters";
 import { RADII, roundCoordinate } from "../rules/geo";
 import { PAGE_SIZES, TEXT_LIMITS } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { category, count, id, latitude, lineOfText, longitude } from "./fields";
+import { category, count, id, latitude, lineOfText, longitude, openEnum } from "./fields";
 import { flagParameter, listParameter, nextCursor, numberParameter, paging } from "./parameters";
-import { deal, listedDeal, restaurant } from "./shapes";
+import { deal, listedDeal, restaurant, shownCategory } from "./shapes";
 
 const queryLatitude = numberParameter(latitude.overwrite(roundCoordinate));
 const queryLongitude = numberParameter(longitude.overwrite(roundCoordinate));
@@ -37,9 +37,9 @@ export const PLACE_KINDS = ["restaurant", "city", "zip"] as const;
 const section = z.object({ restaurant, dealCount: count, deals: z.array(listedDeal) });
 const area = z.object({ lat: z.number(), lng: z.number(), count });
 /** `category` is that of the restaurant's newest visible deal. */
-const pin = area.extend({ restaurantId: id, name: z.string(), category });
+const pin = area.extend({ restaurantId: id, name: z.string(), category: shownCategory });
 const place = z.object({
-  kind: z.enum(PLACE_KINDS),
+  kind: openEnum(PLACE_KINDS, "city"),
   /** "Taco Spot", "Ann Arbor, MI" or "47907 West Lafayette, IN". */
   name: z.string(),
   lat: z.number(),

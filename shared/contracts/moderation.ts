@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { TEXT_LIMITS } from "../rules/limits";
 import { endpoint } from "./endpoint";
-import { id, instant, paragraph } from "./fields";
+import { id, instant, openEnum, paragraph } from "./fields";
 import { personPage } from "./marks";
 import { nextCursor, paging } from "./parameters";
 import { deal, dealPage } from "./shapes";
@@ -14,7 +14,7 @@ const reason = z.enum(REPORT_REASONS, `Choose a reason: ${REPORT_REASONS.join(",
 const openReport = z.object({
   id,
   deal,
-  reason,
+  reason: openEnum(REPORT_REASONS, "other"),
   note: z.string().nullable(),
   createdAt: instant,
   overdue: z.boolean(),

@@ -1,8 +1,9 @@
 import * as z from "zod";
 
+import { DEAL_CATEGORIES } from "../rules/categories";
 import { LEVELS } from "../rules/points";
 import { DEAL_STATUSES } from "../rules/status";
-import { category, count, hours, id, instant } from "./fields";
+import { count, hours, id, instant, openEnum } from "./fields";
 import { nextCursor } from "./parameters";
 
 export const ROLES = ["student", "restaurant", "moderator"] as const;
@@ -10,7 +11,7 @@ export const ROLES = ["student", "restaurant", "moderator"] as const;
 /** Only ever sent to the user themself. */
 export const user = z.object({
   id,
-  role: z.enum(ROLES),
+  role: openEnum(ROLES, "student"),
   displayName: z.string(),
   email: z.string(),
   points: count,
@@ -33,15 +34,18 @@ export const restaurant = z.object({
 
 export const END_CAUSES = ["votes", "moderator", "expiry", "poster"] as const;
 
+export const shownCategory = openEnum(DEAL_CATEGORIES, "other");
+export const dealStatus = openEnum(DEAL_STATUSES, "expired");
+
 /** A deal as it stands beside its restaurant. */
 export const listedDeal = z.object({
   id,
   title: z.string(),
   description: z.string().nullable(),
-  category,
-  status: z.enum(DEAL_STATUSES),
+  category: shownCategory,
+  status: dealStatus,
   /** Null while the deal is active. */
-  endedBy: z.enum(END_CAUSES).nullable(),
+  endedBy: openEnum(END_CAUSES, "expiry").nullable(),
   /** Held for reports, so that only its poster and moderators see it. */
   held: z.boolean(),
   goneCount: count,
@@ -54,7 +58,12 @@ export const listedDeal = z.object({
   editedAt: instant.nullable(),
   expiresAt: instant.nullable(),
   hours: hours.nullable(),
-  poster: person.extend({ level: z.enum(LEVELS.map((level) => level.id)) }),
+  poster: person.extend({
+    level: openEnum(
+      LEVELS.map((level) => level.id),
+      "broke",
+    ),
+  }),
 });
 
 export const deal = listedDeal.extend({ restaurant });

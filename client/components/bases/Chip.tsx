@@ -66,11 +66,11 @@ interface ChipChoiceProps<Value> {
 export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoiceProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-x-2">
-      {options.map(({ value: option, ...variant }) => (
+      {options.map(({ value: option, ...appearance }) => (
         <Chip
-          key={variant.label}
+          key={appearance.label}
           role="radio"
-          {...variant}
+          {...appearance}
           chosen={option === value}
           onPress={() => onChange(option)}
         />

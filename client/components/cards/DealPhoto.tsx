@@ -12,12 +12,12 @@ interface DealPhotoProps {
   deal: ListedDeal;
   size?: "thumb";
   /** Shows all of the photo instead of filling the frame. */
-  hasAllRows?: boolean;
+  isUncropped?: boolean;
   className: string;
 }
 
 /** The category's icon stands behind the photo, for while it loads and for when there is none. */
-export function DealPhoto({ deal, size, hasAllRows = false, className }: DealPhotoProps) {
+export function DealPhoto({ deal, size, isUncropped = false, className }: DealPhotoProps) {
   const { icon, color } = categoryStyles[deal.category];
   const source = photoSource(deal, size);
   return (
@@ -31,7 +31,7 @@ export function DealPhoto({ deal, size, hasAllRows = false, className }: DealPho
           source={source}
           recyclingKey={deal.photoKey}
           accessibilityLabel={`Photo of ${deal.title}`}
-          contentFit={hasAllRows ? "contain" : "cover"}
+          contentFit={isUncropped ? "contain" : "cover"}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -10,20 +10,20 @@ import { DealPhoto } from "./DealPhoto";
 
 /** A deal's photo is often of a sign, so a tap uncrops it to show the small print. */
 export function HeroPhoto({ deal }: { deal: ListedDeal }) {
-  const [hasAllRows, setWhole] = useState(false);
+  const [isUncropped, setUncropped] = useState(false);
   return (
     <Touchable
-      aria-label={hasAllRows ? "Shrink the photo" : "Show the whole photo"}
-      onPress={() => setWhole(!hasAllRows)}
+      aria-label={isUncropped ? "Shrink the photo" : "Show the whole photo"}
+      onPress={() => setUncropped(!isUncropped)}
       className="focus-inside -mx-4"
     >
       <DealPhoto
         deal={deal}
-        hasAllRows={hasAllRows}
-        className={hasAllRows ? "h-[520px]" : "aspect-[16/10] max-h-80 w-full"}
+        isUncropped={isUncropped}
+        className={isUncropped ? "h-[520px]" : "aspect-[16/10] max-h-80 w-full"}
       />
       <View className="absolute bottom-2 right-2 rounded-full bg-black/50 p-1.5">
-        <AppIcon name={hasAllRows ? "contract-outline" : "expand-outline"} size={16} color={palette.card} />
+        <AppIcon name={isUncropped ? "contract-outline" : "expand-outline"} size={16} color={palette.card} />
       </View>
     </Touchable>
   );

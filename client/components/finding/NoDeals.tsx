@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { useLeftOut } from "@/hooks/finding/useLeftOut";
 import { openDeal } from "@/services/navigation";
 import { useUnreachable } from "@/stores/connection";
-import { chooseRadius, clearFilters } from "@/stores/filters";
+import { chooseRadius, clearFilters, useHasFilters } from "@/stores/filters";
 import { milesText } from "@/utils/distanceText";
 
 import { Button } from "../bases/Button";
@@ -21,6 +21,7 @@ export const noDealsText = ({ radius }: AreaFilters) =>
 export function NoDealsActions({ filters, centre }: { filters: AreaFilters; centre: Point }) {
   const { hiddenCount, nearest } = useLeftOut(filters);
   const isOffline = useUnreachable();
+  const hasFilters = useHasFilters();
   const wider = RADII[RADII.indexOf(filters.radius) + 1];
   return (
     <>
@@ -42,7 +43,7 @@ export function NoDealsActions({ filters, centre }: { filters: AreaFilters; cent
           onPress={() => openDeal(nearest)}
         />
       )}
-      {(filters.category ?? filters.q ?? filters.onNow) && (
+      {hasFilters && (
         <Button variant="text" icon="close-circle-outline" label="Clear filters" onPress={clearFilters} />
       )}
       <HiddenNote count={hiddenCount} />

@@ -2,9 +2,10 @@ import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useNow } from "@/hooks/device/useNow";
-import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
+import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { openDeal, openRestaurant } from "@/services/navigation";
+import { NO_FILTERS } from "@/stores/filters";
 
 import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
@@ -22,7 +23,7 @@ interface ChosenRestaurantProps {
 
 /** Shows what is already posted there, so that a scout confirms a deal instead of posting it again. */
 export function ChosenRestaurant({ id, name, onChange }: ChosenRestaurantProps) {
-  const { restaurant, deals = [] } = useRestaurantDeals(id, ALL_DEALS);
+  const { restaurant, deals = [] } = useRestaurantDeals(id, NO_FILTERS);
   const now = useNow();
   const isCompact = useIsCompact();
   return (

@@ -3,12 +3,18 @@ import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 import { revalidateLogic, useForm, useSelector } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 
 import { categoryStyles } from "@/config";
 import { useNow } from "@/hooks/device/useNow";
 import { useUnreachable } from "@/stores/connection";
-import { type DealFormValues, dealProblems, NO_RESTAURANT, titleOf } from "@/utils/dealForm";
+import {
+  type ContentField,
+  type DealFormValues,
+  dealProblems,
+  NO_RESTAURANT,
+  titleOf,
+} from "@/utils/dealForm";
 import { asFormErrors, firstProblem } from "@/utils/problems";
 
 import { Button } from "../bases/Button";
@@ -60,8 +66,74 @@ export function DealForm({
     onSubmit: ({ value }) => sending.mutate(value),
     onSubmitInvalid: () => setFailedSubmits((count) => count + 1),
   });
-  const title = useSelector(form.store, ({ values }) => titleOf(values));
+  const shownTitle = useSelector(form.store, ({ values }) => titleOf(values));
   const hasProblems = useSelector(form.store, ({ isValid }) => !isValid);
+
+  const inputs: Record<ContentField, ReactNode> = {
+    category: (
+      <form.Field name="category">
+        {(field) => (
+          <Field label="Category">
+            <ChipChoice
+              label="Category"
+              options={CATEGORY_OPTIONS}
+              value={field.state.value}
+              onChange={field.handleChange}
+            />
+          </Field>
+        )}
+      </form.Field>
+    ),
+    title: (
+      <form.Field name="title">
+        {(field) => (
+          <TextField
+            label="Title"
+            placeholder="$2 tacos with student ID"
+            value={shownTitle}
+            limit={TEXT_LIMITS.title.max}
+            error={firstProblem(field)}
+            selectTextOnFocus={field.state.value === null}
+            onChangeText={field.handleChange}
+          />
+        )}
+      </form.Field>
+    ),
+    description: (
+      <form.Field name="description">
+        {(field) => (
+          <TextField
+            multiline
+            label="Description (optional)"
+            value={field.state.value}
+            limit={TEXT_LIMITS.description.max}
+            error={firstProblem(field)}
+            onChangeText={field.handleChange}
+          />
+        )}
+      </form.Field>
+    ),
+    hours: (
+      <form.Field name="hours">
+        {(field) => (
+          <HoursPicker value={field.state.value} error={firstProblem(field)} onChange={field.handleChange} />
+        )}
+      </form.Field>
+    ),
+    expiresAt: (
+      <form.Field name="expiresAt">
+        {(field) => (
+          <ExpiryPicker
+            value={field.state.value}
+            now={now}
+            error={firstProblem(field)}
+            onChange={field.handleChange}
+          />
+        )}
+      </form.Field>
+    ),
+  };
+  const { category, title, ...optional } = inputs;
 
   return (
     <FormColumn failedSubmits={failedSubmits}>
@@ -103,65 +175,10 @@ export function DealForm({
           }
         </form.Field>
       )}
-      <form.Field name="category">
-        {(field) => (
-          <Field label="Category">
-            <ChipChoice
-              label="Category"
-              options={CATEGORY_OPTIONS}
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          </Field>
-        )}
-      </form.Field>
-      <form.Field name="title">
-        {(field) => (
-          <TextField
-            label="Title"
-            placeholder="$2 tacos with student ID"
-            value={title}
-            limit={TEXT_LIMITS.title.max}
-            error={firstProblem(field)}
-            selectTextOnFocus={field.state.value === null}
-            onChangeText={field.handleChange}
-          />
-        )}
-      </form.Field>
+      {category}
+      {title}
       {isExpanded ? (
-        <>
-          <form.Field name="description">
-            {(field) => (
-              <TextField
-                multiline
-                label="Description (optional)"
-                value={field.state.value}
-                limit={TEXT_LIMITS.description.max}
-                error={firstProblem(field)}
-                onChangeText={field.handleChange}
-              />
-            )}
-          </form.Field>
-          <form.Field name="hours">
-            {(field) => (
-              <HoursPicker
-                value={field.state.value}
-                error={firstProblem(field)}
-                onChange={field.handleChange}
-              />
-            )}
-          </form.Field>
-          <form.Field name="expiresAt">
-            {(field) => (
-              <ExpiryPicker
-                value={field.state.value}
-                now={now}
-                error={firstProblem(field)}
-                onChange={field.handleChange}
-              />
-            )}
-          </form.Field>
-        </>
+        Object.entries(optional).map(([name, input]) => <Fragment key={name}>{input}</Fragment>)
       ) : (
         <Button
           variant="text"

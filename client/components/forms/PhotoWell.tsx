@@ -56,11 +56,11 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
           posted && <DealPhoto deal={posted} className="absolute inset-0" />
         )}
         <View className="flex-row flex-wrap justify-center gap-2 p-3">
-          {SOURCES.map(({ source, ...variant }) => (
+          {SOURCES.map(({ source, ...appearance }) => (
             <Button
               key={source}
               variant="outline"
-              {...variant}
+              {...appearance}
               busy={picking.isPending && picking.variables === source}
               onPress={() => picking.mutate(source)}
             />

@@ -1,11 +1,13 @@
 import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
+import type { PerFilter } from "@student-deals/shared/rules/filters";
 import { router } from "expo-router";
+import { Fragment, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { categoryStyles, palette } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
-import { chooseRadius, toggleCategory, useFilters, useRadius } from "@/stores/filters";
+import { chooseRadius, setFilter, toggleCategory, useDealFilters, useRadius } from "@/stores/filters";
 import { useCentreName } from "@/stores/searchLocation";
 
 import { AppIcon } from "../bases/AppIcon";
@@ -18,7 +20,7 @@ import { RadiusPicker } from "../selectors/RadiusPicker";
 const WIDE_FROM = 680;
 
 function OnNowChip() {
-  const onNow = useFilters((filters) => filters.onNow);
+  const { onNow = false } = useDealFilters();
   return (
     <Chip
       role="checkbox"
@@ -27,16 +29,36 @@ function OnNowChip() {
       color={palette.action}
       limitScaling
       chosen={onNow}
-      onPress={() => useFilters.setState({ onNow: !onNow })}
+      onPress={() => setFilter("onNow", !onNow || undefined)}
     />
   );
 }
 
+function CategoryChips({ fillsRow }: { fillsRow: boolean }) {
+  const { category: chosen = [] } = useDealFilters();
+  return DEAL_CATEGORIES.map((category) => (
+    <Chip
+      key={category}
+      role="checkbox"
+      {...categoryStyles[category]}
+      limitScaling
+      fillsRow={fillsRow}
+      chosen={chosen.includes(category)}
+      onPress={() => toggleCategory(category)}
+    />
+  ));
+}
+
 export function FilterBar() {
-  const categories = useFilters((filters) => filters.categories);
   const near = `Near ${useCentreName()}`;
   const isWide = useWindowDimensions().width >= WIDE_FROM;
   const isCompact = useIsCompact();
+  const controls: PerFilter<ReactNode> = {
+    // Typed in the search field above.
+    q: null,
+    onNow: !isWide && <OnNowChip />,
+    category: <CategoryChips fillsRow={isWide} />,
+  };
   return (
     <View className="border-b border-line bg-card">
       <View className="w-full max-w-column self-center">
@@ -73,17 +95,8 @@ export function FilterBar() {
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={twMerge("gap-x-1.5 px-3 pb-0.5", isWide && "w-full flex-wrap")}
         >
-          {!isWide && <OnNowChip />}
-          {DEAL_CATEGORIES.map((category) => (
-            <Chip
-              key={category}
-              role="checkbox"
-              {...categoryStyles[category]}
-              limitScaling
-              fillsRow={isWide}
-              chosen={categories.includes(category)}
-              onPress={() => toggleCategory(category)}
-            />
+          {Object.entries(controls).map(([name, control]) => (
+            <Fragment key={name}>{control}</Fragment>
           ))}
         </ScrollView>
       </View>

@@ -4,20 +4,18 @@ import { useDebouncedCallback } from "use-debounce";
 
 import { palette, timing } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
-import { useFilters } from "@/stores/filters";
+import { clearSearchText, setFilter, useSearch } from "@/stores/filters";
 import { cleanSearch } from "@/utils/cleanSearch";
 
 import { AppIcon } from "../bases/AppIcon";
 import { MAX_FONT_SCALE } from "../bases/AppText";
 import { IconButton } from "../bases/Button";
 
-export const clearSearch = () => useFilters.setState({ typed: "", search: "" });
-
 /** `onTyping` is told true by each change, and false by Enter. */
 export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void }) {
-  const typed = useFilters((filters) => filters.typed);
+  const typed = useSearch((state) => state.typed);
   const search = useDebouncedCallback(
-    () => useFilters.setState((filters) => ({ search: cleanSearch(filters.typed) })),
+    () => setFilter("q", cleanSearch(useSearch.getState().typed) || undefined),
     timing.typingSettleMs,
   );
   const isCompact = useIsCompact();
@@ -37,7 +35,7 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={(text) => {
-          useFilters.setState({ typed: text });
+          useSearch.setState({ typed: text });
           onTyping(true);
           search();
         }}
@@ -48,7 +46,7 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
         }}
         className="z-10 min-h-11 min-w-0 flex-1 text-[1rem] text-ink web:text-ellipsis web:text-capped-base web:outline-none web:focus-visible:shadow-none"
       />
-      {typed !== "" && <IconButton icon="close-circle" label="Clear search" onPress={clearSearch} />}
+      {typed !== "" && <IconButton icon="close-circle" label="Clear search" onPress={clearSearchText} />}
     </View>
   );
 }

@@ -3,11 +3,10 @@ import { nameKey } from "@student-deals/shared/rules/text";
 import { Keyboard, View } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
-import { useFilters } from "@/stores/filters";
+import { clearSearchText, useSearch } from "@/stores/filters";
 import { searchAround } from "@/stores/searchLocation";
 
 import { Button } from "../bases/Button";
-import { clearSearch } from "./SearchPill";
 
 const MAX_TOWNS = 3;
 /** A ZIP code without its town, or a town without its state. */
@@ -15,7 +14,7 @@ const BARE_NAME = /^\d+|^[^,]+/;
 
 /** Towns that match the search, offered as a new centre. They push the results down rather than cover them. */
 export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
-  const typed = useFilters((filters) => filters.typed);
+  const typed = useSearch((search) => search.typed);
   const { places } = usePlaces(typed, TOWN_KINDS);
   // After Enter, "taco" no longer offers Tacoma, but "ann arbor" still offers its town.
   const isNamedInFull = ({ name }: Place) =>
@@ -35,7 +34,7 @@ export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
             className="min-h-11 justify-start"
             onPress={() => {
               searchAround(place);
-              clearSearch();
+              clearSearchText();
               Keyboard.dismiss();
             }}
           />

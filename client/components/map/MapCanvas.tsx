@@ -46,22 +46,22 @@ const cameraOf = ({ latitude, longitude, longitudeDelta }: Region, size: Size): 
 
 interface StaticMarkerProps extends MapMarkerProps {
   /** Changes when the children look different. */
-  variant: string;
+  appearance: string;
   children: ReactNode;
 }
 
 /** Tracking a custom view redraws it every frame, so it is on only until the present look is drawn. */
-function StaticMarker({ variant, children, ...props }: StaticMarkerProps) {
+function StaticMarker({ appearance, children, ...props }: StaticMarkerProps) {
   const marker = useRef<MapMarker>(null);
-  const [drawnLook, setDrawnLook] = useState<string>();
+  const [drawnAppearance, setDrawnAppearance] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnLook(variant), DRAWN_AFTER_MS);
+    const timer = setTimeout(() => setDrawnAppearance(appearance), DRAWN_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [variant]);
+  }, [appearance]);
   // Android's tracking notices only changes of layout, so a new colour or figure must be asked for.
-  useEffect(() => marker.current?.redraw(), [variant, drawnLook]);
+  useEffect(() => marker.current?.redraw(), [appearance, drawnAppearance]);
   return (
-    <Marker ref={marker} {...props} tracksViewChanges={drawnLook !== variant}>
+    <Marker ref={marker} {...props} tracksViewChanges={drawnAppearance !== appearance}>
       {/* Android sizes the picture by the first native child, so that must hold all of it. */}
       <View
         collapsable={false}
@@ -110,7 +110,7 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
       )}
       {search && (
         <StaticMarker
-          variant={String(search.isDevice)}
+          appearance={String(search.isDevice)}
           coordinate={coordinateOf(search.centre)}
           anchor={{ x: 0.5, y: 0.5 }}
           accessibilityLabel="Search centre"
@@ -124,7 +124,7 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
         return (
           <StaticMarker
             key={marker.key}
-            variant={JSON.stringify(face)}
+            appearance={JSON.stringify(face)}
             coordinate={coordinateOf(marker)}
             // Google's map reads `anchor` and Apple's reads `centerOffset`.
             anchor={{ x: 0.5, y: MARKER_POINTS / 2 / (MARKER_POINTS + nameHeight) }}

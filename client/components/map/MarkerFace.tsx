@@ -32,7 +32,7 @@ export const MarkerFace = memo(function MarkerFace({
   name,
   isSelected,
 }: ReturnType<typeof faceOf>) {
-  const variant = category && categoryStyles[category];
+  const appearance = category && categoryStyles[category];
   const figure = (color: string, fontSize: number) => (
     <Text allowFontScaling={false} style={[styles.figure, { color, fontSize }]}>
       {shortCount(count)}
@@ -41,16 +41,16 @@ export const MarkerFace = memo(function MarkerFace({
   return (
     <View style={styles.marker}>
       <View style={[styles.target, isSelected && styles.selected]}>
-        {variant ? (
-          <View style={disc(34, variant.color)}>
-            <AppIcon name={variant.icon} size={18} color={palette.card} />
+        {appearance ? (
+          <View style={disc(34, appearance.color)}>
+            <AppIcon name={appearance.icon} size={18} color={palette.card} />
           </View>
         ) : (
           <View style={disc(count < 10 ? 34 : count < 100 ? 38 : 42, palette.brand)}>
             {figure(palette.card, 14)}
           </View>
         )}
-        {variant && count > 1 && <View style={styles.count}>{figure(palette.ink, 12)}</View>}
+        {appearance && count > 1 && <View style={styles.count}>{figure(palette.ink, 12)}</View>}
       </View>
       {name !== undefined && (
         <Text allowFontScaling={false} numberOfLines={1} style={styles.name}>

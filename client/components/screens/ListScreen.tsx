@@ -6,10 +6,10 @@ import { View } from "react-native";
 
 import { palette } from "@/config";
 import { useOnRefocus } from "@/hooks/device/useForeground";
-import { useAreaFilters } from "@/hooks/finding/useSearchFilters";
+import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { useSections } from "@/hooks/finding/useSections";
 import { useViewer } from "@/stores/account";
-import { useFilters } from "@/stores/filters";
+import { useSearch } from "@/stores/filters";
 
 import { IconButton } from "../bases/Button";
 import { ChipChoice } from "../bases/Chip";
@@ -50,7 +50,7 @@ function DealList({ centre }: { centre: Point }) {
               label="Order"
               options={ORDERS}
               value={order}
-              onChange={(chosen) => useFilters.setState({ order: chosen })}
+              onChange={(chosen) => useSearch.setState({ order: chosen })}
             />
           </View>
           <IconButton icon="refresh-outline" label="Refresh" onPress={source.reload} />

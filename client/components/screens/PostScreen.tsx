@@ -4,10 +4,11 @@ import { useMemo, useState } from "react";
 
 import { postDeal } from "@/actions/postDeal";
 import { useDraftValues } from "@/hooks/deals/useDraftValues";
-import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
+import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { openDeal } from "@/services/navigation";
 import { keepDraftPhoto } from "@/services/photoFiles";
 import { discardDraft, keepDraft, updateDraft, useDraft } from "@/stores/draft";
+import { NO_FILTERS } from "@/stores/filters";
 import { confirmFirst } from "@/stores/overlays";
 import { NO_RESTAURANT, type RestaurantChoice } from "@/utils/dealForm";
 
@@ -58,7 +59,7 @@ function DraftForm({
 }
 
 function OwnerForm({ restaurantId, ...form }: DraftFormProps & { restaurantId: string }) {
-  const { restaurant, error, reload } = useRestaurantDeals(restaurantId, ALL_DEALS);
+  const { restaurant, error, reload } = useRestaurantDeals(restaurantId, NO_FILTERS);
   const name = restaurant?.name;
   const own = useMemo(
     () => (name ? { ...NO_RESTAURANT, id: restaurantId, name } : undefined),

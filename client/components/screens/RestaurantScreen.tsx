@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 
-import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
-import { useDealFilters } from "@/hooks/finding/useSearchFilters";
+import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
+import { NO_FILTERS, useDealFilters } from "@/stores/filters";
 import { useCentre } from "@/stores/searchLocation";
 
 import { EmptyView } from "../bases/EmptyView";
@@ -12,7 +12,7 @@ import { Page } from "../layout/Page";
 export function RestaurantScreen() {
   const { id, filtered } = useLocalSearchParams<{ id: string; filtered?: string }>();
   const filters = useDealFilters();
-  const { restaurant, deals, ...source } = useRestaurantDeals(id, filtered ? filters : ALL_DEALS);
+  const { restaurant, deals, ...source } = useRestaurantDeals(id, filtered ? filters : NO_FILTERS);
   const groups = useMemo(
     () => restaurant && deals && (deals.length > 0 ? [{ restaurant, deals, dealCount: deals.length }] : []),
     [restaurant, deals],

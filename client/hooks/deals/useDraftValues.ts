@@ -10,7 +10,8 @@ export function useDraftValues(): DealFormValues | undefined {
   useEffect(() => {
     const kept = useDraft.getState().draft?.values;
     const photo = kept?.photoUri ? openDraftPhoto().catch(() => null) : Promise.resolve(null);
-    void photo.then((photoUri) => setValues({ ...(kept ?? BLANK_DEAL), photoUri }));
+    // A draft from an earlier version may lack newer fields.
+    void photo.then((photoUri) => setValues({ ...BLANK_DEAL, ...kept, photoUri }));
   }, []);
   return values;
 }

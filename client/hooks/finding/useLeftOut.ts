@@ -1,10 +1,11 @@
 import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/finding";
+import { matchesFilters } from "@student-deals/shared/rules/filters";
 import { useQuery } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
 import { useKey } from "@/data/queryClient";
 import { useMarks } from "@/stores/marks";
-import { isInRadius, matchesFilters } from "@/utils/visibility";
+import { isInRadius } from "@/utils/visibility";
 
 import { useVisibilityContext } from "./useVisibilityContext";
 

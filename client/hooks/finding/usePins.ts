@@ -21,7 +21,7 @@ interface PinsAnswer {
   askedAt: number;
 }
 
-const kindOfDeal = ({ category, q, onNow }: AreaFilters) => hashKey([category, q, onNow]);
+const kindOfDeal = ({ lat, lng, radius, ...dealFilters }: AreaFilters) => hashKey([dealFilters]);
 
 /** While loading, the last pins stay. Offline, the fullest answer for the same kind of deal does. */
 function standInFor(prefix: unknown[], filters: AreaFilters, isOffline: boolean): PinsAnswer | undefined {

@@ -1,16 +1,15 @@
-import { type DealFilters, findingApi } from "@student-deals/shared/contracts/finding";
+import { findingApi } from "@student-deals/shared/contracts/finding";
+import { type DealFilters, matchesFilters } from "@student-deals/shared/rules/filters";
 import { useMemo } from "react";
 
 import { call } from "@/api/call";
 import { isClientError } from "@/api/errors";
 import { knownDeals } from "@/data/cachedDeals";
 import { useKey } from "@/data/queryClient";
-import { matchesFilters, visibleDeals } from "@/utils/visibility";
+import { visibleDeals } from "@/utils/visibility";
 
 import { usePages } from "../usePages";
 import { useVisibilityContext } from "./useVisibilityContext";
-
-export const ALL_DEALS: DealFilters = {};
 
 /** One restaurant's visible deals. Those already on the device show until the answer is in. */
 export function useRestaurantDeals(id: string, filters: DealFilters) {

@@ -5,7 +5,7 @@ import { useMemo } from "react";
 import { call } from "@/api/call";
 import { isUnreachable } from "@/api/errors";
 import { cachedAnswers, useKey } from "@/data/queryClient";
-import { useFilters } from "@/stores/filters";
+import { useSearch } from "@/stores/filters";
 import { type DealPage, groupDeals, narrowPages, stillOn } from "@/utils/visibility";
 
 import { usePages } from "../usePages";
@@ -32,7 +32,7 @@ async function fetchSections(
 
 /** The list's restaurant sections. Until its own answer is in, it shows what matches from an earlier one. */
 export function useSections(filters: AreaFilters) {
-  const order = useFilters((state) => state.order);
+  const order = useSearch((state) => state.order);
   const visibility = useVisibilityContext();
   const prefix = useKey("sections");
   const [kind, account] = prefix;

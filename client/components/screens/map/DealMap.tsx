@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { useSearchNearMe } from "@/hooks/device/useLocate";
+import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { useMapCamera } from "@/hooks/finding/useMapCamera";
 import { usePins } from "@/hooks/finding/usePins";
-import { useAreaFilters } from "@/hooks/finding/useSearchFilters";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { showFailure } from "@/stores/overlays";
 import { searchAround, useSearchLocation } from "@/stores/searchLocation";

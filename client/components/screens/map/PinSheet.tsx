@@ -10,8 +10,8 @@ import { categoryStyles } from "@/config";
 import { useNow } from "@/hooks/device/useNow";
 import { useLiveDeals } from "@/hooks/finding/useLiveDeals";
 import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
-import { useDealFilters } from "@/hooks/finding/useSearchFilters";
 import { openDeal, openRestaurant } from "@/services/navigation";
+import { useDealFilters } from "@/stores/filters";
 import { isPin } from "@/utils/clusters";
 import { pluralize } from "@/utils/countText";
 

@@ -41,10 +41,10 @@ function ReportCard({ report }: { report: OpenReport }) {
         <AppText variant="note">{`Posted by ${deal.poster.displayName}${posterSuspended ? ", who is suspended" : ""}`}</AppText>
         <View className="flex-row flex-wrap gap-2">
           {ACTIONS.filter(({ action }) => action !== "suspend" || !posterSuspended).map(
-            ({ action, ...variant }) => (
+            ({ action, ...appearance }) => (
               <Button
                 key={action}
-                {...variant}
+                {...appearance}
                 busy={deciding.isPending && deciding.variables === action}
                 onPress={() => deciding.mutate(action)}
                 className="min-h-11 grow px-2"

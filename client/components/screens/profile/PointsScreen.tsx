@@ -17,8 +17,10 @@ import { MembersOnly } from "../MembersOnly";
 
 const ROW = "flex-row items-center gap-3 px-4 py-3";
 
+const ACTIONS = { post: "Posted", vote: "Voted", other: "Earned" };
+
 function EventCard({ event: { amount, reason, dealId, dealTitle, createdAt } }: { event: PointEvent }) {
-  const action = amount < 0 ? "Deleted" : reason === "post" ? "Posted" : "Voted";
+  const action = amount < 0 ? "Deleted" : ACTIONS[reason];
   const content = (
     <>
       <View className="flex-1">

@@ -9,9 +9,9 @@ import { switchNotices } from "@/actions/notices";
 import { renameViewer, setMenuLink } from "@/actions/profile";
 import { palette } from "@/config";
 import { useSignOut } from "@/hooks/account/useSignOut";
-import { ALL_DEALS, useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
+import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { useViewer } from "@/stores/account";
-import { chooseRadius } from "@/stores/filters";
+import { chooseRadius, NO_FILTERS } from "@/stores/filters";
 import { showFailure } from "@/stores/overlays";
 import { usePreferences } from "@/stores/preferences";
 
@@ -26,7 +26,7 @@ import { Page } from "../../layout/Page";
 import { RadiusPicker } from "../../selectors/RadiusPicker";
 
 function MenuLinkForm({ restaurantId }: { restaurantId: string }) {
-  const { restaurant } = useRestaurantDeals(restaurantId, ALL_DEALS);
+  const { restaurant } = useRestaurantDeals(restaurantId, NO_FILTERS);
   return (
     <OneLineForm
       label="Menu link"
