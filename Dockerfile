@@ -15,6 +15,7 @@ WORKDIR /app
 COPY --from=build /app/node_modules node_modules
 COPY --from=build /app/server/migrations server/migrations
 COPY --from=build /app/dist dist
+RUN ln -s /app/dist/server.mjs /usr/local/bin/student-deals
 RUN install -d -o node -g node /data /data/photos
 USER node
 # As sharp advises: glibc would otherwise keep a decoded photo's memory for each thread.

@@ -1,4 +1,4 @@
-// Usage: node scripts/launch.mjs [--build] ENTRY [ARGUMENTS...]
+// Usage: node scripts/launch.mjs [--build[=STEP,STEP]] ENTRY [ARGUMENTS...]
 // Installs what is missing, builds if asked, then runs ENTRY in this same process, so that signals and
 // the exit code need no relaying. It is plain JavaScript because it runs before anything is installed.
 import { spawnSync } from "node:child_process";
@@ -52,9 +52,9 @@ if (!isCurrent) {
 }
 
 process.argv.splice(1, 1);
-if (process.argv[1] === "--build") {
-  process.argv.splice(1, 1);
-  run(process.execPath, ["--import=tsx", "scripts/build.ts"]);
+if (process.argv[1].startsWith("--build")) {
+  const [, ...steps] = process.argv.splice(1, 1)[0].split(/[=,]/);
+  run(process.execPath, ["--import=tsx", "scripts/build.ts", ...steps]);
 }
 
 const entry = new URL(process.argv[1], root);

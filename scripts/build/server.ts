@@ -5,7 +5,7 @@ import manifest from "../../package.json";
 import { ROOT } from "../run";
 import { type BuildStep, DIST, WORK_DIR } from "./step";
 
-const output = join(DIST, "server.mjs");
+const BUNDLES = { "commands.mjs": "server/src/commands/main.ts", "server.mjs": "server/src/main.ts" };
 
 // The bundled CommonJS packages call `require`, which an ES module lacks.
 const PREAMBLE = `#!/usr/bin/env node
@@ -34,11 +34,13 @@ export async function bundleServer(entry: string, outfile: string) {
 export const server: BuildStep = {
   name: "server",
   inputs: ["server/src/**", "package.json"],
-  output,
+  output: join(DIST, "server.mjs"),
   async make() {
-    const aside = join(WORK_DIR, "server.mjs");
-    await bundleServer("server/src/main.ts", aside);
-    await chmod(aside, 0o755);
-    await rename(aside, output);
+    for (const [name, entry] of Object.entries(BUNDLES)) {
+      const aside = join(WORK_DIR, name);
+      await bundleServer(entry, aside);
+      await chmod(aside, 0o755);
+      await rename(aside, join(DIST, name));
+    }
   },
 };

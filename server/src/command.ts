@@ -1,6 +1,6 @@
 import type { RunningServer } from "./server";
 
-const explain = (error: unknown): string =>
+export const explain = (error: unknown): string =>
   error instanceof Error
     ? [error.message, error.cause ? explain(error.cause) : ""].join(" ").trim()
     : String(error);

@@ -2,4 +2,6 @@ import { runUntilStopped } from "./command";
 import { readSettings } from "./config";
 import { startServer } from "./server";
 
-runUntilStopped(async () => startServer(readSettings(process.env)));
+// The commands are a bundle of their own, so that a server never loads the importers.
+if (process.argv.length > 2) void import(new URL("commands.mjs", import.meta.url).href);
+else runUntilStopped(async () => startServer(readSettings(process.env)));
