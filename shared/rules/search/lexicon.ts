@@ -1,0 +1,109 @@
+// The vocabulary, arranged for looking words up.
+import { LOOKALIKES } from "./lookalikes";
+import { memoized } from "./memoized";
+import { isLetters, isOneSlipApart, slipKeys, stem } from "./spelling";
+import { GENERAL, IGNORED, MENU, OTHER_WORDS } from "./vocabulary";
+
+/** One thing of the vocabulary, however it is spelled. */
+export interface Concept {
+  /** Its first spelling. */
+  name: string;
+  /** The words that cover it directly. */
+  parents: Concept[];
+  /** The same, for when no other dish is named beside it. */
+  parentsWhenAlone: Concept[];
+  /** Whether it heads an entry of the menu, as "pizza" does and "calzone" does not. */
+  headsMenu: boolean;
+}
+
+const MIN_SLIP_LENGTH = 4;
+/** In shorter words, another first letter mostly makes another word. */
+const MIN_LENGTH_FOR_FIRST_LETTER = 7;
+const MIN_PART_LENGTH = 4;
+/** Endings that make a dish of whatever they are joined to, as in "smashburger" and "appletini". */
+const DISH_ENDING = /^(.{3,})((?:burger|tini|rita|steak|fish|taco)s?)$/;
+
+const itemsOf = (list: string) => list.split(",").flatMap((item) => item.trim() || []);
+const joined = (phrase: string) => phrase.replaceAll(" ", "");
+
+const concepts = new Map<string, Concept>();
+const spellings = new Set<string>();
+
+function define(entry: string): Concept {
+  const [name = "", ...synonyms] = entry.replace("?", "").split(/\s*=\s*/);
+  const concept = concepts.get(stem(joined(name))) ?? {
+    name,
+    parents: [],
+    parentsWhenAlone: [],
+    headsMenu: false,
+  };
+  for (const spelling of [name, ...synonyms].map(joined)) {
+    concepts.set(stem(spelling), concept);
+    spellings.add(spelling);
+  }
+  return concept;
+}
+
+for (const table of [MENU, GENERAL]) {
+  for (const [entry, kinds] of Object.entries(table)) {
+    const general = define(entry);
+    general.headsMenu ||= table === MENU;
+    for (const kind of itemsOf(kinds))
+      define(kind)[kind.endsWith("?") ? "parentsWhenAlone" : "parents"].push(general);
+  }
+}
+itemsOf(OTHER_WORDS).forEach(define);
+
+const ignored = new Set(itemsOf(IGNORED));
+const lookalikes = new Set(LOOKALIKES.split(/\s+/));
+const starts = new Set([...spellings].flatMap((word) => Array.from(word, (_, at) => word.slice(0, at + 1))));
+
+const bySlipKey = new Map<string, string[]>();
+const inBothNumbers = (word: string) => [word, word.endsWith("s") ? word.slice(0, -1) : `${word}s`];
+for (const word of [...[...spellings].flatMap(inBothNumbers), "cheap", "deals", "specials", "discount"]) {
+  if (word.length <= MIN_SLIP_LENGTH && !concepts.get(stem(word))?.headsMenu) continue;
+  for (const key of slipKeys(word)) bySlipKey.set(key, [...(bySlipKey.get(key) ?? []), word]);
+}
+
+/** For a word, or for the words of a phrase joined into one. */
+export const conceptOf = memoized((word) => (lookalikes.has(word) ? undefined : concepts.get(stem(word))));
+
+export const isIgnored = (word: string) => ignored.has(word);
+
+/** Whether a folded word is in the vocabulary, or could be once it is typed to the end. */
+export const startsMenuWord = (word: string) => starts.has(word) || !!conceptOf(word);
+
+function correct(word: string): string | undefined {
+  const candidates = slipKeys(word)
+    .flatMap((key) => bySlipKey.get(key) ?? [])
+    .filter((known) => known[0] === word[0] || known.length >= MIN_LENGTH_FOR_FIRST_LETTER)
+    .filter((known) => isOneSlipApart(word, known));
+  // "Margerita" is more likely the drink than the pizza.
+  return candidates.find((known) => conceptOf(known)?.headsMenu) ?? candidates[0];
+}
+
+function splitCompound(word: string): string[] | undefined {
+  for (let at = MIN_PART_LENGTH; at <= word.length - MIN_PART_LENGTH; at++) {
+    const parts = [word.slice(0, at), word.slice(at)];
+    if (spellings.has(word.slice(0, at)) && parts.every(conceptOf)) return parts;
+  }
+  return DISH_ENDING.exec(word)?.slice(1);
+}
+
+/** The known words that an unknown one stands for, by a slip or as a compound. Any other word stands for itself. */
+export const respell = memoized((word): string[] => {
+  if (word.length < MIN_SLIP_LENGTH || !isLetters(word)) return [word];
+  const singular = word.replace(/s$/, "");
+  if (startsMenuWord(word) || isIgnored(word) || lookalikes.has(word) || lookalikes.has(singular))
+    return [word];
+  const corrected = correct(word);
+  return corrected ? [corrected] : (splitCompound(word) ?? [word]);
+});
+
+/** A concept and all that cover it. */
+export function withAncestors(concept: Concept, isAlone: boolean): Concept[] {
+  const parents = isAlone ? [...concept.parents, ...concept.parentsWhenAlone] : concept.parents;
+  return [concept, ...parents.flatMap((parent) => withAncestors(parent, isAlone))];
+}
+
+export const isDish = (concept: Concept) => withAncestors(concept, false).some(({ headsMenu }) => headsMenu);

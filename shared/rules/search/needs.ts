@@ -1,0 +1,59 @@
+// What the words of a search ask of a deal's terms.
+import { type Concept, isIgnored } from "./lexicon";
+import { type Mention, mentionsIn, reword } from "./reading";
+import { isLetters, stem } from "./spelling";
+import { conceptTerm, phraseTerm, slipTerms } from "./terms";
+
+/** One word or phrase of a search. A deal meets it with any of the `terms`, or any term that has one of the `starts`. */
+export interface Need {
+  text: string;
+  concept?: Concept;
+  terms: string[];
+  starts: string[];
+}
+
+const PUNCTUATION = /^[.,;:!?()/"\u2013\u2014]$/;
+/** "Chip" may be on its way to "Chipotle", but "tea" and "gin" start too many other words. */
+const MIN_GROWING_LENGTH = 4;
+const MIN_SLIP_LENGTH = 5;
+
+function needOfUnknown(word: string): Pick<Need, "terms" | "starts"> {
+  return {
+    terms: [stem(word), ...(word.length >= MIN_SLIP_LENGTH ? slipTerms(word) : [])],
+    starts: isLetters(word) ? [word, phraseTerm(word)] : [word],
+  };
+}
+
+function needOf({ words, concept, written }: Mention, isLast: boolean): Need {
+  const text = words.join(" ");
+  if (!concept) return { text, ...needOfUnknown(text) };
+  const asWritten = written ? needOfUnknown(written) : { terms: [], starts: [] };
+  const mayGrow = isLast && words.length === 1 && text.length >= MIN_GROWING_LENGTH;
+  return {
+    text,
+    concept,
+    terms: [conceptTerm(concept), phraseTerm(words.join("")), ...asWritten.terms],
+    starts: [...(mayGrow ? [text] : []), ...asWritten.starts],
+  };
+}
+
+/** Two neighbours are also met as one word ("sweet green"), or as two in a row ("joes pizza"). */
+function startsOfPair(first?: Mention, second?: Mention): string[] {
+  const [left, right] = [first?.words.at(-1), second?.words[0]];
+  if (!left || !right || !isLetters(left + right)) return [];
+  const joined = left + right.replace(/(.)s$/, "$1");
+  return [joined, phraseTerm(joined)];
+}
+
+/** A deal matches when it meets them all. */
+export function needsOf(words: string): Need[] {
+  const all = mentionsIn(reword(words));
+  const meaningful = all.filter(({ words: [word = ""] }) => !PUNCTUATION.test(word));
+  const mentions = meaningful.length > 0 ? meaningful : all;
+  return mentions.flatMap((mention, at) => {
+    if (!mention.concept && mention.words.every(isIgnored)) return [];
+    const need = needOf(mention, at === mentions.length - 1);
+    const pairs = [...startsOfPair(mentions[at - 1], mention), ...startsOfPair(mention, mentions[at + 1])];
+    return { ...need, terms: [...new Set(need.terms)], starts: [...need.starts, ...pairs] };
+  });
+}

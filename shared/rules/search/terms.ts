@@ -1,0 +1,97 @@
+// What a deal can be found by. The server stores these terms, and the device works them out for the deals it holds.
+import type { DealCategory } from "../categories";
+import { nameKey, searchableWords, wordsIn } from "../text";
+import { type Concept, conceptOf, isDish, isIgnored, withAncestors } from "./lexicon";
+import { type Mention, mentionsIn, reword } from "./reading";
+import { isLetters, slipKeys, stem } from "./spelling";
+import { EXCLUSION } from "./vocabulary";
+
+export interface SearchableDeal {
+  title: string;
+  description: string | null;
+  category: DealCategory;
+  alsoCategory?: DealCategory | null;
+  restaurant: { name: string };
+}
+
+const CLAUSE_END = /[.,;:!?()$|\n]/;
+const HANGUL = /[\uac00-\ud7a3]/;
+/** In shorter words, a slip too often makes another real word. */
+const MIN_RARE_WORD_LENGTH = 6;
+
+/** Several words as one. The mark keeps "beer" from being the start of "beer cheese". */
+export const phraseTerm = (joined: string) => `+${joined}`;
+
+export const conceptTerm = ({ name }: Concept) =>
+  name.includes(" ") ? phraseTerm(name.replaceAll(" ", "")) : name;
+
+/** For words outside the vocabulary, such as names. Two that are one slip apart share one of these. */
+export const slipTerms = (word: string) =>
+  isLetters(word) ? slipKeys(word.slice(1)).map((key) => `~${word[0]}${key}`) : [];
+
+const plainWords = (text: string) => searchableWords(text).filter((word) => !conceptOf(word));
+
+/** Korean names are written without spaces, so a word can start at any syllable. */
+const wordTerms = (word: string) =>
+  HANGUL.test(word) ? Array.from(word, (_, at) => word.slice(at)) : [word, stem(word)];
+
+/** A mention by its concepts, and by its own spelling for those who have typed half of that. */
+const mentionTerms = ({ words }: Mention, concepts: Concept[]) => [
+  ...concepts.map(conceptTerm),
+  words.length > 1 ? phraseTerm(words.join("")) : words.join(""),
+];
+
+const namesDish = ({ concept }: Mention) => !!concept && isDish(concept);
+
+function offerTerms(clause: Mention[]): string[] {
+  const isAlone = !clause.some(namesDish);
+  return clause.flatMap((mention) =>
+    mention.concept ? mentionTerms(mention, withAncestors(mention.concept, isAlone)) : [],
+  );
+}
+
+/** "10% off" at Joe's Pizza is a deal on pizza, while "$2 wells" there is not. */
+function restaurantTerms(name: Mention[], categories: Concept[], hasOwnDish: boolean): string[] {
+  return name.flatMap((mention) => {
+    if (!mention.concept) return [];
+    const concepts = withAncestors(mention.concept, false);
+    if (!hasOwnDish && categories.some((category) => concepts.includes(category)))
+      return mentionTerms(mention, concepts);
+    return mention.concept.headsMenu ? [] : mentionTerms(mention, [mention.concept]);
+  });
+}
+
+/** Each word with the next, so that "wingstop" finds "Wing Stop", and "joes pizza" all that is at Joe's Pizza. */
+function pairTerms(words: string[]): string[] {
+  const pairs = words.slice(1).map((word, at) => words[at] + word);
+  return pairs.filter(isLetters).map(phraseTerm);
+}
+
+export function dealTerms({
+  title,
+  description,
+  category,
+  alsoCategory,
+  restaurant,
+}: SearchableDeal): string[] {
+  const offer = `${title}\n${description ?? ""}`;
+  const clauses = reword(offer).replace(EXCLUSION, "").split(CLAUSE_END).map(mentionsIn);
+  const name = mentionsIn(reword(restaurant.name));
+  const categories = [category, alsoCategory].flatMap((word) => (word && conceptOf(word)) || []);
+  const rareWords = plainWords(`${title} ${restaurant.name}`).filter(
+    (word) => word.length >= MIN_RARE_WORD_LENGTH && !isIgnored(word),
+  );
+  const unknown = [...clauses.flat(), ...name].flatMap(({ concept, words }) => (concept ? [] : words));
+  return [
+    ...new Set([
+      ...[...plainWords(`${offer}\n${restaurant.name}`), ...unknown].flatMap(wordTerms),
+      ...categories.flatMap((concept) => withAncestors(concept, false)).map(conceptTerm),
+      ...clauses.flatMap(offerTerms),
+      ...restaurantTerms(name, categories, clauses.flat().some(namesDish)),
+      ...pairTerms(name.flatMap(({ words }) => words)),
+      ...pairTerms(wordsIn(title)),
+      phraseTerm(nameKey(restaurant.name)),
+      ...rareWords.flatMap(slipTerms),
+    ]),
+  ];
+}
