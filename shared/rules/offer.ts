@@ -1,21 +1,154 @@
-import { pricesIn, priceText } from "./price";
-import { figuresIn } from "./priceFigures";
+import { BEER_BRANDS, itemsAmong } from "./menuWords";
+import { pricesAmong, priceText } from "./price";
+import { COUNT, countOf, type Figure, figuresIn } from "./priceFigures";
 
 export const OFFER_MAX_LENGTH = 18;
+
+/** The figure that speaks for a deal: the price that it has, or else its first discount. */
+function mainFigure(figures: Figure[], priceCents: number | null): Figure | undefined {
+  const first = (kind: Figure["kind"]) => figures.find((figure) => figure.kind === kind);
+  if (priceCents === null) return first("discount") ?? first("bonus");
+  const prices = pricesAmong(figures);
+  return prices.find(({ cents }) => cents === priceCents) ?? prices[0];
+}
 
 /** What a card leads with: the price, or else the discount, such as "½ off", "$2 off" or "BOGO". */
 export function headlineOf(title: string, priceCents: number | null): string | null {
   if (priceCents !== null) return priceText(priceCents);
-  return figuresIn(title).find(({ kind }) => kind === "discount")?.label ?? null;
+  const figure = mainFigure(figuresIn(title), null);
+  return figure?.kind === "bonus" ? "Freebie" : (figure?.label ?? null);
 }
 
-/** A few words for a pin: "$2 tacos", "½ off wings", "Free popcorn". */
+const { raw } = String;
+const DAY = raw`(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?|week(?:day|end|night)s?|daily)`;
+const TIME = raw`\d\d?(?::\d\d)? ?(?:[ap]m?\b)?`;
+
+/** Says when, how big or which, and not what. */
+const NOISE = new RegExp(
+  [
+    raw`\([^)]*\)?`,
+    raw`\b(\w+) ${DAY} (?=\1)|\bof the \w+|\b(?:build|make) your own\b|\ba (?:pound|piece)\b`,
+    raw`\b(?:${TIME}|open) ?(?:[-–—]|to) ?(?:${TIME}|close)|\b\d\d?(?::\d\d)? ?[ap]m\b`,
+    raw`\b\d+[ -]?(?:oz\b\.?|ounces?\b|inch\b|["”])`,
+    raw`\b${DAY}\b(?:[-–]${DAY}\b)?`,
+    raw`\b(?:all[ -](?:day|night)(?: long)?|happy hour|hh|late[ -]night|(?<!date )nights?|every|(?:select(?:ed)?|featured|rotating|assorted|various))\b`,
+    raw`\b(?:all(?![ -]you|-)|any|an?(?![-'’])|the|our|your|only|just|each|ea|specials?|deals?|prices?|get|enjoy|is|are)\b(?![-'’])`,
+  ].join("|"),
+  "gi",
+);
+const CLAUSE_BREAK = /[,;:!?|•·]|\/$|\.(?!\w)| [-–—]+ |[–—]/;
+const DETAIL =
+  /(?:^| )(?:with|w\/\S*|for|on|at|in|after|before|until|till?|from|during|while|when|per|by|over|under|if|starting|including|to|or less|[&+] up)(?= |$)/i;
+const LIST_JOINT = / (?:and|or|plus|[&+/]) |\/(?=\D)/i;
+const MODIFIER =
+  /\b(?:small|medium|large|mini|personal|house|classic|signature|specialty|bottomless|\w+-free) /gi;
+const LEADING_COUNT = new RegExp(raw`^(?!zero|\d{3})(${COUNT})(?:[ -]?(?:pcs?|pieces?)\b)?(?: |$)`, "i");
+
+const IS_BRAND = new RegExp(raw`\b(?:${BEER_BRANDS.join("|")})s?\b`, "i");
+
+const wordsOf = (text: string) => text.match(/[\p{L}\p{N}&+][^\s*]*/gu) ?? [];
+const namesItem = (phrase: string) => itemsAmong(wordsOf(phrase)).length > 0;
+
+/** A clause without its details: "on burgers with fries" is "burgers". */
+function phraseOf(clause: string): string {
+  const parts = clause.split(DETAIL).map((part) => wordsOf(part).join(" "));
+  const [first = "", second = ""] = parts;
+  const phrase = first || (/^\s*(?:for|on)\b/i.test(clause) ? second : "");
+  return phrase.replace(/^(?:(?:and|or|of|[&+])(?: |$))+|(?: (?:and|or|of|[&+]))+$/gi, "");
+}
+
+/** A phrase without its count, which one of `places` may start with. */
+function counted(phrase: string, ...places: string[]) {
+  const count = places.map((place) => LEADING_COUNT.exec(place)?.[1]).find(Boolean);
+  if (!count || (phrase && !namesItem(phrase))) return { phrase, count: 0 };
+  return { phrase: phrase.replace(LEADING_COUNT, ""), count: countOf(count) };
+}
+
+/** What a figure is for, and how many of it. The words beside it come first, unless only others name an item. */
+function subjectOf(title: string, figures: Figure[], main: Figure | undefined) {
+  const clausesOf = (start: number, end?: number) =>
+    title.slice(start, end).replace(NOISE, " ").split(CLAUSE_BREAK).map(phraseOf);
+  if (!main) {
+    const phrases = [...title.split(CLAUSE_BREAK).map(phraseOf), ...clausesOf(0)];
+    const phrase = phrases.find(namesItem) ?? phrases.find(Boolean) ?? "";
+    return counted(phrase, phrase);
+  }
+  const others = figures.filter((figure) => figure !== main);
+  const [after = "", ...later] = clausesOf(main.end, others.find(({ start }) => start >= main.end)?.start);
+  const earlier = clausesOf(others.findLast(({ end }) => end <= main.start)?.end ?? 0, main.start).reverse();
+  const [before = ""] = earlier;
+
+  const followsItem = /\b(?:for|at) (?:only |just )?$/i.test(title.slice(0, main.start));
+  const beside = followsItem ? [before, after] : [after, before];
+  const phrases = [...beside, ...earlier, ...later].map((phrase) => phrase.replace(LEADING_COUNT, ""));
+  const isOwn = (phrase: string, index: number) => namesItem(phrase) || (index === 0 && phrase !== "");
+  return counted(phrases.find(isOwn) ?? phrases.find(Boolean) ?? "", ...beside);
+}
+
+/** Ever shorter ways to say a phrase. Its last item is what it is: "chicken tacos" are tacos. */
+function shortForms(phrase: string): string[] {
+  const entries = phrase.split(LIST_JOINT);
+  // "Beef or fish tacos" share their last word.
+  const entry =
+    (/ or /i.test(phrase) ? entries.findLast(namesItem) : entries.find(namesItem)) ?? entries[0] ?? "";
+  const words = wordsOf(entry.replace(MODIFIER, ""));
+  const [item, previous] = itemsAmong(words).reverse();
+  const spans = item
+    ? [
+        [previous?.end === item.start ? previous.start : item.start, item.end],
+        [item.start, item.end],
+      ]
+    : // A plural ends in its noun, while a name is known by its start.
+      words.map((_, dropped) => (/s$/i.test(entry) ? [dropped] : [0, words.length - dropped]));
+  const parts = spans.map(([start, end]) => words.slice(start, end).join(" "));
+  return [phrase.replace(/ and /gi, " & "), entry, words.join(" "), ...parts];
+}
+
+/** Common nouns go to lower case, while names and initials such as "Shock Top" and "PBR" stay. */
+function inPlainCase(text: string, title: string): string {
+  if (!/\p{Ll}/u.test(title)) return text.toLowerCase();
+  if (!namesItem(text) && /\p{Ll}/u.test(text) && !title.startsWith(text)) return text;
+  return text.replace(/\S+/g, (word) =>
+    /^[A-Z]{2,3}s?$/.test(word) || IS_BRAND.test(word) ? word : word.toLowerCase(),
+  );
+}
+
+const fits = (text: string) => text.length <= OFFER_MAX_LENGTH;
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+function cut(text: string): string {
+  const characters = Array.from(text);
+  return characters.length > OFFER_MAX_LENGTH
+    ? `${characters
+        .slice(0, OFFER_MAX_LENGTH - 1)
+        .join("")
+        .trimEnd()}…`
+    : text;
+}
+
+/** A few words for a pin: "$2 tacos", "½ off wings", "Free popcorn", "3 tacos for $5". */
 export function offerText(title: string, priceCents: number | null): string {
-  const figure = pricesIn(title)[0] ?? figuresIn(title)[0];
-  const lead = headlineOf(title, priceCents) ?? (figure?.kind === "bonus" ? "Free" : "");
-  const around = figure ? [title.slice(figure.end), title.slice(0, figure.start)] : [title];
-  const phrases = around.map((text) => text.split(/[,;:!(]| (?:with|for|on|at|after|in) /)[0]?.trim() ?? "");
-  const words = (phrases.find(Boolean) ?? "").toLowerCase().split(" ");
-  while (words.length > 0 && [lead, ...words].join(" ").trim().length > OFFER_MAX_LENGTH) words.shift();
-  return [lead, ...words].join(" ").trim() || title.slice(0, OFFER_MAX_LENGTH);
+  const figures = figuresIn(title);
+  const main = mainFigure(figures, priceCents);
+  const { phrase, count } = subjectOf(title, figures, main ?? figures[0]);
+  const subjects = shortForms(phrase)
+    .filter(Boolean)
+    .map((form) => inPlainCase(form, title));
+  const lead = priceCents !== null ? priceText(priceCents) : main?.kind === "bonus" ? "Free" : main?.label;
+
+  // A price that the poster cleared is not repeated.
+  if (!lead)
+    return cut(capitalised([...(figures.length > 0 ? [] : [title]), ...subjects].find(fits) ?? title));
+  const [, who, verb] =
+    (lead === "Free" && /\b(kids|ladies|students)\b.*\b(eat|drink) free/i.exec(title)) || [];
+  if (who) return capitalised(`${who} ${verb ?? ""} free`.toLowerCase());
+  const wordings =
+    count > 1 && priceCents
+      ? [
+          ...subjects.flatMap((what) => [`${count} ${what} for ${lead}`, `${count} ${what} ${lead}`]),
+          `${count} for ${lead}`,
+        ]
+      : subjects.map((what) => `${lead} ${what}`);
+  // A long lead leaves no room for even the start of a word.
+  return wordings.find(fits) ?? (lead.length > OFFER_MAX_LENGTH / 2 ? lead : cut(wordings.at(-1) ?? lead));
 }

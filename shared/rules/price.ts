@@ -1,11 +1,13 @@
-import { figuresIn } from "./priceFigures";
+import { type Figure, figuresIn } from "./priceFigures";
+
+export { priceText } from "./priceFigures";
 
 /** $1,000. A larger figure in a title is a prize or a slip. */
 export const MAX_PRICE_CENTS = 100_000;
 
-/** The prices that a title names, cheapest first. What is free beside a paid price is a bonus, not a price. */
-export function pricesIn(title: string) {
-  const prices = figuresIn(title).filter(({ kind, cents }) => kind === "price" && cents <= MAX_PRICE_CENTS);
+/** A title's prices, cheapest first. What is free beside a paid price is a bonus, not a price. */
+export function pricesAmong(figures: Figure[]) {
+  const prices = figures.filter(({ kind, cents }) => kind === "price" && cents <= MAX_PRICE_CENTS);
   const paid = prices.filter(({ cents }) => cents > 0);
   return (paid.length > 0 ? paid : prices).sort((a, b) => a.cents - b.cents);
 }
@@ -14,7 +16,7 @@ export function pricesIn(title: string) {
  * What you pay, in cents: the lowest price that the title names, since that much buys something.
  * Null for a discount, and for what is free only with a purchase.
  */
-export const readPrice = (title: string): number | null => pricesIn(title)[0]?.cents ?? null;
+export const readPrice = (title: string): number | null => pricesAmong(figuresIn(title))[0]?.cents ?? null;
 
 const TYPED_DOLLARS = /^(?:usd?)?\$?(\d{1,3}(?:,\d{3})+|\d*)(?:[.,](\d{0,2}))?(?:\$|usd|dollars?|bucks?)?$/;
 const TYPED_CENTS = /^(?:0?\.(?=\d\d))?(\d{1,2})(?:¢|c|cents?)$/;
@@ -32,11 +34,4 @@ export function readAmount(typed: string): number | null {
   const [, dollars = "", decimals = ""] = TYPED_DOLLARS.exec(text) ?? [];
   if (!dollars && !decimals) return null;
   return Number(dollars.replaceAll(",", "")) * 100 + Number(decimals.padEnd(2, "0"));
-}
-
-/** "Free", "75¢", "$2", "$7.50". */
-export function priceText(cents: number): string {
-  if (cents === 0) return "Free";
-  if (cents < 100) return `${cents}¢`;
-  return `$${cents % 100 ? (cents / 100).toFixed(2) : cents / 100}`;
 }
