@@ -3,27 +3,21 @@ import { mkdirSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { GEO_DIR } from "../src/paths";
-import { buildCutTiles } from "./geo/cutTiles";
-import { buildMapTowns } from "./geo/mapTowns";
+import { buildBaseTiles } from "./geo/baseTiles";
 import { buildOutlines } from "./geo/outlines";
-import { buildCityCentres, buildGazetteer, buildZips } from "./geo/towns";
+import { buildTownLabels } from "./geo/townLabels";
+import { buildTownData } from "./geo/towns";
 
-const asLines = (rows: unknown[]) => rows.map((row) => JSON.stringify(row)).join("\n");
-
-const { towns, ...gazetteer } = buildGazetteer();
-const zips = buildZips();
+const townData = buildTownData();
 const files = {
-  "gazetteer.json": JSON.stringify(gazetteer),
-  "towns.jsonl": asLines(towns),
-  "zips.jsonl": asLines(zips),
-  "city-centres.jsonl": asLines(buildCityCentres(towns, gazetteer.regions, zips)),
-  "tiles.jsonl": asLines(buildCutTiles(buildOutlines(), buildMapTowns(towns))),
+  "towns.json": townData,
+  "tiles.json": buildBaseTiles(buildOutlines(), buildTownLabels(townData.towns)),
 };
 
 mkdirSync(GEO_DIR, { recursive: true });
 for (const [name, contents] of Object.entries(files)) {
   // Written aside, so that a running server never reads half a file.
   const file = path.join(GEO_DIR, name);
-  writeFileSync(`${file}.${process.pid}`, contents);
+  writeFileSync(`${file}.${process.pid}`, JSON.stringify(contents));
   renameSync(`${file}.${process.pid}`, file);
 }

@@ -7,9 +7,9 @@ import { feature, mesh } from "topojson-client";
 import type { GeometryCollection, GeometryObject, Topology } from "topojson-specification";
 
 import {
-  CUT_EXTENT,
-  DEEPEST_CUT,
-  tileNumber,
+  BASE_TILE_EXTENT,
+  MAX_BASE_ZOOM,
+  tileKey,
   type Layer,
   type Outlines,
 } from "../../src/services/geography/basemapData";
@@ -25,18 +25,18 @@ function readAtlas<Name extends string>(file: string): Atlas<Name> {
   return JSON.parse(readFileSync(createRequire(import.meta.url).resolve(file), "utf8")) as Atlas<Name>;
 }
 
-/** Every tile down to `DEEPEST_CUT` that has anything in it but sea. */
-export function buildOutlines(): Record<number, Outlines> {
-  const tiles: Record<number, Outlines> = {};
+/** Every tile down to `MAX_BASE_ZOOM` that has anything in it but sea. */
+export function buildOutlines(): Record<string, Outlines> {
+  const tiles: Record<string, Outlines> = {};
   for (const [layer, geometry] of readLayers()) {
-    const index = geojsonvt(geometry, { extent: CUT_EXTENT, maxZoom: DEEPEST_CUT, buffer: 128 });
+    const index = geojsonvt(geometry, { extent: BASE_TILE_EXTENT, maxZoom: MAX_BASE_ZOOM, buffer: 128 });
     const cut = (z: number, x: number, y: number) => {
       const path = index.getTile(z, x, y)?.features.map(toPath).join("");
       if (path === undefined) return;
       if (path && (layer !== "counties" || z >= COUNTIES_FROM_ZOOM)) {
-        (tiles[tileNumber({ z, x, y })] ??= {})[layer] = path;
+        (tiles[tileKey({ z, x, y })] ??= {})[layer] = path;
       }
-      if (z === DEEPEST_CUT) return;
+      if (z === MAX_BASE_ZOOM) return;
       for (const quarter of [0, 1, 2, 3]) cut(z + 1, 2 * x + (quarter % 2), 2 * y + (quarter >> 1));
     };
     cut(0, 0, 0);

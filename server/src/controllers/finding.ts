@@ -7,7 +7,7 @@ import { searchRestaurants } from "../models/finding/restaurantSearch";
 import { listRestaurantDeals, listSections } from "../models/finding/sections";
 import { parseId, validIds } from "../models/ids";
 import type { Viewer } from "../models/visibility";
-import { searchTowns } from "../services/geography/gazetteer";
+import { searchTowns } from "../services/geography/townSearch";
 import type { Controller } from "./types";
 
 type Api = typeof findingApi;

@@ -10,7 +10,7 @@ import { listings, restaurants } from "../db/schema";
 import { lockName, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { notFound, RequestError } from "../errors";
-import { nearestCity } from "../services/geography/gazetteer";
+import { nearestTown } from "../services/geography/nearestTown";
 import { boxAround, milesFrom, positionInBox, withinMiles } from "./finding/geometry";
 import { wordsOf } from "./finding/words";
 import { restaurantRecord } from "./records";
@@ -44,7 +44,7 @@ export async function findOrAddRestaurant(tx: Db, given: NewRestaurant, now: Dat
       words: wordsOf(name),
       lat,
       lng,
-      address: address || nearestCity(given),
+      address: address || nearestTown(given),
       timeZone: tzLookup(lat, lng),
       createdAt: now,
     })

@@ -1,8 +1,8 @@
 import sharp from "sharp";
 
 import { basemapTile } from "./basemap";
-import { DEEPEST_CUT, project, readCutTile, TILE_PX } from "./basemapData";
-import { nameReach } from "./basemapTowns";
+import { MAX_BASE_ZOOM, project, readBaseTile, TILE_PX } from "./basemapData";
+import { labelHalfSize } from "./basemapLabels";
 
 function locate(lat, lng, z) {
   const { x, y } = project({ lat, lng });
@@ -84,14 +84,18 @@ test("a name on an edge is drawn in the same place by both tiles", () => {
 test.each([3, 6, 9, 12])("no names overlap around New York at zoom %d", (z) => {
   const centre = project({ lat: 40.7, lng: -74 });
   const worldPx = TILE_PX * 2 ** z;
-  const cutZoom = Math.min(z, DEEPEST_CUT);
-  const around = (place) => [-2, -1, 0, 1, 2].map((step) => Math.floor(place * 2 ** cutZoom) + step);
+  const baseZoom = Math.min(z, MAX_BASE_ZOOM);
+  const around = (place) => [-2, -1, 0, 1, 2].map((step) => Math.floor(place * 2 ** baseZoom) + step);
   const towns = around(centre.x).flatMap((x) =>
-    around(centre.y).flatMap((y) => readCutTile({ z: cutZoom, x, y }).towns ?? []),
+    around(centre.y).flatMap((y) => readBaseTile({ z: baseZoom, x, y }).towns ?? []),
   );
   const names = [...new Map(towns.map((town) => [town.join(), town])).values()]
     .filter(([x, y, , , from]) => from <= z && Math.hypot(x - centre.x, y - centre.y) * worldPx < 900)
-    .map(([x, y, population, name]) => ({ x: x * worldPx, y: y * worldPx, ...nameReach(name, population) }));
+    .map(([x, y, population, name]) => ({
+      x: x * worldPx,
+      y: y * worldPx,
+      ...labelHalfSize(name, population),
+    }));
   const overlap = (a, b) =>
     a !== b && Math.abs(a.x - b.x) < a.across + b.across && Math.abs(a.y - b.y) < a.down + b.down;
   expect(names.length).toBeGreaterThan(3);

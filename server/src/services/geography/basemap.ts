@@ -1,13 +1,13 @@
 import {
-  CUT_EXTENT,
-  DEEPEST_CUT,
+  BASE_TILE_EXTENT,
+  MAX_BASE_ZOOM,
   pixelsPerMetre,
-  readCutTile,
+  readBaseTile,
   TILE_PX,
   type Layer,
   type Tile,
 } from "./basemapData";
-import { townNames } from "./basemapTowns";
+import { townLabels } from "./basemapLabels";
 
 const MAX_ZOOM = 18;
 const LAND = "#f4f1e6";
@@ -33,25 +33,25 @@ export function basemapTile(z: number, x: number, y: number): string | null {
   const isBelow = (value: number, limit: number) => Number.isInteger(value) && value >= 0 && value < limit;
   if (!isBelow(z, MAX_ZOOM + 1) || !isBelow(x, 2 ** z) || !isBelow(y, 2 ** z)) return null;
   const tile = { z, x, y };
-  const cut = cutHolding(tile);
+  const base = baseTileHolding(tile);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_PX}" height="${TILE_PX}" viewBox="0 0 ${TILE_PX} ${TILE_PX}">`,
     wholeTile(`fill="${LAND}"`),
-    z < STREET_ZOOM ? geography(tile, cut) : "",
+    z < STREET_ZOOM ? geography(tile, base) : "",
     z >= GRID.fromZoom ? dotGrid() : "",
-    townNames(tile, cut.contents.towns ?? []),
+    townLabels(tile, base.contents.towns ?? []),
     "</svg>",
   ].join("");
 }
 
-/** The cut tile that holds a tile, which is one of its `parts` by `parts`. */
-function cutHolding({ z, x, y }: Tile) {
-  const parts = 2 ** Math.max(0, z - DEEPEST_CUT);
-  const cut = { z: Math.min(z, DEEPEST_CUT), x: Math.floor(x / parts), y: Math.floor(y / parts) };
-  return { ...cut, parts, contents: readCutTile(cut) };
+/** The base tile that holds a tile, which is one square of it when it is split `parts` ways across and down. */
+function baseTileHolding({ z, x, y }: Tile) {
+  const parts = 2 ** Math.max(0, z - MAX_BASE_ZOOM);
+  const base = { z: Math.min(z, MAX_BASE_ZOOM), x: Math.floor(x / parts), y: Math.floor(y / parts) };
+  return { ...base, parts, contents: readBaseTile(base) };
 }
 
-type Cut = ReturnType<typeof cutHolding>;
+type HoldingTile = ReturnType<typeof baseTileHolding>;
 
 const wholeTile = (attributes: string) => `<rect width="${TILE_PX}" height="${TILE_PX}" ${attributes}/>`;
 
@@ -63,10 +63,10 @@ function dotGrid(): string {
   return pattern + wholeTile('fill="url(#grid)"');
 }
 
-function geography(tile: Tile, cut: Cut): string {
+function geography(tile: Tile, base: HoldingTile): string {
   const { z } = tile;
   const water = PALER_WATER_BY_ZOOM[z] ?? WATER;
-  const { draw, metresToPx } = outlinePainter(tile, cut);
+  const { draw, metresToPx } = outlinePainter(tile, base);
   const fill = (layer: Layer, colour: string) => draw(layer, `fill="${colour}"`);
   const stroke = (layer: Layer, colour: string, widthPx: number, opacity = 1) =>
     draw(layer, `fill="none" stroke="${colour}" stroke-opacity="${opacity}"`, widthPx);
@@ -93,9 +93,9 @@ function geography(tile: Tile, cut: Cut): string {
   ].join("");
 }
 
-/** Draws layers of the cut tile that holds `tile`, enlarged to fit. Each layer's path is written once. */
-function outlinePainter({ z, x, y }: Tile, { parts, contents, ...cut }: Cut) {
-  const scale = (parts * TILE_PX) / CUT_EXTENT;
+/** Draws layers of the base tile that holds `tile`, enlarged to fit. Each layer's path is written once. */
+function outlinePainter({ z, x, y }: Tile, { parts, contents, ...base }: HoldingTile) {
+  const scale = (parts * TILE_PX) / BASE_TILE_EXTENT;
   const transform = `translate(${-(x % parts) * TILE_PX} ${-(y % parts) * TILE_PX}) scale(${scale})`;
   const written = new Set<Layer>();
 
@@ -108,5 +108,5 @@ function outlinePainter({ z, x, y }: Tile, { parts, contents, ...cut }: Cut) {
     written.add(layer);
     return `${definition}<use href="#${layer}" ${paint} stroke-width="${(strokePx / scale).toPrecision(4)}"/>`;
   }
-  return { draw, metresToPx: (metres: number) => metres * pixelsPerMetre(z, (cut.y + 0.5) / 2 ** cut.z) };
+  return { draw, metresToPx: (metres: number) => metres * pixelsPerMetre(z, (base.y + 0.5) / 2 ** base.z) };
 }

@@ -1,12 +1,12 @@
 import type { Point } from "@student-deals/shared/rules/geo";
 
-import { lazyGeoRows } from "./geoRows";
+import { geoFile } from "./dataFiles";
 
 export const TILE_PX = 512;
-/** Outlines are cut into tiles down to this zoom. Deeper tiles enlarge a part of one. */
-export const DEEPEST_CUT = 7;
-/** The side of a cut tile, in the units of its paths. */
-export const CUT_EXTENT = 4096;
+/** Base tiles are made at build time, down to this zoom. A deeper tile enlarges a part of one. */
+export const MAX_BASE_ZOOM = 7;
+/** The side of a base tile, in the units of its paths. */
+export const BASE_TILE_EXTENT = 4096;
 
 export type Layer =
   "worldLand" | "usBorder" | "greatLakes" | "usLand" | "lakes" | "counties" | "states" | "countries";
@@ -15,7 +15,7 @@ export type Layer =
 export type Outlines = Partial<Record<Layer, string>>;
 
 /** `x` and `y` run from 0 to 1 across the world. A town is named from `fromZoom` on. */
-export type MapTown = [x: number, y: number, population: number, name: string, fromZoom: number];
+export type TownLabel = [x: number, y: number, population: number, name: string, fromZoom: number];
 
 export interface Tile {
   z: number;
@@ -23,11 +23,10 @@ export interface Tile {
   y: number;
 }
 
-/** Its towns come largest first. */
-export type CutTile = Outlines & { towns?: MapTown[] };
+/** The outlines and town labels of one tile. Labels come largest town first. */
+export type BaseTile = Outlines & { towns?: TownLabel[] };
 
-/** Counts through every zoom in turn, row by row. */
-export const tileNumber = ({ z, x, y }: Tile) => (4 ** z - 1) / 3 + y * 2 ** z + x;
+export const tileKey = ({ z, x, y }: Tile) => `${z}/${x}/${y}`;
 
 /** Web Mercator, from 0 to 1 across the world. */
 export function project({ lat, lng }: Point): { x: number; y: number } {
@@ -41,6 +40,7 @@ export function pixelsPerMetre(z: number, y: number): number {
   return (TILE_PX * 2 ** z * Math.cosh((0.5 - y) * 2 * Math.PI)) / EQUATOR_METRES;
 }
 
-const cutTiles = lazyGeoRows<CutTile>("tiles.jsonl");
+const baseTiles = () => geoFile("tiles.json") as Record<string, BaseTile>;
 
-export const readCutTile = (tile: Tile) => cutTiles().at(tileNumber(tile)) ?? {};
+/** Tiles of open sea are not stored. */
+export const readBaseTile = (tile: Tile): BaseTile => baseTiles()[tileKey(tile)] ?? {};

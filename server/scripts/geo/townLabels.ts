@@ -1,6 +1,6 @@
-import { project, TILE_PX, type MapTown } from "../../src/services/geography/basemapData";
-import { nameReach } from "../../src/services/geography/basemapTowns";
-import type { Town } from "../../src/services/geography/gazetteerData";
+import { project, TILE_PX, type TownLabel } from "../../src/services/geography/basemapData";
+import { labelHalfSize } from "../../src/services/geography/basemapLabels";
+import type { Town } from "../../src/services/geography/townData";
 
 /** The smallest population named at each zoom, from 0. Past the end, every town that fits. */
 const SMALLEST_NAMED = [Infinity, 7e6, 1.4e6, 5e5, 2e5, 8e4, 3e4, 12_000, 4000, 1500];
@@ -21,11 +21,11 @@ interface Box {
  * Gives each town the first zoom at which its name fits. Names only move apart on zooming in, so each zoom
  * keeps the names of the one before and fills the gaps, largest town first.
  */
-export function buildMapTowns(largestFirst: Town[]): MapTown[] {
+export function buildTownLabels(largestFirst: Town[]): TownLabel[] {
   const candidates = largestFirst.filter(({ population }) => population > 0);
   const firstZooms = new Map<Town, number>();
   for (let zoom = 0; zoom <= LAST_ZOOM; zoom++) {
-    const claim = spaceKeeper();
+    const claim = collisionGrid();
     for (const town of firstZooms.keys()) claim(nameBox(town, zoom));
     for (const town of candidates) {
       if (town.population < (SMALLEST_NAMED[zoom] ?? 0)) break;
@@ -33,7 +33,7 @@ export function buildMapTowns(largestFirst: Town[]): MapTown[] {
       if (claim(nameBox(town, zoom))) firstZooms.set(town, zoom);
     }
   }
-  return candidates.flatMap((town): MapTown[] => {
+  return candidates.flatMap((town): TownLabel[] => {
     const { x, y } = project(town);
     const zoom = firstZooms.get(town);
     return zoom === undefined ? [] : [[+x.toFixed(8), +y.toFixed(8), town.population, town.name, zoom]];
@@ -43,7 +43,7 @@ export function buildMapTowns(largestFirst: Town[]): MapTown[] {
 function nameBox(town: Town, zoom: number): Box {
   const { x, y } = project(town);
   const worldPx = TILE_PX * 2 ** zoom;
-  const reach = nameReach(town.name, town.population);
+  const reach = labelHalfSize(town.name, town.population);
   const across = reach.across + MARGIN_PX.across;
   const down = reach.down + MARGIN_PX.down;
   return {
@@ -55,7 +55,7 @@ function nameBox(town: Town, zoom: number): Box {
 }
 
 /** Returns a function that takes a box's space and answers true, unless part of it is already taken. */
-function spaceKeeper(): (box: Box) => boolean {
+function collisionGrid(): (box: Box) => boolean {
   const cells = new Map<number, Box[]>();
   return (box) => {
     const keys: number[] = [];

@@ -1,9 +1,8 @@
 import type { Place } from "@student-deals/shared/contracts/finding";
-import { MILES_PER_DEGREE, milesBetween, type Point } from "@student-deals/shared/rules/geo";
+import { milesBetween, type Point } from "@student-deals/shared/rules/geo";
 
-import { cityCentres, gazetteer, type NameIndex, type Region, type Town, towns, zips } from "./gazetteerData";
-import { placeKeys, placeWords } from "./gazetteerKeys";
-import { firstPast, rowsBetween } from "./geoRows";
+import { placeKeys, placeWords } from "./placeNames";
+import { fullName, type NameIndex, type Region, type Town, townData } from "./townData";
 
 const MAX_RESULTS = 8;
 const NEARBY_MILES = 50;
@@ -34,46 +33,37 @@ export function searchTowns(query: string, near?: Point): Place[] {
   return bestTowns(findMatches(words, near)).map((town) => place("city", fullName(town), town));
 }
 
-/**
- * "Ann Arbor, MI" or "Toronto, Canada": the town with the closest centre or ZIP code. By centres alone,
- * Times Square would be in New Jersey.
- */
-export function nearestCity(point: Point): string {
-  let nearest = { miles: Infinity, name: "", index: 0 };
-  const centres = cityCentres();
-  const north = firstPast(centres, ([, lat]) => lat < point.lat);
-  /** Tells whether a centre further that way could still be nearer. */
-  const consider = (index: number) => {
-    const centre = centres.at(index);
-    if (!centre) return false;
-    const [name, lat, lng] = centre;
-    const miles = milesBetween(point, { lat, lng });
-    if (miles < nearest.miles || (miles === nearest.miles && index < nearest.index))
-      nearest = { miles, name, index };
-    return Math.abs(lat - point.lat) * MILES_PER_DEGREE <= nearest.miles;
-  };
-  let step = 0;
-  while ([north + step, north - 1 - step].map(consider).includes(true)) step++;
-  return nearest.name;
+function searchZips(digits: string): Place[] {
+  const { zips } = townData();
+  const start = sortedIndexBy(zips, digits, ({ code }) => code);
+  return zips
+    .slice(start, start + MAX_RESULTS)
+    .filter(({ code }) => code.startsWith(digits))
+    .map((zip) => place("zip", `${zip.code} ${zip.town}`, zip));
 }
 
-function searchZips(digits: string): Place[] {
-  const start = firstPast(zips(), ([name]) => name < digits);
-  return rowsBetween(zips(), start, start + MAX_RESULTS)
-    .filter(([name]) => name.startsWith(digits))
-    .map(([name, lat, lng]) => place("zip", name, { lat, lng }));
+/** Binary search: the first position in `sorted` whose key is not before `key`. */
+function sortedIndexBy<Item>(sorted: Item[], key: string, keyOf: (item: Item) => string): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const item = sorted[middle];
+    if (item !== undefined && keyOf(item) < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Reads the words every way that they split into a town's name and, after it, a state or country. */
 function findMatches(words: string[], near?: Point): Match[] {
-  const { regions, wholeNames, laterWords } = gazetteer();
+  const { regions, towns, wholeNames, laterWords } = townData();
   const matches: Match[] = [];
 
   function collect(index: NameIndex, key: string, regionKey: string) {
-    const start = firstPast(index.keys, (other) => other < key);
+    const start = sortedIndexBy(index.keys, key, (other) => other);
     for (let entry = start; index.keys[entry]?.startsWith(key); entry++) {
       const townNumber = index.towns[entry] ?? -1;
-      const town = towns().at(townNumber);
+      const town = towns[townNumber];
       const region = town && regions[town.region];
       if (!town || !region) continue;
       const isWhole = index === wholeNames && index.keys[entry] === key;
@@ -127,8 +117,6 @@ function topMatches(matches: Match[]): Match[] {
   }
   return top;
 }
-
-const fullName = (town: Town) => [town.name, gazetteer().regions[town.region]?.label].join(", ");
 
 function place(kind: Place["kind"], name: string, { lat, lng }: Point): Place {
   return { kind, name, lat, lng, restaurantId: null, address: null };

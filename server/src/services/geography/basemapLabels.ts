@@ -1,10 +1,10 @@
-import { type MapTown, TILE_PX, type Tile } from "./basemapData";
+import { type TownLabel, TILE_PX, type Tile } from "./basemapData";
 
 const FONT = "system-ui,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 // No common sans-serif averages more than this share of its size per letter.
 const LETTER_WIDTH = 0.66;
-// A search around a town puts a marker on its very point, so close up its name stands above that.
-export const RAISED = { fromZoom: 8, px: 32 };
+// A search around a town puts a marker on its centre, so close up the label is lifted clear of the marker.
+export const LABEL_LIFT = { fromZoom: 8, px: 32 };
 
 function fontSize(population: number): number {
   if (population >= 500_000) return 14;
@@ -13,7 +13,7 @@ function fontSize(population: number): number {
 }
 
 /** Half the width and height, in pixels, that a name needs around its town. */
-export function nameReach(name: string, population: number): { across: number; down: number } {
+export function labelHalfSize(name: string, population: number): { across: number; down: number } {
   const size = fontSize(population);
   return { across: (name.length * size * LETTER_WIDTH) / 2 + 4, down: size };
 }
@@ -23,14 +23,14 @@ const escapeXml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark
 const touchesTile = (px: number, reach: number) => px > -reach && px < TILE_PX + reach;
 
 /** Names that reach into the tile from a neighbour are drawn too, so that they are whole across its edges. */
-export function townNames({ z, x, y }: Tile, towns: MapTown[]): string {
+export function townLabels({ z, x, y }: Tile, towns: TownLabel[]): string {
   const tilesAcross = 2 ** z;
   let names = "";
   for (const [townX, townY, population, name, fromZoom] of towns) {
-    const top = (townY * tilesAcross - y) * TILE_PX - (z >= RAISED.fromZoom ? RAISED.px : 0);
+    const top = (townY * tilesAcross - y) * TILE_PX - (z >= LABEL_LIFT.fromZoom ? LABEL_LIFT.px : 0);
     if (fromZoom > z || !touchesTile(top, TILE_PX)) continue;
     const left = (townX * tilesAcross - x) * TILE_PX;
-    const { across, down } = nameReach(name, population);
+    const { across, down } = labelHalfSize(name, population);
     if (!touchesTile(left, across) || !touchesTile(top, down)) continue;
     const size = fontSize(population);
     const weight = size >= 13 ? 600 : 400;

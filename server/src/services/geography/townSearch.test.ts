@@ -1,4 +1,5 @@
-import { nearestCity, searchTowns } from "./gazetteer";
+import { nearestTown } from "./nearestTown";
+import { searchTowns } from "./townSearch";
 
 const names = (query, near?) => searchTowns(query, near).map(({ name }) => name);
 
@@ -95,7 +96,7 @@ describe("searchTowns", () => {
   });
 });
 
-describe("nearestCity", () => {
+describe("nearestTown", () => {
   test.each([
     [42.278, -83.738, "Ann Arbor, MI"],
     [37.795, -122.407, "San Francisco, CA"],
@@ -108,6 +109,6 @@ describe("nearestCity", () => {
     [-16.5, -179.99, "Labasa, Fiji"],
     [90, 0, "Longyearbyen, Svalbard & Jan Mayen"],
   ])("%d, %d is by %s", (lat, lng, expected) => {
-    expect(nearestCity({ lat, lng })).toBe(expected);
+    expect(nearestTown({ lat, lng })).toBe(expected);
   });
 });
