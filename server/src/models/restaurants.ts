@@ -1,4 +1,3 @@
-import tzLookup from "@photostructure/tz-lookup";
 import type { NewRestaurant } from "@student-deals/shared/contracts/deals";
 import type { Restaurant, User } from "@student-deals/shared/contracts/shapes";
 import { SAME_RESTAURANT_MILES } from "@student-deals/shared/rules/limits";
@@ -11,6 +10,7 @@ import { lockName, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { notFound, RequestError } from "../errors";
 import { nearestTown } from "../services/geography/nearestTown";
+import { timeZoneAt } from "../services/geography/timeZones";
 import { boxAround, milesFrom, positionInBox, withinMiles } from "./finding/geometry";
 import { wordsOf } from "./finding/words";
 import { restaurantRecord } from "./records";
@@ -45,7 +45,7 @@ export async function findOrAddRestaurant(tx: Db, given: NewRestaurant, now: Dat
       lat,
       lng,
       address: address || nearestTown(given),
-      timeZone: tzLookup(lat, lng),
+      timeZone: timeZoneAt(given),
       createdAt: now,
     })
     .returning({ id: restaurants.id });
