@@ -7,7 +7,7 @@ COPY client/package.json client/
 RUN npm ci --ignore-scripts
 COPY . .
 RUN npm run build
-# The server is one bundle, so only the root's native packages remain.
+# The server is one bundle, so only the root's packages, with native code or data files, remain.
 RUN npm ci --omit=dev --workspaces=false --ignore-scripts
 
 FROM node:22-bookworm-slim

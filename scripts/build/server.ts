@@ -26,7 +26,7 @@ export async function bundleServer(entry: string, outfile: string) {
     minifyWhitespace: true,
     lineLimit: 200,
     banner: { js: PREAMBLE },
-    // These carry native code or WebAssembly, so they are installed beside the bundle.
+    // These carry native code, WebAssembly or data files, so they are installed beside the bundle.
     external: Object.keys(manifest.dependencies),
   });
 }
