@@ -21,7 +21,9 @@ const MIN_SLIP_LENGTH = 4;
 const MIN_LENGTH_FOR_FIRST_LETTER = 7;
 const MIN_PART_LENGTH = 4;
 /** Endings that make a dish of whatever they are joined to, as in "smashburger" and "appletini". */
-const DISH_ENDING = /^(.{3,})((?:burger|tini|rita|steak|fish|taco)s?)$/;
+const DISH_ENDING = /^(.{3,})((?:burger|tini|rita|mosa|steak|fish|taco)s?)$/;
+
+const OFTEN_MISTYPED = ["cheap", "deals", "specials", "discount"];
 
 const itemsOf = (list: string) => list.split(",").flatMap((item) => item.trim() || []);
 const joined = (phrase: string) => phrase.replaceAll(" ", "");
@@ -58,10 +60,18 @@ const ignored = new Set(itemsOf(IGNORED));
 const lookalikes = new Set(LOOKALIKES.split(/\s+/));
 const starts = new Set([...spellings].flatMap((word) => Array.from(word, (_, at) => word.slice(0, at + 1))));
 
-const bySlipKey = new Map<string, string[]>();
+/** Short words are a slip away from too many names ("marg", Mary), so of those only the main ones are offered. */
+function isCorrection(word: string): boolean {
+  const concept = concepts.get(stem(word));
+  return (
+    word.length > MIN_SLIP_LENGTH ||
+    (word.length === MIN_SLIP_LENGTH && !!concept?.headsMenu && concept.name === word)
+  );
+}
 const inBothNumbers = (word: string) => [word, word.endsWith("s") ? word.slice(0, -1) : `${word}s`];
-for (const word of [...[...spellings].flatMap(inBothNumbers), "cheap", "deals", "specials", "discount"]) {
-  if (word.length <= MIN_SLIP_LENGTH && !concepts.get(stem(word))?.headsMenu) continue;
+
+const bySlipKey = new Map<string, string[]>();
+for (const word of [...[...spellings].filter(isCorrection).flatMap(inBothNumbers), ...OFTEN_MISTYPED]) {
   for (const key of slipKeys(word)) bySlipKey.set(key, [...(bySlipKey.get(key) ?? []), word]);
 }
 
@@ -106,4 +116,9 @@ export function withAncestors(concept: Concept, isAlone: boolean): Concept[] {
   return [concept, ...parents.flatMap((parent) => withAncestors(parent, isAlone))];
 }
 
-export const isDish = (concept: Concept) => withAncestors(concept, false).some(({ headsMenu }) => headsMenu);
+/** Whether it is surely a dish or a drink, as "calzone" is, and "Italian" and "slice" are not. */
+export const isOnMenu = (concept: Concept) =>
+  withAncestors(concept, false).some(({ headsMenu }) => headsMenu);
+
+export const isDrink = (concept: Concept) =>
+  withAncestors(concept, true).some(({ name }) => name === "drinks" || name === "coffee");

@@ -54,6 +54,8 @@ const FINDS: Record<string, [query: string, title: string][]> = {
     ["beer", "$3 drafts"],
     ["beer", "$2 Miller Lite"],
     ["beer", "$3 bottles"],
+    ["pizza", "Two slices and a soda"],
+    ["beer", "Burger and a pint"],
     ["booze", "$4 IPA"],
     ["apps", "Half-price appetizers"],
     ["mexican food", "$6 burrito"],
@@ -92,6 +94,10 @@ test.each([
   ["steak", "Steal of the week"],
   ["beer", "Root beer and beer-battered cod"],
   ["beer", "Half-price bottles of wine"],
+  ["beer", "A pint of ice cream"],
+  ["beer", "Margarita pitchers"],
+  ["dessert", "Brunch on Sundays at the cafe"],
+  ["margarita", "Bloody Marys"],
   ["cake", "Crab cakes"],
   ["fries", "Fried okra, Mon-Fri"],
   ["half off", "1/2 lb burger, $2 off"],
@@ -144,6 +150,7 @@ test("a restaurant's dish stands for the deals there that name none", () => {
   expect(matchesWords(deal("10% off with ID", "Joe's Pizza", "food"), "pizza")).toBe(true);
   expect(matchesWords(deal("Half off a large", "Domino's", "food"), "pizza")).toBe(true);
   expect(matchesWords(deal("$2 wells", "Joe's Pizza", "alcohol"), "pizza")).toBe(false);
+  expect(matchesWords(deal("10% off with ID", "Wong's", "food"), "wings")).toBe(false);
 });
 
 test("a category's name finds its deals, in either place", () => {

@@ -1,5 +1,5 @@
 // When nothing matches a whole search, the most of it that does.
-import { isDish } from "./lexicon";
+import { isOnMenu } from "./lexicon";
 import { type Need, needsOf } from "./needs";
 import { readQuery } from "./query";
 
@@ -7,7 +7,7 @@ import { readQuery } from "./query";
 const MAX_PARTS = 4;
 
 /** A dish matters most, and of two the later ("chicken tacos"). A day or a price is given up first. */
-const weightOf = ({ concept }: Need, at: number) => (!concept ? 2 : isDish(concept) ? 8 : 3) + at / 100;
+const weightOf = ({ concept }: Need, at: number) => (!concept ? 2 : isOnMenu(concept) ? 8 : 3) + at / 100;
 const CHIP_WEIGHT = 1;
 
 const subsetsOf = <Item>(items: Item[]) =>

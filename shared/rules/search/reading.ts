@@ -25,7 +25,7 @@ function firstMention(words: Mention[], start: number): Mention[] {
   let longest = words.slice(start, start + 1);
   let phrase = "";
   for (let end = start; end < words.length; end++) {
-    phrase += words[end]?.words[0];
+    phrase += words[end]?.words.join("") ?? "";
     if (!startsMenuWord(phrase)) break;
     if (conceptOf(phrase)) longest = words.slice(start, end + 1);
   }

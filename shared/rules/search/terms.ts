@@ -1,7 +1,7 @@
 // What a deal can be found by. The server stores these terms, and the device works them out for the deals it holds.
 import type { DealCategory } from "../categories";
 import { nameKey, searchableWords, wordsIn } from "../text";
-import { type Concept, conceptOf, isDish, isIgnored, withAncestors } from "./lexicon";
+import { type Concept, conceptOf, isDrink, isIgnored, isOnMenu, withAncestors } from "./lexicon";
 import { type Mention, mentionsIn, reword } from "./reading";
 import { isLetters, slipKeys, stem } from "./spelling";
 import { EXCLUSION } from "./vocabulary";
@@ -41,29 +41,40 @@ const mentionTerms = ({ words }: Mention, concepts: Concept[]) => [
   words.length > 1 ? phraseTerm(words.join("")) : words.join(""),
 ];
 
-const namesDish = ({ concept }: Mention) => !!concept && isDish(concept);
+/** Whether one of the mentions names a drink where the concept is a drink, or a dish where it is not. */
+const hasRival = (concept: Concept, mentions: Mention[]) =>
+  mentions.some(
+    (other) => other.concept && isOnMenu(other.concept) && isDrink(other.concept) === isDrink(concept),
+  );
 
 function offerTerms(clause: Mention[]): string[] {
-  const isAlone = !clause.some(namesDish);
-  return clause.flatMap((mention) =>
-    mention.concept ? mentionTerms(mention, withAncestors(mention.concept, isAlone)) : [],
-  );
+  return clause.flatMap((mention, at) => {
+    const { concept } = mention;
+    if (!concept) return [];
+    const isAlone =
+      concept.parentsWhenAlone.length > 0 && clause[at + 1]?.words[0] !== "of" && !hasRival(concept, clause);
+    return mentionTerms(mention, withAncestors(concept, isAlone));
+  });
 }
 
-/** "10% off" at Joe's Pizza is a deal on pizza, while "$2 wells" there is not. */
-function restaurantTerms(name: Mention[], categories: Concept[], hasOwnDish: boolean): string[] {
+/** Gino's is no slip for "gin", though Smashburger is a compound of "burger". */
+const isSlip = ({ words, written }: Mention) => !!written && !written.endsWith(words.join(""));
+
+/** "10% off" at Joe's Pizza is a deal on pizza, while "$2 wells" and "50c wings" there are not. */
+function restaurantTerms(name: Mention[], categories: Concept[], offer: Mention[]): string[] {
   return name.flatMap((mention) => {
-    if (!mention.concept) return [];
-    const concepts = withAncestors(mention.concept, false);
-    if (!hasOwnDish && categories.some((category) => concepts.includes(category)))
+    const { concept } = mention;
+    if (!concept || isSlip(mention)) return [];
+    const concepts = withAncestors(concept, false);
+    if (categories.some((category) => concepts.includes(category)) && !hasRival(concept, offer))
       return mentionTerms(mention, concepts);
-    return mention.concept.headsMenu ? [] : mentionTerms(mention, [mention.concept]);
+    return concept.headsMenu ? [] : mentionTerms(mention, [concept]);
   });
 }
 
 /** Each word with the next, so that "wingstop" finds "Wing Stop", and "joes pizza" all that is at Joe's Pizza. */
 function pairTerms(words: string[]): string[] {
-  const pairs = words.slice(1).map((word, at) => words[at] + word);
+  const pairs = words.slice(1).map((word, at) => `${words[at] ?? ""}${word}`);
   return pairs.filter(isLetters).map(phraseTerm);
 }
 
@@ -87,7 +98,7 @@ export function dealTerms({
       ...[...plainWords(`${offer}\n${restaurant.name}`), ...unknown].flatMap(wordTerms),
       ...categories.flatMap((concept) => withAncestors(concept, false)).map(conceptTerm),
       ...clauses.flatMap(offerTerms),
-      ...restaurantTerms(name, categories, clauses.flat().some(namesDish)),
+      ...restaurantTerms(name, categories, clauses.flat()),
       ...pairTerms(name.flatMap(({ words }) => words)),
       ...pairTerms(wordsIn(title)),
       phraseTerm(nameKey(restaurant.name)),

@@ -3,7 +3,7 @@
 // - `=` joins ways to say one thing. Plurals, spaces, hyphens and "and" need no entry of their own.
 // - A kind can stand under several words, and can have kinds of its own under its first spelling.
 // - A phrase hides its words, so that "root beer" is no beer. List it under each word that should find it.
-// - A kind with `?` counts only where no other dish is named beside it: "$3 bottles", but not "bottles of wine".
+// - A kind with `?` counts only where it can mean nothing else: "$3 bottles", but not "bottles of wine".
 
 /** Dishes and drinks. What a deal names of these outweighs what its restaurant's name does. */
 export const MENU: Record<string, string> = {
@@ -14,7 +14,9 @@ export const MENU: Record<string, string> = {
     keystone, corona = coronita, modelo, pacifico, dos equis = dos xx, tecate, estrella, heineken, stella,
     guinness, yuengling, blue moon, shock top, sam adams = samuel adams, labatt, molson, narragansett = gansett,
     lone star, shiner, rolling rock, hamms, rainier, genesee = genny, leinenkugel = leinie, sierra nevada, lagunitas,
-    fat tire, peroni, sapporo, asahi, kirin, amstel, red stripe, natty boh, old style, schlitz`,
+    fat tire, peroni, sapporo, asahi, kirin, amstel, red stripe, natty boh, old style, schlitz, goose island, dogfish head,
+    allagash, two hearted, oberon, voodoo ranger, ballast point, deschutes, spotted cow, harpoon, long trail, magic hat,
+    switchback, fiddlehead, heady topper, zero gravity, abita, carlsberg, smithwicks, helles, oktoberfest`,
   "draft = draught = draft beer = tap beer": "on tap?, taps?, tapper",
   ale: "ipa = india pale ale, pale ale",
   "bud = budweiser": "bud light = bud lite",
@@ -25,27 +27,29 @@ export const MENU: Record<string, string> = {
   "white wine = house white = whites": `chardonnay = chard, pinot grigio = pinot gris, sauvignon blanc = sauv blanc,
     riesling, moscato`,
   "champagne = bubbly = bubbles = sparkling wine": "prosecco, cava, brut, sparkling?",
-  "cocktail = mixed drink = mixers": `margarita, martini, mule, mojito, mimosa, bloody mary = bloody = bloodies, well,
+  "cocktail = mixed drink = mixers": `margarita, martini, mule, mojito, mimosa = mosa, bloody mary = bloody = bloodies, well,
     old fashioned, manhattan, negroni, daiquiri, paloma, spritz = spritzer, aperol, cosmo = cosmopolitan, gimlet,
     long island = long island iced tea = long island tea = lit, mai tai, pina colada, whiskey sour, highball, bellini,
     sangria, caipirinha, julep, sazerac, ranch water, screwdriver, tom collins, white russian, irish coffee, fishbowl,
+    kamikaze, john daly, vodka cranberry = vodka cran, vodka tonic, tequila sunrise, dark stormy, french 75,
     rum punch, orange crush = crushes, gin tonic, vodka soda, rum coke, jack coke, draft cocktail = cocktail on tap`,
   "margarita = marg = rita": "",
   "martini = tini": "espresso martini, lemon drop",
   "mule = moscow mule": "",
   "well = well drink = rail = rail drink": "",
   "liquor = spirits":
-    "whiskey, vodka, tequila, rum, gin, brandy = cognac, shot, well, call drink = calls, soju",
+    "whiskey, vodka, tequila, rum, gin, brandy = cognac, shot, well, call drink = calls, soju, amaro",
   "whiskey = whisky": `bourbon, scotch, jameson, jack daniels, fireball, crown royal, tullamore, whiskey sour,
     jack coke`,
   bourbon: "jim beam, makers mark, bulleit, woodford, buffalo trace, wild turkey",
-  vodka: "titos, smirnoff, absolut, svedka, grey goose, ketel one, deep eddy, stoli, vodka soda",
-  tequila: "mezcal, cuervo, patron, don julio, espolon, casamigos, hornitos",
+  vodka:
+    "titos, smirnoff, absolut, svedka, grey goose, ketel one, deep eddy, stoli, vodka soda, vodka cranberry, vodka tonic",
+  tequila: "mezcal, cuervo, patron, don julio, espolon, casamigos, hornitos, sauza, tequila sunrise",
   rum: "bacardi, captain morgan, malibu, rum punch, rum coke",
   gin: "tanqueray, hendricks, gin tonic",
   "shot = shooter": "jello shot, bomb?, jager = jagermeister, green tea shot, fireball",
   "seltzer = hard seltzer": "white claw, truly, high noon, nutrl, surfside",
-  "cider = hard cider": "angry orchard",
+  "cider = hard cider": "angry orchard, draft cider = cider draft",
   "soda = pop = soft drink = fountain drink": `coke = coca cola = cola, pepsi, sprite, dr pepper, mountain dew,
     root beer, ginger ale, ginger beer`,
   "coffee = cold brew coffee": `latte, espresso, cappuccino, americano, mocha, macchiato, cortado, flat white,
@@ -73,7 +77,7 @@ export const MENU: Record<string, string> = {
   "hot dog = dog = frankfurter": "corn dog, coney, chili dog",
   sausage: "brat = bratwurst, kielbasa, chorizo",
   "steak = steakhouse":
-    "sirloin, ribeye, prime rib, filet mignon, t bone, new york strip = ny strip, carne asada",
+    "sirloin, ribeye, prime rib, filet mignon, t bone, new york strip = ny strip, carne asada = asada",
   "bbq = barbecue = barbeque": "ribs, brisket, pulled pork, burnt ends, smokehouse",
   seafood: `fish, shrimp, oyster, clam, mussel, crab, lobster, scallop, calamari, octopus, ceviche,
     crawfish = crayfish, shellfish`,
@@ -89,10 +93,10 @@ export const MENU: Record<string, string> = {
   "mac cheese = macaroni = macaroni cheese = macncheese": "",
   noodles: "ramen, pho, udon, soba, pad thai, lo mein, chow mein",
   dumpling: "gyoza, potsticker, wonton = wanton, bao, momo, pierogi, dim sum",
-  soup: "chowder, bisque, gumbo, chili?",
+  soup: "chowder, bisque, gumbo",
   salad: "caesar?, cobb",
   "fries = french fries": "poutine, tots = tater tots, frites",
-  "appetizer = app = starter = small plate = shareable = tapas = bar bites": `mozzarella sticks = mozz sticks,
+  "appetizer = app = starter = small plate = shareable = tapas = bar bites": `bites?, mozzarella sticks = mozz sticks,
     calamari, potato skins, poppers, fried pickles, spinach dip = artichoke dip, bruschetta`,
   "gyro = shawarma = doner": "",
   "kebab = kabob = skewer": "",
@@ -111,7 +115,7 @@ export const MENU: Record<string, string> = {
 export const GENERAL: Record<string, string> = {
   "food = eat = grub": `pizza, burger, sandwich, chicken, hot dog, sausage, steak, bbq, seafood, sushi, pasta, noodles,
     dumpling, soup, salad, fries, appetizer, mexican, asian, mediterranean, breakfast, entree, snack, wrap, meatball,
-    meatloaf, pot pie, onion rings, cheese curds, garlic knots, breadsticks, empanada, charcuterie, brussels sprouts`,
+    meatloaf, pot pie, onion rings, cheese curds, garlic knots, breadsticks, empanada, paella, charcuterie, brussels sprouts`,
   "dessert = desert = sweets = treats": `ice cream, cake, pastry, cookie, brownie, churro, cobbler, pudding, flan, baklava, crepe,
     candy, apple pie, pumpkin pie, key lime pie, pecan pie, cream pie, slice of pie`,
   "drinks = beverage = bev":
@@ -122,9 +126,10 @@ export const GENERAL: Record<string, string> = {
   other: "",
   "caffeine = caffeinated": "coffee, tea, red bull",
 
-  "mexican = tex mex = cantina": `taco, burrito, quesadilla, nachos, enchilada, fajita, tamale, tostada, taquito = flauta,
+  "mexican = mexicana = mexicano = tex mex = cantina": `taco, burrito, quesadilla, nachos, enchilada, fajita, tamale, tostada, taquito = flauta,
     guacamole = guac, queso, birria, carnitas, elote`,
-  "italian = trattoria": "pasta, chicken parm = chicken parmesan, risotto, arancini, bruschetta",
+  "italian = italiano = italiana = trattoria":
+    "pasta, chicken parm = chicken parmesan, risotto, arancini, bruschetta",
   asian: "chinese, japanese, thai, vietnamese, korean, noodles, dumpling, spring roll, stir fry",
   chinese:
     "dim sum, lo mein, chow mein, fried rice, egg roll, wonton, orange chicken, kung pao, general tso, rangoon",
