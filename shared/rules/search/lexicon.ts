@@ -10,10 +10,10 @@ export interface Concept {
   name: string;
   /** The words that cover it directly. */
   parents: Concept[];
-  /** The same, for when no other dish is named beside it. */
-  parentsWhenAlone: Concept[];
-  /** Whether it heads an entry of the menu, as "pizza" does and "calzone" does not. */
-  headsMenu: boolean;
+  /** The same, for a word that can mean something else: a "slice" is usually pizza. */
+  usualParents: Concept[];
+  /** The table where it heads an entry, as "pizza" does and "calzone" does not. */
+  heads?: typeof MENU;
 }
 
 const MIN_SLIP_LENGTH = 4;
@@ -36,8 +36,7 @@ function define(entry: string): Concept {
   const concept = concepts.get(stem(joined(name))) ?? {
     name,
     parents: [],
-    parentsWhenAlone: [],
-    headsMenu: false,
+    usualParents: [],
   };
   for (const spelling of [name, ...synonyms].map(joined)) {
     concepts.set(stem(spelling), concept);
@@ -49,12 +48,14 @@ function define(entry: string): Concept {
 for (const table of [MENU, GENERAL]) {
   for (const [entry, kinds] of Object.entries(table)) {
     const general = define(entry);
-    general.headsMenu ||= table === MENU;
+    general.heads ??= table;
     for (const kind of itemsOf(kinds))
-      define(kind)[kind.endsWith("?") ? "parentsWhenAlone" : "parents"].push(general);
+      define(kind)[kind.endsWith("?") ? "usualParents" : "parents"].push(general);
   }
 }
 itemsOf(OTHER_WORDS).forEach(define);
+
+export const headsMenu = (concept?: Concept) => concept?.heads === MENU;
 
 const ignored = new Set(itemsOf(IGNORED));
 const lookalikes = new Set(LOOKALIKES.split(/\s+/));
@@ -65,7 +66,7 @@ function isCorrection(word: string): boolean {
   const concept = concepts.get(stem(word));
   return (
     word.length > MIN_SLIP_LENGTH ||
-    (word.length === MIN_SLIP_LENGTH && !!concept?.headsMenu && concept.name === word)
+    (word.length === MIN_SLIP_LENGTH && headsMenu(concept) && concept?.name === word)
   );
 }
 const inBothNumbers = (word: string) => [word, word.endsWith("s") ? word.slice(0, -1) : `${word}s`];
@@ -89,7 +90,7 @@ function correct(word: string): string | undefined {
     .filter((known) => known[0] === word[0] || known.length >= MIN_LENGTH_FOR_FIRST_LETTER)
     .filter((known) => isOneSlipApart(word, known));
   // "Margerita" is more likely the drink than the pizza.
-  return candidates.find((known) => conceptOf(known)?.headsMenu) ?? candidates[0];
+  return candidates.find((known) => headsMenu(conceptOf(known))) ?? candidates[0];
 }
 
 function splitCompound(word: string): string[] | undefined {
@@ -111,14 +112,16 @@ export const respell = memoized((word): string[] => {
 });
 
 /** A concept and all that cover it. */
-export function withAncestors(concept: Concept, isAlone: boolean): Concept[] {
-  const parents = isAlone ? [...concept.parents, ...concept.parentsWhenAlone] : concept.parents;
-  return [concept, ...parents.flatMap((parent) => withAncestors(parent, isAlone))];
+export function withAncestors(concept: Concept, inUsualSense: boolean): Concept[] {
+  const parents = inUsualSense ? [...concept.parents, ...concept.usualParents] : concept.parents;
+  return [concept, ...parents.flatMap((parent) => withAncestors(parent, inUsualSense))];
 }
+
+const isUnder = (names: string[], concepts: Concept[]) => concepts.some(({ name }) => names.includes(name));
 
 /** Whether it is surely a dish or a drink, as "calzone" is, and "Italian" and "slice" are not. */
 export const isOnMenu = (concept: Concept) =>
-  withAncestors(concept, false).some(({ headsMenu }) => headsMenu);
+  concept.heads !== GENERAL &&
+  isUnder(["food", "dessert", "drinks", "coffee"], withAncestors(concept, false));
 
-export const isDrink = (concept: Concept) =>
-  withAncestors(concept, true).some(({ name }) => name === "drinks" || name === "coffee");
+export const isDrink = (concept: Concept) => isUnder(["drinks", "coffee"], withAncestors(concept, true));

@@ -2,26 +2,26 @@
 export const LOOKALIKES = `
   absolute absolutely army arty attire avian babble babel baffles bakers bandy barbecued baron bast bate
   baton battle beacon bear beast beefburger beefsteak been beep bees beet belling bents bide bike bile bits
-  blast blew bloodied bloodier bloodiest bloods bluefish boast bobble boodles bookies boozed boozer boozy
-  bopping bottled bounder brainier branch brands bred brew brewers brisked brisker briskest brows brushes
-  bubble bubbled bucked budding buffaloing buffed buffer bugger bullet bumble bunch bundled bungle burble
-  burgher burner bush butch byte cafe cage caked calf calk call callus calm came can cane canny canting
-  cantons cape carbs card care case cave cell chap charm chars chart chary cheat cheesed cheesy chile chill
-  chimp chins chirp chit chop chopper chord cinder clatter clip cobbled cobbles codfish coffer collage color
-  combs convey cooks cool coolie coon coop coos coot cootie coppers copping cosmos covey crabbier crafty
-  crag cram crap crape crashes crass craws creamers creep creme crept crib crofts crostini crumble crumbs
-  crumby crush crushed cull culvert curly curvy cuttlefish daft dealt deans dears decals delivers dells
-  dials dills dilly dimpling diner dinned dismount doer doming donor doodles downer drafty drank drift
-  drought drunk dumping dunking dunner dwarfish elate elite elope emote endues entries fattier fatties
-  fenders fillers fires firewall fishery fishy fist flatfish flatter flies founder fraught fri fritas frost
-  furies geek genders geneses giblet gliders gobbler goldfish grainier grander greed greens greet grocers
-  grower growled grubbier gunny halfback harm hello hooter hopper hopping humus impart import important
-  importantly jellyfish juiced juicer juicy killers lamer larger laser later lathe latter launch laxer layer
-  lenders leverage lit lodestar lopping lurch lynch macaroon macron male martins matches matrons measles
-  menders mescal milder mile miler milker milled millet miner miscount miser miter mixes mobster models mole
-  mopping mottles muffing mull munches muse mussed musses mute nasty nigori noodled nutty ocher oodles otter
-  ouster padding paddock paltry pancaked pantry parch pasha paste pasts pasty patella patrol patrons patter
-  pawn peach pence penned pennies penny peppers pepsin perter piazza pitched pitches planter plaster plotter
+  blast bloodied bloodier bloodiest bloods bluefish boast bobble boodles bookies boozed boozer boozy bopping
+  bottled bounder brainier branch brands brewers brisked brisker briskest brushes bubble bubbled bucked
+  budding buffaloing buffed buffer bugger bullet bumble bunch bundled bungle burble burgher burner bush
+  butch byte cafe cage caked calf calk call callus calm came can cane canny canting cantons cape carbs card
+  care case cave cell chap charm chars chart chary cheat cheesed cheesy chile chill chimp chins chirp chit
+  chop chopper chord cinder clatter clip cobbled cobbles codfish coffer collage color combs convey cooks
+  cool coolie coon coop coos coot cootie coppers copping cosmos covey crabbier crafty crag cram crap crape
+  crashes crass craws creamers creep creme crept crib crofts crostini crumble crumbs crumby crush crushed
+  cull culvert curly curvy cuttlefish daft dealt deans dears decals delivers dells dials dills dilly
+  dimpling diner dinned dismount doer doming donor doodles downer drafty drank drift drought drunk dumping
+  dunking dunner dwarfish elate elite elope emote endues entries fattier fatties fenders fillers fires
+  firewall fishery fishy fist flatfish flatter flies founder fraught fri fritas frost furies geek genders
+  geneses giblet gliders gobbler goldfish grainier grander greed greens greet grocers grower growled
+  grubbier gunny halfback harm hello hooter hopper hopping humus impart import important importantly
+  jellyfish juiced juicer juicy killers lamer larger laser later lathe latter launch laxer layer lenders
+  leverage lit lodestar lopping lurch lynch macaroon macron male martins matches matrons measles menders
+  mescal milder mile miler milker milled millet miner miscount miser miter mixes mobster models mole mopping
+  mottles muffing mull munches muse mussed musses mute nasty nigori noodled nutty ocher oodles otter ouster
+  padding paddock paltry pancaked pantry parch pasha paste pasts pasty patella patrol patrons patter pawn
+  peach pence penned pennies penny peppers pepsin perter piazza pitched pitches planter plaster plotter
   plunder podding polio polls polo ponder poodles popped poppies popping porch ported poster potter potties
   pounded pouting prowler puddling puffins quest quizzes raffish raffles rappers raven red renders rookies
   rosebuds rounder routine rumpling rushes sack sailfish salon saloon sands sandy santo sauna scene sconce
@@ -35,7 +35,7 @@ export const LOOKALIKES = `
   stolid stone stoop stopping streak strut styli sunday sunfish supers supped suppler sups sweat sweep sweet
   swept swoop tack tact tamable tamper tape taper tapped tapping taproot taro tarter teat tempera tended
   tenser thicken threat tiki tillers tinder tiny tipper tipping tits toffees tone toneless topper toppling
-  tortes torts tout trapper tread treaty trendies trivial trot tryout turnkey universal universe unselfish
-  uppers viscount waffled walleyed walls wane weakfish weal weedy weld welt wends while whine whiners
-  whisked whisker whisks white whitefish whiten whitest whits wide wife wigs wile will wince wind windy
-  wined wink winners wino wins wintry wipe wire wise wive wolfish wounder wring write zappers`;
+  tortes torts tout trapper tread treaty trendies trivial trot tryout tuba tune tuns turnkey universal
+  universe unselfish uppers viscount waffled walleyed walls wane weakfish weal weedy weld welt wends while
+  whine whiners whisked whisker whisks white whitefish whiten whitest whits wide wife wigs wile will wince
+  wind windy wined wink winners wino wins wintry wipe wire wise wive wolfish wounder wring write zappers`;

@@ -13,6 +13,7 @@ const FINDS: Record<string, [query: string, title: string][]> = {
     ["tacos", "Taco night"],
     ["pastry", "Day-old pastries"],
     ["pbr", "$2 PBRs"],
+    ["old fashioned", "$4 old fashioneds"],
     ["raffles", "Raffle at nine"],
   ],
   "words joined or split": [
@@ -54,6 +55,7 @@ const FINDS: Record<string, [query: string, title: string][]> = {
     ["beer", "$3 drafts"],
     ["beer", "$2 Miller Lite"],
     ["beer", "$3 bottles"],
+    ["draft beer", "$3 domestic pints"],
     ["pizza", "Two slices and a soda"],
     ["beer", "Burger and a pint"],
     ["booze", "$4 IPA"],

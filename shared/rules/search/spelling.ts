@@ -6,7 +6,7 @@ export const isLetters = (word: string) => /^[a-z]+$/.test(word);
 /** What a word shares with its plural. */
 export function stem(word: string): string {
   // The stemmer would make "fried" one word with "fries", and sees no plural in "PBRs".
-  return /(?:ed|ings?)$|^[^aeiouy]{3,}$/.test(word) ? word.replace(/s$/, "") : porterStem(word);
+  return /(?:ed|ing)s?$|^[^aeiouy]{3,}$/.test(word) ? word.replace(/s$/, "") : porterStem(word);
 }
 
 /** A slip is a letter that is missing, extra, wrong, or swapped with the next. */

@@ -1,7 +1,7 @@
 // What a deal can be found by. The server stores these terms, and the device works them out for the deals it holds.
 import type { DealCategory } from "../categories";
 import { nameKey, searchableWords, wordsIn } from "../text";
-import { type Concept, conceptOf, isDrink, isIgnored, isOnMenu, withAncestors } from "./lexicon";
+import { type Concept, conceptOf, headsMenu, isDrink, isIgnored, isOnMenu, withAncestors } from "./lexicon";
 import { type Mention, mentionsIn, reword } from "./reading";
 import { isLetters, slipKeys, stem } from "./spelling";
 import { EXCLUSION } from "./vocabulary";
@@ -14,7 +14,7 @@ export interface SearchableDeal {
   restaurant: { name: string };
 }
 
-const CLAUSE_END = /[.,;:!?()$|\n]/;
+const CLAUSE_END = /[.,;:!?()$|·•—\n]/;
 const HANGUL = /[\uac00-\ud7a3]/;
 /** In shorter words, a slip too often makes another real word. */
 const MIN_RARE_WORD_LENGTH = 6;
@@ -41,19 +41,27 @@ const mentionTerms = ({ words }: Mention, concepts: Concept[]) => [
   words.length > 1 ? phraseTerm(words.join("")) : words.join(""),
 ];
 
-/** Whether one of the mentions names a drink where the concept is a drink, or a dish where it is not. */
-const hasRival = (concept: Concept, mentions: Mention[]) =>
-  mentions.some(
-    (other) => other.concept && isOnMenu(other.concept) && isDrink(other.concept) === isDrink(concept),
+const dishesOf = (mentions: Mention[]) =>
+  mentions.flatMap(({ concept }) => (concept && isOnMenu(concept) ? concept : []));
+
+/** A drink is another drink's rival, and a dish another dish's. */
+const areRivals = (first: Concept, second: Concept) => isDrink(first) === isDrink(second);
+
+/** "Pints" are beer in "PBR pints" and "a burger and a pint", but not in "cider pints" or "a pint of ice cream". */
+function hasUsualSense(concept: Concept, clause: Mention[], at: number): boolean {
+  const sense = withAncestors(concept, true).filter(headsMenu);
+  const contents = clause[at + 1]?.words[0] === "of" ? dishesOf(clause.slice(at + 2, at + 3)) : [];
+  return [...contents, ...dishesOf(clause).filter((dish) => areRivals(dish, concept))].every((dish) =>
+    withAncestors(dish, false).some((general) => sense.includes(general)),
   );
+}
 
 function offerTerms(clause: Mention[]): string[] {
   return clause.flatMap((mention, at) => {
     const { concept } = mention;
     if (!concept) return [];
-    const isAlone =
-      concept.parentsWhenAlone.length > 0 && clause[at + 1]?.words[0] !== "of" && !hasRival(concept, clause);
-    return mentionTerms(mention, withAncestors(concept, isAlone));
+    const isUsual = concept.usualParents.length > 0 && hasUsualSense(concept, clause, at);
+    return mentionTerms(mention, withAncestors(concept, isUsual));
   });
 }
 
@@ -66,9 +74,12 @@ function restaurantTerms(name: Mention[], categories: Concept[], offer: Mention[
     const { concept } = mention;
     if (!concept || isSlip(mention)) return [];
     const concepts = withAncestors(concept, false);
-    if (categories.some((category) => concepts.includes(category)) && !hasRival(concept, offer))
+    if (
+      categories.some((category) => concepts.includes(category)) &&
+      !dishesOf(offer).some((dish) => areRivals(dish, concept))
+    )
       return mentionTerms(mention, concepts);
-    return concept.headsMenu ? [] : mentionTerms(mention, [concept]);
+    return headsMenu(concept) ? [] : mentionTerms(mention, [concept]);
   });
 }
 
