@@ -14,7 +14,7 @@ import { testOnEachDatabase } from "./support/needs";
 import { afterTest, newStorage } from "./support/processes";
 
 const STORED = join(__dirname, "storedData");
-const RELEASES = readdirSync(STORED).filter((name) => /^\d/.test(name));
+const FORMATS = readdirSync(STORED).filter((name) => name.startsWith("database-"));
 
 async function load(sql, { DATA_DIR, DATABASE_URL }) {
   if (DATABASE_URL) {
@@ -32,13 +32,13 @@ async function isVacuumed(db, table) {
   return rows[0].relallvisible > 0;
 }
 
-describe.each(RELEASES)("the data of release %s", (release) => {
+describe.each(FORMATS)("data stored as %s", (format) => {
   testOnEachDatabase("gives the same answers, and takes new posts", async (kind) => {
-    const read = (name) => readFile(join(STORED, release, name), "utf8");
+    const read = (name) => readFile(join(STORED, format, name), "utf8");
     const { now, moderatorEmail, answers } = JSON.parse(await read("answers.json"));
     const storage = await newStorage(kind);
     await load(await read("database.sql"), storage);
-    await cp(join(STORED, release, "photos"), join(storage.DATA_DIR, "photos"), { recursive: true });
+    await cp(join(STORED, format, "photos"), join(storage.DATA_DIR, "photos"), { recursive: true });
 
     // In this process, because the clock must stand where it stood.
     const settings = readSettings({ ...storage, PORT: "0", MODERATOR_EMAILS: moderatorEmail });

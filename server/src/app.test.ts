@@ -43,6 +43,12 @@ test("the app's own addresses get its page, and only hashed files are cached for
   await server.guest.post("/nope").expect(404);
 });
 
+test("a screen under an API prefix survives a reload, while a wrong API call there is still a 404", async () => {
+  const asBrowser = "text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8";
+  await server.guest.get("/moderation/new-screen").accept(asBrowser).expect(200, "index.html");
+  await server.guest.get("/moderation/new-screen").accept("*/*").expect(404).expect("Content-Type", /json/);
+});
+
 test("a file's Brotli copy goes only to a browser that takes it", async () => {
   await writeFile(join(webDir, `${BUNDLE}.br`), brotliCompressSync("packed"));
   const ask = (encodings) => server.guest.get(`/${BUNDLE}`).set("Accept-Encoding", encodings);

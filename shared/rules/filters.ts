@@ -20,14 +20,13 @@ export type FilterHandlers<Result> = {
 };
 
 /** False, empty text and an empty list narrow nothing, while 0 is a value like any other. */
-const isSet = (value: unknown) =>
-  Array.isArray(value) ? value.length > 0 : value !== undefined && value !== false && value !== "";
+const isSet = (value: unknown) => (Array.isArray(value) ? value.length > 0 : value !== false && value !== "");
 
 /** Calls the handler of each filter that is set. */
 export function mapFilters<Result>(filters: DealFilters, handlers: FilterHandlers<Result>): Result[] {
-  const handle = <Name extends FilterName>(name: Name) =>
-    handlers[name]((filters as Required<DealFilters>)[name]);
-  return (Object.keys(handlers) as FilterName[]).filter((name) => isSet(filters[name])).map(handle);
+  const handle = <Name extends FilterName>(name: Name, value: Required<DealFilters>[Name] | undefined) =>
+    value !== undefined && isSet(value) ? [handlers[name](value)] : [];
+  return (Object.keys(handlers) as FilterName[]).flatMap((name) => handle(name, filters[name]));
 }
 
 /** What the filters read of a deal. */

@@ -1,13 +1,13 @@
-// `npm run fixture` stores what this version writes in a folder named after it: the database as SQL, the photos,
-// and the API's answers. Run it for each release, and never again for a version that has shipped.
+// `npm run fixture` stores what this version writes in a folder named for its number of migrations: the database as
+// SQL, the photos, and the API's answers. Run it for each release, and never again for a format that has shipped.
 import { execFileSync } from "node:child_process";
 import { cp, mkdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { HOUR_MS } from "@student-deals/shared/rules/time";
 
-import { version } from "../../../package.json";
 import { exitWithReason } from "../../../scripts/run";
+import journal from "../../../server/migrations/meta/_journal.json";
 import { CAMPUS } from "../../../server/src/testing/client";
 import { startTestServer, type TestServer } from "../../../server/src/testing/testServer";
 import { startCluster } from "../support/cluster";
@@ -84,7 +84,7 @@ async function main() {
   try {
     process.env.TEST_DATABASE_URL = cluster.url;
     const server = await startTestServer();
-    await store(server, join(__dirname, version)).finally(() => server.close());
+    await store(server, join(__dirname, `database-${journal.entries.length}`)).finally(() => server.close());
   } finally {
     await cluster.remove();
   }

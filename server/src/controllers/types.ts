@@ -3,7 +3,6 @@ import type { User } from "@student-deals/shared/contracts/shapes";
 import type { Request, Response } from "express";
 
 import type { Context } from "../context";
-import type { WrittenJson } from "../services/writtenJson";
 
 /** A request, checked against its contract. */
 export interface Call<E extends Endpoint, Caller> {
@@ -16,12 +15,8 @@ export interface Call<E extends Endpoint, Caller> {
   response: Response;
 }
 
-type Answer<Value> = Value | WrittenJson<Value>;
-
 type Reply<E extends Endpoint> =
-  ResponseOf<E> extends undefined
-    ? Promise<void> | undefined
-    : ResponseOf<E> | Promise<Answer<ResponseOf<E>>>;
+  ResponseOf<E> extends undefined ? Promise<void> | undefined : ResponseOf<E> | Promise<ResponseOf<E>>;
 
 /** Gives the contract's response. One that answers with a file sends it by itself. */
 export type Controller<E extends Endpoint, Caller = User> = (call: Call<E, Caller>) => Reply<E>;

@@ -1,11 +1,15 @@
+import { hash } from "node:crypto";
+
+import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { PgDialect } from "drizzle-orm/pg-core";
 import pg from "pg";
 
 import { MIGRATIONS_DIR } from "../paths";
 import type { Log } from "../services/log";
 import { asRecord } from "../utils/asRecord";
-import type { DrizzleOptions, OpenDatabase } from "./types";
+import type { Db, DrizzleOptions, OpenDatabase } from "./types";
 
 const CONNECTION_SETTINGS = [
   "timezone=UTC",
@@ -17,21 +21,11 @@ const CONNECTION_SETTINGS = [
   "random_page_cost=1.1",
 ];
 
-/** A table that a migration rewrote cannot be read from its indexes alone, and autovacuum does not notice. */
-async function vacuumRewrittenTables(client: pg.PoolClient) {
-  const { rows } = await client.query<{ name: string }>(
-    `select oid::regclass::text as name from pg_class
-    where relkind = 'r' and relnamespace = 'public'::regnamespace and relpages > 0 and relallvisible = 0`,
-  );
-  for (const { name } of rows) await client.query(`vacuum analyze ${name}`);
-}
-
 async function migrateAlone(pool: pg.Pool) {
   const client = await pool.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-    await vacuumRewrittenTables(client);
   } finally {
     // Ending the connection frees the lock.
     client.release(true);
@@ -58,7 +52,15 @@ export async function openPostgres(url: string, options: DrizzleOptions, log: Lo
     throw new Error("Could not prepare the database at DATABASE_URL.", { cause: error });
   }
 
-  const db = drizzle(pool, options);
+  const db: Db = drizzle(pool, options);
+  const dialect = new PgDialect(options);
+  db.executePrepared = (statement) => {
+    const { sql: text, params: values } = dialect.sqlToQuery(statement);
+    options.logger?.logQuery(text, values);
+    return pool.query({ name: hash("sha1", text), text, values }).catch((cause: unknown) => {
+      throw new DrizzleQueryError(text, values, cause as Error);
+    });
+  };
   // Drizzle's own version keeps the connection for good when BEGIN fails, as it does during a restart.
   db.transaction = async (work, config) => {
     const client = await pool.connect();

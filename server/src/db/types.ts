@@ -1,4 +1,4 @@
-import type { Logger } from "drizzle-orm";
+import type { Logger, SQL } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 interface Rows extends PgQueryResultHKT {
@@ -6,7 +6,10 @@ interface Rows extends PgQueryResultHKT {
 }
 
 /** Either database, or a transaction on it. */
-export type Db = PgDatabase<Rows>;
+export type Db = PgDatabase<Rows> & {
+  /** PostgreSQL's pool has this. Each connection keeps the plan, as planning a list costs as much as running it. */
+  executePrepared?: (statement: SQL) => Promise<Rows["type"]>;
+};
 
 export interface OpenDatabase {
   db: Db;

@@ -43,11 +43,12 @@ export function webApp(webDir: string): RequestHandler[] {
         response.setHeader("Cache-Control", HAS_CONTENT_HASH.test(path) ? FOR_GOOD : "no-cache"),
     }),
     (request, response, next) => {
+      // A browser asks for HTML by name. A caller that takes anything gets JSON where the API lives.
+      const isUnderApi = API_FOLDERS.some((folder) => request.path.startsWith(folder));
       const isPage =
         ["GET", "HEAD"].includes(request.method) &&
         !extname(request.path) &&
-        !API_FOLDERS.some((folder) => request.path.startsWith(folder)) &&
-        request.accepts("html", "json") === "html";
+        request.accepts(isUnderApi ? ["json", "html"] : ["html", "json"]) === "html";
       if (isPage) response.sendFile("index.html", { root: webDir, headers: { "Cache-Control": "no-cache" } });
       else next();
     },

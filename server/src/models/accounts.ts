@@ -13,27 +13,22 @@ import { mailboxOf } from "../services/mail/mailer";
 import { inventDisplayName } from "../utils/displayNames";
 import { allowanceRecord } from "./allowances";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
-import { noteChangedPoster } from "./rendering";
 import { claimRestaurant } from "./restaurants";
 import { writeExclusively, writeAs } from "./transactions";
-import type { Viewer } from "./visibility";
 import { recount } from "./votes";
 
 /** The user whose row of `users` meets the condition. The settings decide who moderates, each time. */
-export async function findViewer(db: Db, { moderatorEmails }: Settings, condition: SQL) {
-  const [row] = await queryRows<User & { seesAll: boolean }>(
+export async function findUser(db: Db, { moderatorEmails }: Settings, condition: SQL) {
+  const [user] = await queryRows<User>(
     db,
     sql`select users.id, role, display_name as "displayName", email, points, suspended_at is not null as suspended,
         (select id::text from restaurants where owner_id = users.id) as "restaurantId",
-        ${isoTime(sql`users.created_at`)} as "createdAt",
-        not exists (select from hides where user_id = users.id)
-          and not exists (select from blocks where blocker_id = users.id) as "seesAll"
+        ${isoTime(sql`users.created_at`)} as "createdAt"
       from users where ${condition}`,
   );
-  if (!row) throw sessionEnded();
-  const { seesAll, ...user } = row;
+  if (!user) throw sessionEnded();
   if (moderatorEmails.includes(user.email)) user.role = "moderator";
-  return { user, deviceId: null, seesAll } satisfies Viewer;
+  return user;
 }
 
 /** `signUp` counts only when the account is new. */
@@ -52,13 +47,12 @@ export async function findOrAddUser(
     .onConflictDoNothing()
     .returning({ id: users.id });
   if (added && role === "restaurant" && restaurant) await claimRestaurant(tx, added.id, restaurant, now);
-  return (await findViewer(tx, settings, eq(users.email, email))).user;
+  return findUser(tx, settings, eq(users.email, email));
 }
 
 export function renameUser(context: Context, user: User, displayName: string) {
   return writeAs(context, user, async (tx) => {
     await tx.update(users).set({ displayName }).where(eq(users.id, user.id));
-    noteChangedPoster(tx, user.id);
     return { user: { ...user, displayName } };
   });
 }

@@ -5,16 +5,16 @@ import { deals } from "../db/schema";
 import type { Db } from "../db/types";
 import { relist } from "./finding/listings";
 
-interface Fate {
+interface StoredStatus {
   removedBy: string | null;
   expiresAt: Date | string | null;
 }
 
-export const statusOf = ({ removedBy, expiresAt }: Fate, now: Date) =>
+export const statusOf = ({ removedBy, expiresAt }: StoredStatus, now: Date) =>
   statusAt({ status: removedBy ? "removed" : "active", expiresAt }, now.getTime());
 
 /** The only way that a locked deal's content or status changes, so that its listing cannot fall behind. */
 export async function changeDeal(tx: Db, dealId: number, changes: Partial<typeof deals.$inferInsert>) {
   await tx.update(deals).set(changes).where(eq(deals.id, dealId));
-  await relist(tx, dealId);
+  await relist(tx, [dealId]);
 }

@@ -7,32 +7,32 @@ import { intArrayParam, isoTime, queryRows } from "../db/sql";
 import { notFound } from "../errors";
 import { allowanceRecord } from "./allowances";
 import { type DealRecord, dealRecord, readDealPage, showDeal } from "./records";
-import { isBlocked, isHidden, isReadable, isWanted, type Viewer } from "./visibility";
+import { isBlocked, isHidden, isReadable, isNotHiddenOrBlocked, type Viewer } from "./visibility";
 import { paysAgainAt } from "./votes";
 
-type Standing = Omit<DealViewer, "earnsAt"> & { votedAt: string | null };
+type ViewerRow = Omit<DealViewer, "earnsAt"> & { votedAt: string | null };
 
 export async function readDeal({ db, clock }: Context, viewer: Viewer, dealId: number) {
   const { user } = viewer;
   const userId = user?.id ?? null;
   const now = clock.now();
-  const [row] = await queryRows<Standing & { deal: DealRecord }>(
+  const [row] = await queryRows<ViewerRow & { deal: DealRecord }>(
     db,
     sql`select ${dealRecord(sql`deals.id`)} as deal,
         votes.kind as vote, ${isoTime(sql`votes.created_at`)} as "votedAt",
         ${user ? sql`${allowanceRecord(user.id, "votes", now)} ->> 'nextAt'` : sql`null`} as "nextVoteAt",
         exists (select from favorites f where f.user_id = ${userId} and f.deal_id = deals.id) as saved,
-        ${isHidden(viewer, sql`deals.id`, "few")} as hidden,
+        ${isHidden(viewer, sql`deals.id`)} as hidden,
         ${isBlocked(viewer, sql`deals.poster_id`)} as blocked
       from deals left join votes on votes.deal_id = deals.id and votes.user_id = ${userId}
       where deals.id = ${dealId} and ${isReadable(viewer)}`,
   );
   if (!row) throw notFound("deal");
-  const { deal, votedAt, ...standing } = row;
+  const { deal, votedAt, ...viewerFields } = row;
   const paysAt = votedAt ? paysAgainAt(new Date(votedAt)) : now;
   return {
     deal: showDeal(deal, user, now),
-    viewer: { ...standing, earnsAt: paysAt > now ? paysAt.toISOString() : null },
+    viewer: { ...viewerFields, earnsAt: paysAt > now ? paysAt.toISOString() : null },
   };
 }
 
@@ -42,7 +42,7 @@ export async function lookUpDeals({ db, clock }: Context, viewer: Viewer, ids: n
     db,
     sql`select ${dealRecord(sql`deals.id`)} as deal from deals
       where deals.id = any(${intArrayParam(ids)}) and ${isReadable(viewer)}
-        and ${isWanted(viewer, sql`deals.id`, sql`deals.poster_id`)}
+        and ${isNotHiddenOrBlocked(viewer, sql`deals.id`, sql`deals.poster_id`)}
       order by array_position(${intArrayParam(ids)}, deals.id)`,
   );
   const now = clock.now();

@@ -6,7 +6,6 @@ import { dailyUses, idempotencyKeys, listings, sessions, signInLinks, uploads } 
 import { lockName } from "../db/sql";
 import { after } from "../services/clock";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
-import { compactCellCounts } from "./finding/cellCounts";
 import { write } from "./transactions";
 
 const UNUSED_UPLOAD_MS = DAY_MS;
@@ -33,7 +32,6 @@ export async function sweep(context: Context) {
     );
     // Lists would otherwise step over every deal that ever expired. An edit lists a deal again.
     await tx.delete(listings).where(lte(listings.expiresAt, after(now, -DAY_MS)));
-    await compactCellCounts(tx);
   });
   await deleteDueFiles(context);
 }

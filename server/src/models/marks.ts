@@ -3,6 +3,7 @@ import type { User } from "@student-deals/shared/contracts/shapes";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
+import { subqueryFence } from "../db/planner";
 import { favorites, hides } from "../db/schema";
 import { allOf, intArrayParam, lockName, timeParam, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
@@ -10,7 +11,7 @@ import { notFound } from "../errors";
 import { checkHolding } from "./allowances";
 import { readDealPage } from "./records";
 import { write, writeAs } from "./transactions";
-import { asViewer, isReadable, isWanted, ownsHide, type Viewer } from "./visibility";
+import { asViewer, isReadable, isNotHiddenOrBlocked, ownsHide, type Viewer } from "./visibility";
 
 type Kind = "favorites" | "hides";
 
@@ -50,17 +51,19 @@ export async function unhideDeal({ db }: Context, viewer: Viewer, dealId: number
 }
 
 /** Each deal is looked up from its mark. With a plain join, the planner may walk through all deals instead. */
-const withDeals = (kind: Kind) =>
-  sql.raw(`${kind}, lateral (select * from deals where id = ${kind}.deal_id offset 0) deals`);
+function withDeals(kind: Kind) {
+  const marks = sql.identifier(kind);
+  return sql`${marks}, lateral ${subqueryFence(sql`select * from deals where id = ${marks}.deal_id`)} deals`;
+}
 
 export async function listFavorites(context: Context, user: User, cursor?: string) {
   const viewer = asViewer(user);
   const from = withDeals("favorites");
   const saved = sql`favorites.user_id = ${user.id} and ${isReadable(viewer)}`;
-  const wanted = isWanted(viewer, sql`deals.id`, sql`deals.poster_id`);
-  const list = { from, where: allOf(saved, wanted), time: sql`favorites.created_at` };
+  const isShown = isNotHiddenOrBlocked(viewer, sql`deals.id`, sql`deals.poster_id`);
+  const list = { from, where: allOf(saved, isShown), time: sql`favorites.created_at` };
   const page = await readDealPage(context, user, list, cursor);
-  const hiddenCount = await context.db.$count(from, sql`${saved} and not ${wanted}`);
+  const hiddenCount = await context.db.$count(from, sql`${saved} and not ${isShown}`);
   return { ...page, hiddenCount };
 }
 

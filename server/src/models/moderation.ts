@@ -10,7 +10,6 @@ import { changeDeal } from "./dealState";
 import { isUuid } from "./ids";
 import { readPageByTime } from "./paging";
 import { PERSON_RECORD, readDealPage } from "./records";
-import { noteChangedPoster } from "./rendering";
 import { lockDeal, write } from "./transactions";
 import { recount, resetGoneVotes } from "./votes";
 
@@ -58,7 +57,6 @@ export async function setSuspension(tx: Db, userId: string, from: Date | null) {
     .where(eq(users.id, userId))
     .returning({ id: users.id });
   if (found.length === 0) throw notFound("user");
-  noteChangedPoster(tx, userId);
 }
 
 export const unsuspendUser = (context: Context, userId: string) =>

@@ -137,7 +137,7 @@ test("the sweep finishes a deletion that was cut short, and clears what nothing 
   const files = await readdir(server.context.photos.folder);
   expect(files).toEqual(await filesOf(kept.photoKey));
   expect(files).toHaveLength(2);
-  for (const table of ["uploads", "discards", "sessions", "sign_in_links", "daily_uses"]) {
+  for (const table of ["uploads", "file_deletions", "sessions", "sign_in_links", "daily_uses"]) {
     expect(await server.query(`select * from ${table}`)).toEqual([]);
   }
 });

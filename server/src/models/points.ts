@@ -1,6 +1,5 @@
 import type { PointEvent } from "@student-deals/shared/contracts/account";
 import type { User } from "@student-deals/shared/contracts/shapes";
-import { levelFor } from "@student-deals/shared/rules/points";
 import { eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
@@ -8,7 +7,6 @@ import { pointEvents, users } from "../db/schema";
 import { isoTime, onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
 import { readPageByTime } from "./paging";
-import { noteChangedPoster } from "./rendering";
 
 /** The only way that a balance changes. Gives the new balance. */
 export async function addPoints(tx: Db, event: typeof pointEvents.$inferInsert): Promise<number> {
@@ -18,9 +16,7 @@ export async function addPoints(tx: Db, event: typeof pointEvents.$inferInsert):
     .set({ points: sql`${users.points} + ${event.amount}` })
     .where(eq(users.id, event.userId))
     .returning({ points: users.points });
-  const { points } = onlyRow(balances);
-  if (levelFor(points) !== levelFor(points - event.amount)) noteChangedPoster(tx, event.userId);
-  return points;
+  return onlyRow(balances).points;
 }
 
 export async function listPointEvents({ db }: Context, user: User, cursor?: string) {

@@ -82,7 +82,7 @@ export function postDeal(context: Context, user: User, draft: NewDeal, idempoten
         createdAt: now,
       };
       const { dealId } = onlyRow(await tx.insert(deals).values(row).returning({ dealId: deals.id }));
-      await relist(tx, dealId);
+      await relist(tx, [dealId]);
       const points = await addPoints(tx, {
         userId: user.id,
         amount: POINTS.post,

@@ -9,7 +9,7 @@ import { timeParam } from "../db/sql";
 import type { Db } from "../db/types";
 import { after } from "../services/clock";
 import { digest, newToken } from "../utils/secrets";
-import { findOrAddUser, findViewer } from "./accounts";
+import { findOrAddUser, findUser } from "./accounts";
 import { write } from "./transactions";
 
 export async function openSession(
@@ -32,8 +32,8 @@ export function signInVerified(context: Context, email: string, signUp: SignUp =
   return write(context, (tx, now) => openSession(tx, context.settings, email, signUp, now));
 }
 
-export function findSessionViewer({ db, settings, clock }: Context, token: string) {
-  return findViewer(
+export function findSessionUser({ db, settings, clock }: Context, token: string) {
+  return findUser(
     db,
     settings,
     sql`users.id = (select user_id from sessions

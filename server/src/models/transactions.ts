@@ -1,6 +1,5 @@
 // Every write takes its locks in one order, so that no two can wait for each other:
-// the gate, then the acting user, then a name or a deal, then whatever hangs from that deal,
-// and last the rendered deals, by id.
+// the lock on all writes, then the acting user, then a name or a deal, then that deal's votes, reports and marks.
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { eq, type SQL, sql } from "drizzle-orm";
 
@@ -8,7 +7,6 @@ import type { Context } from "../context";
 import { deals, users } from "../db/schema";
 import type { Db } from "../db/types";
 import { notFound, sessionEnded } from "../errors";
-import { renderChanges } from "./rendering";
 import { isPosterOrModerator } from "./visibility";
 
 type Work<Result> = (tx: Db, now: Date) => Promise<Result>;
@@ -18,9 +16,7 @@ export type DealRow = typeof deals.$inferSelect;
 function withWriteLock<Result>(lock: SQL, { db, clock }: Pick<Context, "db" | "clock">, work: Work<Result>) {
   return db.transaction(async (tx) => {
     await tx.execute(sql`select ${lock}(hashtext('writes'))`);
-    const result = await work(tx, clock.now());
-    await renderChanges(tx);
-    return result;
+    return work(tx, clock.now());
   });
 }
 

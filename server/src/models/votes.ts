@@ -15,7 +15,6 @@ import { spendAllowance } from "./allowances";
 import { changeDeal, statusOf } from "./dealState";
 import { withIdempotencyKey } from "./idempotency";
 import { addPoints } from "./points";
-import { noteChangedDeals } from "./rendering";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
 type VoteRequest = BodyOf<typeof dealsApi.vote>;
@@ -33,7 +32,6 @@ export async function resetGoneVotes(tx: Db, dealId: number) {
 
 /** The one rule for `goneCount`: the standing Gone votes cast since the last reset. */
 export function recount(tx: Db, dealIds: number[], lastConfirmedAt?: Date) {
-  noteChangedDeals(tx, dealIds);
   const goneCount = sql`(select count(*) from votes where votes.deal_id = deals.id and votes.counted)`;
   return tx
     .update(deals)

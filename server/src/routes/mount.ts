@@ -11,7 +11,6 @@ import { badInput } from "../errors";
 import { readJsonBody } from "../middlewares/bodies";
 import type { Guard } from "../middlewares/guards";
 import { identify } from "../middlewares/identify";
-import { WrittenJson } from "../services/writtenJson";
 
 // Brotli at this quality takes a quarter of its default's time, for a tenth more bytes.
 const compressQuickly = compression({ brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } });
@@ -42,8 +41,7 @@ export function createMount(router: Router, context: Context) {
 
       const call = { context, caller, path: request.params, query, body, request, response };
       const reply = await controller(call as Call<E, Caller>);
-      if (reply instanceof WrittenJson) response.type("json").send(reply.text);
-      else if (endpoint.response) response.json(reply);
+      if (endpoint.response) response.json(reply);
       else if (endpoint.status === 204) response.end();
     });
   };

@@ -88,9 +88,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     query: (statement: string) => queryRows<Record<string, unknown>>(context.db, sql.raw(statement)),
     /** Empties the database. */
     async reset() {
-      await context.db.execute(
-        sql`truncate users, restaurants, sign_in_links, discards, cell_counts cascade`,
-      );
+      await context.db.execute(sql`truncate users, restaurants, sign_in_links, file_deletions cascade`);
     },
     async close() {
       await close();

@@ -77,7 +77,7 @@ export const dailyUses = pgTable(
 
 /** The first answer to each request that carried an `Idempotency-Key`. */
 export const idempotencyKeys = pgTable(
-  "first_answers",
+  "idempotency_keys",
   {
     userId: userReference().notNull(),
     key: text().notNull(),

@@ -15,7 +15,7 @@ export const uploads = pgTable(
 );
 
 /** Files to delete. A transaction cannot undo a deletion, so it notes it here and the files go afterwards. */
-export const fileDeletions = pgTable("discards", {
+export const fileDeletions = pgTable("file_deletions", {
   name: text().primaryKey(),
   kind: text({ enum: ["photo", "mailbox"] }).notNull(),
   dueAt: instant().notNull(),

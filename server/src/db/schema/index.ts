@@ -3,3 +3,4 @@ export * from "./deals";
 export * from "./files";
 export * from "./finding";
 export * from "./marks";
+export * from "./upgrades";

@@ -2,11 +2,13 @@ import type { AreaFilters } from "@student-deals/shared/contracts/finding";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { onlyRow, queryRows, conditionFence } from "../../db/sql";
+import { conditionFence } from "../../db/planner";
+import { onlyRow, queryRows } from "../../db/sql";
 import { type DealRecord, dealRecord, showDeal } from "../records";
 import { isLive, hiddenOrBlockedDealIds, type Viewer } from "../visibility";
+import { passesFilters } from "./filters";
 import { inCircle } from "./geometry";
-import { findMatches, passesFilters } from "./matching";
+import { findMatches } from "./matching";
 import { ORDERS } from "./orders";
 
 /** Why a search found nothing: the matches in the radius that the viewer hid, and the nearest one anywhere. */

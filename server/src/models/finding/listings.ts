@@ -1,11 +1,10 @@
 import { type Hours, weeklyWindows } from "@student-deals/shared/rules/hours";
-import { eq } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 
 import { deals, listings, restaurants } from "../../db/schema";
-import { onlyRow } from "../../db/sql";
+import { intArrayParam } from "../../db/sql";
 import type { Db } from "../../db/types";
-import { noteChangedDeals } from "../rendering";
-import { cellOf } from "./geometry";
+import { cellOf } from "./cells";
 import { wordsOf } from "./words";
 
 export const toMultirange = (hours: Hours) =>
@@ -35,19 +34,31 @@ export function listingOf(
   };
 }
 
-/** Makes what finding reads of a deal agree with the deal. */
-export async function relist(tx: Db, dealId: number) {
-  noteChangedDeals(tx, [dealId]);
-  const { deals: deal, restaurants: restaurant } = onlyRow(
-    await tx
-      .select()
+const BATCH_SIZE = 1000;
+
+/** Makes the deals' listings agree with the deals and their restaurants. */
+export async function relist(tx: Db, dealIds: number[]) {
+  for (let start = 0; start < dealIds.length; start += BATCH_SIZE) {
+    const ids = intArrayParam(dealIds.slice(start, start + BATCH_SIZE));
+    const listed = await tx
+      .select({ deal: deals, restaurant: restaurants })
       .from(deals)
       .innerJoin(restaurants, eq(restaurants.id, deals.restaurantId))
-      .where(eq(deals.id, dealId)),
+      .where(sql`deals.id = any(${ids}) and deals.removed_by is null and not deals.held`);
+    await tx.delete(listings).where(sql`deal_id = any(${ids})`);
+    if (listed.length > 0)
+      await tx.insert(listings).values(listed.map(({ deal, restaurant }) => listingOf(deal, restaurant)));
+    // A restaurant that left autocomplete with its last deal returns with its next.
+    const returning = listed.flatMap(({ restaurant }) => (restaurant.suggested ? [] : restaurant.id));
+    if (returning.length > 0)
+      await tx.update(restaurants).set({ suggested: true }).where(inArray(restaurants.id, returning));
+  }
+}
+
+export async function relistAll(tx: Db) {
+  const listed = await tx.select({ dealId: listings.dealId }).from(listings).orderBy(listings.dealId);
+  await relist(
+    tx,
+    listed.map(({ dealId }) => dealId),
   );
-  await tx.delete(listings).where(eq(listings.dealId, dealId));
-  if (deal.removedBy || deal.held) return;
-  await tx.insert(listings).values(listingOf(deal, restaurant));
-  if (!restaurant.suggested)
-    await tx.update(restaurants).set({ suggested: true }).where(eq(restaurants.id, restaurant.id));
 }

@@ -1,68 +1,47 @@
-import type { AreaFilters, DealFilters, SectionOrder } from "@student-deals/shared/contracts/finding";
-import { MINUTES_PER_DAY } from "@student-deals/shared/rules/hours";
+import type { AreaFilters, SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { DealFilters } from "@student-deals/shared/rules/filters";
 import { type SQL, sql } from "drizzle-orm";
 
-import { allOf, timeParam, conditionFence } from "../../db/sql";
+import { conditionFence, subqueryFence } from "../../db/planner";
+import { allOf } from "../../db/sql";
 import type { Db } from "../../db/types";
-import { isVisible, type Tested, type Viewer } from "../visibility";
-import { areRare, hasWordsStarting, listingHasWords } from "./words";
-
-function isOnAt(now: Date): SQL {
-  const wallClock = sql`(${timeParam(now)} at time zone time_zone)`;
-  return sql`(on_minutes is null or on_minutes @> (date_part('dow', ${wallClock}) * ${MINUTES_PER_DAY}
-    + floor(date_part('epoch', ${wallClock}::time) / 60))::int)`;
-}
-
-/** Tests a row of `listings`. */
-export const passesFilters = ({ category, q, onNow }: DealFilters, now: Date) =>
-  allOf(
-    !!category?.length && sql`category = any(${`{${category.join()}}`}::deal_category[])`,
-    listingHasWords(q),
-    onNow && isOnAt(now),
-  );
+import { isVisible, type Viewer } from "../visibility";
+import { passesFilters } from "./filters";
+import { areRare, hasWordsStarting } from "./words";
 
 /** The listings that the viewer can see and the filters let through, as a table. */
-export const matchingListings = (
-  viewer: Viewer,
-  filters: DealFilters,
-  now: Date,
-  among = sql`listings`,
-  tested: Tested = "many",
-) =>
-  sql`(select * from ${among} where ${conditionFence(passesFilters(filters, now), isVisible(viewer, now, tested))})`;
+export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date, among = sql`listings`) =>
+  sql`(select * from ${among} where ${conditionFence(passesFilters(filters, now), isVisible(viewer, now))})`;
 
-/** The same, fetched from the index of words. Only for filters that have some. */
-export const matchingByWords = (viewer: Viewer, { q, ...filters }: DealFilters, now: Date) =>
-  matchingListings(
-    viewer,
-    filters,
-    now,
-    sql`(select * from listings where ${hasWordsStarting(q)} offset 0) listings`,
-  );
+/** The same rows, fetched through the word index. Only for filters that have words. */
+export function matchingByWords(viewer: Viewer, { q, ...filters }: DealFilters, now: Date) {
+  const withWords = subqueryFence(sql`select * from listings where ${hasWordsStarting(q)}`);
+  return matchingListings(viewer, filters, now, sql`${withWords} listings`);
+}
 
-/** What an order has to work with. */
+/** A search's matching listings, as tables for each way that an order may read them. */
 export interface Matches {
-  /** A table, to be entered by restaurant. */
+  /** For looking up one restaurant's matches. */
   all: SQL;
-  /** The same, drawn from a table that stands in for `listings`. */
+  /** The matches among some listings, given as a table that is named `listings`. */
   among: (listings: SQL) => SQL;
-  /** The same rows from the index of words. Null within a radius, which has only so many deals to look through. */
+  /** Fetched through the word index. Null within a radius, where there are few enough listings to scan. */
   byWords: SQL | null;
-  /** Whether `byWords` is likely to cost less than a walk through the wanted order. */
+  /** Whether `byWords` is likely to cost less than a scan in page order. */
   isRare: boolean;
 }
 
 type OrderedSearch = AreaFilters & { sort: SectionOrder };
 
 /**
- * Tests for the listings that speak for a walk. By age, one word is enough, since the index reads every listing
- * that has any. A walk by distance costs ten times more a row and has no limit, so it must not look for fries
- * under Coffee, nor for hours that are on only in some far time zone.
+ * What to count in the sample that chooses between the word index and a scan. The index reads every listing that
+ * has any of the words, so one common word makes a scan by age cheaper. A scan by distance costs ten times more a
+ * row and has no limit, so it needs matches of all the filters to be common, at any hour.
  */
-const favoursWalk = ({ sort, q, category, onNow }: OrderedSearch, now: Date) =>
-  sort === "newest"
-    ? allOf(hasWordsStarting(q, "some"))
-    : allOf(hasWordsStarting(q), passesFilters({ category }, now), onNow && sql`on_minutes is null`);
+const sampleCondition = ({ sort, onNow, ...filters }: OrderedSearch, now: Date) =>
+  sort === "nearest"
+    ? allOf(passesFilters(filters, now), onNow && sql`on_minutes is null`)
+    : allOf(hasWordsStarting(filters.q, "some"));
 
 export async function findMatches(
   db: Db,
@@ -70,11 +49,11 @@ export async function findMatches(
   filters: OrderedSearch,
   now: Date,
 ): Promise<Matches> {
-  const usesIndex = filters.radius === "all" && !!hasWordsStarting(filters.q);
+  const mayUseIndex = filters.radius === "all" && !!hasWordsStarting(filters.q);
   return {
-    all: matchingListings(viewer, filters, now, sql`listings`, "few"),
+    all: matchingListings(viewer, filters, now),
     among: (listings) => matchingListings(viewer, filters, now, listings),
-    byWords: usesIndex ? matchingByWords(viewer, filters, now) : null,
-    isRare: usesIndex && (await areRare(db, "listings", favoursWalk(filters, now))),
+    byWords: mayUseIndex ? matchingByWords(viewer, filters, now) : null,
+    isRare: mayUseIndex && (await areRare(db, "listings", sampleCondition(filters, now))),
   };
 }

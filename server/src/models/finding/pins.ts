@@ -4,20 +4,11 @@ import { MAX_PINS } from "@student-deals/shared/rules/limits";
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { jsonArray, jsonNumber, jsonObject, jsonText, jsonToken, jsonValue } from "../../db/json";
-import { inlineNumber, onlyRow, queryRows, conditionFence } from "../../db/sql";
-import { WrittenJson } from "../../services/writtenJson";
+import { conditionFence, inlineNumber } from "../../db/planner";
+import { queryRows } from "../../db/sql";
 import type { Viewer } from "../visibility";
-import { countCells } from "./cellCounts";
-import {
-  boundsOf,
-  CELLS_PER_DEGREE,
-  inBox,
-  inCircle,
-  inEachCellRange,
-  rimAndCore,
-  cellRangesIn,
-} from "./geometry";
+import { CELLS_PER_DEGREE, inEachCellRange } from "./cells";
+import { boundsOf, inBox, inCircle } from "./geometry";
 import { matchingByWords, matchingListings } from "./matching";
 import { hasWordsStarting } from "./words";
 
@@ -28,35 +19,27 @@ const WIDE_VIEW_DEGREES = 4;
 const degreesAcross = ({ west, south, east, north }: Bounds) =>
   Math.max(north - south, east - west + (west > east ? 360 : 0));
 
-/** The matching listings in the map's box, whether or not in the radius. No restaurant is split between two parts. */
+/** The map's box, or the radius if that is smaller, and a way to read its matching listings. */
 function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, now: Date) {
   const circle = boundsOf(filters);
   const bounds = box && degreesAcross(box) < degreesAcross(circle) ? box : circle;
   const degrees = degreesAcross(bounds);
-  const hasWords = degrees > WIDE_VIEW_DEGREES && hasWordsStarting(filters.q);
-  const matching = (hasWords ? matchingByWords : matchingListings)(viewer, filters, now);
+  const usesWordIndex = degrees > WIDE_VIEW_DEGREES && hasWordsStarting(filters.q);
+  const matching = (usesWordIndex ? matchingByWords : matchingListings)(viewer, filters, now);
   const part = (inPart: SQL) =>
     sql`${matching} match where ${inPart} and ${conditionFence(box && inBox(box))}`;
-  const inEachPart = (query: (listings: SQL) => SQL, ranges = cellRangesIn(bounds)) =>
-    hasWords ? sql`(${query(part(sql`true`))})` : inEachCellRange(ranges, (inRange) => query(part(inRange)));
-  return { viewer, filters, now, box: box ?? circle, degrees, inEachPart };
+  /** Runs a query on each part of the view. A restaurant's listings are all in one part. */
+  const inEachPart = (query: (listings: SQL) => SQL) =>
+    usesWordIndex
+      ? sql`(${query(part(sql`true`))})`
+      : inEachCellRange(bounds, (inRange) => query(part(inRange)));
+  return { degrees, isInRadius: inCircle(filters), inEachPart };
 }
 
 type View = ReturnType<typeof viewOf>;
 
-const PIN = jsonText(
-  jsonObject<Pin>({
-    restaurantId: jsonToken(sql`restaurant_id`),
-    name: jsonValue(sql`(select name from restaurants where id = restaurant_id)`),
-    lat: jsonNumber(sql`lat`),
-    lng: jsonNumber(sql`lng`),
-    count: jsonNumber(sql`count`),
-    category: jsonToken(sql`category`),
-  }),
-);
-
-/** Gives `pins` as JSON text, or as null once it has met more than `most` restaurants. */
-function pinsIn({ inEachPart, filters }: View, most: number) {
+/** Gives no rows at all when there are more than `most`. */
+function pinsIn({ inEachPart, isInRadius }: View, most: number) {
   const counted = inEachPart(
     (listings) => sql`
       select distinct on (restaurant_id) restaurant_id, lat, lng, category, count(*) over here
@@ -65,27 +48,22 @@ function pinsIn({ inEachPart, filters }: View, most: number) {
         rows between unbounded preceding and unbounded following)
       order by restaurant_id, created_at desc, deal_id desc`,
   );
-  return sql`with found as (
-      select * from ${counted} counted where ${inCircle(filters)} limit ${inlineNumber(most + 1)})
-    select case when count(*) <= ${inlineNumber(most)}
-      then ${jsonText(jsonArray(sql`select ${PIN} from found order by restaurant_id`))} end as pins
-    from found`;
+  return sql`with found as (select * from ${counted} counted where ${isInRadius} limit ${inlineNumber(most + 1)})
+    select restaurant_id::text as "restaurantId", (select name from restaurants where id = restaurant_id),
+      lat, lng, count::int, category
+    from found where (select count(*) from found) <= ${inlineNumber(most)} order by restaurant_id`;
 }
 
-function areasIn({ viewer, filters, now, box, degrees, inEachPart }: View) {
+function areasIn({ degrees, isInRadius, inEachPart }: View) {
   // A power of two, so that areas stay put while the map pans.
   const side = 2 ** Math.ceil(Math.log2(Math.max(degrees, 0.001) / AREAS_ACROSS));
   const areaOf = (lat: SQL, lng: SQL) => sql`floor(${lat} / ${side}), floor(${lng} / ${side})`;
   // Listings come ordered by cell, so large areas are quickest summed from whole cells.
-  const isByCell = side > 1 / CELLS_PER_DEGREE;
-  const sum = (listings: SQL) => sql`
-    select sum(lat) as lats, sum(lng) as lngs, count(*) as deals from ${listings} and ${conditionFence(inCircle(filters))}
-    group by ${isByCell ? sql`cell` : areaOf(sql`lat`, sql`lng`)}`;
-  const { rim, core } = rimAndCore(box);
-  const summed =
-    isByCell && filters.radius === "all" && !hasWordsStarting(filters.q)
-      ? sql`(${inEachPart(sum, rim)} union all ${countCells(core, viewer, filters, now)})`
-      : inEachPart(sum);
+  const group = side > 1 / CELLS_PER_DEGREE ? sql`cell` : areaOf(sql`lat`, sql`lng`);
+  const summed = inEachPart(
+    (listings) => sql`select sum(lat) as lats, sum(lng) as lngs, count(*) as deals
+      from ${listings} and ${conditionFence(isInRadius)} group by ${group}`,
+  );
   const middle = (sums: SQL) => sql`round(sum(${sums}) / sum(deals) * 1e5) / 1e5`;
   return sql`select ${middle(sql`lats`)} as lat, ${middle(sql`lngs`)} as lng, sum(deals)::int as count
     from ${summed} summed group by ${areaOf(sql`lats / deals`, sql`lngs / deals`)} order by 1, 2`;
@@ -99,9 +77,6 @@ export async function listPins(
   mostPins = MAX_PINS,
 ) {
   const view = viewOf(viewer, filters, box, clock.now());
-  const { pins } = onlyRow(await queryRows<{ pins: string | null }>(db, pinsIn(view, mostPins)));
-  const areas = pins ? [] : await queryRows<Area>(db, areasIn(view));
-  return new WrittenJson<{ pins: Pin[]; areas: Area[] }>(
-    `{"pins":${pins ?? "[]"},"areas":${JSON.stringify(areas)}}`,
-  );
+  const pins = await queryRows<Pin>(db, pinsIn(view, mostPins));
+  return { pins, areas: pins.length > 0 ? [] : await queryRows<Area>(db, areasIn(view)) };
 }

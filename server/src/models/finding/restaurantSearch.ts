@@ -4,7 +4,8 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { inlineNumber, queryRows, conditionFence } from "../../db/sql";
+import { conditionFence, inlineNumber, subqueryFence } from "../../db/planner";
+import { queryRows } from "../../db/sql";
 import { restaurantRecord } from "../records";
 import { nearestRestaurants } from "./nearest";
 import { areRare, hasWordsStarting } from "./words";
@@ -15,14 +16,14 @@ const MAX_RESTAURANTS = 8;
 export async function searchRestaurants({ db }: Context, query: string, near?: Point): Promise<Place[]> {
   const hasWords = hasWordsStarting(query);
   if (!hasWords) return [];
-  const isWanted = conditionFence(hasWords, sql`suggested`);
-  const few = (await areRare(db, "restaurants", hasWords))
-    ? sql`(select * from restaurants where ${hasWords} and suggested offset 0)`
+  const isMatch = conditionFence(hasWords, sql`suggested`);
+  const allMatches = (await areRare(db, "restaurants", hasWords))
+    ? subqueryFence(sql`select * from restaurants where ${hasWords} and suggested`)
     : null;
   const found = near
-    ? sql`${nearestRestaurants({ circle: { ...near, radius: "all" }, limit: MAX_RESTAURANTS, isWanted, few })} found
+    ? sql`${nearestRestaurants({ circle: { ...near, radius: "all" }, limit: MAX_RESTAURANTS, isMatch, allMatches })} found
         order by miles, id`
-    : sql`${few ?? sql`restaurants`} found where ${isWanted}
+    : sql`${allMatches ?? sql`restaurants`} found where ${isMatch}
         order by length(name), id limit ${inlineNumber(MAX_RESTAURANTS)}`;
   const rows = await queryRows<{ restaurant: Restaurant }>(
     db,

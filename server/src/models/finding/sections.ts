@@ -1,56 +1,61 @@
-import type {
-  AreaFilters,
-  DealFilters,
-  Section,
-  SectionOrder,
-} from "@student-deals/shared/contracts/finding";
-import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
+import type { AreaFilters, Section, SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { DealFilters } from "@student-deals/shared/rules/filters";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { jsonArray, jsonNumber, jsonObject, jsonText } from "../../db/json";
-import { inlineNumber, queryRows } from "../../db/sql";
-import { WrittenJson } from "../../services/writtenJson";
-import { cutPage, type SortKey, readPageByTime } from "../paging";
-import { restaurantText } from "../records";
-import { renderedDeal } from "../rendering";
+import { inlineNumber, subqueryFence } from "../../db/planner";
+import { queryRows } from "../../db/sql";
+import { cutPage, readPageByTime, type SortKey } from "../paging";
+import {
+  type ListedDealRecord,
+  listedDealRecord,
+  listedDealRow,
+  restaurantRecord,
+  showListedDeal,
+} from "../records";
 import { readRestaurant } from "../restaurants";
 import type { Viewer } from "../visibility";
 import { findMatches, matchingListings } from "./matching";
 import { ORDERS } from "./orders";
 
-/** For a row of `page`, beside the `deal_ids` of its matches. */
-const SECTION = jsonText(
-  jsonObject<Section>({
-    restaurant: [restaurantText(sql`page.restaurant_id`)],
-    dealCount: jsonNumber(sql`cardinality(deal_ids)`),
-    deals: jsonArray(sql`
-      select ${renderedDeal(sql`page.restaurant_id`, sql`shown.id`)}
-      from unnest(deal_ids[:${inlineNumber(PAGE_SIZES.dealsPerSection)}]) with ordinality shown(id, place) order by place`),
-  }),
-);
+/** One deal. The first of each section also brings the section's heading. */
+interface SectionRow extends ListedDealRecord {
+  heading: (SortKey & Omit<Section, "deals">) | null;
+}
 
 export async function listSections(
   { db, clock }: Context,
   viewer: Viewer,
   query: AreaFilters & { sort: SectionOrder; cursor?: string },
 ) {
-  const matches = await findMatches(db, viewer, query, clock.now());
-  const found = await queryRows<SortKey & { section: string }>(
+  const now = clock.now();
+  const matches = await findMatches(db, viewer, query, now);
+  const page = ORDERS[query.sort](matches, query, query.cursor, PAGE_SIZES.sections + 1);
+  const dealIds = subqueryFence(sql`select array(
+    select deal_id from ${matches.all} match where match.restaurant_id = page.restaurant_id
+    order by created_at desc, deal_id desc) as deal_ids`);
+  const found = await queryRows<SectionRow>(
     db,
-    sql`select rank, tiebreak, case when position <= ${inlineNumber(PAGE_SIZES.sections)} then (
-        select ${SECTION} from (
-          select array(
-            select deal_id from ${matches.all} match where match.restaurant_id = page.restaurant_id
-            order by created_at desc, deal_id desc) as deal_ids offset 0) matched) end as section
-      from (${ORDERS[query.sort](matches, query, query.cursor, PAGE_SIZES.sections + 1)}) page
-      order by position`,
+    sql`select deal.*, case when nth = 1 then json_build_object(
+          'rank', rank, 'tiebreak', tiebreak, 'dealCount', cardinality(deal_ids),
+          'restaurant', ${restaurantRecord(sql`page.restaurant_id`)}) end as heading
+      from (${page}) page, lateral ${dealIds} matched,
+        unnest(deal_ids[:${inlineNumber(PAGE_SIZES.dealsPerSection)}]) with ordinality shown(id, nth),
+        lateral ${listedDealRow(sql`shown.id`)} deal
+      order by position, nth`,
   );
-  const { rows, nextCursor } = cutPage(found, PAGE_SIZES.sections);
-  return new WrittenJson<{ sections: Section[]; nextCursor: string | null }>(
-    `{"sections":[${rows.map(({ section }) => section).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`,
-  );
+
+  const sections: (SortKey & Section)[] = [];
+  for (const { heading, ...deal } of found) {
+    if (heading) sections.push({ ...heading, deals: [] });
+    sections.at(-1)?.deals.push(showListedDeal(deal, viewer.user, now));
+  }
+  const { rows, nextCursor } = cutPage(sections, PAGE_SIZES.sections);
+  return {
+    sections: rows.map(({ restaurant, dealCount, deals }) => ({ restaurant, dealCount, deals })),
+    nextCursor,
+  };
 }
 
 export async function listRestaurantDeals(
@@ -59,17 +64,18 @@ export async function listRestaurantDeals(
   restaurantId: number,
   query: DealFilters & { cursor?: string },
 ) {
+  const now = clock.now();
   const restaurant = await readRestaurant(db, restaurantId);
-  const { items, nextCursor } = await readPageByTime<ListedDeal>(
+  const { items, nextCursor } = await readPageByTime<ListedDealRecord>(
     db,
     {
-      item: sql`${renderedDeal(sql`match.restaurant_id`, sql`match.deal_id`)}::json`,
-      from: sql`${matchingListings(viewer, query, clock.now())} match`,
+      item: listedDealRecord(sql`match.deal_id`),
+      from: sql`${matchingListings(viewer, query, now)} match`,
       where: sql`match.restaurant_id = ${restaurantId}`,
       time: sql`match.created_at`,
       id: sql`match.deal_id`,
     },
     query.cursor,
   );
-  return { restaurant, deals: items, nextCursor };
+  return { restaurant, deals: items.map((deal) => showListedDeal(deal, viewer.user, now)), nextCursor };
 }
