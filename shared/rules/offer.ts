@@ -1,4 +1,4 @@
-import { BEER_BRANDS, itemsAmong } from "./menuWords";
+import { itemsAmong } from "./menuItems";
 import { pricesAmong, priceText } from "./price";
 import { COUNT, countOf, type Figure, figuresIn } from "./priceFigures";
 
@@ -44,9 +44,7 @@ const MODIFIER =
   /\b(?:small|medium|large|mini|personal|house|classic|signature|specialty|bottomless|\w+-free) /gi;
 const LEADING_COUNT = new RegExp(raw`^(?!zero|\d{3})(${COUNT})(?:[ -]?(?:pcs?|pieces?)\b)?(?: |$)`, "i");
 
-const IS_BRAND = new RegExp(raw`\b(?:${BEER_BRANDS.join("|")})s?\b`, "i");
-
-const wordsOf = (text: string) => text.match(/[\p{L}\p{N}&+][^\s*]*/gu) ?? [];
+const wordsOf = (text: string) => text.match(/[\p{L}\p{N}&+][^\s*]*|\//gu) ?? [];
 const namesItem = (phrase: string) => itemsAmong(wordsOf(phrase)).length > 0;
 
 /** A clause without its details: "on burgers with fries" is "burgers". */
@@ -54,7 +52,7 @@ function phraseOf(clause: string): string {
   const parts = clause.split(DETAIL).map((part) => wordsOf(part).join(" "));
   const [first = "", second = ""] = parts;
   const phrase = first || (/^\s*(?:for|on)\b/i.test(clause) ? second : "");
-  return phrase.replace(/^(?:(?:and|or|of|[&+])(?: |$))+|(?: (?:and|or|of|[&+]))+$/gi, "");
+  return phrase.replace(/^(?:(?:and|or|of|[&+/])(?: |$))+|(?: (?:and|or|of|[&+/]))+$/gi, "");
 }
 
 /** A phrase without its count, which one of `places` may start with. */
@@ -69,7 +67,7 @@ function subjectOf(title: string, figures: Figure[], main: Figure | undefined) {
   const clausesOf = (start: number, end?: number) =>
     title.slice(start, end).replace(NOISE, " ").split(CLAUSE_BREAK).map(phraseOf);
   if (!main) {
-    const phrases = [...title.split(CLAUSE_BREAK).map(phraseOf), ...clausesOf(0)];
+    const phrases = [...title.replace(/\(.*/, "").split(CLAUSE_BREAK).map(phraseOf), ...clausesOf(0)];
     const phrase = phrases.find(namesItem) ?? phrases.find(Boolean) ?? "";
     return counted(phrase, phrase);
   }
@@ -93,24 +91,32 @@ function shortForms(phrase: string): string[] {
     (/ or /i.test(phrase) ? entries.findLast(namesItem) : entries.find(namesItem)) ?? entries[0] ?? "";
   const words = wordsOf(entry.replace(MODIFIER, ""));
   const [item, previous] = itemsAmong(words).reverse();
-  const spans = item
-    ? [
-        [previous?.end === item.start ? previous.start : item.start, item.end],
-        [item.start, item.end],
-      ]
-    : // A plural ends in its noun, while a name is known by its start.
-      words.map((_, dropped) => (/s$/i.test(entry) ? [dropped] : [0, words.length - dropped]));
-  const parts = spans.map(([start, end]) => words.slice(start, end).join(" "));
-  return [phrase.replace(/ and /gi, " & "), entry, words.join(" "), ...parts];
+  const named = item ? [previous?.end === item.start ? previous.start : item.start, item.start] : [];
+  const starts = words.map((_, dropped) => words.slice(0, words.length - dropped));
+  const ends = words.map((_, dropped) => words.slice(dropped));
+  // A name is known by its start, and anything else by its last word.
+  const rest = item ? ends.slice(-1) : /s$| of /i.test(entry) ? ends : starts;
+  const parts = [...named.map((start) => words.slice(start, item?.end)), ...rest].map((part) =>
+    part.join(" "),
+  );
+  return [
+    phrase.replace(/ and /gi, " & "),
+    entry,
+    words.join(" "),
+    ...parts.filter((part) => !/^of /i.test(part)),
+  ];
 }
 
 /** Common nouns go to lower case, while names and initials such as "Shock Top" and "PBR" stay. */
 function inPlainCase(text: string, title: string): string {
-  if (!/\p{Ll}/u.test(title)) return text.toLowerCase();
-  if (!namesItem(text) && /\p{Ll}/u.test(text) && !title.startsWith(text)) return text;
-  return text.replace(/\S+/g, (word) =>
-    /^[A-Z]{2,3}s?$/.test(word) || IS_BRAND.test(word) ? word : word.toLowerCase(),
-  );
+  if (/^\P{Ll}{4,}$/u.test(text)) return text.toLowerCase();
+  const words = text.split(" ");
+  const items = itemsAmong(words);
+  if (items.length === 0 && !title.startsWith(text)) return text;
+  const brands = items.filter(({ category, isKind }) => category === "alcohol" && !isKind);
+  const isName = (word: string, at: number) =>
+    /^[A-Z]{2,3}s?$/.test(word) || brands.some(({ start, end }) => start <= at && at < end);
+  return words.map((word, at) => (isName(word, at) ? word : word.toLowerCase())).join(" ");
 }
 
 const fits = (text: string) => text.length <= OFFER_MAX_LENGTH;
