@@ -79,9 +79,10 @@ export const findingApi = {
   leftOut: endpoint({
     method: "get",
     path: "/deals/left-out",
-    summary: "Explain an empty result: matches that the viewer hid or blocked, and the nearest visible match",
+    summary:
+      "Explain an empty result: matches that the viewer hid or blocked, the nearest visible match, and a shorter search that has matches",
     query: areaFilters,
-    response: z.object({ hiddenCount: count, nearest: deal.nullable() }),
+    response: z.object({ hiddenCount: count, nearest: deal.nullable(), partialQuery: z.string().nullable() }),
     status: 200,
   }),
   lookup: endpoint({

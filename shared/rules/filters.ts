@@ -1,6 +1,7 @@
 import type { DealCategory } from "./categories";
 import { type Hours, isOnAt } from "./hours";
-import { matchesSearch } from "./text";
+import { matchesWords } from "./search/match";
+import { readQuery } from "./search/query";
 
 /** Every way to narrow deals. The query, the SQL, the offline rule and the filter bar must each cover all of them. */
 export interface DealFilters {
@@ -39,10 +40,13 @@ export interface FilterableDeal {
 }
 
 export function matchesFilters(deal: FilterableDeal, filters: DealFilters, nowMs: number): boolean {
-  const { title, description, restaurant } = deal;
+  const { restaurant } = deal;
   return mapFilters(filters, {
     category: (categories) => categories.includes(deal.category),
-    q: (query) => matchesSearch([title, description, restaurant.name].join("\n"), query),
+    q: (query) => {
+      const { words, filters: stated } = readQuery(query);
+      return matchesFilters(deal, stated, nowMs) && matchesWords(deal, words);
+    },
     onNow: () => isOnAt(deal.hours, restaurant.timeZone, nowMs),
   }).every(Boolean);
 }

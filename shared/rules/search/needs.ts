@@ -1,8 +1,9 @@
 // What the words of a search ask of a deal's terms.
+import { wordsIn } from "../text";
 import { type Concept, isIgnored } from "./lexicon";
 import { type Mention, mentionsIn, reword } from "./reading";
 import { isLetters, stem } from "./spelling";
-import { conceptTerm, phraseTerm, slipTerms } from "./terms";
+import { clipped, conceptTerm, phraseTerm, slipTerms } from "./terms";
 
 /** One word or phrase of a search. A deal meets it with any of the `terms`, or any term that has one of the `starts`. */
 export interface Need {
@@ -47,13 +48,18 @@ function startsOfPair(first?: Mention, second?: Mention): string[] {
 
 /** A deal matches when it meets them all. */
 export function needsOf(words: string): Need[] {
-  const all = mentionsIn(reword(words));
-  const meaningful = all.filter(({ words: [word = ""] }) => !PUNCTUATION.test(word));
-  const mentions = meaningful.length > 0 ? meaningful : all;
+  const meaningful = mentionsIn(reword(words)).filter(({ words: [word = ""] }) => !PUNCTUATION.test(word));
+  // A search of nothing but "&" or "?" looks for just that.
+  const mentions: Mention[] =
+    meaningful.length > 0 ? meaningful : wordsIn(words).map((word) => ({ words: [word] }));
   return mentions.flatMap((mention, at) => {
     if (!mention.concept && mention.words.every(isIgnored)) return [];
     const need = needOf(mention, at === mentions.length - 1);
     const pairs = [...startsOfPair(mentions[at - 1], mention), ...startsOfPair(mention, mentions[at + 1])];
-    return { ...need, terms: [...new Set(need.terms)], starts: [...need.starts, ...pairs] };
+    return {
+      ...need,
+      terms: [...new Set(need.terms.map(clipped))],
+      starts: [...need.starts, ...pairs].map(clipped),
+    };
   });
 }

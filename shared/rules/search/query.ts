@@ -1,4 +1,5 @@
 // Days and prices in a search are filters, and only the rest of it is words to look for.
+import { memoized } from "./memoized";
 import { isOneSlipApart } from "./spelling";
 
 /** The filters that a search can state. */
@@ -100,10 +101,10 @@ export function withoutChips(query: string, chips: QueryChip[]): string {
   return blanked.replace(/\s+/g, " ").trim();
 }
 
-export function readQuery(query: string): ReadQuery {
+export const readQuery = memoized((query): ReadQuery => {
   const chips = [dayChip(query), priceChip(query), chipOf(NOW.exec(query), { onNow: true })]
     .filter((chip) => !!chip)
     .sort((first, second) => first.start - second.start);
   const filters = chips.reduce<QueryFilters>((all, { filter }) => ({ ...all, ...filter }), {});
   return { words: withoutChips(query, chips), filters, chips };
-}
+});

@@ -1,13 +1,15 @@
 import distance from "damerau-levenshtein";
 import { stem as porterStem } from "porter2";
 
+import { memoized } from "./memoized";
+
 export const isLetters = (word: string) => /^[a-z]+$/.test(word);
 
 /** What a word shares with its plural. */
-export function stem(word: string): string {
+export const stem = memoized((word) => {
   // The stemmer would make "fried" one word with "fries", and sees no plural in "PBRs".
   return /(?:ed|ing)s?$|^[^aeiouy]{3,}$/.test(word) ? word.replace(/s$/, "") : porterStem(word);
-}
+});
 
 /** A slip is a letter that is missing, extra, wrong, or swapped with the next. */
 export const isOneSlipApart = (first: string, second: string) =>

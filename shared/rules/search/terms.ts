@@ -15,25 +15,32 @@ export interface SearchableDeal {
 }
 
 const CLAUSE_END = /[.,;:!?()$|·•—\n]/;
+const MAX_TERM_LENGTH = 30;
 const HANGUL = /[\uac00-\ud7a3]/;
 /** In shorter words, a slip too often makes another real word. */
 const MIN_RARE_WORD_LENGTH = 6;
 
-/** Several words as one. The mark keeps "beer" from being the start of "beer cheese". */
-export const phraseTerm = (joined: string) => `+${joined}`;
+/** Terms and searches are cut alike, far below what the database can index. */
+export const clipped = (term: string) =>
+  term.length > MAX_TERM_LENGTH ? Array.from(term).slice(0, MAX_TERM_LENGTH).join("") : term;
+
+/** Several words as one. No folded word has a capital, so "beer" is not the start of this for "beer cheese". */
+export const phraseTerm = (joined: string) => `P${joined}`;
 
 export const conceptTerm = ({ name }: Concept) =>
   name.includes(" ") ? phraseTerm(name.replaceAll(" ", "")) : name;
 
 /** For words outside the vocabulary, such as names. Two that are one slip apart share one of these. */
 export const slipTerms = (word: string) =>
-  isLetters(word) ? slipKeys(word.slice(1)).map((key) => `~${word[0]}${key}`) : [];
+  isLetters(word) ? slipKeys(word.slice(1)).map((key) => `S${word[0]}${key}`) : [];
 
 const plainWords = (text: string) => searchableWords(text).filter((word) => !conceptOf(word));
 
 /** Korean names are written without spaces, so a word can start at any syllable. */
 const wordTerms = (word: string) =>
-  HANGUL.test(word) ? Array.from(word, (_, at) => word.slice(at)) : [word, stem(word)];
+  HANGUL.test(word)
+    ? Array.from(word).map((_, at, letters) => letters.slice(at, at + MAX_TERM_LENGTH).join(""))
+    : [word, stem(word)];
 
 /** A mention by its concepts, and by its own spelling for those who have typed half of that. */
 const mentionTerms = ({ words }: Mention, concepts: Concept[]) => [
@@ -97,23 +104,22 @@ export function dealTerms({
   restaurant,
 }: SearchableDeal): string[] {
   const offer = `${title}\n${description ?? ""}`;
-  const clauses = reword(offer).replace(EXCLUSION, "").split(CLAUSE_END).map(mentionsIn);
+  const clauses = reword(offer).replace(EXCLUSION, "").split(CLAUSE_END).filter(Boolean).map(mentionsIn);
   const name = mentionsIn(reword(restaurant.name));
   const categories = [category, alsoCategory].flatMap((word) => (word && conceptOf(word)) || []);
   const rareWords = plainWords(`${title} ${restaurant.name}`).filter(
     (word) => word.length >= MIN_RARE_WORD_LENGTH && !isIgnored(word),
   );
   const unknown = [...clauses.flat(), ...name].flatMap(({ concept, words }) => (concept ? [] : words));
-  return [
-    ...new Set([
-      ...[...plainWords(`${offer}\n${restaurant.name}`), ...unknown].flatMap(wordTerms),
-      ...categories.flatMap((concept) => withAncestors(concept, false)).map(conceptTerm),
-      ...clauses.flatMap(offerTerms),
-      ...restaurantTerms(name, categories, clauses.flat()),
-      ...pairTerms(name.flatMap(({ words }) => words)),
-      ...pairTerms(wordsIn(title)),
-      phraseTerm(nameKey(restaurant.name)),
-      ...rareWords.flatMap(slipTerms),
-    ]),
+  const terms = [
+    ...[...plainWords(`${offer}\n${restaurant.name}`), ...unknown].flatMap(wordTerms),
+    ...categories.flatMap((concept) => withAncestors(concept, false)).map(conceptTerm),
+    ...clauses.flatMap(offerTerms),
+    ...restaurantTerms(name, categories, clauses.flat()),
+    ...pairTerms(name.flatMap(({ words }) => words)),
+    ...pairTerms(wordsIn(title)),
+    phraseTerm(nameKey(restaurant.name)),
+    ...rareWords.flatMap(slipTerms),
   ];
+  return [...new Set(terms.map(clipped))];
 }

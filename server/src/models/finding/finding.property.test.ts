@@ -1,4 +1,5 @@
 import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
+import { matchesFilters } from "@student-deals/shared/rules/filters";
 import { milesBetween, RADII, roundPoint, wrapLongitude } from "@student-deals/shared/rules/geo";
 import { isOnAt } from "@student-deals/shared/rules/hours";
 import { MAX_PINS, PAGE_SIZES } from "@student-deals/shared/rules/limits";
@@ -188,9 +189,7 @@ function scan({ centre, radius, categories, q, isRare, onNow, viewerIndex, now }
   const matching = world
     .filter((deal) => !deal.expiresAt || Date.parse(deal.expiresAt) > now)
     .filter((deal) => !categories || categories.includes(deal.category))
-    .filter(
-      (deal) => !q || matchesSearch(`${deal.title} ${deal.description ?? ""} ${deal.restaurant.name}`, q),
-    )
+    .filter((deal) => matchesFilters(deal, { q }, now))
     .filter((deal) => !onNow || isOnAt(deal.hours, deal.restaurant.timeZone, now))
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || b.id - a.id);
   const query = { ...centre, radius, category: categories?.join(), q, onNow };

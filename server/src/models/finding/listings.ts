@@ -1,11 +1,12 @@
 import { type Hours, weeklyWindows } from "@student-deals/shared/rules/hours";
+import { dealTerms } from "@student-deals/shared/rules/search/terms";
 import { eq, inArray, sql } from "drizzle-orm";
 
 import { deals, listings, restaurants } from "../../db/schema";
 import { intArrayParam } from "../../db/sql";
 import type { Db } from "../../db/types";
 import { cellOf } from "./cells";
-import { wordsOf } from "./words";
+import { toTsvector } from "./words";
 
 export const toMultirange = (hours: Hours) =>
   `{${weeklyWindows(hours)
@@ -30,7 +31,7 @@ export function listingOf(
     cell: cellOf(restaurant),
     timeZone,
     onMinutes: deal.hours && toMultirange(deal.hours),
-    words: wordsOf([deal.title, deal.description, restaurant.name].join("\n")),
+    words: toTsvector(dealTerms({ ...deal, restaurant })),
   };
 }
 

@@ -7,15 +7,15 @@ import { allOf } from "../../db/sql";
 import type { Db } from "../../db/types";
 import { isVisible, type Viewer } from "../visibility";
 import { passesFilters } from "./filters";
-import { areRare, hasWordsStarting } from "./words";
+import { areRare, hasSearchWords } from "./words";
 
 /** The listings that the viewer can see and the filters let through, as a table. */
 export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date, among = sql`listings`) =>
   sql`(select * from ${among} where ${conditionFence(passesFilters(filters, now), isVisible(viewer, now))})`;
 
 /** The same rows, fetched through the word index. Only for filters that have words. */
-export function matchingByWords(viewer: Viewer, { q, ...filters }: DealFilters, now: Date) {
-  const withWords = subqueryFence(sql`select * from listings where ${hasWordsStarting(q)}`);
+export function matchingByWords(viewer: Viewer, filters: DealFilters, now: Date) {
+  const withWords = subqueryFence(sql`select * from listings where ${hasSearchWords(filters.q)}`);
   return matchingListings(viewer, filters, now, sql`${withWords} listings`);
 }
 
@@ -41,7 +41,7 @@ type OrderedSearch = AreaFilters & { sort: SectionOrder };
 const sampleCondition = ({ sort, onNow, ...filters }: OrderedSearch, now: Date) =>
   sort === "nearest"
     ? allOf(passesFilters(filters, now), onNow && sql`on_minutes is null`)
-    : allOf(hasWordsStarting(filters.q, "some"));
+    : allOf(hasSearchWords(filters.q, "some"));
 
 export async function findMatches(
   db: Db,
@@ -49,7 +49,7 @@ export async function findMatches(
   filters: OrderedSearch,
   now: Date,
 ): Promise<Matches> {
-  const mayUseIndex = filters.radius === "all" && !!hasWordsStarting(filters.q);
+  const mayUseIndex = filters.radius === "all" && !!hasSearchWords(filters.q);
   return {
     all: matchingListings(viewer, filters, now),
     among: (listings) => matchingListings(viewer, filters, now, listings),

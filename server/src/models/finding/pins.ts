@@ -10,7 +10,7 @@ import type { Viewer } from "../visibility";
 import { CELLS_PER_DEGREE, inEachCellRange } from "./cells";
 import { boundsOf, inBox, inCircle } from "./geometry";
 import { matchingByWords, matchingListings } from "./matching";
-import { hasWordsStarting } from "./words";
+import { hasSearchWords } from "./words";
 
 const AREAS_ACROSS = 64;
 /** Past this, a search's matches in the whole country are likely fewer than the deals in view. */
@@ -24,7 +24,7 @@ function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, n
   const circle = boundsOf(filters);
   const bounds = box && degreesAcross(box) < degreesAcross(circle) ? box : circle;
   const degrees = degreesAcross(bounds);
-  const usesWordIndex = degrees > WIDE_VIEW_DEGREES && hasWordsStarting(filters.q);
+  const usesWordIndex = degrees > WIDE_VIEW_DEGREES && hasSearchWords(filters.q);
   const matching = (usesWordIndex ? matchingByWords : matchingListings)(viewer, filters, now);
   const part = (inPart: SQL) =>
     sql`${matching} match where ${inPart} and ${conditionFence(box && inBox(box))}`;

@@ -1,4 +1,6 @@
-// The shared rule splits text into words. PostgreSQL is handed them as they are, and only indexes and compares.
+// The shared rules turn text into words and terms. PostgreSQL is handed them as they are, and only indexes and compares.
+import { needsOf } from "@student-deals/shared/rules/search/needs";
+import { readQuery } from "@student-deals/shared/rules/search/query";
 import { searchableWords, searchTerms } from "@student-deals/shared/rules/text";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -16,15 +18,26 @@ export const LONGEST_SCAN = 30_000;
 
 const quote = (word: string) =>
   `'${Array.from(word).slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
+const startingWith = (start: string) => `${quote(start)}:*`;
 
-/** A `tsvector` literal. */
-export const wordsOf = (text: string) => searchableWords(text).map(quote).join(" ");
+/** Tests the column `words`. Null when there is nothing to look for. */
+const wordsMatch = (parts: string[], operator: "&" | "|") =>
+  parts.length > 0 ? sql`words @@ ${parts.join(` ${operator} `)}::tsquery` : null;
 
-/** Tests the column `words` for every term, or for some. Null when the query holds nothing to look for. */
-export function hasWordsStarting(query = "", wanted: "every" | "some" = "every"): SQL | null {
-  const prefixes = searchTerms(query).map((term) => `${quote(term)}:*`);
-  const operator = wanted === "every" ? " & " : " | ";
-  return prefixes.length > 0 ? sql`words @@ ${prefixes.join(operator)}::tsquery` : null;
+export const toTsvector = (words: string[]) => words.map(quote).join(" ");
+
+/** What autocomplete finds a restaurant by. */
+export const wordsOf = (name: string) => toTsvector(searchableWords(name));
+
+/** For a row of `restaurants`. */
+export const hasWordsStarting = (query: string) => wordsMatch(searchTerms(query).map(startingWith), "&");
+
+/** For a row of `listings`: whether it has every word of a search, or some. Days and prices are not words. */
+export function hasSearchWords(query = "", wanted: "every" | "some" = "every"): SQL | null {
+  const needs = needsOf(readQuery(query).words).map(
+    ({ terms, starts }) => `(${[...terms.map(quote), ...starts.map(startingWith)].join(" | ")})`,
+  );
+  return wordsMatch(needs, wanted === "every" ? "&" : "|");
 }
 
 /**
