@@ -11,7 +11,14 @@ import pg from "pg";
 
 import { eventually } from "../support/eventually";
 import { testOnEachDatabase, testWith } from "./support/needs";
-import { afterTest, clientWithToken, launchServer, newStorage, startProcess } from "./support/processes";
+import {
+  afterTest,
+  clientWithToken,
+  launchServer,
+  newFolder,
+  newStorage,
+  startProcess,
+} from "./support/processes";
 
 const ROUNDS = fc.sample(fc.record({ answers: fc.nat(12), delayMs: fc.nat(30) }), {
   seed: 9,
@@ -99,7 +106,7 @@ testOnEachDatabase("20 kills during posts and votes lose nothing and repeat noth
 });
 
 test("kills during the very first start heal", async () => {
-  const storage = await newStorage();
+  const storage = { DATA_DIR: await newFolder() };
   for (const milestone of ["database.lock", "database.new/base", "database"]) {
     const server = launchServer(storage);
     await eventually(() => expect(existsSync(join(storage.DATA_DIR, milestone))).toBe(true), 120_000);

@@ -6,7 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { createClient } from "../../../server/src/testing/client";
-import { createTestDatabase } from "../../../server/src/testing/database";
+import { copyEmptyDatabase, createTestDatabase } from "../../../server/src/testing/database";
 import { newestLink } from "../../../server/src/testing/mail";
 import { eventually } from "../../support/eventually";
 
@@ -30,8 +30,10 @@ export async function newFolder() {
 /** The settings of an empty installation. */
 export async function newStorage(kind = "embedded"): Promise<Settings> {
   const database = kind === "embedded" ? null : await createTestDatabase();
+  const DATA_DIR = await newFolder();
   if (database) afterTest(database.drop);
-  return { DATA_DIR: await newFolder(), DATABASE_URL: database?.url };
+  else await copyEmptyDatabase(DATA_DIR);
+  return { DATA_DIR, DATABASE_URL: database?.url };
 }
 
 /** Starts a program that sees no variable but the given ones. It is killed after the test. */

@@ -10,6 +10,7 @@ import { sql } from "drizzle-orm";
 import request from "supertest";
 
 import { startServer } from "../server";
+import { copyEmptyDatabase } from "../testing/database";
 import { categoryOf } from "./menus/menu";
 import { planCampus } from "./plan";
 import { createRandom } from "./random";
@@ -44,7 +45,8 @@ describe("the seeded campus", () => {
 
   beforeAll(async () => {
     const settings = demoSettings([], { DATA_DIR: dataDir, PORT: "0" });
-    server = await startServer(settings, { inMemory: true });
+    await copyEmptyDatabase(settings.dataDir);
+    server = await startServer(settings);
     await seedCampus(server.context, settings.demoCampus);
     around = `lat=${settings.demoCampus.lat}&lng=${settings.demoCampus.lng}&radius=25`;
     const link = await request(server.url).post("/auth/email-link").send({ email: "anyone@example.com" });

@@ -15,7 +15,7 @@ import { type Overrides, startServer } from "../server";
 import { createLog } from "../services/log";
 import { CAMPUS, createClient } from "./client";
 import { type MovableClock, movableClock } from "./clock";
-import { createTestDatabase } from "./database";
+import { copyEmptyDatabase, createTestDatabase } from "./database";
 import { newestLink } from "./mail";
 
 export interface TestServerOptions extends Pick<Overrides, "webDir" | "googleKeysUrl"> {
@@ -25,11 +25,12 @@ export interface TestServerOptions extends Pick<Overrides, "webDir" | "googleKey
   demoCampus?: Settings["demoCampus"];
 }
 
-/** The real server on a free port and an empty database: in memory, or on `TEST_DATABASE_URL` when that is set. */
+/** The real server on a free port and an empty database: embedded, or on `TEST_DATABASE_URL` when that is set. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { env, demoCampus = null, clock = movableClock("2030-01-07T12:00:00Z"), ...overrides } = options;
   const dataDir = await mkdtemp(join(tmpdir(), "student-deals-"));
   const database = await createTestDatabase();
+  if (!database) await copyEmptyDatabase(dataDir);
   const settings = readSettings({
     PORT: "0",
     DATA_DIR: dataDir,
@@ -44,7 +45,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
     {
       ...overrides,
       clock,
-      inMemory: true,
       print: (line) => logLines.push(line),
       log: createLog({ write: (line) => logLines.push(line) }),
       onStatement: (statement) => statements.push(statement),
