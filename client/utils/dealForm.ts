@@ -45,6 +45,9 @@ export const BLANK_DEAL: DealFormValues = {
   description: "",
   expiresAt: null,
   hours: null,
+  moreHours: [],
+  alsoCategory: null,
+  priceCents: null,
 };
 
 export const formValuesOf = (deal: Deal): DealFormValues => ({

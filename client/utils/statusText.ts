@@ -1,5 +1,5 @@
 import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
-import { GONE_VOTES_TO_REMOVE, statusAt } from "@student-deals/shared/rules/status";
+import { CONFIRMATION_HOLDS_MS, GONE_VOTES_TO_REMOVE, statusAt } from "@student-deals/shared/rules/status";
 import { DAY_MS, HOUR_MS } from "@student-deals/shared/rules/time";
 
 import { ageText, durationText } from "./timeText";
@@ -8,7 +8,6 @@ export type StatusTone = "new" | "good" | "warning" | "bad" | "quiet";
 
 const ENDING_SOON_MS = 3 * HOUR_MS;
 const NEW_FOR_MS = 2 * DAY_MS;
-const CONFIRMATION_HOLDS_MS = 14 * DAY_MS;
 
 export const EDITED_TEXT = "Edited since last confirmed";
 

@@ -3,6 +3,7 @@ import type { AreaFilters, Pin, SectionOrder } from "@student-deals/shared/contr
 import type { Deal, Restaurant } from "@student-deals/shared/contracts/shapes";
 import { type DealFilters, matchesFilters } from "@student-deals/shared/rules/filters";
 import { milesBetween, type Point } from "@student-deals/shared/rules/geo";
+import { toPin } from "@student-deals/shared/rules/ranking";
 import { statusAt } from "@student-deals/shared/rules/status";
 
 import type { MarkIndex } from "./marks";
@@ -83,8 +84,8 @@ export function groupDeals(
 }
 
 export function pinsOfGroups(groups: DealGroup[]): Pin[] {
-  return groups.flatMap(({ restaurant: { id, name, lat, lng }, deals: [newest], dealCount }) =>
-    newest ? { restaurantId: id, name, lat, lng, count: dealCount, category: newest.category } : [],
+  return groups.flatMap(({ deals: [first, ...others], dealCount }) =>
+    first ? { ...toPin([first, ...others], Date.now()), count: dealCount } : [],
   );
 }
 

@@ -8,7 +8,7 @@ import pg from "pg";
 
 import { readSettings } from "../../server/src/config";
 import { startServer } from "../../server/src/server";
-import { createClient } from "../../server/src/testing/client";
+import { CAMPUS, createClient } from "../../server/src/testing/client";
 import { movableClock } from "../../server/src/testing/clock";
 import { testOnEachDatabase } from "./support/needs";
 import { afterTest, newStorage } from "./support/processes";
@@ -52,6 +52,9 @@ describe.each(FORMATS)("data stored as %s", (format) => {
     const { headers, body } = answers.find(({ path }) => path === "/me/deals");
     const poster = createClient(url, headers);
     for (const { photoKey } of body.deals) await poster.get(`/photos/${photoKey}`).expect(200);
+    // "Two tacos for $3" had no price when it was stored.
+    const { sections } = await poster.read("/deals", { ...CAMPUS, radius: 1, maxPriceCents: 300, day: 5 });
+    expect(sections.at(-1).deals.at(-1)).toMatchObject({ id: body.deals.at(-1).id, priceCents: 300 });
     await poster.postDeal();
   });
 });

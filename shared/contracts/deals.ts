@@ -1,9 +1,11 @@
 import * as z from "zod";
 
 import { TEXT_LIMITS } from "../rules/limits";
+import { MAX_MORE_HOURS } from "../rules/schedule";
 import { endpoint } from "./endpoint";
 import {
   category,
+  cents,
   count,
   hours,
   id,
@@ -28,10 +30,17 @@ export const newRestaurant = z.object({
 export const dealContent = z.object({
   photoKey: z.string("Add a photo.").min(1, "Add a photo.").max(64, "That photo key is too long."),
   title: lineOfText("The title", TEXT_LIMITS.title),
+  /** Left out of a post, it is read from the title. Null means none. */
+  priceCents: cents.nullish(),
   category,
+  alsoCategory: category.nullish(),
   description: paragraph("The description", TEXT_LIMITS.description).nullish(),
   expiresAt: instant.nullish(),
   hours: hours.nullish(),
+  moreHours: z
+    .array(hours)
+    .max(MAX_MORE_HOURS, `A deal can have at most ${MAX_MORE_HOURS + 1} sets of hours.`)
+    .optional(),
 });
 
 export const VOTE_KINDS = ["still", "gone"] as const;

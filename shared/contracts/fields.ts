@@ -1,7 +1,9 @@
 import * as z from "zod";
 
 import { DEAL_CATEGORIES } from "../rules/categories";
+import { UNTIL_CLOSE } from "../rules/hours";
 import { TEXT_LIMITS } from "../rules/limits";
+import { MAX_PRICE_CENTS } from "../rules/price";
 
 export const id = z.string("Give an id.").min(1, "Give an id.").max(64, "That id is too long.");
 export const instant = z.iso.datetime({
@@ -81,11 +83,19 @@ export const menuLink = lineOfText("The menu link", TEXT_LIMITS.link)
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Give a time as HH:MM, such as 17:30.");
 const DAYS_MESSAGE = "Days run from 0 (Sunday) to 6 (Saturday).";
 
-export const hours = z.object({
-  days: z
-    .array(z.int(DAYS_MESSAGE).min(0, DAYS_MESSAGE).max(6, DAYS_MESSAGE))
-    .min(1, "Choose at least one day.")
-    .overwrite((days) => [...new Set(days)].sort()),
-  from: timeOfDay,
-  to: timeOfDay,
-});
+export const weekday = z.int(DAYS_MESSAGE).min(0, DAYS_MESSAGE).max(6, DAYS_MESSAGE);
+
+export const hours = z
+  .object({
+    days: z
+      .array(weekday)
+      .min(1, "Choose at least one day.")
+      .overwrite((days) => [...new Set(days)].sort()),
+    from: timeOfDay,
+    to: timeOfDay,
+    untilClose: z.boolean().optional(),
+  })
+  .overwrite(({ untilClose, ...window }) => (untilClose ? { ...window, ...UNTIL_CLOSE } : window));
+
+const PRICE_MESSAGE = `Give the price in whole cents, from 0 to ${MAX_PRICE_CENTS}.`;
+export const cents = z.int(PRICE_MESSAGE).min(0, PRICE_MESSAGE).max(MAX_PRICE_CENTS, PRICE_MESSAGE);

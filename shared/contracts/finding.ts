@@ -3,19 +3,27 @@ import * as z from "zod";
 import type { DealFilters } from "../rules/filters";
 import { RADII, roundCoordinate } from "../rules/geo";
 import { PAGE_SIZES, TEXT_LIMITS } from "../rules/limits";
+import { SECTION_ORDERS, type SectionOrder } from "../rules/ranking";
 import { endpoint } from "./endpoint";
-import { category, count, id, latitude, lineOfText, longitude, openEnum } from "./fields";
+import { category, count, id, latitude, lineOfText, longitude, openEnum, weekday } from "./fields";
 import { flagParameter, listParameter, nextCursor, numberParameter, paging } from "./parameters";
 import { deal, listedDeal, restaurant, shownCategory } from "./shapes";
 
 const queryLatitude = numberParameter(latitude.overwrite(roundCoordinate));
 const queryLongitude = numberParameter(longitude.overwrite(roundCoordinate));
 const searchText = lineOfText("The search", TEXT_LIMITS.search);
+const PRICE_MESSAGE = "Give the highest price in whole cents, such as 800.";
 
 const dealFilters = z.object({
   category: listParameter(z.array(z.string().toLowerCase().pipe(category))).optional(),
   q: searchText.optional(),
   onNow: flagParameter.optional(),
+  day: numberParameter(
+    z.union([weekday, z.literal("today")], "The day is today, or from 0 (Sunday) to 6 (Saturday)."),
+  ).optional(),
+  maxPriceCents: numberParameter(z.int32(PRICE_MESSAGE).min(0, PRICE_MESSAGE)).optional(),
+  needsCheck: flagParameter.optional(),
+  hideAlcohol: flagParameter.optional(),
 } satisfies { [Name in keyof Required<DealFilters>]: z.ZodType<DealFilters[Name]> });
 
 const areaFilters = dealFilters.extend({
@@ -31,13 +39,21 @@ const box = listParameter(
     .refine(([, south, , north]) => south <= north, BOX_MESSAGE),
 );
 
-export const SECTION_ORDERS = ["newest", "nearest"] as const;
 export const PLACE_KINDS = ["restaurant", "city", "zip"] as const;
 
 const section = z.object({ restaurant, dealCount: count, deals: z.array(listedDeal) });
-const area = z.object({ lat: z.number(), lng: z.number(), count });
-/** `category` is that of the restaurant's newest visible deal. */
-const pin = area.extend({ restaurantId: id, name: z.string(), category: shownCategory });
+const area = z.object({ lat: z.number(), lng: z.number(), count, lowestPriceCents: count.nullable() });
+/** From `offer` on, the fields are those of the restaurant's best matching deal: on now first, then cheapest. */
+const pin = area.extend({
+  restaurantId: id,
+  name: z.string(),
+  offer: z.string(),
+  priceCents: count.nullable(),
+  category: shownCategory,
+  alsoCategory: shownCategory.nullable(),
+  isOnNow: z.boolean(),
+  isStale: z.boolean(),
+});
 const place = z.object({
   kind: openEnum(PLACE_KINDS, "city"),
   /** "Taco Spot", "Ann Arbor, MI" or "47907 West Lafayette, IN". */
@@ -48,9 +64,8 @@ const place = z.object({
   address: z.string().nullable(),
 });
 
-export type { DealFilters };
+export type { DealFilters, SectionOrder };
 export type AreaFilters = z.output<typeof areaFilters>;
-export type SectionOrder = (typeof SECTION_ORDERS)[number];
 export type Section = z.output<typeof section>;
 export type Area = z.output<typeof area>;
 export type Pin = z.output<typeof pin>;
@@ -63,7 +78,7 @@ export const findingApi = {
     summary: "List visible deals, grouped by restaurant",
     query: areaFilters.extend({
       ...paging.shape,
-      sort: z.enum(SECTION_ORDERS, "Sort by newest or nearest.").default("newest"),
+      sort: z.enum(SECTION_ORDERS, `Sort by one of ${SECTION_ORDERS.join(", ")}.`).default("newest"),
     }),
     response: z.object({ sections: z.array(section), nextCursor }),
     status: 200,

@@ -37,12 +37,15 @@ export const END_CAUSES = ["votes", "moderator", "expiry", "poster"] as const;
 export const shownCategory = openEnum(DEAL_CATEGORIES, "other");
 export const dealStatus = openEnum(DEAL_STATUSES, "expired");
 
-/** A deal as it stands beside its restaurant. */
+/** A deal as it stands beside its restaurant. The defaults fill in copies that were stored without those fields. */
 export const listedDeal = z.object({
   id,
   title: z.string(),
   description: z.string().nullable(),
+  /** What you pay; 0 is free. Null for a discount, or when no price is known. */
+  priceCents: count.nullable().default(null),
   category: shownCategory,
+  alsoCategory: shownCategory.nullable().default(null),
   status: dealStatus,
   /** Null while the deal is active. */
   endedBy: openEnum(END_CAUSES, "expiry").nullable(),
@@ -58,6 +61,7 @@ export const listedDeal = z.object({
   editedAt: instant.nullable(),
   expiresAt: instant.nullable(),
   hours: hours.nullable(),
+  moreHours: z.array(hours).default([]),
   poster: person.extend({
     level: openEnum(
       LEVELS.map((level) => level.id),

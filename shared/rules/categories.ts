@@ -8,3 +8,6 @@ export const DEAL_CATEGORIES = [
   "other",
 ] as const;
 export type DealCategory = (typeof DEAL_CATEGORIES)[number];
+
+export const isOnlyAlcohol = (deal: { category: DealCategory; alsoCategory: DealCategory | null }) =>
+  deal.category === "alcohol" && deal.alsoCategory === null;

@@ -1,13 +1,19 @@
-import type { DealCategory } from "./categories";
-import { type Hours, isOnAt } from "./hours";
+import { type DealCategory, isOnlyAlcohol } from "./categories";
+import { isOnNow, matchesDay, type Schedule } from "./schedule";
 import { matchesWords } from "./search/match";
 import { readQuery } from "./search/query";
+import { needsCheck } from "./status";
 
 /** Every way to narrow deals. The query, the SQL, the offline rule and the filter bar must each cover all of them. */
 export interface DealFilters {
   category?: DealCategory[];
   q?: string;
   onNow?: boolean;
+  /** Sunday is 0. */
+  day?: number | "today";
+  maxPriceCents?: number;
+  needsCheck?: boolean;
+  hideAlcohol?: boolean;
 }
 
 export type FilterName = keyof DealFilters;
@@ -31,22 +37,29 @@ export function mapFilters<Result>(filters: DealFilters, handlers: FilterHandler
 }
 
 /** What the filters read of a deal. */
-export interface FilterableDeal {
+export interface FilterableDeal extends Schedule {
   title: string;
   description: string | null;
   category: DealCategory;
-  hours: Hours | null;
+  alsoCategory: DealCategory | null;
+  priceCents: number | null;
+  goneCount: number;
+  lastConfirmedAt: string;
   restaurant: { name: string; timeZone: string };
 }
 
 export function matchesFilters(deal: FilterableDeal, filters: DealFilters, nowMs: number): boolean {
   const { restaurant } = deal;
   return mapFilters(filters, {
-    category: (categories) => categories.includes(deal.category),
+    category: (categories) => categories.some((one) => one === deal.category || one === deal.alsoCategory),
     q: (query) => {
       const { words, filters: stated } = readQuery(query);
       return matchesFilters(deal, stated, nowMs) && matchesWords(deal, words);
     },
-    onNow: () => isOnAt(deal.hours, restaurant.timeZone, nowMs),
+    onNow: () => isOnNow(deal, restaurant.timeZone, nowMs),
+    day: (day) => matchesDay(deal, day, restaurant.timeZone, nowMs),
+    maxPriceCents: (most) => deal.priceCents !== null && deal.priceCents <= most,
+    needsCheck: () => needsCheck(deal, nowMs),
+    hideAlcohol: () => !isOnlyAlcohol(deal),
   }).every(Boolean);
 }

@@ -70,6 +70,9 @@ export function DealForm({
   const hasProblems = useSelector(form.store, ({ isValid }) => !isValid);
 
   const inputs: Record<ContentField, ReactNode> = {
+    priceCents: null,
+    alsoCategory: null,
+    moreHours: null,
     category: (
       <form.Field name="category">
         {(field) => (

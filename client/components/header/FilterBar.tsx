@@ -56,6 +56,10 @@ export function FilterBar() {
   const controls: PerFilter<ReactNode> = {
     // Typed in the search field above.
     q: null,
+    day: null,
+    maxPriceCents: null,
+    needsCheck: null,
+    hideAlcohol: null,
     onNow: !isWide && <OnNowChip />,
     category: <CategoryChips fillsRow={isWide} />,
   };

@@ -172,6 +172,7 @@ describe("editing", () => {
     expect(body.deal).toEqual({
       ...deal,
       title: "New",
+      priceCents: null,
       description: null,
       goneCount: 1,
       editedAt: fromNow(0),

@@ -10,6 +10,7 @@ import { onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
 import { badInput, RequestError } from "../errors";
 import { spendAllowance } from "./allowances";
+import { applyEdit, changedFields, checkExpiry, checkHours, toStoredContent } from "./dealContent";
 import { changeDeal, statusOf } from "./dealState";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { relist } from "./finding/listings";
@@ -22,26 +23,6 @@ import { findOrAddRestaurant, readRestaurant } from "./restaurants";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
 export type NewDeal = BodyOf<typeof dealsApi.post>;
-
-const LAST_YEAR = 9999;
-
-/** The given fields as they are stored. One that was left out stays undefined. */
-function toColumns({ photoKey, title, category, description, hours, expiresAt }: Partial<DealContent>) {
-  return {
-    photoKey,
-    title,
-    category,
-    hours,
-    description: description === "" ? null : description,
-    expiresAt: typeof expiresAt === "string" ? new Date(expiresAt) : expiresAt,
-  };
-}
-
-function checkExpiry(expiresAt: Date | null | undefined, now: Date) {
-  if (!expiresAt) return;
-  if (expiresAt <= now) throw badInput("expiresAt", "The end time has already passed.");
-  if (expiresAt.getUTCFullYear() > LAST_YEAR) throw badInput("expiresAt", "The end time is too far away.");
-}
 
 async function chooseRestaurant(tx: Db, user: User, { restaurantId, restaurant }: NewDeal, now: Date) {
   if (restaurantId && restaurant)
@@ -58,24 +39,22 @@ async function chooseRestaurant(tx: Db, user: User, { restaurantId, restaurant }
       "A restaurant account can post only for its own restaurant.",
     );
   }
-  const id = parseId("restaurant", chosenId);
-  await readRestaurant(tx, id);
-  return id;
+  return readRestaurant(tx, parseId("restaurant", chosenId));
 }
 
 export function postDeal(context: Context, user: User, draft: NewDeal, idempotencyKey?: string) {
   return writeAs(context, user, (tx, now) =>
     withIdempotencyKey(tx, { userId: user.id, action: "post", idempotencyKey, now }, async () => {
-      const { photoKey, title, category } = draft;
-      const content = { ...toColumns(draft), photoKey, title, category };
-      checkExpiry(content.expiresAt, now);
-      const restaurantId = await chooseRestaurant(tx, user, draft, now);
+      const content = toStoredContent(draft);
+      checkExpiry(content, now);
+      const restaurant = await chooseRestaurant(tx, user, draft, now);
+      checkHours(content, restaurant.timeZone, now);
       await spendAllowance(tx, user.id, "posts", now);
-      await claimUpload(tx, user, photoKey);
+      await claimUpload(tx, user, draft.photoKey);
 
       const row = {
         ...content,
-        restaurantId,
+        restaurantId: Number(restaurant.id),
         posterId: user.id,
         official: user.role === "restaurant",
         lastConfirmedAt: now,
@@ -105,19 +84,20 @@ async function lockOwnDeal(tx: Db, user: User, dealId: number): Promise<DealRow>
 export async function editDeal(context: Context, user: User, dealId: number, edit: Partial<DealContent>) {
   const deal = await writeAs(context, user, async (tx, now) => {
     const stored = await lockOwnDeal(tx, user, dealId);
-    const given = toColumns(edit);
+    const content = applyEdit(stored, edit);
     // A form sends back the fields that were not touched, an expiry that has passed among them.
-    const changed = (field: keyof typeof given) =>
-      given[field] !== undefined && JSON.stringify(given[field]) !== JSON.stringify(stored[field]);
+    const changed = new Set(changedFields(stored, content));
 
-    if (changed("expiresAt")) checkExpiry(given.expiresAt, now);
-    if (given.photoKey && changed("photoKey")) {
-      await claimUpload(tx, user, given.photoKey);
+    if (changed.has("expiresAt")) checkExpiry(content, now);
+    if (changed.has("expiresAt") || changed.has("hours") || changed.has("moreHours"))
+      checkHours(content, (await readRestaurant(tx, stored.restaurantId)).timeZone, now);
+    if (edit.photoKey && changed.has("photoKey")) {
+      await claimUpload(tx, user, edit.photoKey);
       await scheduleDeletion(tx, "photo", [stored.photoKey], now);
     }
-    if ((Object.keys(given) as (keyof typeof given)[]).some(changed)) {
-      const endedByPoster = stored.endedByPoster && !changed("expiresAt");
-      await changeDeal(tx, dealId, { ...given, endedByPoster, editedAt: now });
+    if (changed.size > 0) {
+      const endedByPoster = stored.endedByPoster && !changed.has("expiresAt");
+      await changeDeal(tx, dealId, { ...content, endedByPoster, editedAt: now });
     }
     return showWrittenDeal(tx, dealId, user, now);
   });

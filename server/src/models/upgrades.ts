@@ -1,17 +1,31 @@
 // Changes to stored data that need the project's own rules, and so cannot be written in a migration's SQL.
+import { readPrice } from "@student-deals/shared/rules/price";
 import { searchEdition } from "@student-deals/shared/rules/search/edition";
 import { sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { upgrades } from "../db/schema";
+import { deals, upgrades } from "../db/schema";
+import { intArrayParam } from "../db/sql";
 import type { Db } from "../db/types";
 import { digest } from "../utils/secrets";
 import { relistAll } from "./finding/listings";
 import { writeExclusively } from "./transactions";
 
+async function readPricesFromTitles(tx: Db) {
+  const titled = await tx.select({ id: deals.id, title: deals.title }).from(deals);
+  const priced = titled.flatMap(({ id, title }) => {
+    const cents = readPrice(title);
+    return cents === null ? [] : { id, cents };
+  });
+  const [ids, prices] = [priced.map(({ id }) => id), priced.map(({ cents }) => cents)];
+  await tx.execute(sql`update deals set price_cents = priced.cents
+    from unnest(${intArrayParam(ids)}, ${intArrayParam(prices)}) priced(id, cents) where deals.id = priced.id`);
+}
+
 /** Each runs once, in this order. To run one again, give it a new name. Relisting comes last, as it reads the rest. */
 const UPGRADES: Record<string, (tx: Db) => Promise<void>> = {
-  [`listings 1, search ${digest(searchEdition())}`]: relistAll,
+  prices: readPricesFromTitles,
+  [`listings 2, search ${digest(searchEdition())}`]: relistAll,
 };
 
 /** All or nothing, before the server listens. */

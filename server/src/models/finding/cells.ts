@@ -1,4 +1,4 @@
-// The globe is cut into numbered 0.1° squares, called cells, and listings are indexed by cell and then by age.
+// The globe is cut into numbered 0.1° squares, called cells, and listings are indexed by cell and then by age or price.
 import type { Bounds, Point } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -44,22 +44,24 @@ export function inEachCellRange(box: Bounds, query: (inRange: SQL) => SQL) {
     lateral ${subqueryFence(query(sql`cell between cells.first and cells.last`))} found)`;
 }
 
-const newestFirst = (listings: string) => `select * from ${listings} order by created_at desc, deal_id desc`;
-const EACH_CELL = range(1, CELLS_PER_BATCH).map(
-  (nth) => `(${newestFirst(`listings where cell = cells[skipped + ${nth}]`)})`,
-);
 /** One ordered index scan for each cell. PostgreSQL merges these as it reads them, where `= any` would sort all. */
-const MERGED_CELLS = sql`${subqueryFence(sql.raw(newestFirst(`(${EACH_CELL.join(" union all ")}) merged`)))} listings`;
+function mergedCells(rankColumn: string) {
+  const inOrder = (listings: string) => `select * from ${listings} order by ${rankColumn} desc, deal_id desc`;
+  const scans = range(1, CELLS_PER_BATCH).map(
+    (nth) => `(${inOrder(`listings where cell = cells[skipped + ${nth}]`)})`,
+  );
+  return sql`${subqueryFence(sql.raw(inOrder(`(${scans.join(" union all ")}) merged`)))} listings`;
+}
 
 /**
- * Runs a query on the listings of each batch of a box's cells, newest first, and gives all the rows as a table.
- * A box with too many cells gets one run, on all listings.
+ * Runs a query on the listings of each batch of a box's cells, highest rank first, and gives all the rows as a
+ * table. A box with too many cells gets one run, on all listings.
  */
-export function inEachCellBatch(box: Bounds, query: (listings: SQL) => SQL) {
+export function inEachCellBatch(box: Bounds, rankColumn: string, query: (listings: SQL) => SQL) {
   if (box === GLOBE || countCellsIn(box) > MAX_CELLS) return sql`(${query(sql`listings`)})`;
   const cells = cellRangesIn(box).flatMap(({ first, last }) => range(first, last));
   return sql`(
     select found.* from (select ${intArrayParam(cells)} as cells) nearby,
     generate_series(0, ${cells.length - 1}, ${inlineNumber(CELLS_PER_BATCH)}) skipped,
-    lateral (${query(MERGED_CELLS)}) found)`;
+    lateral (${query(mergedCells(rankColumn))}) found)`;
 }

@@ -1,23 +1,35 @@
 // The filters of shared/rules/filters.ts, as conditions on a row of `listings`.
+import type { DealCategory } from "@student-deals/shared/rules/categories";
 import { type DealFilters, mapFilters } from "@student-deals/shared/rules/filters";
-import { MINUTES_PER_DAY } from "@student-deals/shared/rules/hours";
 import { readQuery } from "@student-deals/shared/rules/search/query";
+import { CONFIRMATION_HOLDS_MS } from "@student-deals/shared/rules/status";
 import { type SQL, sql } from "drizzle-orm";
 
+import { subqueryFence } from "../../db/planner";
 import { allOf, timeParam } from "../../db/sql";
+import { after } from "../../services/clock";
+import { isOnNow, matchesDay } from "./schedule";
 import { hasSearchWords } from "./words";
 
-function isOnAt(now: Date): SQL {
-  const wallClock = sql`(${timeParam(now)} at time zone time_zone)`;
-  return sql`(on_minutes is null or on_minutes @> (date_part('dow', ${wallClock}) * ${MINUTES_PER_DAY}
-    + floor(date_part('epoch', ${wallClock}::time) / 60))::int)`;
+/** Votes are kept on the deal, so that voting never rewrites a listing. */
+const needsCheck = (now: Date) =>
+  sql`exists ${subqueryFence(sql`select from deals where deals.id = deal_id
+    and (gone_count > 0 or last_confirmed_at <= ${timeParam(after(now, -CONFIRMATION_HOLDS_MS))})`)}`;
+
+function hasCategory(categories: DealCategory[]) {
+  const chosen = sql`${`{${categories.join()}}`}::deal_category[]`;
+  return sql`(category = any(${chosen}) or also_category = any(${chosen}))`;
 }
 
 export const passesFilters = (filters: DealFilters, now: Date): SQL =>
   allOf(
     ...mapFilters(filters, {
-      category: (categories) => sql`category = any(${`{${categories.join()}}`}::deal_category[])`,
+      category: hasCategory,
       q: (query) => allOf(passesFilters(readQuery(query).filters, now), hasSearchWords(query)),
-      onNow: () => isOnAt(now),
+      onNow: () => isOnNow(now),
+      day: (day) => matchesDay(day, now),
+      maxPriceCents: (most) => sql`price_cents <= ${most}`,
+      needsCheck: () => needsCheck(now),
+      hideAlcohol: () => sql`(category <> 'alcohol' or also_category is not null)`,
     }),
   );

@@ -1,13 +1,15 @@
 import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
 import { matchesFilters } from "@student-deals/shared/rules/filters";
 import { milesBetween, RADII, roundPoint, wrapLongitude } from "@student-deals/shared/rules/geo";
-import { isOnAt } from "@student-deals/shared/rules/hours";
 import { MAX_PINS, PAGE_SIZES } from "@student-deals/shared/rules/limits";
+import { SECTION_ORDERS, toPin, toSections } from "@student-deals/shared/rules/ranking";
+import { comesBeforeEnd } from "@student-deals/shared/rules/schedule";
 import { matchesSearch } from "@student-deals/shared/rules/text";
-import { HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 import fc from "fast-check";
 
 import { uploads } from "../../db/schema";
+import { timeZoneAt } from "../../services/geography/timeZones";
 import { newPhotoKey } from "../../services/photos/photoStore";
 import { readAllPages } from "../../testing/client";
 import { startTestServer } from "../../testing/testServer";
@@ -84,27 +86,42 @@ const maybe = (arbitrary) => fc.oneof(fc.constant(undefined), fc.constant(undefi
 const draw = (arbitrary, count, salt) =>
   fc.sample(fc.noBias(arbitrary), { numRuns: count, seed: SEED + salt });
 
+const window = fc.record(
+  {
+    days: fc.subarray([0, 1, 5, 6], { minLength: 1 }),
+    from: fc.constantFrom(...TIMES),
+    to: fc.constantFrom(...TIMES),
+  },
+  { noNullPrototype: true },
+);
+
 const plannedDeal = fc.record({
   title: phrase.map((words) => `The ${words}`),
   description: maybe(phrase),
   category: fc.constantFrom(...DEAL_CATEGORIES),
-  hours: fc.option(
-    fc.record(
-      {
-        days: fc.subarray([0, 1, 5, 6], { minLength: 1 }),
-        from: fc.constantFrom(...TIMES),
-        to: fc.constantFrom(...TIMES),
-      },
-      { noNullPrototype: true },
-    ),
-    { freq: 3 },
+  alsoCategory: maybe(fc.constantFrom(...DEAL_CATEGORIES)),
+  priceCents: fc.constantFrom(undefined, null, 0, 150, 500, 501, 1200),
+  hours: fc.option(window, { freq: 3 }),
+  moreHours: maybe(fc.array(window, { maxLength: 2 })),
+  expiresAt: maybe(
+    fc
+      .oneof(fc.nat(48), fc.nat(240))
+      .map((hours) => new Date(DAYLIGHT_SAVING_DAY + hours * HOUR_MS).toISOString()),
   ),
-  expiresAt: maybe(fc.nat(48).map((hours) => new Date(DAYLIGHT_SAVING_DAY + hours * HOUR_MS).toISOString())),
   // One restaurant gets more deals than a section shows.
   place: fc.oneof({ weight: 12, arbitrary: fc.nat(174) }, { weight: 1, arbitrary: fc.constant(1) }),
   // Many deals share a creation time.
   wait: fc.constantFrom(0, 0, 0, 1, MINUTE_MS),
-  fate: fc.constantFrom(...Array(30).fill("kept"), "removed", "held", "ended", "deleted", "edited"),
+  fate: fc.constantFrom(
+    ...Array(30).fill("kept"),
+    "removed",
+    "held",
+    "ended",
+    "deleted",
+    "edited",
+    "doubted",
+    "doubted",
+  ),
 });
 
 let server;
@@ -129,6 +146,7 @@ async function plant() {
     const photoKey = newPhotoKey();
     await context.db.insert(uploads).values({ photoKey, userId: user.id, createdAt: clock.now() });
     const restaurant = { name: `${names[place]} ${place}`, ...points[place], address: "1 Main St" };
+    if (!comesBeforeEnd(content, timeZoneAt(restaurant), clock.now().getTime())) delete content.expiresAt;
     let { deal } = await postDeal(context, user, { ...content, photoKey, restaurant });
     const id = Number(deal.id);
     restaurants.set(deal.restaurant.id, deal.restaurant);
@@ -138,7 +156,8 @@ async function plant() {
     if (fate === "deleted") await deleteDeal(context, user, id);
     if (fate === "edited")
       ({ deal } = await editDeal(context, user, id, { title: "Now tacos", category: "other", hours: null }));
-    if (fate === "kept" || fate === "edited") world.push(deal);
+    if (fate === "doubted") deal.goneCount = (await crowd[0].vote(deal, "gone").expect(200)).body.goneCount;
+    if (["kept", "edited", "doubted"].includes(fate)) world.push(deal);
   }
 
   const [student, device] = [await server.signIn(), server.device()];
@@ -168,13 +187,22 @@ const search = fc.record({
   categories: maybe(fc.subarray([...DEAL_CATEGORIES], { minLength: 1 })),
   q: fc.option(fc.constantFrom(...SEARCHES), { nil: undefined, freq: 2 }),
   isRare: fc.boolean(),
-  onNow: fc.boolean(),
+  others: fc.record({
+    onNow: maybe(fc.boolean()),
+    day: fc.oneof(fc.constant(undefined), fc.constantFrom("today", "today", 0, 1, 3, 5, 6)),
+    maxPriceCents: maybe(fc.constantFrom(0, 500, 2000)),
+    needsCheck: maybe(fc.boolean()),
+    hideAlcohol: maybe(fc.boolean()),
+  }),
   viewerIndex: fc.nat(2),
-  now: fc.nat(96).map((halfHours) => DAYLIGHT_SAVING_DAY + halfHours * 30 * MINUTE_MS),
+  // Some weeks later, the deals need checking, and then go stale.
+  now: fc
+    .tuple(fc.nat(96), fc.constantFrom(0, 0, 0, 0, 5, 13, 29))
+    .map(([halfHours, days]) => DAYLIGHT_SAVING_DAY + halfHours * 30 * MINUTE_MS + days * DAY_MS),
 });
 
 /** Moves the clock to the search's moment, and answers the search by looking at every deal. */
-function scan({ centre, radius, categories, q, isRare, onNow, viewerIndex, now }) {
+function scan({ centre, radius, categories, q, isRare, others, viewerIndex, now }) {
   areRare.mockImplementation((...asked) =>
     jest
       .requireActual("./words")
@@ -188,11 +216,9 @@ function scan({ centre, radius, categories, q, isRare, onNow, viewerIndex, now }
   const wanted = (deal) => !hidden.has(deal.id) && !blocked.has(deal.poster.id);
   const matching = world
     .filter((deal) => !deal.expiresAt || Date.parse(deal.expiresAt) > now)
-    .filter((deal) => !categories || categories.includes(deal.category))
-    .filter((deal) => matchesFilters(deal, { q }, now))
-    .filter((deal) => !onNow || isOnAt(deal.hours, deal.restaurant.timeZone, now))
+    .filter((deal) => matchesFilters(deal, { category: categories, q, ...others }, now))
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || b.id - a.id);
-  const query = { ...centre, radius, category: categories?.join(), q, onNow };
+  const query = { ...centre, radius, category: categories?.join(), q, ...others };
   return {
     client,
     query,
@@ -204,22 +230,14 @@ function scan({ centre, radius, categories, q, isRare, onNow, viewerIndex, now }
   };
 }
 
-function byRestaurant(deals) {
-  const groups = new Map();
-  for (const deal of deals) groups.set(deal.restaurant.id, [...(groups.get(deal.restaurant.id) ?? []), deal]);
-  return [...groups.values()];
-}
-
 const check = (numRuns, ...property) =>
   fc.assert(fc.asyncProperty(...property), { seed: SEED, numRuns, unbiased: true, endOnFailure: true });
 
 async function checkLists(numRuns, searches) {
   const seen = { laterPages: 0, longSections: 0 };
-  await check(numRuns, searches, fc.constantFrom("newest", "nearest"), async (asked, sort) => {
-    const { client, query, miles, visible } = scan(asked);
-    const groups = byRestaurant(visible);
-    if (sort === "nearest")
-      groups.sort(([a], [b]) => miles(a) - miles(b) || a.restaurant.id - b.restaurant.id);
+  await check(numRuns, searches, fc.constantFrom(...SECTION_ORDERS), async (asked, sort) => {
+    const { client, query, visible } = scan(asked);
+    const groups = toSections(visible, sort, roundPoint(asked.centre));
 
     const pages = await readAllPages(client, "/deals", { ...query, sort });
     const sections = pages.flatMap((page) => page.sections);
@@ -239,8 +257,8 @@ async function checkLists(numRuns, searches) {
   return seen;
 }
 
-test("list pages equal a brute-force scan, in both orders", async () => {
-  const seen = await checkLists(150, search);
+test("list pages equal a brute-force scan, in every order", async () => {
+  const seen = await checkLists(250, search);
   expect(Math.min(seen.laterPages, seen.longSections)).toBeGreaterThan(0);
 });
 
@@ -272,21 +290,17 @@ test("pins equal a brute-force scan, and areas add up to it", async () => {
     const { client, query, visible } = scan(asked);
     const { low, high, bbox, inBox } = boxAt(asked.centre, -reach, reach);
     const inView = reach ? visible.filter(inBox) : visible;
-    const groups = byRestaurant(inView);
+    const groups = toSections(inView, "newest", asked.centre);
 
     const { pins, areas } = await client.read("/deals/pins", {
       ...query,
       bbox: reach && bbox,
     });
     expect([...pins, ...areas].reduce((sum, { count }) => sum + count, 0)).toBe(inView.length);
-    const expected = groups.map(
-      ([
-        {
-          restaurant: { id, name, lat, lng },
-          category,
-        },
-        ...older
-      ]) => ({ restaurantId: id, name, lat, lng, category, count: older.length + 1 }),
+    const expected = groups.map((deals) => toPin(deals, asked.now));
+    const lowest = (prices) => Math.min(...prices.filter((price) => price !== null));
+    expect(lowest([...pins, ...areas].map((point) => point.lowestPriceCents))).toBe(
+      lowest(inView.map((deal) => deal.priceCents)),
     );
     const byId = (a, b) => a.restaurantId - b.restaurantId;
     expect(pins.sort(byId)).toEqual(groups.length > MAX_PINS ? [] : expected.sort(byId));
@@ -301,8 +315,13 @@ test("a wide map's areas equal a brute-force scan where its sides cut through to
   const offsets = fc.constantFrom([0, 300], [-300, 0], [-0.1, 200], [-200, 0.1], [0, 359.95], [-180, 180]);
   const sumOf = (items, value) => items.reduce((sum, item) => sum + value(item), 0);
   let counted = 0;
-  await check(50, search, offsets, async (asked, [from, to]) => {
-    const { client, query, visible } = scan({ ...asked, radius: "all", q: undefined });
+  await check(100, search, offsets, async (asked, [from, to]) => {
+    const { client, query, visible } = scan({
+      ...asked,
+      radius: "all",
+      q: undefined,
+      others: { hideAlcohol: asked.others.hideAlcohol },
+    });
     const { bbox, inBox } = boxAt(asked.centre, from, to);
     const inView = visible.filter(inBox);
     const { pins, areas } = await client.read("/deals/pins", { ...query, bbox });

@@ -120,6 +120,8 @@ test.each([
   [{ category: "food,cars" }, "category.1"],
   [{ q: "a\0b" }, "q"],
   [{ onNow: "maybe" }, "onNow"],
+  [{ day: 7 }, "day"],
+  [{ maxPriceCents: 7.5 }, "maxPriceCents"],
   [{ bbox: "1,5,3,4" }, "bbox"],
 ])("the filter %j is refused by name", async (query, field) => {
   const { body } = await server.guest.get("/deals/pins", { ...CAMPUS, radius: 5, ...query }).expect(400);

@@ -1,4 +1,6 @@
-import { type Hours, weeklyWindows } from "@student-deals/shared/rules/hours";
+import { type WeekRange, weeklyWindows } from "@student-deals/shared/rules/hours";
+import { offerText } from "@student-deals/shared/rules/offer";
+import { type Schedule, weeklyStarts, windowsOf } from "@student-deals/shared/rules/schedule";
 import { dealTerms } from "@student-deals/shared/rules/search/terms";
 import { eq, inArray, sql } from "drizzle-orm";
 
@@ -8,29 +10,36 @@ import type { Db } from "../../db/types";
 import { cellOf } from "./cells";
 import { toTsvector } from "./words";
 
-export const toMultirange = (hours: Hours) =>
-  `{${weeklyWindows(hours)
-    .map(({ start, end }) => `[${start},${end})`)
-    .join()}}`;
+const toMultirange = (ranges: WeekRange[]) =>
+  `{${ranges.map(({ start, end }) => `[${start},${end})`).join()}}`;
+
+/** The columns that follow from a deal's title, price and hours alone. */
+export const offerColumns = (deal: Schedule & { title: string; priceCents: number | null }) => ({
+  priceCents: deal.priceCents,
+  offer: offerText(deal.title, deal.priceCents),
+  onMinutes: deal.hours && toMultirange(weeklyWindows(...windowsOf(deal))),
+  startMinutes: toMultirange(weeklyStarts(deal)),
+});
 
 export function listingOf(
   deal: typeof deals.$inferSelect,
   restaurant: typeof restaurants.$inferSelect,
 ): typeof listings.$inferInsert {
-  const { restaurantId, posterId, category, createdAt, expiresAt } = deal;
+  const { restaurantId, posterId, category, alsoCategory, createdAt, expiresAt } = deal;
   const { lat, lng, timeZone } = restaurant;
   return {
     dealId: deal.id,
     restaurantId,
     posterId,
     category,
+    alsoCategory,
     createdAt,
     expiresAt,
     lat,
     lng,
     cell: cellOf(restaurant),
     timeZone,
-    onMinutes: deal.hours && toMultirange(deal.hours),
+    ...offerColumns(deal),
     words: toTsvector(dealTerms({ ...deal, restaurant })),
   };
 }

@@ -20,32 +20,53 @@ const BY_DISTANCE: CursorFormat = {
 /** Gives a page's restaurants as `restaurant_id`, `rank`, `tiebreak` and their `position`. */
 export type Order = (matches: Matches, circle: Circle, cursor: string | undefined, limit: number) => SQL;
 
-/** Scans listings from the newest, and keeps each that is its restaurant's newest match, until the page is full. */
-const newestFirst: Order = ({ all, among, byWords, isRare }, circle, cursor, limit) => {
-  const last = readCursor(cursor, BY_TIME);
-  const isOnPage = last
-    ? sql`(created_at, deal_id) < (${last.rank}::timestamptz, ${last.tiebreak})`
-    : sql`true`;
-  const leadsItsSection = sql`not exists (
-    select from ${all} newer where newer.restaurant_id = candidate.restaurant_id
-      and (newer.created_at, newer.deal_id) > (candidate.created_at, candidate.deal_id))`;
-  const candidates = (matches: SQL) =>
-    subqueryFence(sql`
-      select restaurant_id, created_at, deal_id, lat, lng from ${matches} match where ${isOnPage}
-      order by created_at desc, deal_id desc`);
-  const leaders = (matches: SQL) => sql`
-    select restaurant_id, created_at, deal_id from ${candidates(matches)} candidate
-    where ${conditionFence(inCircle(circle), leadsItsSection)} limit ${inlineNumber(limit)}`;
-  const boundedScan = sql`(
-    select * from listings where ${isOnPage}
-    order by created_at desc, deal_id desc limit ${inlineNumber(isRare ? 0 : LONGEST_SCAN)}) listings`;
-  const found = byWords
-    ? fullPageOr(leaders(among(boundedScan)), limit, leaders(byWords))
-    : inEachCellBatch(boundsOf(circle), (listings) => leaders(among(listings)));
-  return sql`select restaurant_id, ${isoTime(sql`created_at`)} as rank, deal_id::text as tiebreak,
-      row_number() over (order by created_at desc, deal_id desc) as position
-    from (select * from ${found} found order by created_at desc, deal_id desc limit ${inlineNumber(limit)}) page`;
+/** An indexed column of `listings` that deals are ordered by, highest first, and how a cursor holds its value. */
+interface Ranking {
+  column: "created_at" | "price_rank";
+  cursor: CursorFormat;
+  text: SQL;
+}
+
+const BY_AGE: Ranking = { column: "created_at", cursor: BY_TIME, text: isoTime(sql`created_at`) };
+const BY_PRICE: Ranking = {
+  column: "price_rank",
+  cursor: {
+    isRank: (text) => text === "0" || (text.startsWith("-") && isSerial(text.slice(1))),
+    isTiebreak: isSerial,
+  },
+  text: sql`price_rank::text`,
 };
+
+const highestFirst = ({ column }: Ranking) => sql.raw(`order by ${column} desc, deal_id desc`);
+
+/** The order of the deals within a section. */
+export const dealOrder = (sort: SectionOrder) => highestFirst(sort === "cheapest" ? BY_PRICE : BY_AGE);
+
+/** Scans listings by rank, and keeps each that is its restaurant's first match, until the page is full. */
+function byFirstDeal(ranking: Ranking): Order {
+  const [rank, inOrder] = [sql.raw(ranking.column), highestFirst(ranking)];
+  return ({ all, among, byWords, isRare }, circle, cursor, limit) => {
+    const last = readCursor(cursor, ranking.cursor);
+    const isOnPage = last ? sql`(${rank}, deal_id) < (${last.rank}, ${last.tiebreak})` : sql`true`;
+    const leadsItsSection = sql`not exists (
+      select from ${all} other where other.restaurant_id = candidate.restaurant_id
+        and (other.${rank}, other.deal_id) > (candidate.${rank}, candidate.deal_id))`;
+    const candidates = (matches: SQL) =>
+      subqueryFence(sql`select restaurant_id, ${rank}, deal_id, lat, lng from ${matches} match
+        where ${isOnPage} ${inOrder}`);
+    const leaders = (matches: SQL) => sql`
+      select restaurant_id, ${rank}, deal_id from ${candidates(matches)} candidate
+      where ${conditionFence(inCircle(circle), leadsItsSection)} limit ${inlineNumber(limit)}`;
+    const boundedScan = sql`(
+      select * from listings where ${isOnPage} ${inOrder} limit ${inlineNumber(isRare ? 0 : LONGEST_SCAN)}) listings`;
+    const found = byWords
+      ? fullPageOr(leaders(among(boundedScan)), limit, leaders(byWords))
+      : inEachCellBatch(boundsOf(circle), ranking.column, (listings) => leaders(among(listings)));
+    return sql`select restaurant_id, ${ranking.text} as rank, deal_id::text as tiebreak,
+        row_number() over (${inOrder}) as position
+      from (select * from ${found} found ${inOrder} limit ${inlineNumber(limit)}) page`;
+  };
+}
 
 const nearestFirst: Order = ({ all, byWords, isRare }, circle, cursor, limit) => {
   const nearest = nearestRestaurants({
@@ -60,4 +81,8 @@ const nearestFirst: Order = ({ all, byWords, isRare }, circle, cursor, limit) =>
     from ${nearest} nearest`;
 };
 
-export const ORDERS: Record<SectionOrder, Order> = { newest: newestFirst, nearest: nearestFirst };
+export const ORDERS: Record<SectionOrder, Order> = {
+  newest: byFirstDeal(BY_AGE),
+  nearest: nearestFirst,
+  cheapest: byFirstDeal(BY_PRICE),
+};

@@ -1,15 +1,18 @@
 import type { Area, AreaFilters, Pin } from "@student-deals/shared/contracts/finding";
 import type { Bounds } from "@student-deals/shared/rules/geo";
 import { MAX_PINS } from "@student-deals/shared/rules/limits";
+import { STALE_AFTER_MS } from "@student-deals/shared/rules/status";
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { conditionFence, inlineNumber } from "../../db/planner";
-import { queryRows } from "../../db/sql";
+import { queryRows, selectList, timeParam } from "../../db/sql";
+import { after } from "../../services/clock";
 import type { Viewer } from "../visibility";
 import { CELLS_PER_DEGREE, inEachCellRange } from "./cells";
 import { boundsOf, inBox, inCircle } from "./geometry";
 import { matchingByWords, matchingListings } from "./matching";
+import { isOnNow } from "./schedule";
 import { hasSearchWords } from "./words";
 
 const AREAS_ACROSS = 64;
@@ -38,20 +41,36 @@ function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, n
 
 type View = ReturnType<typeof viewOf>;
 
-/** Gives no rows at all when there are more than `most`. */
-function pinsIn({ inEachPart, isInRadius }: View, most: number) {
-  const counted = inEachPart(
+/** `toPin` of shared/rules/ranking.ts, for each restaurant. Gives no rows at all when there are more than `most`. */
+function pinsIn({ inEachPart, isInRadius }: View, most: number, now: Date) {
+  const bestFirst = sql`is_on desc, price_rank desc, deal_id desc`;
+  const best = inEachPart(
     (listings) => sql`
-      select distinct on (restaurant_id) restaurant_id, lat, lng, category, count(*) over here
-      from ${listings}
-      window here as (partition by restaurant_id order by created_at desc, deal_id desc
+      select distinct on (restaurant_id) *, count(*) over here, min(price_cents) over here as lowest_price
+      from (
+        select restaurant_id, deal_id, lat, lng, offer, price_cents, price_rank, category, also_category,
+          ${isOnNow(now)} as is_on
+        from ${listings}) matches
+      window here as (partition by restaurant_id order by ${bestFirst}
         rows between unbounded preceding and unbounded following)
-      order by restaurant_id, created_at desc, deal_id desc`,
+      order by restaurant_id, ${bestFirst}`,
   );
-  return sql`with found as (select * from ${counted} counted where ${isInRadius} limit ${inlineNumber(most + 1)})
-    select restaurant_id::text as "restaurantId", (select name from restaurants where id = restaurant_id),
-      lat, lng, count::int, category
-    from found where (select count(*) from found) <= ${inlineNumber(most)} order by restaurant_id`;
+  const columns = selectList<Pin>({
+    restaurantId: sql`restaurant_id::text`,
+    name: sql`(select name from restaurants where id = restaurant_id)`,
+    lat: sql`lat`,
+    lng: sql`lng`,
+    count: sql`count::int`,
+    lowestPriceCents: sql`lowest_price`,
+    offer: sql`offer`,
+    priceCents: sql`price_cents`,
+    category: sql`category`,
+    alsoCategory: sql`also_category`,
+    isOnNow: sql`is_on`,
+    isStale: sql`(select last_confirmed_at from deals where id = deal_id) < ${timeParam(after(now, -STALE_AFTER_MS))}`,
+  });
+  return sql`with found as (select * from ${best} best where ${isInRadius} limit ${inlineNumber(most + 1)})
+    select ${columns} from found where (select count(*) from found) <= ${inlineNumber(most)} order by restaurant_id`;
 }
 
 function areasIn({ degrees, isInRadius, inEachPart }: View) {
@@ -61,11 +80,12 @@ function areasIn({ degrees, isInRadius, inEachPart }: View) {
   // Listings come ordered by cell, so large areas are quickest summed from whole cells.
   const group = side > 1 / CELLS_PER_DEGREE ? sql`cell` : areaOf(sql`lat`, sql`lng`);
   const summed = inEachPart(
-    (listings) => sql`select sum(lat) as lats, sum(lng) as lngs, count(*) as deals
+    (listings) => sql`select sum(lat) as lats, sum(lng) as lngs, count(*) as deals, min(price_cents) as price
       from ${listings} and ${conditionFence(isInRadius)} group by ${group}`,
   );
   const middle = (sums: SQL) => sql`round(sum(${sums}) / sum(deals) * 1e5) / 1e5`;
-  return sql`select ${middle(sql`lats`)} as lat, ${middle(sql`lngs`)} as lng, sum(deals)::int as count
+  return sql`select ${middle(sql`lats`)} as lat, ${middle(sql`lngs`)} as lng, sum(deals)::int as count,
+      min(price) as "lowestPriceCents"
     from ${summed} summed group by ${areaOf(sql`lats / deals`, sql`lngs / deals`)} order by 1, 2`;
 }
 
@@ -76,7 +96,8 @@ export async function listPins(
   box?: Bounds,
   mostPins = MAX_PINS,
 ) {
-  const view = viewOf(viewer, filters, box, clock.now());
-  const pins = await queryRows<Pin>(db, pinsIn(view, mostPins));
+  const now = clock.now();
+  const view = viewOf(viewer, filters, box, now);
+  const pins = await queryRows<Pin>(db, pinsIn(view, mostPins, now));
   return { pins, areas: pins.length > 0 ? [] : await queryRows<Area>(db, areasIn(view)) };
 }

@@ -17,7 +17,7 @@ import {
 import { readRestaurant } from "../restaurants";
 import type { Viewer } from "../visibility";
 import { findMatches, matchingListings } from "./matching";
-import { ORDERS } from "./orders";
+import { dealOrder, ORDERS } from "./orders";
 
 /** One deal. The first of each section also brings the section's heading. */
 interface SectionRow extends ListedDealRecord {
@@ -34,7 +34,7 @@ export async function listSections(
   const page = ORDERS[query.sort](matches, query, query.cursor, PAGE_SIZES.sections + 1);
   const dealIds = subqueryFence(sql`select array(
     select deal_id from ${matches.all} match where match.restaurant_id = page.restaurant_id
-    order by created_at desc, deal_id desc) as deal_ids`);
+    ${dealOrder(query.sort)}) as deal_ids`);
   const found = await queryRows<SectionRow>(
     db,
     sql`select deal.*, case when nth = 1 then json_build_object(

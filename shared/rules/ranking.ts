@@ -1,0 +1,72 @@
+// The order of the list, and the deal that a pin shows. The server's SQL is tested against these.
+import type { DealCategory } from "./categories";
+import { milesBetween, type Point } from "./geo";
+import { offerText } from "./offer";
+import { isOnNow, type Schedule } from "./schedule";
+import { isStale } from "./status";
+
+export const SECTION_ORDERS = ["newest", "nearest", "cheapest"] as const;
+export type SectionOrder = (typeof SECTION_ORDERS)[number];
+
+export interface RankedDeal extends Schedule {
+  id: string;
+  title: string;
+  category: DealCategory;
+  alsoCategory: DealCategory | null;
+  priceCents: number | null;
+  createdAt: string;
+  lastConfirmedAt: string;
+  restaurant: Point & { id: string; name: string; timeZone: string };
+}
+
+type Compare = (a: RankedDeal, b: RankedDeal) => number;
+
+/** Stands in for no price, which comes last. It is PostgreSQL's largest integer. */
+export const NO_PRICE = 2 ** 31 - 1;
+
+const laterId: Compare = (a, b) => Number(b.id) - Number(a.id);
+const newer: Compare = (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || laterId(a, b);
+const cheaper: Compare = (a, b) => (a.priceCents ?? NO_PRICE) - (b.priceCents ?? NO_PRICE) || laterId(a, b);
+
+/** One restaurant's deals. There is always at least one. */
+export type DealsOfRestaurant<Deal> = [Deal, ...Deal[]];
+
+/** Groups deals by restaurant. A section stands where its first deal does, or else by its distance. */
+export function toSections<Deal extends RankedDeal>(deals: Deal[], order: SectionOrder, centre: Point) {
+  const byRestaurant = new Map<string, DealsOfRestaurant<Deal>>();
+  for (const deal of [...deals].sort(order === "cheapest" ? cheaper : newer)) {
+    const section = byRestaurant.get(deal.restaurant.id);
+    if (section) section.push(deal);
+    else byRestaurant.set(deal.restaurant.id, [deal]);
+  }
+  const sections = [...byRestaurant.values()];
+  if (order !== "nearest") return sections;
+  return sections
+    .map((section) => ({ section, miles: milesBetween(centre, section[0].restaurant) }))
+    .sort(
+      (a, b) => a.miles - b.miles || Number(a.section[0].restaurant.id) - Number(b.section[0].restaurant.id),
+    )
+    .map(({ section }) => section);
+}
+
+/** The pin of a restaurant's matching deals. It shows the best of them: on now first, then cheapest. */
+export function toPin(deals: DealsOfRestaurant<RankedDeal>, nowMs: number) {
+  const { id, name, lat, lng, timeZone } = deals[0].restaurant;
+  const [cheapest = deals[0], ...dearer] = [...deals].sort(cheaper);
+  const cheapestOnNow = [cheapest, ...dearer].find((deal) => isOnNow(deal, timeZone, nowMs));
+  const best = cheapestOnNow ?? cheapest;
+  return {
+    restaurantId: id,
+    name,
+    lat,
+    lng,
+    count: deals.length,
+    lowestPriceCents: cheapest.priceCents,
+    offer: offerText(best.title, best.priceCents),
+    priceCents: best.priceCents,
+    category: best.category,
+    alsoCategory: best.alsoCategory,
+    isOnNow: cheapestOnNow !== undefined,
+    isStale: isStale(best, nowMs),
+  };
+}
