@@ -22,9 +22,12 @@ const PLAIN_FORMS: Record<string, string> = {
   "©": "",
 };
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g");
+/** Most text. It skips the normalizing, which is slow on phones. */
+const PLAIN_ASCII = /^[\n -_a-~]*$/;
 
 /** Drops case, accents and the optional vowel points of Hebrew and Arabic. Marks such as Hindi's stay. */
 export function foldText(text: string): string {
+  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character] ?? character)

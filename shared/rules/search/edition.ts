@@ -14,7 +14,7 @@ const SAMPLES = [
     "Expresso, okonomiyaki, root beer, 🌮",
     "The Blue Moon 서울김밥 寿司",
   ],
-  ["10% off with ID", null, "Ben & Jerry’s Café Fatburger"],
+  ["10% off with ID", null, "Ben & Jerry’s Café Fatburger Chipotle"],
 ] as const;
 
 /** Changes when the terms of deals do, so that stored ones are known to be out of date. */

@@ -119,6 +119,7 @@ test.each([
   ["half off wings", "1/2 price wings"],
   ["mac and cheese", "Mac & cheese"],
   ["long island iced tea", "$4 Long Island iced teas"],
+  ["chipotle", "Chipotle bowls"],
   ["karaoke", "Karaoke until two"],
 ])("%j finds %j all the while it is typed", (query, title) => {
   const typed = Array.from(query, (_, at) => query.slice(0, at + 1));

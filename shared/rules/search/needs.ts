@@ -3,7 +3,7 @@ import { wordsIn } from "../text";
 import { type Concept, isIgnored } from "./lexicon";
 import { type Mention, mentionsIn, reword } from "./reading";
 import { isLetters, stem } from "./spelling";
-import { clipped, conceptTerm, phraseTerm, slipTerms } from "./terms";
+import { clipped, conceptTerm, phraseTerm, slipTerms, startTerm } from "./terms";
 
 /** One word or phrase of a search. A deal meets it with any of the `terms`, or any term that has one of the `starts`. */
 export interface Need {
@@ -14,8 +14,6 @@ export interface Need {
 }
 
 const PUNCTUATION = /^[.,;:!?()/"\u2013\u2014]$/;
-/** "Chip" may be on its way to "Chipotle", but "tea" and "gin" start too many other words. */
-const MIN_GROWING_LENGTH = 4;
 const MIN_SLIP_LENGTH = 5;
 
 function needOfUnknown(word: string): Pick<Need, "terms" | "starts"> {
@@ -29,12 +27,12 @@ function needOf({ words, concept, written }: Mention, isLast: boolean): Need {
   const text = words.join(" ");
   if (!concept) return { text, ...needOfUnknown(text) };
   const asWritten = written ? needOfUnknown(written) : { terms: [], starts: [] };
-  const mayGrow = isLast && words.length === 1 && text.length >= MIN_GROWING_LENGTH;
+  const unfinished = isLast && words.length === 1 ? [startTerm(text)] : [];
   return {
     text,
     concept,
-    terms: [conceptTerm(concept), phraseTerm(words.join("")), ...asWritten.terms],
-    starts: [...(mayGrow ? [text] : []), ...asWritten.starts],
+    terms: [conceptTerm(concept), phraseTerm(words.join("")), ...unfinished, ...asWritten.terms],
+    starts: asWritten.starts,
   };
 }
 

@@ -1,7 +1,17 @@
 // What a deal can be found by. The server stores these terms, and the device works them out for the deals it holds.
 import type { DealCategory } from "../categories";
 import { nameKey, searchableWords, wordsIn } from "../text";
-import { type Concept, conceptOf, headsMenu, isDrink, isIgnored, isOnMenu, withAncestors } from "./lexicon";
+import {
+  type Concept,
+  conceptOf,
+  headsMenu,
+  isDrink,
+  isIgnored,
+  isOnMenu,
+  startsMenuWord,
+  withAncestors,
+} from "./lexicon";
+import { memoized } from "./memoized";
 import { type Mention, mentionsIn, reword } from "./reading";
 import { isLetters, slipKeys, stem } from "./spelling";
 import { EXCLUSION } from "./vocabulary";
@@ -16,6 +26,8 @@ export interface SearchableDeal {
 
 const CLAUSE_END = /[.,;:!?()$|·•—\n]/;
 const MAX_TERM_LENGTH = 30;
+/** "Tea" and "gin" start too many other words. */
+const MIN_START_LENGTH = 4;
 const HANGUL = /[\uac00-\ud7a3]/;
 /** In shorter words, a slip too often makes another real word. */
 const MIN_RARE_WORD_LENGTH = 6;
@@ -27,6 +39,9 @@ export const clipped = (term: string) =>
 /** Several words as one. No folded word has a capital, so "beer" is not the start of this for "beer cheese". */
 export const phraseTerm = (joined: string) => `P${joined}`;
 
+/** A menu word that starts a longer word, so that "chip" finds Chipotle on the way to it. */
+export const startTerm = (word: string) => `W${word}`;
+
 export const conceptTerm = ({ name }: Concept) =>
   name.includes(" ") ? phraseTerm(name.replaceAll(" ", "")) : name;
 
@@ -36,16 +51,24 @@ export const slipTerms = (word: string) =>
 
 const plainWords = (text: string) => searchableWords(text).filter((word) => !conceptOf(word));
 
+function startTerms(word: string): string[] {
+  const starts = [];
+  for (let end = MIN_START_LENGTH; end < word.length && startsMenuWord(word.slice(0, end)); end++)
+    starts.push(word.slice(0, end));
+  return starts.filter((start) => conceptOf(start) && conceptOf(start) !== conceptOf(word)).map(startTerm);
+}
+
 /** Korean names are written without spaces, so a word can start at any syllable. */
-const wordTerms = (word: string) =>
+const wordTerms = memoized((word) =>
   HANGUL.test(word)
     ? Array.from(word).map((_, at, letters) => letters.slice(at, at + MAX_TERM_LENGTH).join(""))
-    : [word, stem(word)];
+    : [word, ...(conceptOf(word) ? [] : [stem(word)]), ...startTerms(word)],
+);
 
 /** A mention by its concepts, and by its own spelling for those who have typed half of that. */
 const mentionTerms = ({ words }: Mention, concepts: Concept[]) => [
   ...concepts.map(conceptTerm),
-  words.length > 1 ? phraseTerm(words.join("")) : words.join(""),
+  ...(words.length > 1 ? [phraseTerm(words.join(""))] : words.flatMap(wordTerms)),
 ];
 
 const dishesOf = (mentions: Mention[]) =>
@@ -96,30 +119,42 @@ function pairTerms(words: string[]): string[] {
   return pairs.filter(isLetters).map(phraseTerm);
 }
 
-export function dealTerms({
-  title,
-  description,
-  category,
-  alsoCategory,
-  restaurant,
-}: SearchableDeal): string[] {
-  const offer = `${title}\n${description ?? ""}`;
-  const clauses = reword(offer).replace(EXCLUSION, "").split(CLAUSE_END).filter(Boolean).map(mentionsIn);
-  const name = mentionsIn(reword(restaurant.name));
-  const categories = [category, alsoCategory].flatMap((word) => (word && conceptOf(word)) || []);
-  const rareWords = plainWords(`${title} ${restaurant.name}`).filter(
-    (word) => word.length >= MIN_RARE_WORD_LENGTH && !isIgnored(word),
+/** Words outside the vocabulary, as written and as read. */
+const plainTerms = (text: string, mentions: Mention[]) =>
+  [...plainWords(text), ...mentions.flatMap(({ concept, words }) => (concept ? [] : words))].flatMap(
+    wordTerms,
   );
-  const unknown = [...clauses.flat(), ...name].flatMap(({ concept, words }) => (concept ? [] : words));
+
+const rareWordTerms = (text: string) =>
+  plainWords(text)
+    .filter((word) => word.length >= MIN_RARE_WORD_LENGTH && !isIgnored(word))
+    .flatMap(slipTerms);
+
+/** A restaurant's mentions, and the terms that all its deals have. */
+const readName = memoized((name) => {
+  const mentions = mentionsIn(reword(name));
   const terms = [
-    ...[...plainWords(`${offer}\n${restaurant.name}`), ...unknown].flatMap(wordTerms),
+    ...plainTerms(name, mentions),
+    ...pairTerms(mentions.flatMap(({ words }) => words)),
+    ...rareWordTerms(name),
+    phraseTerm(nameKey(name)),
+  ];
+  return { mentions, terms };
+});
+
+export function dealTerms(deal: SearchableDeal): string[] {
+  const offer = `${deal.title}\n${deal.description ?? ""}`;
+  const clauses = reword(offer).replace(EXCLUSION, "").split(CLAUSE_END).filter(Boolean).map(mentionsIn);
+  const name = readName(deal.restaurant.name);
+  const categories = [deal.category, deal.alsoCategory].flatMap((word) => (word && conceptOf(word)) || []);
+  const terms = [
     ...categories.flatMap((concept) => withAncestors(concept, false)).map(conceptTerm),
     ...clauses.flatMap(offerTerms),
-    ...restaurantTerms(name, categories, clauses.flat()),
-    ...pairTerms(name.flatMap(({ words }) => words)),
-    ...pairTerms(wordsIn(title)),
-    phraseTerm(nameKey(restaurant.name)),
-    ...rareWords.flatMap(slipTerms),
+    ...plainTerms(offer, clauses.flat()),
+    ...pairTerms(wordsIn(deal.title)),
+    ...rareWordTerms(deal.title),
+    ...name.terms,
+    ...restaurantTerms(name.mentions, categories, clauses.flat()),
   ];
-  return [...new Set(terms.map(clipped))];
+  return [...new Set(terms)].map(clipped);
 }
