@@ -7,7 +7,7 @@ import { allOf } from "../../db/sql";
 import type { Db } from "../../db/types";
 import { isVisible, type Viewer } from "../visibility";
 import { passesFilters } from "./filters";
-import { areRare, hasSearchWords } from "./words";
+import { areRare, hasSearchWords, isOneWord } from "./words";
 
 /** The listings that the viewer can see and the filters let through, as a table. */
 export const matchingListings = (viewer: Viewer, filters: DealFilters, now: Date, among = sql`listings`) =>
@@ -25,7 +25,7 @@ export interface Matches {
   all: SQL;
   /** The matches among some listings, given as a table that is named `listings`. */
   among: (listings: SQL) => SQL;
-  /** Fetched through the word index. Null within a radius, where there are few enough listings to scan. */
+  /** Fetched through the word index. Null where a scan of the radius costs less. */
   byWords: SQL | null;
   /** Whether `byWords` is likely to cost less than a scan in page order. */
   isRare: boolean;
@@ -34,14 +34,11 @@ export interface Matches {
 type OrderedSearch = AreaFilters & { sort: SectionOrder };
 
 /**
- * What to count in the sample that chooses between the word index and a scan. The index reads every listing that
- * has any of the words, so one common word makes a scan by age cheaper. A scan by distance costs ten times more a
- * row and has no limit, so it needs matches of all the filters to be common, at any hour.
+ * What to count in the sample that chooses between the word index and a scan. A scan by distance has no limit,
+ * so it needs matches to be common at any hour.
  */
 const sampleCondition = ({ sort, onNow, ...filters }: OrderedSearch, now: Date) =>
-  sort === "nearest"
-    ? allOf(passesFilters(filters, now), onNow && sql`on_minutes is null`)
-    : allOf(hasSearchWords(filters.q, "some"));
+  allOf(passesFilters(filters, now), sort === "nearest" && onNow && sql`on_minutes is null`);
 
 export async function findMatches(
   db: Db,
@@ -49,11 +46,16 @@ export async function findMatches(
   filters: OrderedSearch,
   now: Date,
 ): Promise<Matches> {
-  const mayUseIndex = filters.radius === "all" && !!hasSearchWords(filters.q);
+  const hasWords = hasSearchWords(filters.q);
+  const isAnywhere = !!hasWords && filters.radius === "all";
+  // A radius is quick to scan, and the index beats that only for one rare word: it reads common ones nationwide.
+  const isRare = isAnywhere
+    ? await areRare(db, "listings", sampleCondition(filters, now))
+    : !!hasWords && isOneWord(filters.q) && (await areRare(db, "listings", hasWords));
   return {
     all: matchingListings(viewer, filters, now),
     among: (listings) => matchingListings(viewer, filters, now, listings),
-    byWords: mayUseIndex ? matchingByWords(viewer, filters, now) : null,
-    isRare: mayUseIndex && (await areRare(db, "listings", sampleCondition(filters, now))),
+    byWords: isAnywhere || isRare ? matchingByWords(viewer, filters, now) : null,
+    isRare,
   };
 }

@@ -11,8 +11,8 @@ import type { Db } from "../../db/types";
 /** A lexeme holds under 2 KB, and a character takes up to four bytes. */
 const MAX_WORD_LENGTH = 500;
 const SAMPLE_ROWS = 2000;
-/** A search is rare when the sample holds fewer matches than this: about 2,500 in all, at a million deals. */
-const RARE_BELOW = { listings: 5, restaurants: 20 };
+/** A search is rare when the sample holds fewer matches than this: about 1,500 in all, at a million deals. */
+const RARE_BELOW = { listings: 3, restaurants: 20 };
 /** Scanning this many listings costs about half of fetching a common word from the index, at a million deals. */
 export const LONGEST_SCAN = 30_000;
 
@@ -20,9 +20,9 @@ const quote = (word: string) =>
   `'${Array.from(word).slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
 const startingWith = (start: string) => `${quote(start)}:*`;
 
-/** Tests the column `words`. Null when there is nothing to look for. */
-const wordsMatch = (parts: string[], operator: "&" | "|") =>
-  parts.length > 0 ? sql`words @@ ${parts.join(` ${operator} `)}::tsquery` : null;
+/** Tests the column `words` for all the parts. Null when there is nothing to look for. */
+const wordsMatch = (parts: string[]) =>
+  parts.length > 0 ? sql`words @@ ${parts.join(" & ")}::tsquery` : null;
 
 export const toTsvector = (words: string[]) => words.map(quote).join(" ");
 
@@ -30,15 +30,19 @@ export const toTsvector = (words: string[]) => words.map(quote).join(" ");
 export const wordsOf = (name: string) => toTsvector(searchableWords(name));
 
 /** For a row of `restaurants`. */
-export const hasWordsStarting = (query: string) => wordsMatch(searchTerms(query).map(startingWith), "&");
+export const hasWordsStarting = (query: string) => wordsMatch(searchTerms(query).map(startingWith));
 
-/** For a row of `listings`: whether it has every word of a search, or some. Days and prices are not words. */
-export function hasSearchWords(query = "", wanted: "every" | "some" = "every"): SQL | null {
-  const needs = needsOf(readQuery(query).words).map(
-    ({ terms, starts }) => `(${[...terms.map(quote), ...starts.map(startingWith)].join(" | ")})`,
+const needsIn = (query = "") => needsOf(readQuery(query).words);
+
+export const isOneWord = (query?: string) => needsIn(query).length === 1;
+
+/** For a row of `listings`. The days and prices of a search are filters, and not among its words. */
+export const hasSearchWords = (query?: string) =>
+  wordsMatch(
+    needsIn(query).map(
+      ({ terms, starts }) => `(${[...terms.map(quote), ...starts.map(startingWith)].join(" | ")})`,
+    ),
   );
-  return wordsMatch(needs, wanted === "every" ? "&" : "|");
-}
 
 /**
  * Samples a table to choose between the word index and a scan in page order. The index suits rare words, but would
