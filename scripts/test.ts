@@ -1,39 +1,77 @@
 // Usage: npm test [-- PART... JEST_ARGUMENTS...], such as `npm test -- e2e -t "Gone votes"`.
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { availableParallelism } from "node:os";
+
 import { ensureBrowser } from "./browser";
 import { geography } from "./build/geography";
 import { server } from "./build/server";
 import { type BuildStep, ensureBuilt } from "./build/step";
 import { web } from "./build/web";
-import { exitWithReason, succeeds } from "./run";
+import { exitWithReason, ROOT } from "./run";
 
 interface Part {
   name: string;
   folder: string;
   needs: BuildStep[];
+  lane: keyof typeof LANE_WORKERS;
 }
 
 // PGlite imports its WebAssembly at run time, which Jest allows only under this flag.
 // The client goes without, or Jest would refuse the ES modules that Babel has converted.
 const VM_MODULES = ["--experimental-vm-modules", "--disable-warning=ExperimentalWarning"];
 
+// Given the cores, a whole run has three lanes side by side. The parts of one lane take turns.
+const CORES_FOR_LANES = 4;
+const LANE_WORKERS = {
+  node: "50%",
+  // With an empty cache, each further worker compiles React Native again.
+  phone: "25%",
+  browser: "75%",
+};
+
 const PARTS: Part[] = [
-  { name: "shared", folder: "shared", needs: [] },
-  { name: "scripts", folder: "scripts", needs: [] },
-  { name: "server", folder: "server", needs: [geography] },
-  { name: "client", folder: "client", needs: [geography] },
-  { name: "e2e", folder: "e2e", needs: [geography, server, web] },
-  { name: "survival", folder: "e2e/survival", needs: [geography, server] },
+  { name: "shared", folder: "shared", needs: [], lane: "node" },
+  { name: "scripts", folder: "scripts", needs: [], lane: "node" },
+  { name: "server", folder: "server", needs: [geography], lane: "node" },
+  { name: "client", folder: "client", needs: [geography], lane: "phone" },
+  { name: "e2e", folder: "e2e", needs: [geography, server, web], lane: "browser" },
+  { name: "survival", folder: "e2e/survival", needs: [geography, server], lane: "node" },
 ];
 
-async function passes({ name, folder, needs }: Part, jestArguments: string[]) {
-  for (const step of needs) await ensureBuilt(step);
-  if (name === "e2e") ensureBrowser();
-  console.error(`\nTesting ${name}`);
+/** With `holdsOutput`, the part prints all at once when it ends. */
+async function passes({ name, folder }: Part, jestArguments: string[], holdsOutput = false) {
+  const print = (text = "") => console.error(`\nTesting ${name}${text && `\n${text}`}`);
+  if (!holdsOutput) print();
   const jest = [...(name === "client" ? [] : VM_MODULES), "node_modules/jest/bin/jest.js"];
-  return succeeds(process.execPath, [...jest, `--config=${folder}/jest.config.js`, ...jestArguments], {
-    stdio: "inherit",
+  const child = spawn(process.execPath, [...jest, `--config=${folder}/jest.config.js`, ...jestArguments], {
+    cwd: ROOT,
+    stdio: holdsOutput ? "pipe" : "inherit",
     env: { ...process.env, NODE_ENV: "test" },
   });
+  let output = "";
+  for (const stream of [child.stdout, child.stderr])
+    stream?.setEncoding("utf8").on("data", (text: string) => (output += text));
+  await once(child, "close");
+  if (holdsOutput) print(output);
+  return child.exitCode === 0;
+}
+
+async function failuresInTurn(parts: Part[], jestArguments: string[], holdsOutput?: boolean) {
+  const failed: string[] = [];
+  for (const part of parts) if (!(await passes(part, jestArguments, holdsOutput))) failed.push(part.name);
+  return failed;
+}
+
+async function failuresInLanes() {
+  const lanes = Object.entries(LANE_WORKERS).map(([lane, workers]) =>
+    failuresInTurn(
+      PARTS.filter((part) => part.lane === lane),
+      [`--maxWorkers=${workers}`],
+      true,
+    ),
+  );
+  return (await Promise.all(lanes)).flat();
 }
 
 async function test(args: string[]) {
@@ -44,8 +82,11 @@ async function test(args: string[]) {
   // A file filter that is given to several parts matches nothing in most of them.
   if (parts.length > 1 && jestArguments.length > 0) jestArguments.push("--passWithNoTests");
 
-  const failed: string[] = [];
-  for (const part of parts) if (!(await passes(part, jestArguments))) failed.push(part.name);
+  for (const step of new Set(parts.flatMap((part) => part.needs))) await ensureBuilt(step);
+  if (parts.some((part) => part.name === "e2e")) ensureBrowser();
+
+  const usesLanes = args.length === 0 && availableParallelism() >= CORES_FOR_LANES;
+  const failed = await (usesLanes ? failuresInLanes() : failuresInTurn(parts, jestArguments));
   if (failed.length > 0) throw new Error(`\nFailed: ${failed.join(", ")}`);
   console.error(`\nPassed: ${parts.map((part) => part.name).join(", ")}`);
 }

@@ -18,9 +18,19 @@ export const NEEDS = {
   },
 };
 
-export const testWith = (need: keyof typeof NEEDS) => (NEEDS[need].met ? test : test.skip);
+/** A test that needs PostgreSQL says so at the end of its name, by which `.ci/run` picks it. */
+export function testWith(need: keyof typeof NEEDS) {
+  const declare = NEEDS[need].met ? test : test.skip;
+  const named = (title: string) => (need === "caddy" ? title : `${title} (PostgreSQL)`);
+  return Object.assign((title, ...rest) => declare(named(title), ...rest), {
+    each:
+      (cases) =>
+      (title, ...rest) =>
+        declare.each(cases)(named(title), ...rest),
+  });
+}
 
 export function testOnEachDatabase(title: string, check: (kind: "embedded" | "PostgreSQL") => Promise<void>) {
   test(`${title} (embedded)`, () => check("embedded"));
-  testWith("postgres")(`${title} (PostgreSQL)`, () => check("PostgreSQL"));
+  testWith("postgres")(title, () => check("PostgreSQL"));
 }
