@@ -62,6 +62,8 @@ const place = z.object({
   lng: z.number(),
   restaurantId: id.nullable(),
   address: z.string().nullable(),
+  /** The search is only the start or a part of its name, as "MIT" is of Mitchell. */
+  partial: z.boolean().default(false),
 });
 
 export type { DealFilters, SectionOrder };
@@ -128,6 +130,8 @@ export const findingApi = {
       lat: queryLatitude.optional(),
       lng: queryLongitude.optional(),
       kind: listParameter(z.array(z.enum(PLACE_KINDS))).optional(),
+      /** For a text that may be food or a restaurant: only the towns that it clearly names. */
+      strict: flagParameter.optional(),
     }),
     response: z.object({ places: z.array(place) }),
     status: 200,

@@ -26,6 +26,8 @@ export const PAGE_SIZES = { sections: 20, dealsPerSection: 10, items: 50, lookup
 export const MAX_PINS = 5000;
 
 export const SAME_RESTAURANT_MILES = 100 / METRES_PER_MILE;
+/** A pin placed by hand can be a block or two out, so the form asks about like names this far away. */
+export const NEAR_MATCH_MILES = 250 / METRES_PER_MILE;
 
 export const SIGN_IN_LINK = { lifetimeMs: 15 * MINUTE_MS, perLifetime: 5 } as const;
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;

@@ -7,7 +7,7 @@ import { searchRestaurants } from "../models/finding/restaurantSearch";
 import { listRestaurantDeals, listSections } from "../models/finding/sections";
 import { parseId, validIds } from "../models/ids";
 import type { Viewer } from "../models/visibility";
-import { searchTowns } from "../services/geography/townSearch";
+import { searchTowns, townAround } from "../services/geography/townSearch";
 import type { Controller } from "./types";
 
 type Api = typeof findingApi;
@@ -34,10 +34,11 @@ export const atRestaurant: Controller<Api["atRestaurant"], Viewer> = ({ context,
 
 export const places: Controller<Api["places"], Viewer> = async ({
   context,
-  query: { q, lat, lng, kind },
+  query: { q, lat, lng, kind, strict },
 }) => {
   const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
   const kinds = new Set(kind?.length ? kind : PLACE_KINDS);
   const restaurants = kinds.has("restaurant") ? await searchRestaurants(context, q, near) : [];
-  return { places: [...restaurants, ...searchTowns(q, near).filter((town) => kinds.has(town.kind))] };
+  const towns = q === "" && near && kind?.includes("city") ? townAround(near) : searchTowns(q, { near, strict });
+  return { places: [...restaurants, ...towns.filter((town) => kinds.has(town.kind))] };
 };

@@ -44,7 +44,7 @@ export async function findOrAddRestaurant(tx: Db, given: NewRestaurant, now: Dat
       words: wordsOf(name),
       lat,
       lng,
-      address: address || nearestTown(given),
+      address: address || nearestTown(given).name,
       timeZone: timeZoneAt(given),
       createdAt: now,
     })

@@ -36,5 +36,6 @@ export async function searchRestaurants({ db }: Context, query: string, near?: P
     lng,
     restaurantId: id,
     address,
+    partial: true,
   }));
 }

@@ -21,3 +21,10 @@ export function placeKeys(words: string[]): string[] {
   const spelledOut = words.map((word) => SPELLED_OUT.get(word) ?? word);
   return [...new Set([words.join(""), spelledOut.join("")])];
 }
+
+const STREET_WORDS = new Set(
+  `st street ave av avenue rd road blvd boulevard dr drive ln lane way ct court pl place pkwy parkway hwy highway
+  cir circle ter terrace trl trail pike`.split(/\s+/),
+);
+
+export const isStreetWord = (word: string) => STREET_WORDS.has(word);

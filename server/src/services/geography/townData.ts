@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import type { Point } from "@student-deals/shared/rules/geo";
 
 import { geoFile } from "./dataFiles";
@@ -46,5 +48,9 @@ export interface TownData {
 
 export const townData = () => geoFile("towns.json") as TownData;
 
+export function regionOf(town: Town): Region {
+  return townData().regions[town.region] ?? assert.fail(`${town.name} has no region.`);
+}
+
 /** "Ann Arbor, MI" or "Toronto, Canada". */
-export const fullName = (town: Town) => [town.name, townData().regions[town.region]?.label].join(", ");
+export const fullName = (town: Town) => `${town.name}, ${regionOf(town).label}`;

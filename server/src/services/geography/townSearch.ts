@@ -1,123 +1,118 @@
 import type { Place } from "@student-deals/shared/contracts/finding";
 import { milesBetween, type Point } from "@student-deals/shared/rules/geo";
+import { conceptOf, startsMenuWord } from "@student-deals/shared/rules/search/lexicon";
 
-import { placeKeys, placeWords } from "./placeNames";
-import { fullName, type NameIndex, type Region, type Town, townData } from "./townData";
+import { nearestTown } from "./nearestTown";
+import { placeWords } from "./placeNames";
+import { fullName, regionOf } from "./townData";
+import { type Match, matchInside, matchWholeText, SIZES } from "./townMatches";
+import { zipDigitsIn, zipsStarting } from "./zipSearch";
 
 const MAX_RESULTS = 8;
 const NEARBY_MILES = 50;
-/** A city abroad of this size ranks with its American namesakes. */
-const WORLD_CITY = 1_000_000;
+const SHORTEST_CLEAR_START = 4;
 
-// "479", "47907-2040", a result's own name ("47907 West Lafayette, IN"), or the end of an address.
-const ZIP_QUERY = /^(?:\d{1,4}$|.* (\d{5})(?: \d{4})?(?: usa?| united states.*)?$|\d{5})/;
-// What follows the state in a pasted address.
-const ADDRESS_TAIL = /( \d{1,5}( \d{1,4})?)?( usa?| united states( of america)?)?$/;
+const COUNTRY_AT_END = / (usa?|united states( of america)?)$/;
+const DIGITS_AT_END = / \d{1,5}( \d{1,4})?$/;
 
-/** How well a town answers a query, best first. Abroad comes after all of these. */
-const FIT = { nearbyNamesake: 0, wholeName: 1, startOfName: 2, laterWord: 3 } as const;
-const ABROAD = 4;
+/** Best first. Towns abroad come after all of these. */
+const RANKS = { whole: 1, start: 2, laterWord: 3, slip: 4, inside: 5 } as const;
+const ABROAD = 6;
+const NEARBY_BONUS = 0.5;
 
-interface Match {
-  town: Town;
-  townNumber: number;
+interface Ranked extends Match {
   rank: number;
+  isNearby: boolean;
 }
 
-/** Cities, or ZIP codes for digits. Of towns with the very name typed, those close to `near` come first. */
-export function searchTowns(query: string, near?: Point): Place[] {
-  const text = placeWords(query).join(" ");
-  const [whole, zip = whole] = ZIP_QUERY.exec(text) ?? [];
-  if (zip) return searchZips(zip);
-  const words = placeWords(text.replace(ADDRESS_TAIL, ""));
-  return bestTowns(findMatches(words, near)).map((town) => place("city", fullName(town), town));
+export interface TownSearchOptions {
+  /** Of towns with the very name typed, those close to here come first. */
+  near?: Point;
+  /** The text may well be food or a restaurant, so give only the towns that it clearly names. */
+  strict?: boolean;
 }
 
-function searchZips(digits: string): Place[] {
-  const { zips } = townData();
-  const start = sortedIndexBy(zips, digits, ({ code }) => code);
-  return zips
-    .slice(start, start + MAX_RESULTS)
-    .filter(({ code }) => code.startsWith(digits))
-    .map((zip) => place("zip", `${zip.code} ${zip.town}`, zip));
+/** Cities, or ZIP codes for digits. */
+export function searchTowns(query: string, { near, strict = false }: TownSearchOptions = {}): Place[] {
+  // "$5" is no ZIP code.
+  if (/[$%¢]/.test(query)) return [];
+  const text = placeWords(query).join(" ").replace(COUNTRY_AT_END, "");
+  const digits = zipDigitsIn(placeWords(text));
+  const zips = (digits ? zipsStarting(digits, MAX_RESULTS) : [])
+    .map((zip) => townPlace("zip", `${zip.code} ${zip.town}`, zip, zip.code !== digits))
+    .filter(({ partial }) => !(strict && partial));
+  if (zips.length > 0) return zips;
+
+  const words = placeWords(text.replace(DIGITS_AT_END, ""));
+  const ranked = (matches: Match[]) => matches.map((match) => rankOf(match, near)).filter(isLikely);
+  let matches = ranked(matchWholeText(words));
+  if (!matches.some(({ rank }) => rank < ABROAD)) matches = [...matches, ...fullest(ranked(matchInside(words)))];
+  if (strict) matches = matches.filter(clearlyNamedBy(words));
+  return bestMatches(matches).map(({ town, kind }) =>
+    townPlace("city", fullName(town), town, kind === "start" || kind === "laterWord"),
+  );
 }
 
-/** Binary search: the first position in `sorted` whose key is not before `key`. */
-function sortedIndexBy<Item>(sorted: Item[], key: string, keyOf: (item: Item) => string): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    const item = sorted[middle];
-    if (item !== undefined && keyOf(item) < key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+/** The town that a point is in or by. There is none out at sea or in the wild. */
+export function townAround(point: Point): Place[] {
+  const town = nearestTown(point);
+  return town.miles <= NEARBY_MILES ? [townPlace("city", town.name, town)] : [];
 }
 
-/** Reads the words every way that they split into a town's name and, after it, a state or country. */
-function findMatches(words: string[], near?: Point): Match[] {
-  const { regions, towns, wholeNames, laterWords } = townData();
-  const matches: Match[] = [];
+function rankOf({ town, kind, hasRegion, wordCount }: Match, near?: Point): Ranked {
+  const isNearby = !!near && milesBetween(near, town) <= NEARBY_MILES;
+  const rank = RANKS[kind] - (isNearby && (kind === "whole" || kind === "inside") ? NEARBY_BONUS : 0);
+  const isWellKnown = regionOf(town).isUs || (kind === "whole" && (hasRegion || town.population >= SIZES.worldCity));
+  return { town, kind, hasRegion, wordCount, isNearby, rank: isWellKnown ? rank : ABROAD + rank };
+}
 
-  function collect(index: NameIndex, key: string, regionKey: string) {
-    const start = sortedIndexBy(index.keys, key, (other) => other);
-    for (let entry = start; index.keys[entry]?.startsWith(key); entry++) {
-      const townNumber = index.towns[entry] ?? -1;
-      const town = towns[townNumber];
-      const region = town && regions[town.region];
-      if (!town || !region) continue;
-      const isWhole = index === wholeNames && index.keys[entry] === key;
-      if (regionKey && !answersTo(region, regionKey, isWhole)) continue;
-      let fit: number = index === wholeNames ? FIT.startOfName : FIT.laterWord;
-      if (isWhole)
-        fit = near && milesBetween(near, town) <= NEARBY_MILES ? FIT.nearbyNamesake : FIT.wholeName;
-      const isWellKnown = region.isUs || (isWhole && town.population >= WORLD_CITY);
-      matches.push({ town, townNumber, rank: isWellKnown ? fit : ABROAD + fit });
+function isLikely({ town, kind, hasRegion, wordCount, isNearby }: Ranked): boolean {
+  if (hasRegion || (kind !== "slip" && kind !== "inside")) return true;
+  if (!regionOf(town).isUs && !isNearby) return town.population >= SIZES.worldCity;
+  return town.population >= (isNearby || wordCount > 1 ? SIZES.village : SIZES.town);
+}
+
+/** "Sandwich" and "taco" are food, while "Sandwich, MA" and "Tacoma" are towns. */
+function clearlyNamedBy(words: string[]) {
+  const text = words.join("");
+  const isFood = startsMenuWord(text);
+  const hasFood = isFood || words.some(conceptOf);
+  return ({ town, kind, hasRegion, wordCount, isNearby }: Ranked) => {
+    const isAtLeast = (size: number) => regionOf(town).isUs && town.population >= size;
+    const isKnown = hasRegion || isNearby || isAtLeast(SIZES.town);
+    switch (kind) {
+      case "whole":
+        // "Buffalo" is a city too.
+        return hasRegion || (isFood ? text.length > 2 && isAtLeast(SIZES.largeCity) : isKnown);
+      case "inside":
+        return isKnown && !hasFood && (hasRegion || !startsMenuWord(words.at(-1) ?? ""));
+      default:
+        if (hasFood || wordCount > 1) return isKnown && !hasFood;
+        // A word of its own, such as the "Cherry" of Cherry Hill, may be meant as it stands.
+        return text.length >= SHORTEST_CLEAR_START && isAtLeast(SIZES.city) && !placeWords(town.name).includes(text);
     }
-  }
-
-  for (let nameLength = words.length; nameLength > 0; nameLength--) {
-    const regionKey = words.slice(nameLength).join("");
-    if (regionKey && !regions.some((region) => answersTo(region, regionKey, true))) continue;
-    for (const key of placeKeys(words.slice(0, nameLength))) {
-      collect(wholeNames, key, regionKey);
-      collect(laterWords, key, regionKey);
-    }
-  }
-  return matches;
+  };
 }
 
-/** A half-typed region counts only after a whole name, or "san f" would offer Sanford, Florida. */
-function answersTo(region: Region, typed: string, mayBeHalfTyped: boolean): boolean {
-  return region.keys.some((key) => (mayBeHalfTyped ? key.startsWith(typed) : key === typed));
+/** Inside a text, a town with its state wins over one without, and then "Chapel Hill" over "Hill". */
+function fullest(matches: Ranked[]): Ranked[] {
+  const fullness = ({ hasRegion, wordCount }: Ranked) => (hasRegion ? 10 : 0) + wordCount;
+  const most = Math.max(...matches.map(fullness));
+  return matches.filter((match) => fullness(match) === most);
 }
 
-const byRankThenSize = (a: Match, b: Match) => a.rank - b.rank || b.town.population - a.town.population;
-
-function bestTowns(matches: Match[]): Town[] {
-  const best = topMatches(matches).map(({ town }) => town);
+function bestMatches(matches: Ranked[]): Ranked[] {
+  matches.sort((a, b) => a.rank - b.rank || b.town.population - a.town.population);
+  const best: Ranked[] = [];
+  for (const match of matches) {
+    if (best.length < MAX_RESULTS && !best.some(({ town }) => town === match.town)) best.push(match);
+  }
   // Eight small American namesakes must not crowd Oxford or Manchester out altogether.
-  const [abroad] = topMatches(matches.filter(({ rank }) => rank >= ABROAD && rank <= ABROAD + FIT.wholeName));
-  if (abroad && best.every((town) => town.population < abroad.town.population)) {
-    best[MAX_RESULTS - 1] = abroad.town;
-  }
+  const abroad = matches.find(({ rank, kind }) => rank >= ABROAD && kind === "whole");
+  if (abroad && best.every(({ town }) => town.population < abroad.town.population)) best[MAX_RESULTS - 1] = abroad;
   return best;
 }
 
-/** Keeps a short list in order, as sorting the thousands of matches for one letter would be slow. */
-function topMatches(matches: Match[]): Match[] {
-  let top: Match[] = [];
-  for (const match of matches) {
-    const last = top[MAX_RESULTS - 1];
-    if (last && byRankThenSize(match, last) >= 0) continue;
-    if (top.some(({ townNumber, rank }) => townNumber === match.townNumber && rank <= match.rank)) continue;
-    top = [...top.filter(({ townNumber }) => townNumber !== match.townNumber), match]
-      .sort(byRankThenSize)
-      .slice(0, MAX_RESULTS);
-  }
-  return top;
-}
-
-function place(kind: Place["kind"], name: string, { lat, lng }: Point): Place {
-  return { kind, name, lat, lng, restaurantId: null, address: null };
+function townPlace(kind: Place["kind"], name: string, { lat, lng }: Point, partial = false): Place {
+  return { kind, name, lat, lng, restaurantId: null, address: null, partial };
 }
