@@ -81,8 +81,11 @@ test("search reads titles, descriptions and names on both tabs, and offers towns
   await phone.tap("Clear filters");
   await expect(phone.markers).toHaveCount(3);
 
+  await phone.search.fill("springfield");
+  await expect(phone.button(/^Go to Springfield/)).toHaveCount(3);
+  await phone.search.fill("taco");
+  await expect(phone.button(/^Go to/)).toHaveCount(0);
   await phone.search.fill("chicago");
-  await expect(phone.button(/^Go to Chicago/)).toHaveCount(3);
   await phone.search.press("Enter");
   await expect(phone.button(/^Go to/)).toHaveCount(1);
   await phone.tap("Go to Chicago, IL");

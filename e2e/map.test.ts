@@ -114,7 +114,7 @@ test("a pan keeps the centre, Search this area moves it for both tabs, and Near 
   await phone.tap("Search this area");
   await phone.seesMarkers("Pie Place, Food, 1 deal");
   await phone.openTab("List");
-  await expect(phone.text("Near this area")).toBeVisible();
+  await expect(phone.text(/^Near .*, MI$/)).toBeVisible();
   await phone.seesDeals("Uptown pie");
 
   await phone.openTab("Map");

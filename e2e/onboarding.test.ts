@@ -32,6 +32,7 @@ test("with location denied, a city or ZIP code is typed as people type it, and i
   const phone = await campus.openPhone("/", { isNew: true, at: null });
   await phone.tap("Use my location");
   await expect(phone.text(/switched off for this app\. Type a city or ZIP code instead/)).toBeVisible();
+  await expect(phone.text(/To allow it, tap the icon beside this page's address/)).toBeVisible();
 
   const town = phone.field("City or ZIP code");
   await town.fill("qqqzzz");

@@ -73,14 +73,18 @@ function isAlikeWord(a: string, b: string) {
 /** How much of `words`, from 0 to 1, is also in `others`, joined or split. Common words alone count for nothing. */
 function shareFound(words: string[], others: string[]): number {
   const pairs = others.slice(1).map((word, at) => `${others[at]}${word}`);
-  const isInOthers = (text: string) => pairs.includes(text) || others.some((other) => isAlikeWord(text, other));
+  const isInOthers = (text: string) =>
+    pairs.includes(text) || others.some((other) => isAlikeWord(text, other));
   const found = words.filter(
     (word, at) =>
       isInOthers(word) ||
-      others.some((other) => [`${words[at - 1] ?? ""}${word}`, `${word}${words[at + 1] ?? ""}`].includes(other)),
+      others.some((other) =>
+        [`${words[at - 1] ?? ""}${word}`, `${word}${words[at + 1] ?? ""}`].includes(other),
+      ),
   );
   if (found.length < words.length && found.every((word) => COMMON.has(word))) return 0;
-  const weigh = (some: string[]) => some.reduce((sum, word) => sum + (COMMON.has(word) ? COMMON_WEIGHT : 1), 0);
+  const weigh = (some: string[]) =>
+    some.reduce((sum, word) => sum + (COMMON.has(word) ? COMMON_WEIGHT : 1), 0);
   return weigh(found) / (weigh(words) || 1);
 }
 

@@ -1,4 +1,8 @@
-import { useSearchNearMe } from "@/hooks/device/useLocate";
+import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+
+import { LocationDeniedError, useSearchNearMe } from "@/hooks/device/useLocate";
+import { showFailure } from "@/stores/overlays";
 import { searchAround } from "@/stores/searchLocation";
 
 import { Button } from "../bases/Button";
@@ -6,7 +10,7 @@ import { Callout } from "../bases/Callout";
 import { TownFinder } from "./TownFinder";
 
 export function CentreChooser({ onChosen }: { onChosen: () => void }) {
-  const locating = useSearchNearMe();
+  const locating = useSearchNearMe("Type a city or ZIP code instead.");
   return (
     <>
       <Button
@@ -15,11 +19,13 @@ export function CentreChooser({ onChosen }: { onChosen: () => void }) {
         busy={locating.isPending}
         onPress={() => locating.mutate(undefined, { onSuccess: onChosen })}
       />
-      {locating.error && (
-        <Callout
-          tone="warning"
-          icon="location-outline"
-          text={`${locating.error.message} Type a city or ZIP code instead.`}
+      {locating.error && <Callout tone="warning" icon="location-outline" text={locating.error.message} />}
+      {locating.error instanceof LocationDeniedError && Platform.OS !== "web" && (
+        <Button
+          variant="outline"
+          icon="settings-outline"
+          label="Open Settings"
+          onPress={() => void openSettings().catch(showFailure)}
         />
       )}
       <TownFinder

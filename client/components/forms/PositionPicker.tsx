@@ -17,8 +17,7 @@ interface PositionPickerProps {
 /** A restaurant's position is public, so the device's is used only when asked for. */
 export function PositionPicker({ position, error, onChange, onPlacePin }: PositionPickerProps) {
   const locating = useExactPosition();
-  const locateProblem =
-    locating.error && !position ? `${locating.error.message} Place a pin instead.` : undefined;
+  const locateProblem = locating.error && !position ? locating.error.message : undefined;
   return (
     <Field label="Where is it?" error={locateProblem ?? error}>
       {position && (

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
 
+import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
 import { Card } from "../bases/Card";
 import { TextField } from "../bases/Field";
@@ -12,13 +13,13 @@ import { PlaceRows } from "../cards/PlaceRows";
 export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
   const [typed, setTyped] = useState("");
   const [submitted, setSubmitted] = useState<string>();
-  const { places, isSettled, error, reload } = usePlaces(typed, TOWN_KINDS);
+  const { places, isSettled, error, reload } = usePlaces(typed, TOWN_KINDS, { strict: false });
 
-  // Enter takes the best match, also when it is pressed before the matches are in.
+  // Enter takes the best match, also when it is pressed before the matches are in. "MIT" must not go to Mitchell.
   const best = isSettled && submitted === typed ? places[0] : undefined;
   const pick = useEffectEvent(onPick);
   useEffect(() => {
-    if (best) pick(best);
+    if (best && !best.partial) pick(best);
   }, [best]);
 
   const notFound =
@@ -38,6 +39,11 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
         onSubmitEditing={() => setSubmitted(typed)}
       />
       {error && <Button variant="outline" label="Try again" onPress={reload} />}
+      {best?.partial && (
+        <AppText role="status" variant="note">
+          No place has exactly that name. Choose one of these, or type the town.
+        </AppText>
+      )}
       {places.length > 0 && (
         <Card>
           <PlaceRows places={places} onPick={onPick} />

@@ -1,5 +1,3 @@
-import type { Place } from "@student-deals/shared/contracts/finding";
-import { nameKey } from "@student-deals/shared/rules/text";
 import { Keyboard, View } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
@@ -9,17 +7,15 @@ import { searchAround } from "@/stores/searchLocation";
 import { Button } from "../bases/Button";
 
 const MAX_TOWNS = 3;
-/** A ZIP code without its town, or a town without its state. */
-const BARE_NAME = /^\d+|^[^,]+/;
 
 /** Towns that match the search, offered as a new centre. They push the results down rather than cover them. */
 export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
   const typed = useSearch((search) => search.typed);
   const { places } = usePlaces(typed, TOWN_KINDS);
-  // After Enter, "taco" no longer offers Tacoma, but "ann arbor" still offers its town.
-  const isNamedInFull = ({ name }: Place) =>
-    nameKey(typed).includes(nameKey(BARE_NAME.exec(name)?.[0] ?? name));
-  const offered = isTyping ? places.slice(0, MAX_TOWNS) : places.slice(0, 1).filter(isNamedInFull);
+  // After Enter, "ann arbor" still offers its town, but "berk" no longer offers Berkeley.
+  const offered = isTyping
+    ? places.slice(0, MAX_TOWNS)
+    : places.slice(0, 1).filter(({ partial }) => !partial);
   if (offered.length === 0) return null;
   return (
     <View className="border-b border-line bg-card">

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
+import { Linking } from "react-native";
 
 import { openApp, press, settle, type, unlabelledControls } from "@/testing/app";
 import { requestsTo } from "@/testing/phone/network";
@@ -44,9 +45,26 @@ test("a position that never comes gives way to typing a town", async () => {
   expect(screen.getByText("Near Ann Arbor, MI")).toBeOnTheScreen();
 });
 
-test("a refusal says so, and reads no position", async () => {
+test("a refusal says how to allow location, and reads no position", async () => {
   location.requestForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
   await press("Use my location");
-  expect(screen.getByText(/^Location is switched off/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Location is switched off.*To allow it, open Settings/)).toBeOnTheScreen();
   expect(location.getLastKnownPositionAsync).not.toHaveBeenCalled();
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await press("Open Settings");
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test("Enter goes to a town that the text names, but not to one that merely starts with it", async () => {
+  async function enter(text: string) {
+    await type("City or ZIP code", text);
+    fireEvent(screen.getByLabelText("City or ZIP code"), "submitEditing");
+    await settle(500);
+  }
+  await enter("MIT");
+  expect(screen).toHavePathname("/welcome");
+  expect(screen.getByText(/^No place has exactly that name/)).toBeOnTheScreen();
+  expect(screen.getByText("Mitchell, SD")).toBeOnTheScreen();
+  await enter("UC Berkeley");
+  expect(screen.getByText("Near Berkeley, CA")).toBeOnTheScreen();
 });

@@ -13,12 +13,12 @@ export const TOWN_KINDS: Place["kind"][] = ["city", "zip"];
 
 const SHORTEST_QUERY = 2;
 
-/** Suggestions for what is being typed. */
-export function usePlaces(typed: string, kind?: Place["kind"][]) {
+/** Suggestions for what is being typed. Leave `strict` on where that may be food or a restaurant, not only a town. */
+export function usePlaces(typed: string, kind?: Place["kind"][], { strict = true } = {}) {
   const text = cleanSearch(typed);
   const [q] = useDebounce(text, timing.typingSettleMs);
   const centre = useCentre();
-  const query = { q, kind, ...(centre && roundPoint(centre)) };
+  const query = { q, kind, strict, ...(centre && roundPoint(centre)) };
   const isAsking = text.length >= SHORTEST_QUERY;
   const { data, error, isPlaceholderData, refetch } = useQuery({
     queryKey: useKey("places", query),

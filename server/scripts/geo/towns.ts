@@ -51,7 +51,11 @@ export function buildTownData(): TownData {
   return {
     regions,
     towns,
-    zips: postOffices.map((office) => ({ code: office.code, town: `${office.name}, ${office.label}`, ...trimPoint(office) })),
+    zips: postOffices.map((office) => ({
+      code: office.code,
+      town: `${office.name}, ${office.label}`,
+      ...trimPoint(office),
+    })),
     wholeNames: indexBy(towns, (town) => namesOf(town).flatMap((name) => placeKeys(placeWords(name)))),
     laterWords: indexBy(towns, (town) => {
       const words = town.isMinor ? [] : placeWords(town.name);
@@ -101,7 +105,11 @@ function listSettlements() {
   });
 }
 
-function listTowns(regions: Region[], settlements: ReturnType<typeof listSettlements>, postOffices: NamedPlace[]) {
+function listTowns(
+  regions: Region[],
+  settlements: ReturnType<typeof listSettlements>,
+  postOffices: NamedPlace[],
+) {
   const regionIndex = new Map(regions.map(({ label }, index) => [label, index]));
   // Campuses such as Notre Dame are known to the post office but are not towns.
   const postal = postOffices.map((office) => ({ ...office, population: 0, isMinor: true }));

@@ -35,7 +35,8 @@ function censusPoint({ code }: PostOffice): Point | undefined {
 }
 
 const isInTown = (point: Point, town: Settlement) =>
-  milesBetween(point, town) <= Math.sqrt(town.population / PEOPLE_PER_SQUARE_MILE / Math.PI) + OUTSKIRTS_MILES;
+  milesBetween(point, town) <=
+  Math.sqrt(town.population / PEOPLE_PER_SQUARE_MILE / Math.PI) + OUTSKIRTS_MILES;
 
 /** Every ZIP code, in order, at its best known point. */
 export function locateZips(settlements: Settlement[]): PostOffice[] {

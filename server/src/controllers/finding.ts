@@ -39,6 +39,7 @@ export const places: Controller<Api["places"], Viewer> = async ({
   const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
   const kinds = new Set(kind?.length ? kind : PLACE_KINDS);
   const restaurants = kinds.has("restaurant") ? await searchRestaurants(context, q, near) : [];
-  const towns = q === "" && near && kind?.includes("city") ? townAround(near) : searchTowns(q, { near, strict });
+  const towns =
+    q === "" && near && kind?.includes("city") ? townAround(near) : searchTowns(q, { near, strict });
   return { places: [...restaurants, ...towns.filter((town) => kinds.has(town.kind))] };
 };

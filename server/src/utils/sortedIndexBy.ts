@@ -1,5 +1,9 @@
 /** Binary search: the first position in `sorted` whose key is not before `key`. */
-export function sortedIndexBy<Item, Key extends string | number>(sorted: Item[], key: Key, keyOf: (item: Item) => Key) {
+export function sortedIndexBy<Item, Key extends string | number>(
+  sorted: Item[],
+  key: Key,
+  keyOf: (item: Item) => Key,
+) {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >>> 1;

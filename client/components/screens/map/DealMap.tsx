@@ -3,13 +3,14 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard, View } from "react-native";
 
+import { searchArea } from "@/actions/searchArea";
 import { useSearchNearMe } from "@/hooks/device/useLocate";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { useMapCamera } from "@/hooks/finding/useMapCamera";
 import { usePins } from "@/hooks/finding/usePins";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { showFailure } from "@/stores/overlays";
-import { searchAround, useSearchLocation } from "@/stores/searchLocation";
+import { useSearchLocation } from "@/stores/searchLocation";
 import { cameraBelow, screenOffset, type Size } from "@/utils/camera";
 import { type MapMarker, tapOutcome } from "@/utils/clusters";
 
@@ -80,9 +81,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
       ) : (
         <View pointerEvents="box-none" className="absolute inset-0 justify-between gap-2 p-3">
           <View pointerEvents="box-none" className="items-center gap-2">
-            {isOffCentre && (
-              <SearchAreaButton onPress={() => searchAround({ ...target(), name: "this area" })} />
-            )}
+            {isOffCentre && <SearchAreaButton onPress={() => void searchArea(target())} />}
             {!isCurrent && !error && points.length === 0 && <LoadingDisc />}
             <MapMessage
               filters={filters}

@@ -10,7 +10,9 @@ let southToNorth: (Town | Zip)[] | undefined;
 
 function centresBetween(south: number, north: number) {
   const { towns, zips } = townData();
-  const centres = (southToNorth ??= [...towns.filter(({ isMinor }) => !isMinor), ...zips].sort((a, b) => a.lat - b.lat));
+  const centres = (southToNorth ??= [...towns.filter(({ isMinor }) => !isMinor), ...zips].sort(
+    (a, b) => a.lat - b.lat,
+  ));
   return centres.slice(...[south, north].map((edge) => sortedIndexBy(centres, edge, ({ lat }) => lat)));
 }
 
@@ -21,7 +23,12 @@ export function nearestTown(point: Point): Point & { name: string; miles: number
     for (const centre of centresBetween(point.lat - degrees, point.lat + degrees)) {
       const miles = milesBetween(point, centre);
       if (miles >= nearest.miles) continue;
-      nearest = { lat: centre.lat, lng: centre.lng, name: "code" in centre ? centre.town : fullName(centre), miles };
+      nearest = {
+        lat: centre.lat,
+        lng: centre.lng,
+        name: "code" in centre ? centre.town : fullName(centre),
+        miles,
+      };
     }
     if (nearest.miles <= degrees * MILES_PER_DEGREE) break;
   }

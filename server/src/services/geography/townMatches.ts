@@ -59,7 +59,9 @@ function townsOneSlipFrom(key: string): Town[] {
   const [head, tail] = [key.slice(0, 2), key.slice(-2)];
   // A slip spares one end of the name, which is far quicker to test than the edit distance.
   const isSlip = (other: string) =>
-    Math.abs(other.length - key.length) <= 1 && (other.startsWith(head) || other.endsWith(tail)) && isOneSlipApart(key, other);
+    Math.abs(other.length - key.length) <= 1 &&
+    (other.startsWith(head) || other.endsWith(tail)) &&
+    isOneSlipApart(key, other);
   const start = key.length < SHORTEST_FIRST_LETTER_SLIP ? key.charAt(0) : "";
   return townsStarting(townData().wholeNames, start, isSlip).map(({ town }) => town);
 }
@@ -77,7 +79,8 @@ export function matchWholeText(words: string[]): Match[] {
         matches.push({ town, kind, hasRegion, wordCount });
     };
     for (const typed of placeKeys(words.slice(0, wordCount))) {
-      for (const { key, town } of townsStarting(wholeNames, typed)) add(town, key === typed ? "whole" : "start");
+      for (const { key, town } of townsStarting(wholeNames, typed))
+        add(town, key === typed ? "whole" : "start");
       for (const { town } of townsStarting(laterWords, typed)) add(town, "laterWord");
       for (const town of townsOneSlipFrom(typed)) add(town, "slip");
     }
@@ -100,7 +103,10 @@ export function matchInside(words: string[]): Match[] {
   const exact = mentionsIn(words, (run) => placeKeys(run).flatMap(townsNamed));
   if (exact.some(({ hasRegion }) => hasRegion)) return exact;
   // Some word of a long text is always a slip away from a town, so one counts only just before its state.
-  return [...exact, ...mentionsIn(words, (run, isBeforeState) => (isBeforeState ? townsOneSlipFrom(run.join("")) : []))];
+  return [
+    ...exact,
+    ...mentionsIn(words, (run, isBeforeState) => (isBeforeState ? townsOneSlipFrom(run.join("")) : [])),
+  ];
 }
 
 function mentionsIn(words: string[], townsFor: (run: string[], isBeforeState: boolean) => Town[]): Match[] {
@@ -111,7 +117,9 @@ function mentionsIn(words: string[], townsFor: (run: string[], isBeforeState: bo
       .filter((region) => answersTo(region, run.key) && (run.key.length > 2 || run.end === words.length))
       .map((region) => ({ ...run, region })),
   );
-  const stateHint = STATE_UNIVERSITY.exec(words[0] ?? "")?.slice(1).join("");
+  const stateHint = STATE_UNIVERSITY.exec(words[0] ?? "")
+    ?.slice(1)
+    .join("");
   return runsOf(words, LONGEST_NAME_WORDS).flatMap(({ start, end, run, key }) => {
     const next = states.filter((state) => state.start === end);
     const endsText = next.some((state) => state.end === words.length);

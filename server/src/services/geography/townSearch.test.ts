@@ -63,12 +63,25 @@ describe("searchTowns", () => {
     expect(names(query)[0]).toBe(expected);
   });
 
-  test.each(["", "  ", "%", "'", "constructor", "zzzzzz", "00000", "ann arbor tx", "$5", "50%", "12345 Main St", "Baylor", "University of Washington", "George Washington University", "north campus"])(
-    "%j finds nothing",
-    (query) => {
-      expect(searchTowns(query)).toEqual([]);
-    },
-  );
+  test.each([
+    "",
+    "  ",
+    "%",
+    "'",
+    "constructor",
+    "zzzzzz",
+    "00000",
+    "ann arbor tx",
+    "$5",
+    "50%",
+    "12345 Main St",
+    "Baylor",
+    "University of Washington",
+    "George Washington University",
+    "north campus",
+  ])("%j finds nothing", (query) => {
+    expect(searchTowns(query)).toEqual([]);
+  });
 
   test("a result is a place with its position", () => {
     expect(searchTowns("ann arbor")).toEqual([
@@ -107,9 +120,22 @@ describe("searchTowns", () => {
     expect(searchTowns(query)[0].partial).toBe(partial);
   });
 
-  test.each(["taco", "tacos", "chili", "sandwich", "buffalo wings", "new york pizza", "happy hour", "free", "half", "hamburg", "pho", "5", "479"])(
-    "a strict search for %j finds no town",
-    (query) => expect(searchTowns(query, { strict: true })).toEqual([]),
+  test.each([
+    "taco",
+    "tacos",
+    "chili",
+    "sandwich",
+    "buffalo wings",
+    "new york pizza",
+    "happy hour",
+    "free",
+    "half",
+    "hamburg",
+    "pho",
+    "5",
+    "479",
+  ])("a strict search for %j finds no town", (query) =>
+    expect(searchTowns(query, { strict: true })).toEqual([]),
   );
 
   test.each([

@@ -46,7 +46,8 @@ export function searchTowns(query: string, { near, strict = false }: TownSearchO
   const words = placeWords(text.replace(DIGITS_AT_END, ""));
   const ranked = (matches: Match[]) => matches.map((match) => rankOf(match, near)).filter(isLikely);
   let matches = ranked(matchWholeText(words));
-  if (!matches.some(({ rank }) => rank < ABROAD)) matches = [...matches, ...fullest(ranked(matchInside(words)))];
+  if (!matches.some(({ rank }) => rank < ABROAD))
+    matches = [...matches, ...fullest(ranked(matchInside(words)))];
   if (strict) matches = matches.filter(clearlyNamedBy(words));
   return bestMatches(matches).map(({ town, kind }) =>
     townPlace("city", fullName(town), town, kind === "start" || kind === "laterWord"),
@@ -62,7 +63,8 @@ export function townAround(point: Point): Place[] {
 function rankOf({ town, kind, hasRegion, wordCount }: Match, near?: Point): Ranked {
   const isNearby = !!near && milesBetween(near, town) <= NEARBY_MILES;
   const rank = RANKS[kind] - (isNearby && (kind === "whole" || kind === "inside") ? NEARBY_BONUS : 0);
-  const isWellKnown = regionOf(town).isUs || (kind === "whole" && (hasRegion || town.population >= SIZES.worldCity));
+  const isWellKnown =
+    regionOf(town).isUs || (kind === "whole" && (hasRegion || town.population >= SIZES.worldCity));
   return { town, kind, hasRegion, wordCount, isNearby, rank: isWellKnown ? rank : ABROAD + rank };
 }
 
@@ -89,7 +91,11 @@ function clearlyNamedBy(words: string[]) {
       default:
         if (hasFood || wordCount > 1) return isKnown && !hasFood;
         // A word of its own, such as the "Cherry" of Cherry Hill, may be meant as it stands.
-        return text.length >= SHORTEST_CLEAR_START && isAtLeast(SIZES.city) && !placeWords(town.name).includes(text);
+        return (
+          text.length >= SHORTEST_CLEAR_START &&
+          isAtLeast(SIZES.city) &&
+          !placeWords(town.name).includes(text)
+        );
     }
   };
 }
@@ -109,7 +115,8 @@ function bestMatches(matches: Ranked[]): Ranked[] {
   }
   // Eight small American namesakes must not crowd Oxford or Manchester out altogether.
   const abroad = matches.find(({ rank, kind }) => rank >= ABROAD && kind === "whole");
-  if (abroad && best.every(({ town }) => town.population < abroad.town.population)) best[MAX_RESULTS - 1] = abroad;
+  if (abroad && best.every(({ town }) => town.population < abroad.town.population))
+    best[MAX_RESULTS - 1] = abroad;
   return best;
 }
 
