@@ -1,8 +1,6 @@
 import { dealsApi } from "@student-deals/shared/contracts/deals";
 import type { Deal, User } from "@student-deals/shared/contracts/shapes";
-import { milesBetween } from "@student-deals/shared/rules/geo";
-import { SAME_RESTAURANT_MILES } from "@student-deals/shared/rules/limits";
-import { nameKey } from "@student-deals/shared/rules/text";
+import { isSameRestaurant } from "@student-deals/shared/rules/restaurantNames";
 import { randomUUID } from "expo-crypto";
 
 import { call } from "@/api/call";
@@ -43,9 +41,7 @@ async function sendDraft(values: DealFormValues, idempotencyKey: string) {
 
 function isAtChosenRestaurant({ restaurant }: Deal, { id, name, position }: RestaurantChoice) {
   if (id || !position) return id === restaurant.id;
-  return (
-    nameKey(name) === nameKey(restaurant.name) && milesBetween(position, restaurant) <= SAME_RESTAURANT_MILES
-  );
+  return isSameRestaurant({ ...position, name }, restaurant);
 }
 
 /**

@@ -124,7 +124,7 @@ export const findingApi = {
   places: endpoint({
     method: "get",
     path: "/places",
-    summary: "Find restaurants, then cities and ZIP codes, by the start of their words",
+    summary: "Find restaurants, then cities and ZIP codes, by name; with an empty q, the nearest",
     query: z.object({
       q: searchText,
       lat: queryLatitude.optional(),

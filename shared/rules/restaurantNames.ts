@@ -24,16 +24,23 @@ const COMMON = setOf(`a and at by da de del di el il in la las le los n new of o
 const COMMON_WEIGHT = 0.25;
 /** Shorter words are alike too often by chance, so they must be spelled the same. */
 const SHORTEST_LOOSE_WORD = 4;
-const ALIKE_FROM = 0.5;
+/** Just under the likeness of two names that have half of their words in common. */
+const ALIKE_FROM = 0.44;
 
 /** A name's words without "The", "Restaurant", punctuation or a company suffix, unless nothing else is left. */
-export function mainWords(name: string): string[] {
+function mainWords(name: string): string[] {
   const all = wordsIn(name.replace(/[&+]/g, " and ").replaceAll(".", "")).filter(
     (word) => !/^[\p{P}|~]$/u.test(word),
   );
   const words = all.filter((word) => !IGNORED.has(word));
   while (IGNORED_AT_END.has(words.at(-1) ?? "")) words.pop();
   return words.length > 0 ? words : all;
+}
+
+/** The words that tell a name from its neighbours': "joes" in "Joe's Pizza". */
+export function tellingWords(name: string): string[] {
+  const words = mainWords(name);
+  return words.every((word) => COMMON.has(word)) ? words : words.filter((word) => !COMMON.has(word));
 }
 
 /** Apostrophes are gone by now, so a possessive reads as a plural. */
@@ -67,7 +74,11 @@ export const isSameRestaurant = (a: NamedPoint, b: NamedPoint) =>
 function isAlikeWord(a: string, b: string) {
   if (isSameWord(a, b)) return true;
   if (Math.min(a.length, b.length) < SHORTEST_LOOSE_WORD) return false;
-  return a.startsWith(b) || b.startsWith(a) || isOneSlipApart(a, b);
+  return (
+    a.startsWith(b) ||
+    b.startsWith(a) ||
+    (Math.max(a.length, b.length) > SHORTEST_LOOSE_WORD && isOneSlipApart(a, b))
+  );
 }
 
 /** How much of `words`, from 0 to 1, is also in `others`, joined or split. Common words alone count for nothing. */
@@ -92,8 +103,8 @@ function shareFound(words: string[], others: string[]): number {
 export function nameLikeness(a: ParsedName, b: ParsedName): number {
   if (isSameName(a, b)) return 1;
   const shares = [shareFound(a.words, b.words), shareFound(b.words, a.words)];
-  const most = Math.max(...shares);
-  return most < ALIKE_FROM ? 0 : 0.6 * most + 0.3 * Math.min(...shares);
+  const likeness = 0.6 * Math.max(...shares) + 0.3 * Math.min(...shares);
+  return likeness < ALIKE_FROM ? 0 : likeness;
 }
 
 /** Those of `restaurants` whose names are like `name`, the most alike first. */

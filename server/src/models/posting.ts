@@ -14,12 +14,13 @@ import { applyEdit, changedFields, checkExpiry, checkHours, toStoredContent } fr
 import { changeDeal, statusOf } from "./dealState";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { relist } from "./finding/listings";
+import { findOrAddRestaurant } from "./findOrAddRestaurants";
 import { withIdempotencyKey } from "./idempotency";
 import { parseId } from "./ids";
 import { claimUpload } from "./photos";
 import { addPoints } from "./points";
 import { showWrittenDeal } from "./records";
-import { findOrAddRestaurant, readRestaurant } from "./restaurants";
+import { readRestaurant } from "./restaurants";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
 export type NewDeal = BodyOf<typeof dealsApi.post>;

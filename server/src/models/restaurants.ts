@@ -1,18 +1,15 @@
 import type { NewRestaurant } from "@student-deals/shared/contracts/deals";
 import type { Restaurant, User } from "@student-deals/shared/contracts/shapes";
-import { SAME_RESTAURANT_MILES } from "@student-deals/shared/rules/limits";
-import { nameKey } from "@student-deals/shared/rules/text";
 import { and, eq, isNull, notExists, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { listings, restaurants } from "../db/schema";
-import { lockName, onlyRow, queryRows } from "../db/sql";
+import { intArrayParam, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { notFound, RequestError } from "../errors";
-import { nearestTown } from "../services/geography/nearestTown";
 import { timeZoneAt } from "../services/geography/timeZones";
-import { boxAround, milesFrom, positionInBox, withinMiles } from "./finding/geometry";
-import { wordsOf } from "./finding/words";
+import { relist } from "./finding/listings";
+import { findOrAddRestaurant } from "./findOrAddRestaurants";
 import { restaurantRecord } from "./records";
 import { writeAs } from "./transactions";
 
@@ -21,35 +18,6 @@ export async function readRestaurant(db: Db, id: number): Promise<Restaurant> {
   const { restaurant } = onlyRow(await queryRows<{ restaurant: Restaurant | null }>(db, statement));
   if (!restaurant) throw notFound("restaurant");
   return restaurant;
-}
-
-/** The id of the nearest restaurant of the same name within 100 m, or else of a new one. */
-export async function findOrAddRestaurant(tx: Db, given: NewRestaurant, now: Date): Promise<number> {
-  const { name, lat, lng, address } = given;
-  const key = nameKey(name);
-  await lockName(tx, "restaurant", key);
-  const [match] = await queryRows<{ id: number }>(
-    tx,
-    sql`select id from restaurants
-      where name_key = ${key} and ${positionInBox(boxAround(given, SAME_RESTAURANT_MILES))}
-        and ${withinMiles(given, SAME_RESTAURANT_MILES)}
-      order by ${milesFrom(given)}, id limit 1`,
-  );
-  if (match) return match.id;
-  const added = await tx
-    .insert(restaurants)
-    .values({
-      name,
-      nameKey: key,
-      words: wordsOf(name),
-      lat,
-      lng,
-      address: address || nearestTown(given).name,
-      timeZone: timeZoneAt(given),
-      createdAt: now,
-    })
-    .returning({ id: restaurants.id });
-  return onlyRow(added).id;
 }
 
 export async function claimRestaurant(
@@ -90,4 +58,28 @@ export function setMenuLink(context: Context, user: User, id: number, menuUrl: s
     await tx.update(restaurants).set({ menuUrl }).where(eq(restaurants.id, id));
     return { restaurant: { ...restaurant, menuUrl } };
   });
+}
+
+/** Gives each restaurant, and its listings, the time zone that the bundled boundaries put it in. */
+export async function correctTimeZones(tx: Db) {
+  const { id, lat, lng, timeZone } = restaurants;
+  const wrongIds = new Map<string, number[]>();
+  for (const restaurant of await tx.select({ id, lat, lng, timeZone }).from(restaurants)) {
+    const zone = timeZoneAt(restaurant);
+    if (zone !== restaurant.timeZone) wrongIds.set(zone, [...(wrongIds.get(zone) ?? []), restaurant.id]);
+  }
+  for (const [zone, ids] of wrongIds) {
+    await tx
+      .update(restaurants)
+      .set({ timeZone: zone })
+      .where(sql`id = any(${intArrayParam(ids)})`);
+    const listed = await tx
+      .select({ dealId: listings.dealId })
+      .from(listings)
+      .where(sql`restaurant_id = any(${intArrayParam(ids)})`);
+    await relist(
+      tx,
+      listed.map(({ dealId }) => dealId),
+    );
+  }
 }

@@ -9,6 +9,7 @@ import { intArrayParam } from "../db/sql";
 import type { Db } from "../db/types";
 import { digest } from "../utils/secrets";
 import { relistAll } from "./finding/listings";
+import { correctTimeZones } from "./restaurants";
 import { writeExclusively } from "./transactions";
 
 async function readPricesFromTitles(tx: Db) {
@@ -25,6 +26,7 @@ async function readPricesFromTitles(tx: Db) {
 /** Each runs once, in this order. To run one again, give it a new name. Relisting comes last, as it reads the rest. */
 const UPGRADES: Record<string, (tx: Db) => Promise<void>> = {
   prices: readPricesFromTitles,
+  "time zones 1": correctTimeZones,
   [`listings 2, search ${digest(searchEdition())}`]: relistAll,
 };
 

@@ -28,7 +28,6 @@ export const restaurants = pgTable(
   {
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
     name: text().notNull(),
-    nameKey: text().notNull(),
     words: tsvector().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),

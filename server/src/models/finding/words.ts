@@ -32,6 +32,9 @@ export const wordsOf = (name: string) => toTsvector(searchableWords(name));
 /** For a row of `restaurants`. */
 export const hasWordsStarting = (query: string) => wordsMatch(searchTerms(query).map(startingWith));
 
+export const hasSomeWordStarting = (starts: string[]) =>
+  wordsMatch([starts.map(startingWith).join(" | ")].filter(Boolean));
+
 const needsIn = (query = "") => needsOf(readQuery(query).words);
 
 export const isOneWord = (query?: string) => needsIn(query).length === 1;
