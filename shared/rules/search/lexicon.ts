@@ -61,14 +61,14 @@ const ignored = new Set(itemsOf(IGNORED));
 const lookalikes = new Set(LOOKALIKES.split(/\s+/));
 const starts = new Set([...spellings].flatMap((word) => Array.from(word, (_, at) => word.slice(0, at + 1))));
 
+/** For a word, or for the words of a phrase joined into one. */
+export const conceptOf = memoized((word) => (lookalikes.has(word) ? undefined : concepts.get(stem(word))));
+
+const isMainWord = (word: string) =>
+  headsMenu(conceptOf(word)) && word.startsWith(conceptOf(word)?.name ?? "");
+
 /** Short words are a slip away from too many names ("marg", Mary), so of those only the main ones are offered. */
-function isCorrection(word: string): boolean {
-  const concept = concepts.get(stem(word));
-  return (
-    word.length > MIN_SLIP_LENGTH ||
-    (word.length === MIN_SLIP_LENGTH && headsMenu(concept) && concept?.name === word)
-  );
-}
+const isCorrection = (word: string) => word.length >= MIN_SLIP_LENGTH + (isMainWord(word) ? 0 : 1);
 const inBothNumbers = (word: string) => [word, word.endsWith("s") ? word.slice(0, -1) : `${word}s`];
 
 const bySlipKey = new Map<string, string[]>();
@@ -76,10 +76,11 @@ for (const word of [...[...spellings].filter(isCorrection).flatMap(inBothNumbers
   for (const key of slipKeys(word)) bySlipKey.set(key, [...(bySlipKey.get(key) ?? []), word]);
 }
 
-/** For a word, or for the words of a phrase joined into one. */
-export const conceptOf = memoized((word) => (lookalikes.has(word) ? undefined : concepts.get(stem(word))));
-
 export const isIgnored = (word: string) => ignored.has(word);
+
+/** As "nea" and "chea" do, and no dish. */
+export const onlyStartsIgnored = (word: string) =>
+  !starts.has(word) && [...ignored].some((whole) => whole.startsWith(word));
 
 /** Whether a folded word is in the vocabulary, or could be once it is typed to the end. */
 export const startsMenuWord = (word: string) => starts.has(word) || !!conceptOf(word);
@@ -88,9 +89,10 @@ function correct(word: string): string | undefined {
   const candidates = slipKeys(word)
     .flatMap((key) => bySlipKey.get(key) ?? [])
     .filter((known) => known[0] === word[0] || known.length >= MIN_LENGTH_FOR_FIRST_LETTER)
-    .filter((known) => isOneSlipApart(word, known));
+    // What could be half typed is only ever completed.
+    .filter((known) => isOneSlipApart(word, known) && (!starts.has(word) || known.startsWith(word)));
   // "Margerita" is more likely the drink than the pizza.
-  return candidates.find((known) => headsMenu(conceptOf(known))) ?? candidates[0];
+  return candidates.find(isMainWord) ?? candidates[0];
 }
 
 function splitCompound(word: string): string[] | undefined {
@@ -105,8 +107,7 @@ function splitCompound(word: string): string[] | undefined {
 export const respell = memoized((word): string[] => {
   if (word.length < MIN_SLIP_LENGTH || !isLetters(word)) return [word];
   const singular = word.replace(/s$/, "");
-  if (startsMenuWord(word) || isIgnored(word) || lookalikes.has(word) || lookalikes.has(singular))
-    return [word];
+  if (conceptOf(word) || isIgnored(word) || lookalikes.has(word) || lookalikes.has(singular)) return [word];
   const corrected = correct(word);
   return corrected ? [corrected] : (splitCompound(word) ?? [word]);
 });

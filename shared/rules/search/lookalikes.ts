@@ -1,41 +1,42 @@
 /** Real words that are never taken for the menu word that they resemble. A test names any that are missing. */
 export const LOOKALIKES = `
-  absolute absolutely army arty attire avian babble babel baffles bakers bandy barbecued baron bast bate
-  baton battle beacon bear beast beefburger beefsteak been beep bees beet belling bents bide bike bile bits
-  blast bloodied bloodier bloodiest bloods bluefish boast bobble boodles bookies boozed boozer boozy bopping
-  bottled bounder brainier branch brands brewers brisked brisker briskest brushes bubble bubbled bucked
-  budding buffaloing buffed buffer bugger bullet bumble bunch bundled bungle burble burgher burner bush
-  butch byte cafe cage caked calf calk call callus calm came can cane canny canting cantons cape carbs card
-  care case cave cell chap charm chars chart chary cheat cheesed cheesy chile chill chimp chins chirp chit
-  chop chopper chord cinder clatter clip cobbled cobbles codfish coffer collage color combs convey cooks
+  absolute absolutely army arty attire avian babble babel baffles baker bandy barbecued baron bast bate
+  baton battle beacon bear beast beefburger beefsteak been beep bees beet belling bent bide bike bile bits
+  blast blood bloodied bloodier bloodiest bluefish boas boast bobble bobs bola boodles bookies boozed boozer
+  boozy bopping bottled bounder brainier branch brand brewer brisked brisker briskest brushes bubble bubbled
+  bucked budding buffaloing buffed buffer bugger bullet bumble bunch bundled bungle burble burgher burner
+  bush butch byte cafe cage caked calf calk call callus calm came can cane canny canting cantons cape carbs
+  card care case cave cell chap char charm chart chary cheat cheesed cheesy chile chill chimp chins chirp
+  chit chop chopper chord cinder clatter clip cobble cobbled codfish coffer collage color comb convey cooks
   cool coolie coon coop coos coot cootie coppers copping cosmos covey crabbier crafty crag cram crap crape
-  crashes crass craws creamers creep creme crept crib crofts crostini crumble crumbs crumby crush crushed
-  cull culvert curly curvy cuttlefish daft dealt deans dears decals delivers dells dials dills dilly
-  dimpling diner dinned dismount doer doming donor doodles downer drafty drank drift drought drunk dumping
+  crashes crass craws creamer creep creme crept crib crofts crostini crumb crumble crumby crush crushed cull
+  culvert curly curvy cuttlefish daft dealt deans dears decals deliver dells dials dill dilly dimpling diner
+  dinned dismount doer dogfish doming done donor doodles downer drafty drank drift drought drunk dumping
   dunking dunner dwarfish elate elite elope emote endues entries fattier fatties fenders fillers fires
   firewall fishery fishy fist flatfish flatter flies founder fraught fri fritas frost furies geek genders
-  geneses giblet gliders gobbler goldfish grainier grander greed greens greet grocers grower growled
-  grubbier gunny halfback harm hello hooter hopper hopping humus impart import important importantly
-  jellyfish juiced juicer juicy killers lamer larger laser later lathe latter launch laxer layer lenders
-  leverage lit lodestar lopping lurch lynch macaroon macron male martins matches matrons measles menders
-  mescal milder mile miler milker milled millet miner miscount miser miter mixes mobster models mole mopping
-  mottles muffing mull munches muse mussed musses mute nasty nigori noodled nutty ocher oodles otter ouster
-  padding paddock paltry pancaked pantry parch pasha paste pasts pasty patella patrol patrons patter pawn
-  peach pence penned pennies penny peppers pepsin perter piazza pitched pitches planter plaster plotter
-  plunder podding polio polls polo ponder poodles popped poppies popping porch ported poster potter potties
+  geneses giblet gliders gobbler goldfish grainier grander greed greens greet grocer grower growled grubbier
+  gunny halfback harm hello hooter hopper hopping humus impart import important importantly jellyfish juiced
+  juicer juicy killers lamer larger laser later lathe latter launch laxer layer lenders leverage lit
+  lodestar lopping lurch lynch macaroon macron male martin match matches matrons measles menders mescal
+  milder mile miler milker milled millet miner miscount miser miter mixes mobster model mole mopping mottles
+  muffing mull munches muse mussed musses mute nasty nigori noodled nutty ocher oodles otter ouster pacific
+  padding paddock paltry pancaked pantry parch pasha past paste pasty patella patrol patrons patter pawn
+  peach pence penned pennies penny peppers peps pepsin perter piazza pitched pitches planter plaster plotter
+  plunder podding polio poll polo ponder poodles popped poppies popping porch ported poster potter potties
   pounded pouting prowler puddling puffins quest quizzes raffish raffles rappers raven red renders rookies
-  rosebuds rounder routine rumpling rushes sack sailfish salon saloon sands sandy santo sauna scene sconce
+  rosebuds rounder routine rumpling rushes sack sailfish salon saloon sand sandy santo sauna scene sconce
   scoot scooter scope scorch score scout scrimp scupper selfish senders sewer shack shade shady shaken
-  shaker shaky shale shame shanty shape shares shave sheet shined shines shinier shit shiver shod shoe shone
+  shaker shaky shale shame shanty shape shares shave sheet shine shined shinier shit shiver shod shoe shone
   shoos shoots shop shopper short shorter shout shows shush shut silverfish sinners skeet skein skewed slack
-  slake slash sleet sliced slicer slick slides slier slime sliver sloop slosh slot sluice slushier slushiest
+  slake slash sleet sliced slicer slick slide slier slime sliver sloop slosh slot sluice slushier slushiest
   smack smarter snake sneak snider snoop snot snout soap sods sofa solider soot sopping sops sorters sots
   soul sounder soupy sour spake sparking speak spice spider spite splatter splice spout spritzed stack stain
   stake stakeout standoffish starfish starker started stater stead steal steam stellar stern stoat stole
   stolid stone stoop stopping streak strut styli sunday sunfish supers supped suppler sups sweat sweep sweet
   swept swoop tack tact tamable tamper tape taper tapped tapping taproot taro tarter teat tempera tended
-  tenser thicken threat tiki tillers tinder tiny tipper tipping tits toffees tone toneless topper toppling
-  tortes torts tout trapper tread treaty trendies trivial trot tryout tuba tune tuns turnkey universal
-  universe unselfish uppers viscount waffled walleyed walls wane weakfish weal weedy weld welt wends while
-  whine whiners whisked whisker whisks white whitefish whiten whitest whits wide wife wigs wile will wince
-  wind windy wined wink winners wino wins wintry wipe wire wise wive wolfish wounder wring write zappers`;
+  tenser thicken thirst thirty threat tiki tillers tinder tiny tipper tipping tits toffees tone toneless
+  topper toppling tort tortes tout trapper tread treaty trendies trivial trot tryout tuba tune tuns turnkey
+  universal universe unselfish uppers viscount waffled walleyed walls wane weakfish weal weedy weld welt
+  wend while whine whiners whisk whisked whisker whit white whitefish whiten whitest wide wife wigs wile
+  will wince wind windy wined wink winners wino wins wintry wipe wire wise wive wolfish wounder wring write
+  zappers`;

@@ -37,6 +37,7 @@ const FINDS: Record<string, [query: string, title: string][]> = {
     ["nacohs", "Loaded nachos"],
     ["margeritas", "$5 margs"],
     ["espresso", "$2 expresso"],
+    ["coffee", "$1 coffe"],
     ["okonomyaki", "$7 okonomiyaki"],
     ["okonomiyaki", "$7 okonomiyaky"],
   ],
@@ -62,11 +63,15 @@ const FINDS: Record<string, [query: string, title: string][]> = {
     ["apps", "Half-price appetizers"],
     ["mexican food", "$6 burrito"],
     ["soda", "Free root beer"],
+    ["🍕", "$2 slices"],
+    ["tacos or cheap pizza", "$2 slices"],
   ],
   "words that narrow nothing": [
     ["cheap pizza deals near me", "$2 slices"],
     ["where can I get wings?", "Wings for 50c"],
     ["wing night", "Wings for 50c"],
+    ["wings nea", "Wings for 50c"],
+    ["wings under $", "Wings for 50c"],
     ["deals", "Anything"],
     ["", "Anything"],
   ],
@@ -110,6 +115,7 @@ test.each([
   ["alcohol", "10% off, excludes alcohol"],
   ["pbr", "$3 beer"],
   ["crepes tacos", "Crêpes"],
+  ["free tacos or pizza", "$2 slices"],
   ["_", "Anything"],
 ])("%j does not find %j", (query, title) => expect(matchesWords(deal(title), query)).toBe(false));
 

@@ -1,6 +1,6 @@
 // What the words of a search ask of a deal's terms.
 import { wordsIn } from "../text";
-import { type Concept, isIgnored } from "./lexicon";
+import { type Concept, isIgnored, onlyStartsIgnored } from "./lexicon";
 import { type Mention, mentionsIn, reword } from "./reading";
 import { isLetters, stem } from "./spelling";
 import { clipped, conceptTerm, phraseTerm, slipTerms, startTerm } from "./terms";
@@ -44,15 +44,34 @@ function startsOfPair(first?: Mention, second?: Mention): string[] {
   return [joined, phraseTerm(joined)];
 }
 
+/** The results stay while "near me" or "under $5" is being typed after a dish. */
+const isUnfinishedAside = (word: string) => word === "$" || isIgnored(word) || onlyStartsIgnored(word);
+
+const either = (first: Need, second: Need): Need => ({
+  ...first,
+  text: `${first.text} or ${second.text}`,
+  terms: [...first.terms, ...second.terms],
+  starts: [...first.starts, ...second.starts],
+});
+
+/** "Tacos or pizza" asks for one thing. */
+function joinChoices(needs: Need[]): Need[] {
+  const at = needs.findIndex(({ text }, index) => text === "or" && index > 0);
+  const [first, second] = [needs[at - 1], needs[at + 1]];
+  if (!first || !second) return needs;
+  return joinChoices([...needs.slice(0, at - 1), either(first, second), ...needs.slice(at + 2)]);
+}
+
 /** A deal matches when it meets them all. */
 export function needsOf(words: string): Need[] {
   const meaningful = mentionsIn(reword(words)).filter(({ words: [word = ""] }) => !PUNCTUATION.test(word));
   // A search of nothing but "&" or "?" looks for just that.
   const mentions: Mention[] =
     meaningful.length > 0 ? meaningful : wordsIn(words).map((word) => ({ words: [word] }));
-  return mentions.flatMap((mention, at) => {
-    if (!mention.concept && mention.words.every(isIgnored)) return [];
-    const need = needOf(mention, at === mentions.length - 1);
+  const needs = mentions.flatMap((mention, at) => {
+    const isLast = at === mentions.length - 1;
+    if (!mention.concept && mention.words.every(isLast && at > 0 ? isUnfinishedAside : isIgnored)) return [];
+    const need = needOf(mention, isLast);
     const pairs = [...startsOfPair(mentions[at - 1], mention), ...startsOfPair(mention, mentions[at + 1])];
     return {
       ...need,
@@ -60,4 +79,5 @@ export function needsOf(words: string): Need[] {
       starts: [...need.starts, ...pairs].map(clipped),
     };
   });
+  return joinChoices(needs);
 }

@@ -42,10 +42,16 @@ const NOW = /\b(?:(?:open|on|happening) +)?(?:right +now|now|rn)\b/i;
 
 const NUMBER_WORDS = "a one two three four five six seven eight nine ten".split(" ");
 const NUMBER = String.raw`\d{1,4}(?:\.\d\d?)?|\.\d\d`;
+const SPELLED = `(?:${NUMBER_WORDS.join("|")})(?= )`;
 const AT_MOST = String.raw`\b(?:under|below|less than|cheaper than|up to|max|at most|no more than) *|<=? *`;
+const RANGE_START = String.raw`(?:\bbetween +)?\$(?:${NUMBER}) *(?:-|to|and) *`;
 const PRICE = new RegExp(
-  String.raw`(?<limit>${AT_MOST})?(?:\bfor +)?(?<![\w.$/])(?<sign>\$ ?)?(?<amount>${NUMBER}|(?:${NUMBER_WORDS.join("|")})(?= ))` +
-    String.raw`(?: ?(?<unit>dollars?\b|bucks?\b|cents?\b|c\b|[¢$]))?(?![\w%/]|\.\d)(?<after> +(?:(?:or|and|&) +(?:less|under|below)|max|off)\b)?`,
+  [
+    String.raw`(?<floor>\b(?:over|above|at least|more than) *)?(?<limit>${AT_MOST}|${RANGE_START})?(?:\bfor +)?`,
+    String.raw`(?<![\w.$/])(?<sign>\$ ?)?(?<amount>${NUMBER}|${SPELLED})`,
+    String.raw`(?<unit> ?(?:dollars?\b|bucks?\b|cents?\b|[¢$])|c\b)?(?![\w%/]|\.\d)`,
+    String.raw`(?<after> +(?:(?:or|and|&) +(?:less|under|below)|max|off)\b)?`,
+  ].join(""),
   "gi",
 );
 /** "Dollar slices", but not "Dollar General". */
@@ -79,13 +85,13 @@ function dayChip(query: string): QueryChip | undefined {
 
 function priceChip(query: string): QueryChip | undefined {
   for (const found of query.matchAll(PRICE)) {
-    const { limit, sign, amount = "", unit = "", after = "" } = found.groups ?? {};
+    const { floor, limit, sign, amount = "", unit = "", after = "" } = found.groups ?? {};
     const spelled = NUMBER_WORDS.indexOf(amount.toLowerCase());
     const value = spelled < 0 ? Number(amount) : Math.max(spelled, 1);
     const isMoney = sign || unit || ((limit || after) && spelled !== 0 && !AGES.includes(value));
-    if (!isMoney || /off$/i.test(after)) continue;
+    if (!isMoney || floor || /off$/i.test(after)) continue;
     return chipOf(found, {
-      maxPriceCents: Math.round(/^[c¢]/i.test(unit) && value >= 1 ? value : value * 100),
+      maxPriceCents: Math.round(/^ ?[c¢]/i.test(unit) && value >= 1 ? value : value * 100),
     });
   }
   return chipOf(DOLLAR.exec(query), { maxPriceCents: 100 });

@@ -7,7 +7,7 @@
 
 /** Dishes and drinks. What a deal names of these outweighs what its restaurant's name does. */
 export const MENU: Record<string, string> = {
-  "beer = cerveza = brewski = bier": `draft, lager, ale, stout, porter, pilsner = pils, hefeweizen = hefe,
+  "beer = cerveza = brewski = bier = 🍺 = 🍻": `draft, lager, ale, stout, porter, pilsner = pils, hefeweizen = hefe,
     kolsch, saison, shandy, michelada, domestics, imports, brew?, bottle?, cans?, bucket?,
     tallboy, longneck, pounder?, crafts?, microbrew, brewery = brewpub = brewhouse = taproom,
     pbr = pabst = pabst blue ribbon, bud, miller, coors, busch, michelob = mich ultra = mich, natty = natural light,
@@ -19,10 +19,11 @@ export const MENU: Record<string, string> = {
     switchback, fiddlehead, heady topper, zero gravity, abita, carlsberg, smithwicks, helles, oktoberfest`,
   "draft = draught = draft beer = tap beer":
     "on tap?, taps?, tapper, pint?, pitcher?, mug?, stein, schooner, growler",
+  domestics: "pbr, bud, miller, coors, busch, michelob, natty, keystone, yuengling",
   ale: "ipa = india pale ale, pale ale",
   "bud = budweiser": "bud light = bud lite",
   miller: "miller lite = miller light, high life",
-  "wine = vino": `red wine, white wine, rose, champagne, sangria, draft wine = wine on tap, frose, lambrusco, winery`,
+  "wine = vino = 🍷": `red wine, white wine, rose, champagne, sangria, draft wine = wine on tap, frose, lambrusco, winery`,
   "red wine = house red = reds":
     "cabernet = cab, merlot, malbec, pinot noir, red blend, chianti, zinfandel, tempranillo",
   "white wine = house white = whites": `chardonnay = chard, pinot grigio = pinot gris, sauvignon blanc = sauv blanc,
@@ -54,21 +55,23 @@ export const MENU: Record<string, string> = {
   "cider = hard cider": "angry orchard, draft cider = cider draft",
   "soda = pop = soft drink = fountain drink": `coke = coca cola = cola, pepsi, sprite, dr pepper, mountain dew,
     root beer, ginger ale, ginger beer`,
-  "coffee = cold brew coffee": `latte, espresso, cappuccino, americano, mocha, macchiato, cortado, flat white,
+  "coffee = cold brew coffee = ☕": `latte, espresso, cappuccino, americano, mocha, macchiato, cortado, flat white,
     cold brew, drip, pour over, frappe = frappuccino, starbucks, dunkin, dutch bros`,
   "espresso = espresso shot = shot of espresso": "",
-  tea: "chai, matcha, boba = bubble tea = milk tea, kombucha",
+  tea: "chai, matcha, boba, kombucha",
+  "boba = bubble tea = milk tea": "",
   "smoothie = acai": "",
-  "mocktail = non alcoholic = zero proof": "",
+  "mocktail = zero proof": "",
 
-  "pizza = za = pizzeria = pizza pie": `slice?, pie?, pepperoni?, margherita, topping?, flatbread, calzone, stromboli,
+  "pizza = za = pizzeria = pizza pie = 🍕": `slice?, pie?, pepperoni?, margherita, topping?, flatbread, calzone, stromboli,
     deep dish, dominos, papa johns, little caesars`,
-  "burger = hamburger": "cheeseburger, slider?, patty melt, whopper, big mac, quarter pounder, five guys",
+  "burger = hamburger = 🍔":
+    "cheeseburger, slider?, patty melt, whopper, big mac, quarter pounder, five guys = 5 guys",
   "sandwich = sando = sammie = sammich": `sub, panini, cheesesteak, grilled cheese, blt, reuben, melt, po boy,
     banh mi, french dip, cubano, torta, sloppy joe, lobster roll, deli`,
   "sub = hoagie = grinder = footlong": "subway, jimmy johns, jersey mikes",
   "cheesesteak = philly cheesesteak": "",
-  "taco = taqueria": "",
+  "taco = taqueria = 🌮": "",
   burrito: "chimichanga, qdoba",
   "quesadilla = dilla": "",
   nachos: "totchos",
@@ -119,18 +122,19 @@ export const MENU: Record<string, string> = {
 
 /** Words that are wider than a dish. Every category is among them, or heads the menu. */
 export const GENERAL: Record<string, string> = {
-  "food = eat = grub": `pizza, burger, sandwich, chicken, hot dog, sausage, steak, bbq, seafood, sushi, pasta, noodles,
+  "food = eat = grub = meal": `pizza, burger, sandwich, chicken, hot dog, sausage, steak, bbq, seafood, sushi, pasta, noodles,
     dumpling, soup, salad, fries, appetizer, mexican, asian, mediterranean, breakfast, entree, snack, wrap, meatball,
     meatloaf, pot pie, breadsticks, empanada, paella, charcuterie, brussels sprouts`,
-  "dessert = desert = sweets = treats": `ice cream, cake, pastry, cookie, brownie, churro, cobbler, pudding, flan, baklava, crepe,
+  "dessert = desert = sweets = treats = something sweet": `ice cream, cake, pastry, cookie, brownie, churro, cobbler, pudding, flan, baklava, crepe,
     candy, apple pie, pumpkin pie, key lime pie, pecan pie, cream pie, slice of pie`,
-  "drinks = beverage = bev":
+  "drinks = beverage = bev = thirsty":
     "alcohol, soda, tea, smoothie, mocktail, juice, lemonade, slushie = slush, red bull",
   "alcohol = booze = alcoholic = adult beverage":
     "beer, wine, cocktail, liquor, seltzer, cider, sake, twisted tea",
   "grocery = supermarket": "",
   other: "",
   entree: "",
+  "non alcoholic = alcohol free": "soda, tea, smoothie, mocktail, juice, lemonade, slushie",
   "caffeine = caffeinated": "coffee, tea, red bull",
 
   "mexican = mexicana = mexicano = tex mex = cantina": `taco, burrito, quesadilla, nachos, enchilada, fajita, tamale, tostada, taquito = flauta,
@@ -159,7 +163,7 @@ export const GENERAL: Record<string, string> = {
   pie: "apple pie, pumpkin pie, key lime pie, pecan pie, cream pie, slice of pie, pot pie",
   slice: "slice of pie",
 
-  half: "half off = half price = half priced",
+  half: "half off = half price = half priced = half the price = half discount",
   "bogo = bogof = b1g1 = twofer": "",
   "free = complimentary = complementary = freebie = on the house": "",
   "all you can eat = ayce = bottomless = unlimited = endless": "buffet",
@@ -176,7 +180,7 @@ export const GENERAL: Record<string, string> = {
 };
 
 /** Known so that a slip in them is corrected, or so that they hide their words. */
-export const OTHER_WORDS = `lunch, brunch, late night, bowl, bacon, ham, turkey, lamb, avocado, mushroom, potato,
+export const OTHER_WORDS = `lunch, brunch, late night = open late, bowl, bacon, ham, turkey, lamb, avocado, mushroom, potato,
   cauliflower, chocolate, vanilla, strawberry, pineapple, jalapeno, mozzarella, biscuit, platter, karaoke, delivery,
   chipotle, panera, wendys, arbys, applebees, culvers, dairy free, sugar free, free range, beer battered, beer garden,
   vodka sauce, wine sauce, cocktail sauce, bbq sauce, rice cake, club soda, half pound = half lb, half dozen, half rack`;
@@ -202,7 +206,7 @@ export const EXCLUSION = /\b(?:exclud(?:es?|ing)|except|not (?:valid|includ\w+))
 /** Words of a search that narrow nothing. */
 export const IGNORED = `cheap, cheep, cheaper, cheapest, affordable, budget, inexpensive, deal, deals, special, specials,
   discount, discounts, discounted, offer, offers, promo, promos, coupon, coupons, sale, near, nearby, nearest, closest,
-  close, around, here, me, my, campus, best, good, great, place, places, spot, spots, restaurant, restaurants, night,
+  close, around, here, me, my, campus, best, great, place, places, spot, spots, restaurant, restaurants, night,
   nights, day, days, a, an, the, any, some, something, anything, somewhere, of, for, with, w, at, in, on, to, by, from,
   i, im, we, is, are, there, what, whats, where, wheres, who, which, has, have, can, do, does, get, find, show, want,
-  need, looking, craving, hungry, grab, please, this, that`;
+  need, under, below, less, than, stuff, things, prices, you, u, should, go, good, looking, craving, hungry, grab, please, this, that`;
