@@ -1,4 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
 
 import type { Db } from "./types";
 
@@ -23,6 +24,9 @@ export const selectList = <Row>(columns: Record<keyof Row, SQL>) =>
     Object.entries<SQL>(columns).map(([field, expression]) => sql`${expression} as ${sql.identifier(field)}`),
     sql`, `,
   );
+
+/** Renders a fragment that has no parameters once, rather than piece by piece for each request. */
+export const toFixedText = (fragment: SQL) => sql.raw(new PgDialect().sqlToQuery(fragment).sql);
 
 export const timeParam = (time: Date) => sql`${time.toISOString()}::timestamptz`;
 

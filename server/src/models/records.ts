@@ -5,22 +5,24 @@ import { type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { subqueryFence } from "../db/planner";
-import { isoTime, onlyRow, queryRows, selectList } from "../db/sql";
+import { isoTime, onlyRow, queryRows, selectList, toFixedText } from "../db/sql";
 import type { Db } from "../db/types";
 import { statusOf } from "./dealState";
 import { readPageByTime, type TimeOrderedList } from "./paging";
 import { isPosterOrModerator } from "./visibility";
 
 /** What a suspended owner gave is not shown. */
-const RESTAURANT_COLUMNS = selectList<Restaurant>({
-  id: sql`r.id::text`,
-  name: sql`r.name`,
-  lat: sql`r.lat`,
-  lng: sql`r.lng`,
-  timeZone: sql`r.time_zone`,
-  address: sql`coalesce(case when o.id is not null then r.owner_address end, r.address)`,
-  menuUrl: sql`case when o.id is not null then r.menu_url end`,
-});
+const RESTAURANT_COLUMNS = toFixedText(
+  selectList<Restaurant>({
+    id: sql`r.id::text`,
+    name: sql`r.name`,
+    lat: sql`r.lat`,
+    lng: sql`r.lng`,
+    timeZone: sql`r.time_zone`,
+    address: sql`coalesce(case when o.id is not null then r.owner_address end, r.address)`,
+    menuUrl: sql`case when o.id is not null then r.menu_url end`,
+  }),
+);
 
 /** A `Restaurant`, as one JSON value. */
 export const restaurantRecord = (restaurantId: SQL) => sql`(
@@ -42,29 +44,31 @@ export interface DealRecord extends ListedDealRecord {
   restaurant: Restaurant;
 }
 
-const DEAL_COLUMNS = selectList<ListedDealRecord>({
-  id: sql`d.id::text`,
-  title: sql`d.title`,
-  description: sql`d.description`,
-  priceCents: sql`d.price_cents`,
-  category: sql`d.category`,
-  alsoCategory: sql`d.also_category`,
-  held: sql`d.held`,
-  goneCount: sql`d.gone_count`,
-  official: sql`d.official and p.suspended_at is null`,
-  photoKey: sql`d.photo_key`,
-  createdAt: isoTime(sql`d.created_at`),
-  lastConfirmedAt: isoTime(sql`d.last_confirmed_at`),
-  editedAt: isoTime(sql`d.edited_at`),
-  expiresAt: isoTime(sql`d.expires_at`),
-  hours: sql`d.hours`,
-  moreHours: sql`d.more_hours`,
-  removedBy: sql`d.removed_by`,
-  endedByPoster: sql`d.ended_by_poster`,
-  posterId: sql`p.id`,
-  posterName: sql`p.display_name`,
-  posterPoints: sql`p.points`,
-});
+const DEAL_COLUMNS = toFixedText(
+  selectList<ListedDealRecord>({
+    id: sql`d.id::text`,
+    title: sql`d.title`,
+    description: sql`d.description`,
+    priceCents: sql`d.price_cents`,
+    category: sql`d.category`,
+    alsoCategory: sql`d.also_category`,
+    held: sql`d.held`,
+    goneCount: sql`d.gone_count`,
+    official: sql`d.official and p.suspended_at is null`,
+    photoKey: sql`d.photo_key`,
+    createdAt: isoTime(sql`d.created_at`),
+    lastConfirmedAt: isoTime(sql`d.last_confirmed_at`),
+    editedAt: isoTime(sql`d.edited_at`),
+    expiresAt: isoTime(sql`d.expires_at`),
+    hours: sql`d.hours`,
+    moreHours: sql`d.more_hours`,
+    removedBy: sql`d.removed_by`,
+    endedByPoster: sql`d.ended_by_poster`,
+    posterId: sql`p.id`,
+    posterName: sql`p.display_name`,
+    posterPoints: sql`p.points`,
+  }),
+);
 
 /** A `ListedDealRecord`, as a table of one row. For a long answer, columns cost PostgreSQL far less than JSON. */
 export const listedDealRow = (dealId: SQL, columns = DEAL_COLUMNS) =>
@@ -83,22 +87,35 @@ export const dealRecord = (dealId: SQL) =>
 /** A `Person`, from a row of `users`. */
 export const PERSON_RECORD = sql`json_build_object('id', users.id, 'displayName', users.display_name)`;
 
-/** The deal as this user sees it at this moment. */
+/** The deal as this user sees it at this moment. Each field is named, so that no stored one leaks. */
 export function showListedDeal(record: ListedDealRecord, user: User | null, now: Date): ListedDeal {
-  const { removedBy, endedByPoster, posterId, posterName, posterPoints, ...fields } = record;
   const status = statusOf(record, now);
-  const isWithheld = removedBy === "moderator" && !isPosterOrModerator(user, posterId);
+  const isWithheld = record.removedBy === "moderator" && !isPosterOrModerator(user, record.posterId);
   return {
-    ...fields,
-    ...(isWithheld && { description: null, photoKey: null }),
+    id: record.id,
+    title: record.title,
+    description: isWithheld ? null : record.description,
+    priceCents: record.priceCents,
+    category: record.category,
+    alsoCategory: record.alsoCategory,
     status,
-    endedBy: status === "expired" ? (endedByPoster ? "poster" : "expiry") : removedBy,
-    poster: { id: posterId, displayName: posterName, level: levelFor(posterPoints).id },
+    endedBy: status === "expired" ? (record.endedByPoster ? "poster" : "expiry") : record.removedBy,
+    held: record.held,
+    goneCount: record.goneCount,
+    official: record.official,
+    photoKey: isWithheld ? null : record.photoKey,
+    createdAt: record.createdAt,
+    lastConfirmedAt: record.lastConfirmedAt,
+    editedAt: record.editedAt,
+    expiresAt: record.expiresAt,
+    hours: record.hours,
+    moreHours: record.moreHours,
+    poster: { id: record.posterId, displayName: record.posterName, level: levelFor(record.posterPoints).id },
   };
 }
 
-export function showDeal({ restaurant, ...record }: DealRecord, user: User | null, now: Date): Deal {
-  return { ...showListedDeal(record, user, now), restaurant };
+export function showDeal(record: DealRecord, user: User | null, now: Date): Deal {
+  return { ...showListedDeal(record, user, now), restaurant: record.restaurant };
 }
 
 /** A deal that the transaction has just written. */

@@ -35,21 +35,23 @@ export async function listSections(
   const dealIds = subqueryFence(sql`select array(
     select deal_id from ${matches.all} match where match.restaurant_id = page.restaurant_id
     ${dealOrder(query.sort)}) as deal_ids`);
+  // Sorted while the rows are narrow. The section past the page needs only its heading, for the cursor.
+  const shown = subqueryFence(sql`
+    select page.*, cardinality(deal_ids) as deal_count, deal_id, nth from (${page}) page, lateral ${dealIds} matched,
+      unnest(deal_ids[:${inlineNumber(PAGE_SIZES.dealsPerSection)}]) with ordinality listed(deal_id, nth)
+    where position <= ${inlineNumber(PAGE_SIZES.sections)} or nth = 1 order by position, nth`);
   const found = await queryRows<SectionRow>(
     db,
     sql`select deal.*, case when nth = 1 then json_build_object(
-          'rank', rank, 'tiebreak', tiebreak, 'dealCount', cardinality(deal_ids),
-          'restaurant', ${restaurantRecord(sql`page.restaurant_id`)}) end as heading
-      from (${page}) page, lateral ${dealIds} matched,
-        unnest(deal_ids[:${inlineNumber(PAGE_SIZES.dealsPerSection)}]) with ordinality shown(id, nth),
-        lateral ${listedDealRow(sql`shown.id`)} deal
-      order by position, nth`,
+          'rank', rank, 'tiebreak', tiebreak, 'dealCount', deal_count,
+          'restaurant', ${restaurantRecord(sql`shown.restaurant_id`)}) end as heading
+      from ${shown} shown, lateral ${listedDealRow(sql`shown.deal_id`)} deal order by position, nth`,
   );
 
   const sections: (SortKey & Section)[] = [];
-  for (const { heading, ...deal } of found) {
-    if (heading) sections.push({ ...heading, deals: [] });
-    sections.at(-1)?.deals.push(showListedDeal(deal, viewer.user, now));
+  for (const row of found) {
+    if (row.heading) sections.push({ ...row.heading, deals: [] });
+    sections.at(-1)?.deals.push(showListedDeal(row, viewer.user, now));
   }
   const { rows, nextCursor } = cutPage(sections, PAGE_SIZES.sections);
   return {
