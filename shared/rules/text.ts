@@ -63,7 +63,7 @@ export function searchableWords(text: string): string[] {
   return wordsIn(`${text} ${joined}`);
 }
 
-/** What a search asks for: a deal matches when each term starts one of its searchable words. */
+/** What autocomplete asks for: a name matches when each term starts one of its searchable words. */
 export function searchTerms(query: string): string[] {
   // The apostrophe of a half-typed "Joe's" is not a term.
   const words = [...new Set(wordsIn(query.replace(/(\p{L})['\u2019]$/u, "$1")))];

@@ -105,6 +105,7 @@ test.each([
   ["beer", "Margarita pitchers"],
   ["dessert", "Brunch on Sundays at the cafe"],
   ["margarita", "Bloody Marys"],
+  ["coffee", "American cheese melt"],
   ["cake", "Crab cakes"],
   ["fries", "Fried okra, Mon-Fri"],
   ["half off", "1/2 lb burger, $2 off"],

@@ -86,6 +86,24 @@ test("a shorter search is offered only when the whole one finds nothing nearby",
   expect(await partialOf({ q: "taco tuesday" })).toBeNull();
 });
 
+test("a day or price in the search holds together with those that were chosen", async () => {
+  const poster = await server.signIn();
+  const restaurant = { name: "Far Cantina", lat: 10, lng: 10 };
+  const post = (title, days) =>
+    poster.postDeal({ title, restaurant, hours: { days, from: "11:00", to: "14:00" } });
+  await post("$2 tacos", [2]);
+  await post("$4 tacos", [2, 4]);
+  await post("$1 off tacos", [4]);
+  const titles = async (query) => {
+    const { sections } = await server.guest.read("/deals", { lat: 10, lng: 10, radius: 5, ...query });
+    return sections.flatMap((section) => section.deals.map(({ title }) => title)).sort();
+  };
+  expect(await titles({ q: "taco tuesday" })).toEqual(["$2 tacos", "$4 tacos"]);
+  expect(await titles({ q: "taco tuesday", day: 4 })).toEqual(["$4 tacos"]);
+  expect(await titles({ q: "under $4" })).toEqual(["$2 tacos", "$4 tacos"]);
+  expect(await titles({ q: "under $4", maxPriceCents: 300 })).toEqual(["$2 tacos"]);
+});
+
 test("deals that were listed under another vocabulary are listed again", async () => {
   const { db } = server.context;
   await db.execute(sql`update listings set words = ''`);
