@@ -35,5 +35,6 @@ module.exports = {
   projects: [project("ios", ["**/*.test.tsx"]), project("android", ["**/*.test.ts?(x)"])],
   globalSetup: "<rootDir>/testing/server/start.js",
   globalTeardown: "<rootDir>/testing/server/stop.js",
-  testTimeout: 120_000,
+  // With an empty cache, the first screen test waits for Babel.
+  testTimeout: 300_000,
 };

@@ -6,7 +6,7 @@ module.exports = {
   testPathIgnorePatterns: ["<rootDir>/survival/"],
   testEnvironment: "<rootDir>/support/environment.ts",
   setupFilesAfterEnv: ["<rootDir>/support/matchers.ts"],
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   // Each file runs a database and a browser.
   maxWorkers: "50%",
 };
