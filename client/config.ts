@@ -52,6 +52,8 @@ export const timing = {
   typingSettleMs: 250,
   /** How often what is on screen is checked again. A removed deal must leave within 30 seconds. */
   liveRefreshMs: 20_000,
+  /** The copy of the area is also renewed as soon as the map shows it to be behind. */
+  areaRefreshMs: 5 * 60_000,
   slowCallMs: 4000,
   callTimeoutMs: 15_000,
   uploadTimeoutMs: 90_000,

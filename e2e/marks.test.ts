@@ -203,12 +203,13 @@ test("sign-out erases an account from the device, so the next person sees none o
   await phone.answer("Block");
   await phone.openTab("Post");
   await phone.field("Title").fill("Ana's secret draft");
-  await eventually(async () => expect(JSON.parse(await phone.stored()).cache).toContain(ana.id));
+  await eventually(async () => expect(JSON.parse(await phone.stored()).marks).toContain(poster.id));
 
   await phone.openSettings("Sign out");
   await expect(phone.text("Become a scout")).toBeVisible();
-  const traces = new RegExp([ana.id, ana.token, "ana@", "secret draft", "targetId", "ownerId"].join("|"));
+  const traces = new RegExp([ana.id, ana.token, "ana@", "secret draft", "ownerId"].join("|"));
   await eventually(async () => expect(await phone.stored()).not.toMatch(traces));
+  expect(JSON.parse(await phone.stored()).marks).not.toMatch(/"\d+"|-/);
   await ana.get("/me").expect(401);
   await phone.openTab("List");
   await phone.seesDeals("Saved", "Hidden", "Blocked");

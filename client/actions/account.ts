@@ -1,23 +1,16 @@
 import { accountApi, type Session } from "@student-deals/shared/contracts/account";
+import { levelFor } from "@student-deals/shared/rules/points";
 import { router } from "expo-router";
+import { AppState } from "react-native";
 
 import { call } from "@/api/call";
-import { syncMarks } from "@/data/outbox";
-import { closeAccount, openAccount, useAccount } from "@/stores/account";
+import { openAccount, useAccount } from "@/stores/account";
 import { discardDraft, useDraft } from "@/stores/draft";
-import { eraseMarks, startMove } from "@/stores/marks";
-import { showToast } from "@/stores/overlays";
+import { eraseAccountData } from "@/stores/eraseAccount";
+import { resetSearch } from "@/stores/filters";
+import { moveMarksInto, useMarkStore } from "@/stores/marks";
+import { celebrate, showToast } from "@/stores/overlays";
 import { usePreferences } from "@/stores/preferences";
-import { eraseStash, useStash } from "@/stores/stash";
-
-/** Leaves nothing of the account for the next person on this device. The cache follows the account by itself. */
-export async function eraseAccountData(): Promise<void> {
-  eraseMarks();
-  eraseStash();
-  closeAccount();
-  usePreferences.setState({ noticeTimes: {}, afterSignIn: "/" });
-  await discardDraft();
-}
 
 export async function signOutHere(): Promise<void> {
   // With no connection the token cannot be revoked, but its only copy is about to be erased.
@@ -36,14 +29,17 @@ export async function beginSession(session: Session): Promise<void> {
   const previous = useAccount.getState().user;
   if (previous && previous.id !== id) await signOutHere();
   if (useDraft.getState().draft?.ownerId !== id) await discardDraft();
-  if (previous?.id !== id) {
-    // Favorites left behind by another account's refused token are not this one's to take.
-    const saved = useStash.getState().saved.filter(({ ownerId }) => ownerId === null || ownerId === id);
-    useStash.setState({ saved });
-    const savedAsGuest = saved.filter(({ ownerId }) => ownerId === null);
-    startMove(id, savedAsGuest.map(({ deal }) => deal.id).reverse());
-  }
+  const { signedOut } = useMarkStore.getState();
+  if (signedOut && signedOut.accountId !== id) resetSearch();
+  if (previous?.id !== id) moveMarksInto(id);
   openAccount(session);
-  void syncMarks();
   showToast({ message: `Signed in as ${displayName}.` });
+}
+
+/** The server lets only the first device to notice a level celebrate it. */
+export async function celebrateLevel(): Promise<void> {
+  if (AppState.currentState === "background") return;
+  const answer = await call(accountApi.celebrate).catch(() => undefined);
+  const { user } = useAccount.getState();
+  if (answer?.isFirst && user) celebrate(levelFor(user.points));
 }

@@ -1,35 +1,54 @@
 import type { Deal, Person } from "@student-deals/shared/contracts/shapes";
 import { HOLDING_LIMITS } from "@student-deals/shared/rules/limits";
 
-import { syncMarks } from "@/data/outbox";
+import { lookUpDeals } from "@/data/deals";
+import { sendMarks } from "@/data/outbox";
 import { useAccount } from "@/stores/account";
-import { addMark } from "@/stores/marks";
+import { useDealStore } from "@/stores/deals";
+import { addChange, currentMarks, storeName } from "@/stores/marks";
 import { ask, confirmFirst, showFailure, showToast } from "@/stores/overlays";
-import { addToStash, removeFromStash, useStash } from "@/stores/stash";
 import type { MarkChange } from "@/utils/marks";
+import { isLive } from "@/utils/visibility";
 
 import { goSignIn } from "./account";
 
 const viewerId = () => useAccount.getState().user?.id ?? null;
 
 /** Takes effect on the device at once, and reaches the server when it can. */
-function mark(change: MarkChange): void {
-  addMark(change, viewerId() === null);
-  void syncMarks();
+export function mark(change: MarkChange): void {
+  addChange(change, viewerId() === null);
+  void sendMarks();
 }
 
-export function unhideDeal(deal: Deal): void {
-  mark({ kind: "hide", targetId: deal.id, on: false, deal });
-  showToast({ message: "The deal is back." });
+function unhiddenText(id: string): string {
+  const { deals, missing } = useDealStore.getState();
+  const deal = deals.get(id);
+  if (missing.has(id)) return "Unhidden, but the deal is no longer there.";
+  if (!deal) return "Unhidden.";
+  if (!isLive(deal, Date.now())) return "Unhidden, but the deal is over.";
+  return currentMarks().block.includes(deal.poster.id)
+    ? "Unhidden, but its poster is blocked."
+    : "The deal is back.";
 }
 
-export function hideDeal(deal: Deal): void {
-  mark({ kind: "hide", targetId: deal.id, on: true, deal });
-  showToast({ message: "Deal hidden.", undo: () => unhideDeal(deal) });
+export function unhideDeal({ id }: { id: string }): void {
+  mark({ kind: "hide", id, on: false });
+  const message = unhiddenText(id);
+  showToast({ message });
+  // The device's copy may be behind.
+  lookUpDeals([id]).then(
+    () => unhiddenText(id) !== message && showToast({ message: unhiddenText(id) }),
+    () => undefined,
+  );
+}
+
+export function hideDeal({ id }: Deal): void {
+  mark({ kind: "hide", id, on: true });
+  showToast({ message: "Deal hidden.", undo: () => unhideDeal({ id }) });
 }
 
 export function unblockPoster(person: Person): void {
-  mark({ kind: "block", targetId: person.id, on: false, person });
+  mark({ kind: "block", id: person.id, on: false });
   showToast({ message: `${person.displayName} is unblocked.` });
 }
 
@@ -47,28 +66,23 @@ export async function blockPoster({ id: dealId, poster: person }: Deal): Promise
   const consequence =
     "You won't see their deals, now or later. They won't be told, and you can unblock them in Settings.";
   if (!(await confirmFirst(`Block ${person.displayName}?`, consequence, "Block"))) return false;
-  mark({ kind: "block", targetId: person.id, on: true, person });
+  storeName(person);
+  mark({ kind: "block", id: person.id, on: true });
   showToast({ message: `${person.displayName} is blocked.`, undo: () => unblockPoster(person) });
   return true;
 }
 
-export const isSaved = (dealId: string) => useStash.getState().saved.some(({ deal }) => deal.id === dealId);
+export const isSaved = (dealId: string) => currentMarks().save.includes(dealId);
 
-export function toggleSaved(deal: Deal): void {
-  const on = !isSaved(deal.id);
-  const ownerId = viewerId();
-  if (!on) removeFromStash(deal.id);
-  else if (!addToStash({ deal, ownerId })) {
+export function toggleSaved({ id }: { id: string }): void {
+  const on = !isSaved(id);
+  if (on && currentMarks().save.length >= HOLDING_LIMITS.favorites) {
     showFailure(new Error(`Your Stash holds ${HOLDING_LIMITS.favorites} deals. Remove one to save another.`));
     return;
   }
-  // A guest's favorites stay on the device.
-  if (ownerId) mark({ kind: "save", targetId: deal.id, on, deal });
-  showToast(
-    on
-      ? { message: "Saved to your Stash." }
-      : { message: "Removed from your Stash.", undo: () => toggleSaved(deal) },
-  );
+  mark({ kind: "save", id, on });
+  const undo = useDealStore.getState().missing.has(id) ? undefined : () => toggleSaved({ id });
+  showToast(on ? { message: "Saved to your Stash." } : { message: "Removed from your Stash.", undo });
 }
 
 /** The menu of a deal's card. */

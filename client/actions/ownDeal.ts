@@ -3,33 +3,36 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { levelFor, POINTS } from "@student-deals/shared/rules/points";
 
 import { call } from "@/api/call";
-import { refreshDeals, rewriteListedDeals, storeDeal } from "@/data/cachedDeals";
-import { refresh } from "@/data/queryClient";
+import { isNotFound } from "@/api/errors";
+import { refreshAll } from "@/data/queryClient";
 import { useAccount } from "@/stores/account";
 import { tickNow } from "@/stores/clock";
+import { storeDeals, storeMissing } from "@/stores/deals";
 import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
-import { removeFromStash } from "@/stores/stash";
 import { changedContent, type DealFormValues } from "@/utils/dealForm";
 
+import { isSaved, mark } from "./marks";
 import { uploadPhoto } from "./postDeal";
 
 export async function editDeal(id: string, before: DealFormValues, after: DealFormValues): Promise<void> {
   const photoKey = after.photoUri ? await uploadPhoto(after.photoUri) : undefined;
   const body = { ...changedContent(before, after), photoKey };
-  storeDeal((await call(dealsApi.edit, { path: { id }, body })).deal);
-  refreshDeals("any");
+  storeDeals([(await call(dealsApi.edit, { path: { id }, body })).deal]);
+  void refreshAll();
   showToast({ message: "Changes saved." });
 }
 
 export async function endDeal({ id }: Deal): Promise<void> {
   const message = `It leaves the map and the list. You keep its ${POINTS.post} points, and a later end date brings it back.`;
   if (!(await confirmFirst("End this deal?", message, "End deal"))) return;
-  await call(dealsApi.end, { path: { id } }).then(({ deal }) => {
+  try {
+    storeDeals([(await call(dealsApi.end, { path: { id } })).deal]);
     tickNow();
-    storeDeal(deal);
-    refreshDeals("fewer");
     showToast({ message: "Deal ended." });
-  }, showFailure);
+  } catch (error) {
+    showFailure(error);
+  }
+  void refreshAll();
 }
 
 function deletionWarning(points: number): string {
@@ -44,14 +47,16 @@ export async function deleteDeal({ id }: Deal): Promise<boolean> {
   if (!(await confirmFirst("Delete this deal?", warning, "Delete deal"))) return false;
   try {
     await call(dealsApi.delete, { path: { id } });
+    showToast({ message: `Deal deleted. −${POINTS.post} points.` });
   } catch (error) {
-    showFailure(error);
-    return false;
+    if (!isNotFound(error)) {
+      showFailure(error);
+      return false;
+    }
+    showToast({ message: "That deal was already deleted." });
   }
-  rewriteListedDeals((deal) => (deal.id === id ? null : deal));
-  removeFromStash(id);
-  refreshDeals("fewer");
-  void refresh("me", "stats", "points");
-  showToast({ message: `Deal deleted. −${POINTS.post} points.` });
+  storeMissing([id]);
+  if (isSaved(id)) mark({ kind: "save", id, on: false });
+  void refreshAll();
   return true;
 }

@@ -5,10 +5,10 @@ import { randomUUID } from "expo-crypto";
 
 import { call } from "@/api/call";
 import { isClientError } from "@/api/errors";
-import { refreshDeals } from "@/data/cachedDeals";
-import { refresh } from "@/data/queryClient";
+import { refreshAll } from "@/data/queryClient";
 import { photoFormData } from "@/services/photoFiles";
 import { updateViewer } from "@/stores/account";
+import { storeDeals } from "@/stores/deals";
 import { discardDraft, keepDraft, updateDraft, useDraft } from "@/stores/draft";
 import { showToast } from "@/stores/overlays";
 import {
@@ -78,10 +78,11 @@ export async function postDeal(user: User, values: DealFormValues): Promise<stri
     return id;
   }
 
+  // After a retry, the answer is that of the first try.
+  if (!earlierKey) storeDeals([deal]);
   await discardDraft();
   updateViewer({ id: user.id, points });
   showToast({ award: pointsAwarded, message: "Your deal is on the map." });
-  refreshDeals("any");
-  void refresh("me", "stats", "points");
+  void refreshAll();
   return deal.id;
 }

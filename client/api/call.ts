@@ -1,9 +1,9 @@
 import type { BodyOf, Endpoint, PathOf, QueryOf, ResponseOf } from "@student-deals/shared/contracts/endpoint";
 
 import { timing } from "@/config";
-import { countSlowCall } from "@/stores/connection";
+import { countSlowCall, setUnreachable } from "@/stores/connection";
 
-import { ApiError } from "./errors";
+import { ApiError, apiErrorFrom } from "./errors";
 import { http } from "./http";
 
 export interface CallInput<E extends Endpoint> {
@@ -61,7 +61,11 @@ export async function call<E extends Endpoint>(
     })
     .finally(stopWatching);
   const answer = endpoint.response?.safeParse(data);
-  if (status !== endpoint.status || answer?.success === false) {
+  // A Wi-Fi login page answers with 200 too, so only an answer that fits proves that the server is there.
+  const isReadable = status === endpoint.status && answer?.success !== false;
+  setUnreachable(!isReadable);
+  if (!isReadable) {
+    if (typeof data !== "object") throw apiErrorFrom();
     throw new ApiError(
       "The server's answer could not be read. Try again, or update the app.",
       "unreadable",
@@ -69,10 +73,4 @@ export async function call<E extends Endpoint>(
     );
   }
   return answer?.data as ResponseOf<E>;
-}
-
-/** Stamps an answer with when it was asked for, to tell which hides and blocks it already reflects. */
-export async function withRequestTime<Answer extends object>(request: () => Promise<Answer>) {
-  const askedAt = Date.now();
-  return { ...(await request()), askedAt };
 }

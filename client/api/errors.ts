@@ -23,6 +23,8 @@ export class ApiError extends Error {
 export const isClientError = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.isClientError;
 
+export const isNotFound = (error: unknown) => isClientError(error) && error.status === 404;
+
 export const isUnreachable = (error: unknown) => error instanceof ApiError && error.status === null;
 
 /** A response without our error body came from a proxy or a Wi-Fi login page, so it counts as no response. */

@@ -1,20 +1,22 @@
+import { ACCOUNT_DELETED } from "@student-deals/shared/contracts/account";
 import { create, isAxiosError, isCancel } from "axios";
 
 import { timing } from "@/config";
 import { serverUrl } from "@/services/serverUrl";
 import { closeAccount, useAccount } from "@/stores/account";
 import { setUnreachable } from "@/stores/connection";
-import { setAccountMarksAside, useMarks } from "@/stores/marks";
+import { eraseDeletedAccount } from "@/stores/eraseAccount";
+import { setAccountMarksAside, useMarkStore } from "@/stores/marks";
 import { showToast } from "@/stores/overlays";
 
-import { apiErrorFrom } from "./errors";
+import { type ApiError, apiErrorFrom } from "./errors";
 
 export const http = create({ baseURL: serverUrl, timeout: timing.callTimeoutMs });
 
 export function identityHeaders(): Record<string, string> {
   const { token } = useAccount.getState();
   if (token) return { Authorization: `Bearer ${token}` };
-  const { deviceId } = useMarks.getState();
+  const { deviceId } = useMarkStore.getState();
   return deviceId ? { "X-Device-Id": deviceId } : {};
 }
 
@@ -28,22 +30,23 @@ http.interceptors.request.use(
   { synchronous: true },
 );
 
-http.interceptors.response.use(
-  (response) => {
-    setUnreachable(false);
-    return response;
-  },
-  (error: unknown) => {
-    if (isCancel(error) || !isAxiosError(error)) throw error;
-    const failure = apiErrorFrom(error.response);
-    setUnreachable(failure.status === null);
-    const sentToken = error.config?.headers.Authorization;
-    const { user } = useAccount.getState();
-    if (failure.status === 401 && user && sentToken === identityHeaders().Authorization) {
-      setAccountMarksAside(user.id);
-      closeAccount();
-      showToast({ message: "Your sign-in has ended. Your saved deals are still on this device." });
-    }
-    throw failure;
-  },
-);
+function endSession(accountId: string, { code }: ApiError): void {
+  if (code === ACCOUNT_DELETED) {
+    void eraseDeletedAccount();
+    showToast({ message: "Your account and all its data are deleted." });
+    return;
+  }
+  setAccountMarksAside(accountId);
+  closeAccount();
+  showToast({ message: "Your sign-in has ended. Your saved deals are still on this device." });
+}
+
+http.interceptors.response.use(null, (error: unknown) => {
+  if (isCancel(error) || !isAxiosError(error)) throw error;
+  const failure = apiErrorFrom(error.response);
+  setUnreachable(failure.status === null);
+  const { user } = useAccount.getState();
+  const isCurrentToken = error.config?.headers.Authorization === identityHeaders().Authorization;
+  if (failure.status === 401 && user && isCurrentToken) endSession(user.id, failure);
+  throw failure;
+});

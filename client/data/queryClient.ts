@@ -1,60 +1,85 @@
-import { QueryClient } from "@tanstack/react-query";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { MINUTE_MS } from "@student-deals/shared/rules/time";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { type Query, QueryClient } from "@tanstack/react-query";
 
 import { isClientError, isUnreachable } from "@/api/errors";
 import { timing } from "@/config";
-import { useAccount } from "@/stores/account";
 
-/** Kinds whose data is pages of deals. */
-export const DEAL_LIST_KINDS = ["sections", "restaurant", "myDeals", "removedDeals"] as const;
-
+/** The first part of a query's key. The second is its account. */
 export type QueryKind =
-  | (typeof DEAL_LIST_KINDS)[number]
   | "appSettings"
+  | "account"
+  | "area"
+  | "sections"
   | "pins"
+  | "restaurant"
+  | "lookup"
   | "nearbyPins"
   | "leftOut"
-  | "live"
   | "places"
   | "deal"
-  | "stash"
-  | "me"
   | "stats"
+  | "myDeals"
   | "points"
-  | "hiddenDeals"
-  | "blocked"
   | "reports"
+  | "removedDeals"
   | "suspended";
+
+export const GUEST_SCOPE = "guest";
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       // Calls are always tried: the system's idea of being offline is often wrong, and an answer settles it.
       networkMode: "always",
-      gcTime: timing.cacheLifetimeMs,
+      // `refreshAll` is the one way that queries stay current.
+      refetchOnWindowFocus: false,
+      gcTime: MINUTE_MS,
       retry: (failures, error) => failures < 1 && !isClientError(error) && !isUnreachable(error),
     },
     mutations: { networkMode: "always" },
   },
 });
 
-export const GUEST_SCOPE = "guest";
-
-/** Every key starts with its kind and its account, so that one account never reads another's answers. */
-export function useKey(kind: QueryKind, ...rest: unknown[]): unknown[] {
-  return [kind, useAccount(({ user }) => user?.id ?? GUEST_SCOPE), ...rest];
-}
-
 export const ofKinds = (...kinds: QueryKind[]) => ({
   predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => kinds.some((kind) => kind === queryKey[0]),
 });
 
+// Deals have a store of their own. These few small answers are all else that an offline start needs.
+const PERSISTED: QueryKind[] = ["appSettings", "stats"];
+for (const kind of PERSISTED) queryClient.setQueryDefaults([kind], { gcTime: timing.cacheLifetimeMs });
+queryClient.setQueryDefaults(["places"], { staleTime: Infinity });
+
+export const persistOptions = {
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "cache" }),
+  maxAge: timing.cacheLifetimeMs,
+  // The first release stored whole lists here.
+  buster: "2",
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query: Query) =>
+      ofKinds(...PERSISTED).predicate(query) && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+/** Asks again for all that is on screen, but for queries within their `staleTime`. A call under way is left to finish. */
+export const poll = () =>
+  queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+
+/** For after a write or an absence. Calls under way may be out of date already, so they start over. */
+export async function refreshAll(): Promise<void> {
+  await queryClient.cancelQueries({ type: "active", stale: true });
+  await poll();
+}
+
+/** Asks again whatever the `staleTime`. */
 export const refresh = (...kinds: QueryKind[]) => queryClient.invalidateQueries(ofKinds(...kinds));
 
-/** Cached answers under a key prefix, the latest first. */
-export function cachedAnswers<Data>(prefix: unknown[]): { key: readonly unknown[]; data: Data }[] {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: prefix, predicate: ({ state }) => state.data !== undefined })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map(({ queryKey, state }) => ({ key: queryKey, data: state.data as Data }));
+/** Erases every answer that was not given to this account. */
+export function keepOnlyAnswersOf(userId: string | undefined): void {
+  const isShared = ofKinds("appSettings").predicate;
+  queryClient.removeQueries({
+    predicate: (query) => !isShared(query) && query.queryKey[1] !== (userId ?? GUEST_SCOPE),
+  });
 }

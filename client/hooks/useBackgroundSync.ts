@@ -1,62 +1,64 @@
-import { focusManager } from "@tanstack/react-query";
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { useThrottledCallback } from "use-debounce";
 
+import { celebrateLevel } from "@/actions/account";
 import { refreshStalePosition } from "@/actions/position";
 import { timing } from "@/config";
-import { dropSurplusAnswers, keepOnlyAnswersOf } from "@/data/offlineCache";
-import { syncMarks } from "@/data/outbox";
-import { queryClient } from "@/data/queryClient";
+import { keepOnlyAnswersOf, ofKinds, poll, queryClient, refreshAll } from "@/data/queryClient";
 import { cacheAppFiles } from "@/services/browser";
 import { useAccount } from "@/stores/account";
 import { tickNow } from "@/stores/clock";
+import { keepDealsStored } from "@/stores/dealStorage";
 
-import { useViewerSync } from "./account/useProfile";
 import { useOnForeground } from "./device/useForeground";
 import { useReconnect } from "./device/useReconnect";
 import { useDemoCentre } from "./finding/useDemoCentre";
+import { useKeptDeals } from "./marks/useKeptDeals";
+import { useAccountSync } from "./marks/useMarks";
 import { useSavedDealNotices } from "./marks/useSavedDealNotices";
-import { useStashSync } from "./marks/useStashSync";
 
 // After the first screen has what it needs.
 const CACHE_APP_FILES_AFTER_MS = 1500;
 
-function catchUp() {
-  tickNow();
-  void syncMarks();
-  void refreshStalePosition();
-}
+const followAccount = () =>
+  useAccount.subscribe(({ user, bestLevelFrom }, before) => {
+    if (user?.id !== before.user?.id) keepOnlyAnswersOf(user?.id);
+    else if (bestLevelFrom > before.bestLevelFrom) void celebrateLevel();
+  });
 
 /** Everything that keeps the app current, whichever screen is showing. */
 export function useBackgroundSync(): void {
   useDemoCentre();
-  useViewerSync();
-  useStashSync();
+  useAccountSync();
+  useKeptDeals();
   useSavedDealNotices();
-  useOnForeground(catchUp);
-  useReconnect(() => {
-    void syncMarks();
-    void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
-  });
 
+  useOnForeground(() => {
+    tickNow();
+    void refreshAll();
+    void refreshStalePosition();
+  });
+  // Throttled, since one route that keeps failing would otherwise make every success a reconnection.
+  useReconnect(useThrottledCallback(poll, timing.reconnectMs));
+
+  // A screen asks again for its own data when it comes into view, and the account is on every screen.
+  const pathname = usePathname();
+  useEffect(() => void queryClient.refetchQueries(ofKinds("account"), { cancelRefetch: false }), [pathname]);
+
+  useEffect(keepDealsStored, []);
+  useEffect(followAccount, []);
   useEffect(() => {
-    catchUp();
+    void refreshStalePosition();
     const filesTimer = setTimeout(cacheAppFiles, CACHE_APP_FILES_AFTER_MS);
-    const choresTimer = setInterval(() => {
-      void syncMarks();
-      dropSurplusAnswers();
-    }, timing.liveRefreshMs);
-    const appState = AppState.addEventListener("change", (state) =>
-      focusManager.setFocused(state === "active"),
+    const pollTimer = setInterval(
+      () => AppState.currentState !== "background" && void poll(),
+      timing.liveRefreshMs,
     );
-    const stopFollowingAccount = useAccount.subscribe(({ user }, previous) => {
-      if (user?.id !== previous.user?.id) void keepOnlyAnswersOf(user?.id);
-    });
     return () => {
       clearTimeout(filesTimer);
-      clearInterval(choresTimer);
-      appState.remove();
-      stopFollowingAccount();
+      clearInterval(pollTimer);
     };
   }, []);
 }

@@ -1,36 +1,27 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
-import { withRequestTime } from "@/api/call";
-import { isShallow } from "@/data/cachedDeals";
+/** A refresh asks for every loaded page, so a list scrolled further than this is not polled. */
+const MAX_POLLED_PAGES = 3;
 
-/** Any list that the server pages by cursor. */
+/** A list that the server pages by cursor, and whose rows are not the device's deals. */
 export function usePages<Page extends { nextCursor: string | null }>(
   queryKey: unknown[],
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>,
 ) {
   const { data, error, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) => withRequestTime(() => fetchPage(pageParam ?? undefined, signal)),
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    refetchOnWindowFocus: isShallow,
+    enabled: useIsFocused(),
+    staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > MAX_POLLED_PAGES ? Infinity : 0),
   });
-  const pages = data?.pages;
   return {
-    pages,
+    pages: data?.pages,
     error,
     hasMore: hasNextPage,
     reload: () => refetch(),
-    reloadIfShallow: () => {
-      if (isShallow({ state: { data } })) void refetch({ cancelRefetch: false });
-    },
-    loadMore: async () => {
-      if (!hasNextPage) return;
-      // During a refresh, the first call only waits for it.
-      const first = await fetchNextPage({ cancelRefetch: false });
-      const gotNoMore = (first.data?.pages.length ?? 0) <= (pages?.length ?? 0);
-      if (gotNoMore && first.hasNextPage && !first.isFetchNextPageError)
-        await fetchNextPage({ cancelRefetch: false });
-    },
+    loadMore: async () => hasNextPage && fetchNextPage(),
   };
 }

@@ -1,22 +1,22 @@
 import type { Session } from "@student-deals/shared/contracts/account";
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { levelFor } from "@student-deals/shared/rules/points";
+import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { secretStorage } from "@/services/secretStorage";
 
-import { celebrate } from "./overlays";
 import { persistedStore } from "./persistedStore";
 
 interface Account {
   token: string | null;
   user: User | null;
-  /** The threshold of the best level seen, so that each is celebrated once. */
+  /** The threshold of the best level that this device has seen, by which it notices a new one. */
   bestLevelFrom: number;
 }
 
 const GUEST: Account = { token: null, user: null, bestLevelFrom: 0 };
 
-export const useAccount = persistedStore("account", GUEST, secretStorage);
+export const useAccount = persistedStore("account", GUEST, { storage: secretStorage });
 
 export const useViewer = () => useAccount(({ user }) => user);
 
@@ -32,8 +32,10 @@ export function closeAccount(): void {
 export function updateViewer(changes: Partial<User> & Pick<User, "id">): void {
   const { user, bestLevelFrom } = useAccount.getState();
   if (user?.id !== changes.id) return;
-  const updated = { ...user, ...changes };
-  const level = levelFor(updated.points);
-  useAccount.setState({ user: updated, bestLevelFrom: Math.max(bestLevelFrom, level.from) });
-  if (level.from > bestLevelFrom) celebrate(level);
+  const updated = replaceEqualDeep(user, { ...user, ...changes });
+  if (updated === user) return;
+  useAccount.setState({
+    user: updated,
+    bestLevelFrom: Math.max(bestLevelFrom, levelFor(updated.points).from),
+  });
 }

@@ -2,8 +2,9 @@ import type { SectionOrder } from "@student-deals/shared/contracts/finding";
 import { DEAL_CATEGORIES, type DealCategory } from "@student-deals/shared/rules/categories";
 import type { DealFilters } from "@student-deals/shared/rules/filters";
 import type { Radius } from "@student-deals/shared/rules/geo";
-import { create } from "zustand";
+import { HOUR_MS } from "@student-deals/shared/rules/time";
 
+import { persistedStore } from "./persistedStore";
 import { usePreferences } from "./preferences";
 
 interface Search {
@@ -18,12 +19,20 @@ interface Search {
 
 export const NO_FILTERS: DealFilters = {};
 
-export const useSearch = create<Search>(() => ({
-  filters: NO_FILTERS,
-  typed: "",
-  radius: null,
-  order: "newest",
-}));
+const FRESH_SEARCH: Search = { filters: NO_FILTERS, typed: "", radius: null, order: "newest" };
+
+/** A restart soon after keeps the radius and the order. The next day starts from the default radius again. */
+const KEPT_FOR_MS = 12 * HOUR_MS;
+
+export const useSearch = persistedStore("search", FRESH_SEARCH, {
+  partialize: ({ radius, order }) => ({ radius, order, storedAt: Date.now() }),
+  merge: (stored, current) => {
+    const { storedAt = 0, ...kept } = (stored ?? {}) as Partial<Search> & { storedAt?: number };
+    return Date.now() - storedAt < KEPT_FOR_MS ? { ...current, ...kept } : current;
+  },
+});
+
+export const resetSearch = () => useSearch.setState(FRESH_SEARCH);
 
 export const useDealFilters = () => useSearch(({ filters }) => filters);
 

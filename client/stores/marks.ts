@@ -1,82 +1,110 @@
+import type { Person } from "@student-deals/shared/contracts/shapes";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
-import { timing } from "@/config";
-import type { Mark, MarkChange } from "@/utils/marks";
+import { applyEntry, type MarkChange, type Marks, NO_MARKS, type OutboxEntry, without } from "@/utils/marks";
 
+import { upgradeMarks } from "./firstRelease";
 import { persistedStore } from "./persistedStore";
 
-interface Marks {
-  /** Oldest first, one per target. Those not yet synced are sent in this order. */
-  marks: Mark[];
+export interface MarkState {
+  /** What the server has. A guest's saves are never sent, so they are only here. */
+  confirmed: Marks;
+  /** False until an account's marks have been read once. */
+  isLoaded: boolean;
+  /** What the server has yet to get, oldest first. The app shows `confirmed` with these applied. */
+  outbox: OutboxEntry[];
+  /** Blocked posters' names, by id. */
+  names: Record<string, string>;
   /** Made when a guest first hides something. */
   deviceId: string | null;
-  /** Set from sign-in until the guest's marks are safely in the account. */
-  movePending: boolean;
-  /** What an account had yet to send when its token was refused. It waits for that account alone. */
-  stranded: { ownerId: string; marks: Mark[] } | null;
+  /** What belongs to an account whose session ended. It waits for that account, and goes into no other. */
+  signedOut: { accountId: string; saved: string[]; outbox: OutboxEntry[] } | null;
 }
 
-const NO_MARKS: Marks = { marks: [], deviceId: null, movePending: false, stranded: null };
-const SNAPSHOTS_KEPT = 100;
+const EMPTY: MarkState = {
+  confirmed: NO_MARKS,
+  isLoaded: false,
+  outbox: [],
+  names: {},
+  deviceId: null,
+  signedOut: null,
+};
 
-export const useMarks = persistedStore("marks", NO_MARKS);
+const HIDDEN_DEALS_KEPT = 500;
 
-export const eraseMarks = () => useMarks.setState(NO_MARKS);
+export const useMarkStore = persistedStore("marks", EMPTY, { migrations: [upgradeMarks] });
 
-/** A synced mark matters only while an answer from before it may be cached, but a guest keeps every hide. */
-function prune(marks: Mark[], isGuest: boolean): Mark[] {
-  const oldestCached = Date.now() - timing.cacheLifetimeMs;
-  return marks
-    .filter(({ on, syncedAt }) => syncedAt === null || syncedAt > oldestCached || (isGuest && on))
-    .map((mark, index, kept) =>
-      mark.syncedAt === null || index >= kept.length - SNAPSHOTS_KEPT ? mark : { ...mark, deal: undefined },
-    );
+export const eraseMarks = () => useMarkStore.setState(EMPTY);
+
+export const currentMarks = ({ confirmed, outbox } = useMarkStore.getState()) =>
+  outbox.reduce(applyEntry, confirmed);
+
+/** The deals that stay on the device wherever they are. */
+export const idsToKeep = ({ save, hide }: Marks) => [...save, ...hide.slice(0, HIDDEN_DEALS_KEPT)];
+
+export function addChange(change: MarkChange, isGuest: boolean): void {
+  useMarkStore.setState(({ confirmed, outbox, deviceId }) =>
+    isGuest && change.kind === "save"
+      ? { confirmed: applyEntry(confirmed, change) }
+      : { outbox: [...outbox, change], deviceId: isGuest ? (deviceId ?? randomUUID()) : null },
+  );
 }
 
-const sharesTarget = (a: MarkChange, b: MarkChange) => a.kind === b.kind && a.targetId === b.targetId;
+export const storeName = ({ id, displayName }: Person) =>
+  useMarkStore.setState(({ names }) => ({ names: { ...names, [id]: displayName } }));
 
-export function addMark(change: MarkChange, isGuest: boolean): void {
-  useMarks.setState(({ marks, deviceId }) => {
-    const others = marks.filter((mark) => !sharesTarget(mark, change));
-    return {
-      marks: [...prune(others, isGuest), { ...change, id: randomUUID(), syncedAt: null }],
-      deviceId: deviceId ?? (isGuest ? randomUUID() : null),
-    };
+/** Takes a sent entry out of the outbox. One that the server refused can be replaced by others to try. */
+export function settleEntry(entry: OutboxEntry, outcome: "taken" | MarkChange[]): void {
+  const {
+    confirmed,
+    outbox: [first, ...rest],
+  } = useMarkStore.getState();
+  // The account changed while it was on its way.
+  if (first !== entry) return;
+  useMarkStore.setState(
+    outcome === "taken"
+      ? { confirmed: applyEntry(confirmed, entry), outbox: rest }
+      : { outbox: [...outcome, ...rest] },
+  );
+}
+
+export function storeAccountMarks(account: { saved: string[]; hidden: string[]; blocked: Person[] }): void {
+  const state = useMarkStore.getState();
+  const next = replaceEqualDeep(state, {
+    ...state,
+    confirmed: { save: account.saved, hide: account.hidden, block: account.blocked.map(({ id }) => id) },
+    names: {
+      ...state.names,
+      ...Object.fromEntries(account.blocked.map(({ id, displayName }) => [id, displayName])),
+    },
+    isLoaded: true,
   });
+  if (next !== state) useMarkStore.setState(next);
 }
 
-/** The account has yet to hear of the guest's marks, so they all wait to be sent again. */
-export function startMove(accountId: string, savedIds: string[]): void {
-  useMarks.setState(({ marks, stranded }) => {
-    const hides = marks.filter(({ on, syncedAt }) => on || syncedAt === null);
-    const saves = savedIds.map((targetId) => ({
-      id: randomUUID(),
-      kind: "save" as const,
-      targetId,
-      on: true,
-    }));
-    const moved = [...hides, ...saves].map((mark) => ({ ...mark, syncedAt: null }));
-    const own = stranded?.ownerId === accountId ? stranded.marks : [];
-    const waiting = own.filter((mark) => !moved.some((later) => sharesTarget(mark, later)));
-    return { marks: [...waiting, ...moved], movePending: moved.length > 0, stranded: null };
+/** For a session that has ended. The Stash stays, and the rest waits for the account's next sign-in. */
+export function setAccountMarksAside(accountId: string): void {
+  const { save } = currentMarks();
+  const signedOut = { accountId, saved: save, outbox: useMarkStore.getState().outbox };
+  useMarkStore.setState({ ...EMPTY, confirmed: { ...NO_MARKS, save }, signedOut });
+}
+
+/** Queues for the account all that was done as a guest. */
+export function moveMarksInto(accountId: string): void {
+  const { confirmed, outbox, deviceId, signedOut } = useMarkStore.getState();
+  const own = signedOut?.accountId === accountId ? signedOut : { saved: [], outbox: [] };
+  const unsaved = without(own.saved, confirmed.save).map((id): MarkChange => ({
+    kind: "save",
+    id,
+    on: false,
+  }));
+  const save = without(confirmed.save, signedOut?.saved ?? []);
+  const move: OutboxEntry[] =
+    deviceId || save.length > 0 ? [{ kind: "move", deviceId, save, hide: confirmed.hide }] : [];
+  useMarkStore.setState({
+    ...EMPTY,
+    confirmed: { ...NO_MARKS, save: own.saved },
+    outbox: [...own.outbox, ...unsaved, ...move, ...outbox],
   });
-}
-
-/** For a refused token. Hides that were still on their way into the account stay the guest's. */
-export function setAccountMarksAside(ownerId: string): void {
-  useMarks.setState(({ marks, deviceId, movePending }) => ({
-    ...NO_MARKS,
-    ...(movePending && deviceId && { marks: marks.filter(({ kind }) => kind === "hide"), deviceId }),
-    stranded: { ownerId, marks: marks.filter(({ syncedAt }) => syncedAt === null) },
-  }));
-}
-
-export function settleMarks(settled: Mark[], outcome: "synced" | "refused"): void {
-  const ids = new Set(settled.map(({ id }) => id));
-  useMarks.setState(({ marks }) => ({
-    marks: marks.flatMap((mark) => {
-      if (!ids.has(mark.id)) return mark;
-      return outcome === "synced" ? { ...mark, syncedAt: Date.now() } : [];
-    }),
-  }));
 }

@@ -1,24 +1,30 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
+import { createJSONStorage, persist, type PersistOptions, type StateStorage } from "zustand/middleware";
 
 import { onStoredByOtherTab } from "@/services/browser";
 
-/**
- * A store that lives on the device, once it is listed in `loadPersistedStores`.
- * Each has a key of its own, so none can outgrow the others' room.
- */
+interface Options<State> extends Pick<PersistOptions<State, Partial<State>>, "partialize" | "merge"> {
+  storage?: StateStorage;
+  /** The first turns version 1 into version 2, and so on. A field that is only added needs none. */
+  migrations?: ((stored: never) => object)[];
+}
+
+/** A store that lives on the device under its own key and version, once it is listed in `loadPersistedStores`. */
 export function persistedStore<State extends object>(
   name: string,
   initial: State,
-  storage: StateStorage = AsyncStorage,
+  { storage = AsyncStorage, migrations = [], ...options }: Options<State> = {},
 ) {
   const store = create<State>()(
     persist(() => initial, {
       name,
-      version: 1,
+      version: migrations.length + 1,
+      migrate: (stored, version) =>
+        migrations.slice(version - 1).reduce((state, step) => step(state as never), stored) as Partial<State>,
       skipHydration: true,
-      storage: createJSONStorage(() => storage),
+      storage: createJSONStorage<Partial<State>>(() => storage),
+      ...options,
     }),
   );
   onStoredByOtherTab(name, () => void store.persist.rehydrate());

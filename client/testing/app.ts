@@ -4,9 +4,11 @@ import { join } from "node:path";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Session } from "@student-deals/shared/contracts/account";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
+import { timing } from "@/config";
 import { queryClient } from "@/data/queryClient";
 import { openAccount } from "@/stores/account";
 import { searchAround } from "@/stores/searchLocation";
@@ -65,14 +67,52 @@ function forgetMemory() {
 }
 
 /** Only what the phone has stored is left. */
-export async function restartApp(url: string) {
+export async function closeApp() {
   screen.unmount();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   const secrets = [...keychain];
   forgetMemory();
   await AsyncStorage.multiSet(stored);
   secrets.forEach(([key, value]) => keychain.set(key, value));
+}
+
+export async function restartApp(url: string) {
+  await closeApp();
   await render(url);
+}
+
+/** Long enough for the app to have copied its area, and to have stored that. */
+export async function letAppCatchUp() {
+  await settle(500);
+  await settle(500);
+}
+
+export const waitForPoll = () => settle(timing.liveRefreshMs);
+
+export async function goTo(url: string) {
+  act(() => router.navigate(url));
+  await settle();
+}
+
+/** The titles of the deal cards on this screen, in order. The list reuses its rows, so the tree's order won't do. */
+export function shownTitles(): string[] {
+  const topOf = (node) =>
+    node.props.style?.position === "absolute" ? node.props.style.top : topOf(node.parent);
+  return screen
+    .queryAllByTestId("deal-card")
+    .sort((a, b) => topOf(a) - topOf(b))
+    .map((card) => within(card).getByRole("link").props.accessibilityLabel.split(",")[0]);
+}
+
+/** How many deals the map's markers stand for. */
+export const dealsOnMap = () =>
+  screen
+    .queryAllByTestId("marker")
+    .reduce((sum, { props }) => sum + Number(/(\d+) deals?/.exec(props.accessibilityLabel)?.[1] ?? 0), 0);
+
+export async function chooseFromMenu(title: string, choice: string | RegExp) {
+  await press(`Options for ${title}`);
+  await press(choice);
 }
 
 export async function press(name: string | RegExp, role = "button") {
@@ -110,5 +150,5 @@ afterEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();
   eraseFiles();
-  Object.assign(network, { isUp: true, requests: [] });
+  Object.assign(network, { isUp: true, isCaptive: false, losesAnswers: false, requests: [] });
 });

@@ -1,8 +1,6 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import fc from "fast-check";
 
-import type { Mark } from "@/utils/marks";
-
 fc.configureGlobal({ seed: 20_300_107 });
 
 export { fc };
@@ -46,14 +44,5 @@ export const aDeal = (fields: Partial<Deal> = {}): Deal => ({
   priceCents: null,
   poster: { id: "poster", displayName: "Hungry Otter", level: "broke" },
   restaurant: aRestaurant("a"),
-  ...fields,
-});
-
-export const aMark = (kind: Mark["kind"], targetId: string, fields: Partial<Mark> = {}): Mark => ({
-  id: `${kind} ${targetId}`,
-  kind,
-  targetId,
-  on: true,
-  syncedAt: null,
   ...fields,
 });

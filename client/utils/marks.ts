@@ -1,48 +1,38 @@
-import type { Deal, ListedDeal, Person } from "@student-deals/shared/contracts/shapes";
+export type MarkKind = "save" | "hide" | "block";
 
-export type MarkKind = "hide" | "block" | "save";
+/** The ids of saved deals, hidden deals and blocked posters, each list latest first. */
+export type Marks = Record<MarkKind, string[]>;
 
-/** A hide, block or save, or its undoing, as made on this device. */
-export interface Mark {
-  id: string;
+export interface MarkChange {
   kind: MarkKind;
-  /** A deal's id; for a block, its poster's. */
-  targetId: string;
+  id: string;
   on: boolean;
-  /** When the server took it; null while it waits to be sent. */
-  syncedAt: number | null;
-  deal?: Deal;
-  person?: Person;
 }
 
-export type MarkChange = Omit<Mark, "id" | "syncedAt">;
-
-/** An answer asked for after a mark was synced already reflects it, and any later change on another device. */
-export const isNewerThan = (mark: Mark, askedAt: number) =>
-  mark.syncedAt === null || mark.syncedAt >= askedAt;
-
-export function indexMarks(marks: Mark[]) {
-  const byTarget = new Map(marks.map((mark) => [`${mark.kind} ${mark.targetId}`, mark]));
-  const find = (kind: MarkKind, targetId: string) => byTarget.get(`${kind} ${targetId}`);
-
-  /** What this device knows better than an answer asked for at `askedAt`, if anything. */
-  function newerState(kind: MarkKind, targetId: string, askedAt: number): boolean | undefined {
-    const mark = find(kind, targetId);
-    return mark && isNewerThan(mark, askedAt) ? mark.on : undefined;
-  }
-
-  const against = (deal: ListedDeal) =>
-    [find("hide", deal.id), find("block", deal.poster.id)].filter((mark): mark is Mark => mark?.on === true);
-
-  return {
-    newerState,
-    isHiddenOrBlocked: (deal: ListedDeal) => against(deal).length > 0,
-    /** The one test of whether an already fetched deal is hidden or blocked. */
-    excludes: (deal: ListedDeal, askedAt: number) => against(deal).some((mark) => isNewerThan(mark, askedAt)),
-    /** The server had already left the deal out of an answer asked for then. */
-    wasExcluded: (deal: ListedDeal, askedAt: number) =>
-      against(deal).some((mark) => !isNewerThan(mark, askedAt)),
-  };
+/** At sign-in, a guest's saves and hides go into the account in one step. */
+export interface GuestMove extends Pick<Marks, "save" | "hide"> {
+  kind: "move";
+  deviceId: string | null;
 }
 
-export type MarkIndex = ReturnType<typeof indexMarks>;
+export type OutboxEntry = MarkChange | GuestMove;
+
+export const NO_MARKS: Marks = { save: [], hide: [], block: [] };
+
+export function without(ids: string[], removed: string[]): string[] {
+  const unwanted = new Set(removed);
+  return ids.filter((id) => !unwanted.has(id));
+}
+
+const withAdded = (ids: string[], added: string[]) => [...without(added, ids), ...ids];
+
+/** Does to the marks what the server will do when it gets the entry. */
+export function applyEntry(marks: Marks, entry: OutboxEntry): Marks {
+  if (entry.kind === "move")
+    return { ...marks, save: withAdded(marks.save, entry.save), hide: withAdded(marks.hide, entry.hide) };
+  return { ...marks, [entry.kind]: (entry.on ? withAdded : without)(marks[entry.kind], [entry.id]) };
+}
+
+/** The single changes that add these ids, oldest first. */
+export const changesAdding = (kind: MarkKind, ids: string[]): MarkChange[] =>
+  ids.map((id) => ({ kind, id, on: true })).reverse();

@@ -1,3 +1,5 @@
+import { ACCOUNT_DELETED } from "@student-deals/shared/contracts/account";
+
 interface Details extends ErrorOptions {
   field?: string;
   retryAt?: Date;
@@ -22,6 +24,8 @@ export type EntityName = "deal" | "restaurant" | "user" | "report" | "photo" | "
 
 export const notFound = (thing: EntityName) =>
   new RequestError(404, "not_found", `We couldn't find that ${thing}.`);
+
+export const accountDeleted = () => new RequestError(401, ACCOUNT_DELETED, "This account was deleted.");
 
 export const sessionEnded = () =>
   new RequestError(401, "session_ended", "You've been signed out. Sign in again.");

@@ -5,7 +5,7 @@ import { newRestaurant } from "./deals";
 import { endpoint } from "./endpoint";
 import { count, email, id, instant, lineOfText, menuLink, openEnum } from "./fields";
 import { nextCursor, paging } from "./parameters";
-import { dealPage, restaurant, user } from "./shapes";
+import { dealPage, person, restaurant, user } from "./shapes";
 
 export const ownedRestaurant = newRestaurant.extend({ menuUrl: menuLink.optional() });
 
@@ -34,6 +34,9 @@ const pointEvent = z.object({
   dealTitle: z.string().nullable(),
   createdAt: instant,
 });
+
+/** The error code of the 401 that a token gets once its account is deleted. */
+export const ACCOUNT_DELETED = "account_deleted";
 
 export type SignUp = z.output<typeof signUp>;
 export type Session = z.output<typeof session>;
@@ -71,6 +74,20 @@ export const accountApi = {
     path: "/me",
     summary: "Your account",
     response: z.object({ user }),
+    status: 200,
+  }),
+  sync: endpoint({
+    method: "get",
+    path: "/me/sync",
+    summary: "Your account with all its marks, each list latest first; a saved deal may have been deleted",
+    response: z.object({ user, saved: z.array(id), hidden: z.array(id), blocked: z.array(person) }),
+    status: 200,
+  }),
+  celebrate: endpoint({
+    method: "post",
+    path: "/me/celebrations",
+    summary: "Note that your level was celebrated; `isFirst` is true once for each level",
+    response: z.object({ isFirst: z.boolean() }),
     status: 200,
   }),
   rename: endpoint({

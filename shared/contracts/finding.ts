@@ -106,11 +106,24 @@ export const findingApi = {
     method: "get",
     path: "/deals/lookup",
     summary:
-      "Current copies of known deals, in any status; deleted, held, hidden and blocked ones are left out",
+      "Current copies of known deals, in any status; deleted and held ones are left out, as are hidden and blocked ones without `withHidden`",
     query: z.object({
       ids: listParameter(z.array(id).max(PAGE_SIZES.lookup, `Ask for at most ${PAGE_SIZES.lookup} deals.`)),
+      withHidden: flagParameter.optional(),
     }),
     response: z.object({ deals: z.array(deal) }),
+    status: 200,
+  }),
+  area: endpoint({
+    method: "get",
+    path: "/deals/area",
+    summary: "The nearest 1,000 live deals, hidden and blocked ones too, for use offline",
+    query: z.object({ lat: queryLatitude, lng: queryLongitude }),
+    response: z.object({
+      deals: z.array(deal),
+      /** Every live deal nearer than this is included. Null when there are no others at all. */
+      completeWithinMiles: z.number().nullable(),
+    }),
     status: 200,
   }),
   atRestaurant: endpoint({

@@ -55,7 +55,7 @@ export const marksApi = {
   adoptGuest: endpoint({
     method: "post",
     path: "/me/guest-marks",
-    summary: "Move a guest's favorites and hides into your account; safe to repeat",
+    summary: "Move a guest's favorites and hides into your account, each list oldest first; safe to repeat",
     body: z.object({
       /** Its hides on the server are moved too, then forgotten. */
       deviceId: z.uuid("The device id must be a UUID.").nullish(),

@@ -20,7 +20,7 @@ export const TEXT_LIMITS = {
 
 export const PHOTO_LIMITS = { longSidePx: 1600, bytes: 2 * 1024 * 1024 } as const;
 
-export const PAGE_SIZES = { sections: 20, dealsPerSection: 10, items: 50, lookup: 100 } as const;
+export const PAGE_SIZES = { sections: 20, dealsPerSection: 10, items: 50, lookup: 100, area: 1000 } as const;
 
 /** Past this many restaurants the map gets counted areas. */
 export const MAX_PINS = 5000;

@@ -25,21 +25,26 @@ type Compare = (a: RankedDeal, b: RankedDeal) => number;
 export const NO_PRICE = 2 ** 31 - 1;
 
 const laterId: Compare = (a, b) => Number(b.id) - Number(a.id);
-const newer: Compare = (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || laterId(a, b);
+export const newer: Compare = (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || laterId(a, b);
 const cheaper: Compare = (a, b) => (a.priceCents ?? NO_PRICE) - (b.priceCents ?? NO_PRICE) || laterId(a, b);
 
 /** One restaurant's deals. There is always at least one. */
 export type DealsOfRestaurant<Deal> = [Deal, ...Deal[]];
 
-/** Groups deals by restaurant. A section stands where its first deal does, or else by its distance. */
-export function toSections<Deal extends RankedDeal>(deals: Deal[], order: SectionOrder, centre: Point) {
-  const byRestaurant = new Map<string, DealsOfRestaurant<Deal>>();
-  for (const deal of [...deals].sort(order === "cheapest" ? cheaper : newer)) {
-    const section = byRestaurant.get(deal.restaurant.id);
-    if (section) section.push(deal);
-    else byRestaurant.set(deal.restaurant.id, [deal]);
+/** Groups deals by restaurant, keeping their order. */
+export function byRestaurant<Deal extends RankedDeal>(deals: Deal[]) {
+  const groups = new Map<string, DealsOfRestaurant<Deal>>();
+  for (const deal of deals) {
+    const group = groups.get(deal.restaurant.id);
+    if (group) group.push(deal);
+    else groups.set(deal.restaurant.id, [deal]);
   }
-  const sections = [...byRestaurant.values()];
+  return [...groups.values()];
+}
+
+/** A section stands where its first deal does, or else by its distance. */
+export function toSections<Deal extends RankedDeal>(deals: Deal[], order: SectionOrder, centre: Point) {
+  const sections = byRestaurant([...deals].sort(order === "cheapest" ? cheaper : newer));
   if (order !== "nearest") return sections;
   return sections
     .map((section) => ({ section, miles: milesBetween(centre, section[0].restaurant) }))

@@ -5,6 +5,8 @@ import { twMerge } from "tailwind-merge";
 import { shadows } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
+import { type ScreenPoint, shieldTap, TapShield } from "./TapShield";
+
 interface DialogProps {
   label: string;
   onDismiss: () => void;
@@ -29,6 +31,7 @@ function Layer({ label, onDismiss, children }: DialogProps) {
       onRequestClose={onDismiss}
     >
       {children}
+      <TapShield />
     </Modal>
   );
 }
@@ -36,6 +39,10 @@ function Layer({ label, onDismiss, children }: DialogProps) {
 /** A centred panel over a dimmed page. */
 export function Dialog({ label, onDismiss, children }: DialogProps) {
   const isCompact = useIsCompact();
+  function tapOutside(point: ScreenPoint) {
+    shieldTap(point);
+    onDismiss();
+  }
   return (
     <Layer label={label} onDismiss={onDismiss}>
       <View
@@ -48,9 +55,14 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
         </View>
         {Platform.OS === "web" ? (
           // A Pressable would be a stop for the modal's focus trap.
-          <div aria-hidden className="absolute inset-0 cursor-pointer" onClick={onDismiss} />
+          <div aria-hidden className="absolute inset-0 cursor-pointer" onClick={tapOutside} />
         ) : (
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="absolute inset-0"
+            onPress={({ nativeEvent }) => tapOutside(nativeEvent)}
+          />
         )}
       </View>
     </Layer>

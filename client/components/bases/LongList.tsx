@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,7 +13,7 @@ export interface ListSource {
   error: Error | null;
   hasMore?: boolean;
   reload: () => Promise<unknown>;
-  loadMore?: () => Promise<unknown>;
+  loadMore?: () => unknown;
 }
 
 interface LongListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "onViewableItemsChanged"> {
@@ -25,7 +25,11 @@ interface LongListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" |
   header?: ReactNode;
   footer?: ReactNode;
   empty: ReactNode;
+  onScrolledChange?: (isScrolled: boolean) => void;
+  ref?: Ref<FlashListRef<Item>>;
 }
+
+const TOP_POINTS = 24;
 
 const InColumn = (props: ViewProps) => (
   <View {...props} className="w-full max-w-column self-center px-4 pb-2" />
@@ -40,9 +44,11 @@ export function LongList<Item>({
   header,
   footer,
   empty,
+  onScrolledChange,
   ...list
 }: LongListProps<Item>) {
   const [isPulling, setPulling] = useState(false);
+  const [isScrolled, setScrolled] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const { error, hasMore, reload, loadMore } = source;
   const given = useIncrementalRows(items);
@@ -63,8 +69,13 @@ export function LongList<Item>({
       ListHeaderComponent={<InColumn>{header ?? <View className="h-2" />}</InColumn>}
       ListFooterComponent={<InColumn>{hasAllRows && ending()}</InColumn>}
       contentContainerStyle={{ paddingBottom: 16 + bottom }}
-      // New deals go on top, where they should be seen rather than scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // At the top, new rows should come into view. Anywhere else, the rows in view should stay put.
+      maintainVisibleContentPosition={{ disabled: !isScrolled }}
+      onScroll={({ nativeEvent }) => {
+        const isPastTop = nativeEvent.contentOffset.y > TOP_POINTS;
+        setScrolled(isPastTop);
+        onScrolledChange?.(isPastTop);
+      }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={2}

@@ -1,9 +1,20 @@
 import type { Ref } from "react";
-import { Platform, Pressable, type PressableProps, type Role, type View } from "react-native";
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type Role,
+  type View,
+} from "react-native";
 import { twMerge } from "tailwind-merge";
+
+import { shieldTap } from "./TapShield";
 
 export interface TouchableProps extends Omit<PressableProps, "onPress"> {
   onPress: () => unknown;
+  /** For a button that is meant to be tapped several times in a row. */
+  isRepeatable?: boolean;
   ref?: Ref<View>;
 }
 
@@ -16,8 +27,15 @@ const MISSING_KEYS: Partial<Record<Role, " " | "Enter">> = {
   link: "Enter",
 };
 
-/** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ role = "button", onPress, className, disabled, ...props }: TouchableProps) {
+/** Everything that can be tapped: large enough for a thumb, dimmed while pressed, and safe from a double tap. */
+export function Touchable({
+  role = "button",
+  onPress,
+  className,
+  disabled,
+  isRepeatable = role !== "button" && role !== "link",
+  ...props
+}: TouchableProps) {
   const missingKey = MISSING_KEYS[role];
   const keyboard = Platform.OS === "web" &&
     missingKey && {
@@ -31,7 +49,10 @@ export function Touchable({ role = "button", onPress, className, disabled, ...pr
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={(event?: GestureResponderEvent) => {
+        if (!isRepeatable) shieldTap(event?.nativeEvent);
+        onPress();
+      }}
       {...keyboard}
       {...props}
       className={twMerge(

@@ -1,17 +1,21 @@
-import type { Deal } from "@student-deals/shared/contracts/shapes";
+import type { FlashListRef } from "@shopify/flash-list";
+import type { Deal, Restaurant } from "@student-deals/shared/contracts/shapes";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { useIsFocused } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
 import { openDealMenu } from "@/actions/marks";
 import { isUnreachable } from "@/api/errors";
+import { shadows, timing } from "@/config";
+import { useLiveDeals } from "@/hooks/deals/useLiveDeals";
 import { useNow } from "@/hooks/device/useNow";
-import { useLiveDeals } from "@/hooks/finding/useLiveDeals";
+import { useAreaCopy } from "@/hooks/finding/useAreaCopy";
+import { useSteadyGroups } from "@/hooks/finding/useSteadyGroups";
 import { openDeal, openRestaurant } from "@/services/navigation";
-import { numberText } from "@/utils/countText";
-import type { DealGroup } from "@/utils/visibility";
+import { numberText, pluralize } from "@/utils/countText";
+import type { DealGroup } from "@/utils/dealGroups";
+import { without } from "@/utils/marks";
 
 import { Button } from "../bases/Button";
 import { FailureNote } from "../bases/Callout";
@@ -21,34 +25,68 @@ import { RestaurantHeading } from "../cards/RestaurantHeading";
 
 const SCROLL_SETTLE_MS = 600;
 
-type Row = { key: string } & ({ type: "deal"; deal: Deal } | { type: "heading" | "more"; group: DealGroup });
+// Whole blocks, so that a small scroll asks for nothing new; three are more than any screen shows.
+const LIVE_BLOCK_ROWS = 15;
+
+type Row = { key: string } & (
+  { type: "deal"; deal: Deal } | { type: "heading" | "more"; restaurant: Restaurant; dealCount: number }
+);
 
 // Headings are rows like any other, so one can never be out of step with the deals under it.
-const rowsOf = (group: DealGroup): Row[] => [
-  { key: `heading ${group.restaurant.id}`, type: "heading", group },
-  ...group.deals.map((deal): Row => ({ key: deal.id, type: "deal", deal })),
-  ...(group.dealCount > group.deals.length
-    ? [{ key: `more ${group.restaurant.id}`, type: "more" as const, group }]
-    : []),
-];
+function rowsOf({ restaurant, deals }: DealGroup, limit: number, serverCount = 0): Row[] {
+  const dealCount = Math.max(deals.length, serverCount);
+  return [
+    { key: `heading ${restaurant.id}`, type: "heading", restaurant, dealCount },
+    ...deals.slice(0, limit).map((deal): Row => ({ key: deal.id, type: "deal", deal })),
+    ...(dealCount > limit
+      ? [{ key: `more ${restaurant.id}`, type: "more" as const, restaurant, dealCount }]
+      : []),
+  ];
+}
+
+interface SectionSource extends ListSource {
+  polledIds: string[] | undefined;
+  groupLimit?: number;
+  dealCountAt?: (restaurant: Restaurant) => number;
+}
 
 interface SectionListProps {
   groups: DealGroup[] | undefined;
+  /** A longer section ends with Show all. */
+  dealsPerSection?: number;
   centre: Point | null;
-  source: ListSource;
+  source: SectionSource;
   header?: ReactNode;
   empty: ReactNode;
 }
 
-/** Deals under their restaurants' headings. The rows on screen are kept live. */
-export function SectionList({ groups, centre, header, ...list }: SectionListProps) {
+/** Deals under their restaurants' headings. The rows on screen are kept live, and stay put while scrolled. */
+export function SectionList({
+  groups,
+  dealsPerSection = Infinity,
+  centre,
+  header,
+  ...list
+}: SectionListProps) {
   const now = useNow();
-  const rows = useMemo(() => groups?.flatMap(rowsOf), [groups]);
+  const { polledIds, groupLimit = Infinity, dealCountAt } = list.source;
+  const scroller = useRef<FlashListRef<Row>>(null);
+  const [isScrolled, setScrolled] = useState(false);
+  const steady = useSteadyGroups(groups, groupLimit, isScrolled);
+  const rows = steady.groups?.flatMap((group) =>
+    rowsOf(group, dealsPerSection, dealCountAt?.(group.restaurant)),
+  );
 
-  const [firstShown, setFirstShown] = useState(0);
-  const noteFirstShown = useDebouncedCallback(setFirstShown, SCROLL_SETTLE_MS);
-  const liveIds = useMemo(() => dealsAround(rows ?? [], firstShown), [rows, firstShown]);
-  useLiveDeals(liveIds, useIsFocused());
+  const [liveStart, setLiveStart] = useState(0);
+  const noteFirstShown = useDebouncedCallback(
+    (index: number) => setLiveStart(index - (index % LIVE_BLOCK_ROWS)),
+    SCROLL_SETTLE_MS,
+  );
+  const liveRows = rows?.slice(liveStart, liveStart + 3 * LIVE_BLOCK_ROWS) ?? [];
+  const liveIds = liveRows.flatMap((row) => (row.type === "deal" ? row.deal.id : []));
+  useLiveDeals(liveIds, polledIds);
+  // Only the first page is polled. Further down, it is the area's copy that tells of a deal that has come.
+  useAreaCopy(liveStart > 0 && without(liveIds, polledIds ?? liveIds).length > 0, timing.liveRefreshMs / 2);
 
   // Being offline has its banner, and a list with no rows its error state.
   const staleBecause = rows && !isUnreachable(list.source.error) && list.source.error;
@@ -56,7 +94,7 @@ export function SectionList({ groups, centre, header, ...list }: SectionListProp
   function renderRow(row: Row) {
     if (row.type === "deal")
       return <DealCard deal={row.deal} now={now} onOpen={openDeal} onMenu={openDealMenu} />;
-    const { restaurant, dealCount } = row.group;
+    const { restaurant, dealCount } = row;
     if (row.type === "more") {
       return (
         <Button
@@ -74,33 +112,39 @@ export function SectionList({ groups, centre, header, ...list }: SectionListProp
   }
 
   return (
-    <LongList
-      {...list}
-      header={
-        <>
-          {staleBecause && (
-            <View className="pt-2">
-              <FailureNote error={staleBecause} />
-            </View>
-          )}
-          {header}
-        </>
-      }
-      items={rows}
-      keyOf={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderRow={renderRow}
-      onViewableItemsChanged={({ viewableItems }) => noteFirstShown(viewableItems[0]?.index ?? 0)}
-    />
+    <View className="flex-1">
+      <LongList
+        {...list}
+        ref={scroller}
+        onScrolledChange={setScrolled}
+        header={
+          <>
+            {staleBecause && (
+              <View className="pt-2">
+                <FailureNote error={staleBecause} />
+              </View>
+            )}
+            {header}
+          </>
+        }
+        items={rows}
+        keyOf={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderRow={renderRow}
+        onViewableItemsChanged={({ viewableItems }) => noteFirstShown(viewableItems[0]?.index ?? 0)}
+      />
+      {steady.newCount > 0 && (
+        <View pointerEvents="box-none" className="absolute inset-x-0 top-2 items-center">
+          <Button
+            icon="arrow-up"
+            label={pluralize(steady.newCount, "new deal")}
+            limitScaling
+            className="min-h-11 rounded-full"
+            style={shadows.raised}
+            onPress={() => scroller.current?.scrollToOffset({ offset: 0, animated: false })}
+          />
+        </View>
+      )}
+    </View>
   );
-}
-
-// Whole blocks, so that a small scroll asks for nothing new; three are more than any screen shows.
-const LIVE_BLOCK_ROWS = 15;
-
-function dealsAround(rows: Row[], firstShown: number): string[] {
-  const start = firstShown - (firstShown % LIVE_BLOCK_ROWS);
-  return rows
-    .slice(start, start + 3 * LIVE_BLOCK_ROWS)
-    .flatMap((row) => (row.type === "deal" ? row.deal.id : []));
 }

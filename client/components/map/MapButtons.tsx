@@ -7,8 +7,14 @@ import { Button, IconButton } from "../bases/Button";
 export function ZoomButtons({ onZoom }: { onZoom: (steps: 1 | -1) => void }) {
   return (
     <View className="rounded-full bg-card" style={shadows.raised}>
-      <IconButton icon="add" label="Zoom in" color={palette.ink} onPress={() => onZoom(1)} />
-      <IconButton icon="remove" label="Zoom out" color={palette.ink} onPress={() => onZoom(-1)} />
+      <IconButton icon="add" label="Zoom in" isRepeatable color={palette.ink} onPress={() => onZoom(1)} />
+      <IconButton
+        icon="remove"
+        label="Zoom out"
+        isRepeatable
+        color={palette.ink}
+        onPress={() => onZoom(-1)}
+      />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import type { Camera } from "@/utils/camera";
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
+import { TapShield } from "../bases/TapShield";
 import type { CanvasProps } from "../map/canvasProps";
 import { ZoomButtons } from "../map/MapButtons";
 import { MapCanvas } from "../map/MapCanvas";
@@ -81,6 +82,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
           className="max-w-sm flex-1"
         />
       </View>
+      <TapShield />
     </Modal>
   );
 }

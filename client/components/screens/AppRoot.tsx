@@ -5,8 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 
-import { persistOptions } from "@/data/offlineCache";
-import { queryClient } from "@/data/queryClient";
+import { persistOptions, queryClient } from "@/data/queryClient";
 import { useBackgroundSync } from "@/hooks/useBackgroundSync";
 import { loadPersistedStores } from "@/stores/loadPersistedStores";
 
@@ -14,6 +13,7 @@ import { Button } from "../bases/Button";
 import { DeferredMount } from "../bases/DeferredMount";
 import { EmptyView } from "../bases/EmptyView";
 import { GestureRoot } from "../bases/GestureRoot";
+import { TapShield } from "../bases/TapShield";
 import { keepFocus } from "../keyboard/keepFocus";
 import { LevelUpDialog } from "../modals/LevelUpDialog";
 import { QuestionDialog } from "../modals/QuestionDialog";
@@ -26,8 +26,13 @@ preloadScreens();
 // On the web a covered screen would lose its layout, and a list its place with it. It hides itself instead.
 const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
-function RunningApp() {
+/** A component of its own, so that what it watches renders nothing else again. */
+function BackgroundSync() {
   useBackgroundSync();
+  return null;
+}
+
+function RunningApp() {
   useEffect(() => keepFocus(), []);
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
@@ -37,6 +42,8 @@ function RunningApp() {
       <ToastBar />
       <QuestionDialog />
       <LevelUpDialog />
+      <TapShield />
+      <BackgroundSync />
     </View>
   );
 }

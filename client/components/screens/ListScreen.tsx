@@ -1,11 +1,12 @@
 import type { SectionOrder } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
+import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { hashKey } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { palette } from "@/config";
-import { useOnRefocus } from "@/hooks/device/useForeground";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { useSections } from "@/hooks/finding/useSections";
 import { useViewer } from "@/stores/account";
@@ -34,13 +35,14 @@ const FrozenWhenUnfocused = memo(
 function DealList({ centre }: { centre: Point }) {
   const filters = useAreaFilters(centre);
   const { groups, order, ...source } = useSections(filters);
-  const isFocused = useOnRefocus(source.reloadIfShallow);
+  const isFocused = useIsFocused();
   const viewerId = useViewer()?.id;
   const list = (
     <SectionList
       // Another search, or another account, starts from the top.
       key={hashKey([filters, order, viewerId])}
       groups={groups}
+      dealsPerSection={PAGE_SIZES.dealsPerSection}
       centre={centre}
       source={source}
       header={

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
-import { useMemo } from "react";
 
 import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { NO_FILTERS, useDealFilters } from "@/stores/filters";
 import { useCentre } from "@/stores/searchLocation";
+import { groupByRestaurant } from "@/utils/dealGroups";
 
 import { EmptyView } from "../bases/EmptyView";
 import { SectionList } from "../finding/SectionList";
@@ -13,10 +13,7 @@ export function RestaurantScreen() {
   const { id, filtered } = useLocalSearchParams<{ id: string; filtered?: string }>();
   const filters = useDealFilters();
   const { restaurant, deals, ...source } = useRestaurantDeals(id, filtered ? filters : NO_FILTERS);
-  const groups = useMemo(
-    () => restaurant && deals && (deals.length > 0 ? [{ restaurant, deals, dealCount: deals.length }] : []),
-    [restaurant, deals],
-  );
+  const groups = deals && groupByRestaurant(deals);
   return (
     <Page title="Restaurant">
       <SectionList

@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 
 import { goSignIn } from "@/actions/account";
-import { openDealMenu } from "@/actions/marks";
-import { useOnRefocus } from "@/hooks/device/useForeground";
+import { openDealMenu, toggleSaved } from "@/actions/marks";
 import { useNow } from "@/hooks/device/useNow";
-import { useSavedDeals, useStashSync } from "@/hooks/marks/useStashSync";
+import { useStash } from "@/hooks/marks/useMarkedDeals";
 import { openDeal } from "@/services/navigation";
 import { useViewer } from "@/stores/account";
 import { useCentre } from "@/stores/searchLocation";
@@ -12,29 +11,30 @@ import { useCentre } from "@/stores/searchLocation";
 import { Button } from "../bases/Button";
 import { EmptyView } from "../bases/EmptyView";
 import { LongList } from "../bases/LongList";
+import { AbsentDealCard } from "../cards/AbsentDealCard";
 import { DealCard } from "../cards/DealCard";
 import { HiddenNote } from "../finding/HiddenNote";
 import { Page } from "../layout/Page";
 
 export function StashScreen() {
   const isGuest = useViewer() === null;
-  const { data: heldBack, error, refetch } = useStashSync();
-  const { deals, hiddenCount } = useSavedDeals();
+  const { rows, hiddenCount, ...source } = useStash();
   const centre = useCentre();
   const now = useNow();
-  useOnRefocus(() => void refetch());
-
-  const hiddenNote = <HiddenNote count={hiddenCount + (heldBack ?? 0)} />;
-  const isUnknown = !isGuest && deals.length === 0 && heldBack === undefined;
+  const hiddenNote = <HiddenNote count={hiddenCount} />;
   return (
     <Page title="Stash" isTab>
       <LongList
-        items={isUnknown ? undefined : deals}
+        items={rows}
         keyOf={({ id }) => id}
-        renderRow={(deal) => (
-          <DealCard deal={deal} now={now} centre={centre} onOpen={openDeal} onMenu={openDealMenu} />
-        )}
-        source={{ error, reload: refetch }}
+        renderRow={(row) =>
+          row.deal ? (
+            <DealCard deal={row.deal} now={now} centre={centre} onOpen={openDeal} onMenu={openDealMenu} />
+          ) : (
+            <AbsentDealCard marked={row} action="Remove" onAction={() => toggleSaved(row)} />
+          )
+        }
+        source={source}
         footer={
           <>
             {hiddenNote}

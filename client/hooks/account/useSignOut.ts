@@ -1,11 +1,13 @@
-import { accountApi } from "@student-deals/shared/contracts/account";
+import { ACCOUNT_DELETED, accountApi } from "@student-deals/shared/contracts/account";
 import { useMutation } from "@tanstack/react-query";
 
-import { eraseAccountData, signOutHere } from "@/actions/account";
+import { signOutHere } from "@/actions/account";
 import { call } from "@/api/call";
-import { syncMarks } from "@/data/outbox";
+import { isClientError } from "@/api/errors";
+import { sendMarks } from "@/data/outbox";
 import { returnTo } from "@/services/navigation";
-import { useMarks } from "@/stores/marks";
+import { eraseDeletedAccount } from "@/stores/eraseAccount";
+import { useMarkStore } from "@/stores/marks";
 import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
 import { pluralize } from "@/utils/countText";
 
@@ -17,8 +19,8 @@ function leave(message: string) {
 export function useSignOut() {
   return useMutation({
     mutationFn: async () => {
-      await syncMarks();
-      const unsent = useMarks.getState().marks.filter(({ syncedAt }) => syncedAt === null).length;
+      await sendMarks();
+      const unsent = useMarkStore.getState().outbox.length;
       const warning = `${pluralize(unsent, "change")} to your saves, hides or blocks couldn't be sent yet, and would be lost.`;
       if (unsent > 0 && !(await confirmFirst("Sign out now?", warning, "Sign out anyway"))) return;
       await signOutHere();
@@ -31,8 +33,11 @@ export function useSignOut() {
 export function useDeleteAccount() {
   return useMutation({
     mutationFn: async () => {
-      await call(accountApi.delete);
-      await eraseAccountData();
+      await call(accountApi.delete).catch((error: unknown) => {
+        // An earlier try, whose answer was lost, has done it.
+        if (!isClientError(error) || error.code !== ACCOUNT_DELETED) throw error;
+      });
+      await eraseDeletedAccount();
       leave("Your account and all its data are deleted.");
     },
   });

@@ -1,15 +1,12 @@
 import { dealsApi, type DealViewer } from "@student-deals/shared/contracts/deals";
-import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
-import { call, withRequestTime } from "@/api/call";
-import { isClientError } from "@/api/errors";
-import { timing } from "@/config";
-import { type DealDetail, knownDeals, rewriteListedDeals } from "@/data/cachedDeals";
-import { useKey } from "@/data/queryClient";
-import { useStash } from "@/stores/stash";
+import { call } from "@/api/call";
+import { isNotFound } from "@/api/errors";
+import { storeDeals, storeMissing, useDealStore } from "@/stores/deals";
+import { useMarkStore } from "@/stores/marks";
 
-import { useMarkIndex } from "../finding/useVisibilityContext";
+import { useMarks } from "../marks/useMarks";
+import { useKey, useLiveQuery } from "../useLiveQuery";
 
 const DEFAULT_VIEWER: DealViewer = {
   vote: null,
@@ -20,34 +17,39 @@ const DEFAULT_VIEWER: DealViewer = {
   blocked: false,
 };
 
-function copyOnDevice(id: string): DealDetail | undefined {
-  const { saved, askedAt } = useStash.getState();
-  const stashed = saved.find(({ deal, absent }) => deal.id === id && !absent);
-  const copy = knownDeals().get(id) ?? (stashed && { deal: stashed.deal, askedAt });
-  return copy && { ...copy, viewer: DEFAULT_VIEWER };
+async function fetchDeal(id: string, signal: AbortSignal): Promise<DealViewer> {
+  try {
+    const { deal, viewer } = await call(dealsApi.read, { path: { id }, signal });
+    storeDeals([deal]);
+    return viewer;
+  } catch (error) {
+    if (isNotFound(error)) storeMissing([id]);
+    throw error;
+  }
 }
 
-/** Opens at once on the copy that a list already holds, which also serves when offline. */
+/** One deal from the device's store, kept current, with how the user stands to it. */
 export function useDeal(id: string) {
-  "use no memo"; // The copy on the device changes while its id does not.
-  const marks = useMarkIndex();
-  const isFocused = useIsFocused();
-  const { data, error, refetch } = useQuery({
+  const {
+    data: answer = DEFAULT_VIEWER,
+    error,
+    refetch,
+  } = useLiveQuery({
     queryKey: useKey("deal", id),
-    queryFn: async ({ signal }): Promise<DealDetail> => {
-      const detail = await withRequestTime(() => call(dealsApi.read, { path: { id }, signal }));
-      rewriteListedDeals((listed) => (listed.id === id ? detail.deal : listed));
-      return detail;
-    },
-    refetchInterval: isFocused && timing.liveRefreshMs,
+    queryFn: ({ signal }) => fetchDeal(id, signal),
   });
-
-  const isMissing = isClientError(error) && error.status === 404;
-  const detail = isMissing ? undefined : (data ?? copyOnDevice(id));
-  if (!detail) return { detail, isMissing, error, reload: refetch };
-
-  const { deal, viewer, askedAt } = detail;
-  const hidden = marks.newerState("hide", deal.id, askedAt) ?? viewer.hidden;
-  const blocked = marks.newerState("block", deal.poster.id, askedAt) ?? viewer.blocked;
-  return { detail: { deal, viewer: { ...viewer, hidden, blocked } }, isMissing, error, reload: refetch };
+  const deal = useDealStore(({ deals }) => deals.get(id));
+  const isMissing = useDealStore(({ missing }) => missing.has(id));
+  const { hide, block } = useMarks();
+  // A link can open on a new device before the account's marks have arrived.
+  const awaitsMarks = useMarkStore(({ isLoaded, deviceId }) => !isLoaded && !deviceId);
+  const detail = deal && {
+    deal,
+    viewer: {
+      ...answer,
+      hidden: hide.includes(id) || (awaitsMarks && answer.hidden),
+      blocked: block.includes(deal.poster.id) || (awaitsMarks && answer.blocked),
+    },
+  };
+  return { detail, isMissing, error, reload: refetch };
 }

@@ -6,10 +6,10 @@ import {
 import { useMutation } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
-import { refreshDeals } from "@/data/cachedDeals";
-import { refresh, useKey } from "@/data/queryClient";
+import { refresh } from "@/data/queryClient";
 import { showFailure, showToast } from "@/stores/overlays";
 
+import { useKey } from "../useLiveQuery";
 import { usePages } from "../usePages";
 
 export function useReportDeal(dealId: string) {
@@ -51,9 +51,6 @@ export function useDecide(id: string) {
         : call(moderationApi.act, { path: { id }, body: { action: decision } }),
     onSuccess: (_, decision) => showToast({ message: OUTCOMES[decision] }),
     onError: showFailure,
-    onSettled: () => {
-      refreshDeals("any");
-      return refresh("reports", "removedDeals", "suspended");
-    },
+    onSettled: () => refresh("reports", "removedDeals", "suspended"),
   });
 }

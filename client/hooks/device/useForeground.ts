@@ -1,5 +1,4 @@
-import { useIsFocused } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
 /** Runs each time the user comes back to the app. */
@@ -11,16 +10,4 @@ export function useOnForeground(onReturn: () => void): void {
     });
     return () => subscription.remove();
   }, []);
-}
-
-/** Runs each time the user comes back to this screen from another, and tells whether it is showing. */
-export function useOnRefocus(onReturn: () => void): boolean {
-  const isFocused = useIsFocused();
-  const wasFocused = useRef(isFocused);
-  const notify = useEffectEvent(onReturn);
-  useEffect(() => {
-    if (isFocused && !wasFocused.current) notify();
-    wasFocused.current = isFocused;
-  }, [isFocused]);
-  return isFocused;
 }

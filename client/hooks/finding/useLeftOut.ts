@@ -1,37 +1,36 @@
 import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/finding";
-import { matchesFilters } from "@student-deals/shared/rules/filters";
-import { useQuery } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
-import { useKey } from "@/data/queryClient";
-import { useMarks } from "@/stores/marks";
-import { isInRadius } from "@/utils/visibility";
+import { storeDeals, useDealStore } from "@/stores/deals";
+import { sectionsOf } from "@/utils/dealGroups";
+import { NO_MARKS } from "@/utils/marks";
+import { isHiddenOrBlocked, isInRadius, searchDeals, visibilityOf } from "@/utils/visibility";
 
+import { useKey, useLiveQuery } from "../useLiveQuery";
 import { useVisibilityContext } from "./useVisibilityContext";
 
 /** Why a search is empty: how many matches are hidden, and the nearest one beyond the radius. */
 export function useLeftOut(filters: AreaFilters) {
-  const { data } = useQuery({
+  const { data: serverCount = 0 } = useLiveQuery({
     queryKey: useKey("leftOut", filters),
-    queryFn: ({ signal }) => call(findingApi.leftOut, { query: filters, signal }),
+    queryFn: async ({ signal }) => {
+      const { hiddenCount, nearest } = await call(findingApi.leftOut, { query: filters, signal });
+      if (nearest) storeDeals([nearest]);
+      return hiddenCount;
+    },
     gcTime: 0,
   });
-  const { marks, now } = useVisibilityContext();
-  const unsentHides = useMarks((state) => state.marks).filter(
-    ({ kind, on, syncedAt, deal }) =>
-      kind === "hide" &&
-      on &&
-      syncedAt === null &&
-      deal &&
-      isInRadius(deal.restaurant, filters) &&
-      matchesFilters(deal, filters, now),
+  const deals = useDealStore((state) => state.deals);
+  const visibility = useVisibilityContext();
+  const matches = searchDeals(deals, { ...filters, radius: "all" }, visibilityOf(NO_MARKS, visibility.now));
+  const hidden = matches.filter(
+    (deal) => isHiddenOrBlocked(deal, visibility) && isInRadius(deal.restaurant, filters),
   );
-  const nearest = data?.nearest;
+  const beyond = matches.filter(
+    (deal) => !isHiddenOrBlocked(deal, visibility) && !isInRadius(deal.restaurant, filters),
+  );
   return {
-    hiddenCount: (data?.hiddenCount ?? 0) + unsentHides.length,
-    nearest:
-      nearest && !marks.isHiddenOrBlocked(nearest) && !isInRadius(nearest.restaurant, filters)
-        ? nearest
-        : null,
+    hiddenCount: Math.max(serverCount, hidden.length),
+    nearest: sectionsOf(beyond, "nearest", filters)[0]?.deals[0] ?? null,
   };
 }

@@ -3,9 +3,10 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { call } from "@/api/call";
-import { useKey } from "@/data/queryClient";
 import { boxToQuery, type Camera, type Size } from "@/utils/camera";
 import { indexPins, markersInView } from "@/utils/clusters";
+
+import { useKey } from "../useLiveQuery";
 
 /** The restaurants in view, to judge a position by where the map has no streets. */
 export function useNearbyPins(camera: Camera, size: Size) {

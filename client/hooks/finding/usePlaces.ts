@@ -5,9 +5,10 @@ import { useDebounce } from "use-debounce";
 
 import { call } from "@/api/call";
 import { timing } from "@/config";
-import { useKey } from "@/data/queryClient";
 import { useCentre } from "@/stores/searchLocation";
 import { cleanSearch } from "@/utils/cleanSearch";
+
+import { useKey } from "../useLiveQuery";
 
 export const TOWN_KINDS: Place["kind"][] = ["city", "zip"];
 

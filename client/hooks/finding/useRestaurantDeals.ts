@@ -1,34 +1,37 @@
 import { findingApi } from "@student-deals/shared/contracts/finding";
-import { type DealFilters, matchesFilters } from "@student-deals/shared/rules/filters";
+import type { DealFilters } from "@student-deals/shared/rules/filters";
 import { useMemo } from "react";
 
 import { call } from "@/api/call";
-import { isClientError } from "@/api/errors";
-import { knownDeals } from "@/data/cachedDeals";
-import { useKey } from "@/data/queryClient";
-import { visibleDeals } from "@/utils/visibility";
+import { isUnreachable } from "@/api/errors";
+import { useDealStore } from "@/stores/deals";
+import { newestFirst } from "@/utils/dealGroups";
+import { visibleMatches } from "@/utils/visibility";
 
-import { usePages } from "../usePages";
+import { useDealPages } from "../deals/useDealPages";
+import { useKey } from "../useLiveQuery";
 import { useVisibilityContext } from "./useVisibilityContext";
 
-/** One restaurant's visible deals. Those already on the device show until the answer is in. */
+/** One restaurant's visible deals, newest first. Undefined until the device or the server has anything to say. */
 export function useRestaurantDeals(id: string, filters: DealFilters) {
-  const visibility = useVisibilityContext();
-  const { pages, ...paging } = usePages(useKey("restaurant", id, filters), async (cursor, signal) => {
+  const { pages, ...source } = useDealPages(useKey("restaurant", id, filters), async (cursor, signal) => {
     const page = await call(findingApi.atRestaurant, { path: { id }, query: { ...filters, cursor }, signal });
     return { ...page, deals: page.deals.map((deal) => ({ ...deal, restaurant: page.restaurant })) };
   });
-  const wasRefused = isClientError(paging.error);
-
-  const deals = useMemo(() => {
-    if (pages) return visibleDeals(pages, visibility);
-    const known = [...knownDeals().values()]
-      .filter(({ deal }) => deal.restaurant.id === id && matchesFilters(deal, filters, visibility.now))
-      .sort((a, b) => Date.parse(b.deal.createdAt) - Date.parse(a.deal.createdAt))
-      .map(({ deal, askedAt }) => ({ deals: [deal], askedAt, nextCursor: null }));
-    const standIn = visibleDeals(known, visibility);
-    return standIn.length > 0 && !wasRefused ? standIn : undefined;
-  }, [pages, visibility, id, filters, wasRefused]);
-
-  return { restaurant: pages?.[0]?.restaurant ?? deals?.[0]?.restaurant, deals, ...paging };
+  const answered = pages?.[0]?.restaurant;
+  // The server's id wins, since the link of a restaurant that was merged leads to the other one.
+  const restaurantId = answered?.id ?? id;
+  const stored = useDealStore((state) => state.deals);
+  const visibility = useVisibilityContext();
+  const here = useMemo(
+    () => [...stored.values()].filter((deal) => deal.restaurant.id === restaurantId),
+    [stored, restaurantId],
+  );
+  const deals = useMemo(
+    () => newestFirst(visibleMatches(here, filters, visibility)),
+    [here, filters, visibility],
+  );
+  const isKnown =
+    answered !== undefined || deals.length > 0 || (here.length > 0 && isUnreachable(source.error));
+  return { restaurant: answered ?? here[0]?.restaurant, deals: isKnown ? deals : undefined, ...source };
 }

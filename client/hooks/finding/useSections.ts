@@ -1,56 +1,60 @@
-import { type AreaFilters, findingApi, type SectionOrder } from "@student-deals/shared/contracts/finding";
-import type { InfiniteData } from "@tanstack/react-query";
+import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/finding";
+import type { Restaurant } from "@student-deals/shared/contracts/shapes";
+import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { useMemo } from "react";
 
 import { call } from "@/api/call";
-import { isUnreachable } from "@/api/errors";
-import { cachedAnswers, useKey } from "@/data/queryClient";
+import { useUnreachable } from "@/stores/connection";
+import { isInArea, useDealStore } from "@/stores/deals";
 import { useSearch } from "@/stores/filters";
-import { type DealPage, groupDeals, narrowPages, stillOn } from "@/utils/visibility";
+import { sectionsOf } from "@/utils/dealGroups";
+import { searchDeals } from "@/utils/visibility";
 
-import { usePages } from "../usePages";
+import { useDealPages } from "../deals/useDealPages";
+import { useKey } from "../useLiveQuery";
+import { useAreaCopy } from "./useAreaCopy";
 import { useVisibilityContext } from "./useVisibilityContext";
 
-async function fetchSections(
-  filters: AreaFilters,
-  sort: SectionOrder,
-  cursor: string | undefined,
-  signal: AbortSignal,
-) {
-  const { sections, nextCursor } = await call(findingApi.sections, {
-    query: { ...filters, sort, cursor },
-    signal,
-  });
-  return {
-    deals: sections.flatMap(({ restaurant, deals }) => deals.map((deal) => ({ ...deal, restaurant }))),
-    unlisted: Object.fromEntries(
-      sections.map(({ restaurant, dealCount, deals }) => [restaurant.id, dealCount - deals.length]),
-    ),
-    nextCursor,
-  };
+export function useMatchingDeals(filters: AreaFilters) {
+  const deals = useDealStore((state) => state.deals);
+  const visibility = useVisibilityContext();
+  return useMemo(() => searchDeals(deals, filters, visibility), [deals, filters, visibility]);
 }
 
-/** The list's restaurant sections. Until its own answer is in, it shows what matches from an earlier one. */
-export function useSections(filters: AreaFilters) {
+/** The list's restaurant sections, made from the device's deals whether online or not. */
+export function useSections(filters: AreaFilters, enabled = true) {
   const order = useSearch((state) => state.order);
-  const visibility = useVisibilityContext();
-  const prefix = useKey("sections");
-  const [kind, account] = prefix;
-  const { pages, ...paging } = usePages([...prefix, filters, order], (cursor, signal) =>
-    fetchSections(filters, order, cursor, signal),
+  const { pages, hasMore, ...source } = useDealPages(
+    useKey("sections", filters, order),
+    async (cursor, signal) => {
+      const query = { ...filters, sort: order, cursor };
+      const { sections, nextCursor } = await call(findingApi.sections, { query, signal });
+      return {
+        deals: sections.flatMap(({ restaurant, deals }) => deals.map((deal) => ({ ...deal, restaurant }))),
+        counts: sections.map(({ restaurant, dealCount }) => [restaurant.id, dealCount] as const),
+        nextCursor,
+      };
+    },
+    enabled,
   );
-  const mayStandIn = !paging.error || isUnreachable(paging.error);
+  useAreaCopy(pages !== undefined);
+  const isOffline = useUnreachable();
+  const area = useDealStore((state) => state.area);
+  const matches = useMatchingDeals(filters);
+  const groups = useMemo(() => sectionsOf(matches, order, filters), [matches, order, filters]);
 
-  const groups = useMemo(() => {
-    if (pages)
-      return groupDeals(filters.onNow ? stillOn(pages, visibility.now) : pages, visibility, order, filters);
-    if (!mayStandIn) return undefined;
-    return cachedAnswers<InfiniteData<DealPage>>([kind, account])
-      .map(({ data }) =>
-        groupDeals(narrowPages(data.pages, filters, visibility.now), visibility, order, filters),
-      )
-      .find((standIn) => standIn.length > 0);
-  }, [pages, visibility, order, filters, mayStandIn, kind, account]);
-
-  return { groups, order, ...paging };
+  const counts = new Map(pages?.flatMap((page) => page.counts));
+  const isKnown = pages !== undefined || groups.length > 0 || (isOffline && isInArea(filters, area));
+  const isPaging = pages !== undefined && hasMore && !isOffline;
+  return {
+    ...source,
+    groups: isKnown ? groups : undefined,
+    order,
+    hasMore: isPaging,
+    /** Past the loaded pages the device may lack sections, so the list stops there until the next has come. */
+    groupLimit: isPaging ? pages.length * PAGE_SIZES.sections : Infinity,
+    /** The server's count of a restaurant's deals, where the device may not have them all. */
+    dealCountAt: (restaurant: Restaurant) =>
+      isOffline || isInArea(restaurant, area) ? 0 : (counts.get(restaurant.id) ?? 0),
+  };
 }

@@ -2,13 +2,14 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { statusAt } from "@student-deals/shared/rules/status";
 import { HOUR_MS } from "@student-deals/shared/rules/time";
 import { router } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect, useMemo, useRef } from "react";
 
 import { localPush } from "@/services/localPush";
 import { usePreferences } from "@/stores/preferences";
 import { dateTimeText } from "@/utils/timeText";
 
-import { useSavedDeals } from "./useStashSync";
+import { useStableValue } from "../useStableValue";
+import { useSavedDeals } from "./useMarkedDeals";
 
 const WARN_BEFORE_MS = HOUR_MS;
 
@@ -37,7 +38,8 @@ function announceGone({ id, title, restaurant }: Deal): Promise<void> {
 /** With notices on, tells the student when a saved deal is about to end or is found to be gone. */
 export function useSavedDealNotices(): void {
   const noticesOn = usePreferences((preferences) => preferences.noticesOn);
-  const { deals } = useSavedDeals();
+  const { rows } = useSavedDeals();
+  const deals = useStableValue(useMemo(() => rows.flatMap(({ deal }) => deal ?? []), [rows]));
   const lastSeen = useRef(deals);
 
   useEffect(() => {

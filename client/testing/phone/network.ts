@@ -8,7 +8,14 @@ import { asNativeWork } from "./work";
 
 const BOUNDARY = "phone-boundary";
 
-export const network = { isUp: true, requests: [] as { method: string; url: string }[] };
+export const network = {
+  isUp: true,
+  /** A Wi-Fi login page answers every call. */
+  isCaptive: false,
+  /** The server does the work, and the phone never hears of it. */
+  losesAnswers: false,
+  requests: [] as { method: string; url: string }[],
+};
 
 export const requestsTo = (path: string) =>
   network.requests.map(({ url }) => new URL(url)).filter(({ pathname }) => pathname === path);
@@ -42,7 +49,11 @@ async function send(method: string, url: string, headers: Record<string, string>
   if (!network.isUp) throw new Error("The network is down.");
   if (!url.startsWith(`${process.env.EXPO_PUBLIC_API_URL}/`)) throw new Error(`Not the test server: ${url}`);
   const body = data?.getParts ? multipart(data, headers) : (data ?? undefined);
-  return exchange(method, url, headers, body);
+  if (network.isCaptive)
+    return { status: 200, headers: { "content-type": "text/html" }, body: "<h1>Log in</h1>" };
+  const answer = await exchange(method, url, headers, body);
+  if (network.losesAnswers) throw new Error("The answer was lost.");
+  return answer;
 }
 
 const events = new EventEmitter().setMaxListeners(0);

@@ -3,6 +3,8 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 
+import { REPORTS_TO_HOLD } from "@student-deals/shared/rules/limits";
+
 import { movableClock } from "../../../server/src/testing/clock";
 import { startTestServer, type TestServer } from "../../../server/src/testing/testServer";
 
@@ -15,8 +17,8 @@ function seeding(server: TestServer) {
       const index = campuses++;
       return { lat: 30 + Math.floor(index / 20), lng: -120 + 2 * (index % 20) };
     },
-    async session() {
-      const { token, user } = await server.signIn();
+    async session(email?: string) {
+      const { token, user } = await server.signIn(email);
       return { token, user };
     },
     async linkToken(email: string) {
@@ -35,6 +37,16 @@ function seeding(server: TestServer) {
     async vote(deal: { id: string }, kind: string, token?: string) {
       await (token ? server.withToken(token) : await server.signIn()).vote(deal, kind).expect(200);
     },
+    /** Any call, which must succeed. */
+    async send(method: "post" | "put" | "patch" | "delete", path: string, token: string, body?: object) {
+      const response = await server.withToken(token).send(method, path, body);
+      if (!response.ok) throw new Error(response.text);
+    },
+    async hold(deal: { id: string }) {
+      for (const reporter of await server.signInMany(REPORTS_TO_HOLD))
+        await reporter.report(deal).expect(204);
+    },
+    query: server.query,
     read: (path: string, token?: string) => (token ? server.withToken(token) : server.guest).read(path),
   };
 }

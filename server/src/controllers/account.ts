@@ -5,7 +5,8 @@ import { bearerTokenOf } from "../middlewares/identify";
 import { deleteAccount, readStats, renameUser } from "../models/accounts";
 import { listOwnDeals } from "../models/deals";
 import { parseId } from "../models/ids";
-import { listPointEvents } from "../models/points";
+import { listMarks } from "../models/marks";
+import { claimCelebration, listPointEvents } from "../models/points";
 import { setMenuLink } from "../models/restaurants";
 import { closeSession, signInVerified } from "../models/sessions";
 import * as links from "../models/signInLinks";
@@ -35,6 +36,14 @@ export const signOut: Controller<Api["signOut"]> = ({ context, request }) =>
   closeSession(context, bearerTokenOf(request));
 
 export const read: Controller<Api["read"]> = ({ caller }) => ({ user: caller });
+
+export const sync: Controller<Api["sync"]> = async ({ context, caller }) => ({
+  user: caller,
+  ...(await listMarks(context, caller)),
+});
+
+export const celebrate: Controller<Api["celebrate"]> = ({ context, caller }) =>
+  claimCelebration(context, caller);
 
 export const rename: Controller<Api["rename"]> = ({ context, caller, body }) =>
   renameUser(context, caller, body.displayName);

@@ -1,6 +1,7 @@
 import { type findingApi, PLACE_KINDS } from "@student-deals/shared/contracts/finding";
 
 import { lookUpDeals } from "../models/deals";
+import { listAreaDeals } from "../models/finding/area";
 import { explainLeftOut } from "../models/finding/leftOut";
 import { listPins } from "../models/finding/pins";
 import { searchRestaurants } from "../models/finding/restaurantSearch";
@@ -27,7 +28,9 @@ export const leftOut: Controller<Api["leftOut"], Viewer> = ({ context, caller, q
   explainLeftOut(context, caller, query);
 
 export const lookup: Controller<Api["lookup"], Viewer> = ({ context, caller, query }) =>
-  lookUpDeals(context, caller, validIds(query.ids));
+  lookUpDeals(context, caller, validIds(query.ids), query.withHidden);
+
+export const area: Controller<Api["area"], Viewer> = ({ context, query }) => listAreaDeals(context, query);
 
 export const atRestaurant: Controller<Api["atRestaurant"], Viewer> = ({ context, caller, path, query }) =>
   listRestaurantDeals(context, caller, parseId("restaurant", path.id), query);

@@ -5,7 +5,17 @@ import { eq, type SQL, sql } from "drizzle-orm";
 
 import type { Settings } from "../config";
 import type { Context } from "../context";
-import { deals, reports, restaurants, signInLinks, uploads, users, votes } from "../db/schema";
+import {
+  deals,
+  deletedSessions,
+  reports,
+  restaurants,
+  sessions,
+  signInLinks,
+  uploads,
+  users,
+  votes,
+} from "../db/schema";
 import { isoTime, lockName, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { sessionEnded } from "../errors";
@@ -26,8 +36,7 @@ export async function findUser(db: Db, { moderatorEmails }: Settings, condition:
         ${isoTime(sql`users.created_at`)} as "createdAt"
       from users where ${condition}`,
   );
-  if (!user) throw sessionEnded();
-  if (moderatorEmails.includes(user.email)) user.role = "moderator";
+  if (user && moderatorEmails.includes(user.email)) user.role = "moderator";
   return user;
 }
 
@@ -47,7 +56,9 @@ export async function findOrAddUser(
     .onConflictDoNothing()
     .returning({ id: users.id });
   if (added && role === "restaurant" && restaurant) await claimRestaurant(tx, added.id, restaurant, now);
-  return findUser(tx, settings, eq(users.email, email));
+  const user = await findUser(tx, settings, eq(users.email, email));
+  if (!user) throw sessionEnded();
+  return user;
 }
 
 export function renameUser(context: Context, user: User, displayName: string) {
@@ -99,6 +110,14 @@ export async function deleteAccount(context: Context, { id, email }: User) {
       .set({ ownerId: null, ownerAddress: null, menuUrl: null })
       .where(eq(restaurants.ownerId, id));
     await tx.delete(signInLinks).where(eq(signInLinks.email, email));
+    await tx
+      .insert(deletedSessions)
+      .select(
+        tx
+          .select({ tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt })
+          .from(sessions)
+          .where(eq(sessions.userId, id)),
+      );
     // The rest of the user's rows follow by cascade.
     await tx.delete(users).where(eq(users.id, id));
   });

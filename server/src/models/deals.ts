@@ -37,12 +37,12 @@ export async function readDeal({ db, clock }: Context, viewer: Viewer, dealId: n
 }
 
 /** In the order asked for. */
-export async function lookUpDeals({ db, clock }: Context, viewer: Viewer, ids: number[]) {
+export async function lookUpDeals({ db, clock }: Context, viewer: Viewer, ids: number[], withHidden = false) {
+  const isShown = withHidden ? sql`true` : isNotHiddenOrBlocked(viewer, sql`deals.id`, sql`deals.poster_id`);
   const rows = await queryRows<{ deal: DealRecord }>(
     db,
     sql`select ${dealRecord(sql`deals.id`)} as deal from deals
-      where deals.id = any(${intArrayParam(ids)}) and ${isReadable(viewer)}
-        and ${isNotHiddenOrBlocked(viewer, sql`deals.id`, sql`deals.poster_id`)}
+      where deals.id = any(${intArrayParam(ids)}) and ${isReadable(viewer)} and ${isShown}
       order by array_position(${intArrayParam(ids)}, deals.id)`,
   );
   const now = clock.now();

@@ -2,7 +2,15 @@ import { DAY_MS } from "@student-deals/shared/rules/time";
 import { lte } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { dailyUses, idempotencyKeys, listings, sessions, signInLinks, uploads } from "../db/schema";
+import {
+  dailyUses,
+  deletedSessions,
+  idempotencyKeys,
+  listings,
+  sessions,
+  signInLinks,
+  uploads,
+} from "../db/schema";
 import { lockName } from "../db/sql";
 import { after } from "../services/clock";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
@@ -17,6 +25,7 @@ export async function sweep(context: Context) {
   await write(context, async (tx, now) => {
     await lockName(tx, "chore", "sweep");
     await tx.delete(sessions).where(lte(sessions.expiresAt, now));
+    await tx.delete(deletedSessions).where(lte(deletedSessions.expiresAt, now));
     await tx.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
     await tx.delete(dailyUses).where(lte(dailyUses.createdAt, after(now, -DAY_MS)));
     await tx.delete(idempotencyKeys).where(lte(idempotencyKeys.createdAt, after(now, -IDEMPOTENCY_KEY_MS)));

@@ -1,6 +1,7 @@
 import type { PointEvent } from "@student-deals/shared/contracts/account";
 import type { User } from "@student-deals/shared/contracts/shapes";
-import { eq, sql } from "drizzle-orm";
+import { levelFor } from "@student-deals/shared/rules/points";
+import { and, eq, lt, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { pointEvents, users } from "../db/schema";
@@ -17,6 +18,16 @@ export async function addPoints(tx: Db, event: typeof pointEvents.$inferInsert):
     .where(eq(users.id, event.userId))
     .returning({ points: users.points });
   return onlyRow(balances).points;
+}
+
+/** Whichever of the user's devices asks first at a new level gets to celebrate it. */
+export async function claimCelebration({ db }: Context, user: User) {
+  const claimed = await db
+    .update(users)
+    .set({ celebratedPoints: user.points })
+    .where(and(eq(users.id, user.id), lt(users.celebratedPoints, levelFor(user.points).from)))
+    .returning({ id: users.id });
+  return { isFirst: claimed.length > 0 };
 }
 
 export async function listPointEvents({ db }: Context, user: User, cursor?: string) {

@@ -4,9 +4,10 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Settings } from "../config";
 import type { Context } from "../context";
-import { sessions } from "../db/schema";
+import { deletedSessions, sessions } from "../db/schema";
 import { timeParam } from "../db/sql";
 import type { Db } from "../db/types";
+import { accountDeleted, sessionEnded } from "../errors";
 import { after } from "../services/clock";
 import { digest, newToken } from "../utils/secrets";
 import { findOrAddUser, findUser } from "./accounts";
@@ -32,13 +33,16 @@ export function signInVerified(context: Context, email: string, signUp: SignUp =
   return write(context, (tx, now) => openSession(tx, context.settings, email, signUp, now));
 }
 
-export function findSessionUser({ db, settings, clock }: Context, token: string) {
-  return findUser(
+export async function findSessionUser({ db, settings, clock }: Context, token: string) {
+  const user = await findUser(
     db,
     settings,
     sql`users.id = (select user_id from sessions
       where token_hash = ${digest(token)} and expires_at > ${timeParam(clock.now())})`,
   );
+  if (user) return user;
+  const wasDeleted = (await db.$count(deletedSessions, eq(deletedSessions.tokenHash, digest(token)))) > 0;
+  throw wasDeleted ? accountDeleted() : sessionEnded();
 }
 
 export async function closeSession({ db }: Context, token: string) {

@@ -18,6 +18,7 @@ const TABLE = {
   "get /deals/pins": [open(200), (as) => as.get(`/deals/pins?${AREA}`)],
   "get /deals/left-out": [open(200), (as) => as.get(`/deals/left-out?${AREA}`)],
   "get /deals/lookup": [open(200), (as, { deal }) => as.get(`/deals/lookup?ids=${deal.id}`)],
+  "get /deals/area": [open(200), (as) => as.get(`/deals/area?${AREA}`)],
   "get /restaurants/:id/deals": [
     open(200),
     (as, { deal }) => as.get(`/restaurants/${deal.restaurant.id}/deals`),
@@ -76,6 +77,8 @@ const TABLE = {
   "post /auth/google": [open(403), (as) => as.post("/auth/google", { idToken: "a.b.c" })],
   "post /auth/sign-out": [members(204), (as) => as.post("/auth/sign-out")],
   "get /me": [members(200), (as) => as.get("/me")],
+  "get /me/sync": [members(200), (as) => as.get("/me/sync")],
+  "post /me/celebrations": [members(200), (as) => as.post("/me/celebrations")],
   "patch /me": [unsuspended(200), (as) => as.patch("/me", { displayName: "Sam" })],
   "delete /me": [members(204), (as) => as.delete("/me")],
   "get /me/stats": [members(200), (as) => as.get("/me/stats")],

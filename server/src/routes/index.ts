@@ -26,6 +26,7 @@ export function apiRoutes(context: Context): Router {
   mount(findingApi.pins, anyone, finding.pins);
   mount(findingApi.leftOut, anyone, finding.leftOut);
   mount(findingApi.lookup, anyone, finding.lookup);
+  mount(findingApi.area, anyone, finding.area);
   mount(findingApi.atRestaurant, anyone, finding.atRestaurant);
   mount(findingApi.places, anyone, finding.places);
 
@@ -54,6 +55,8 @@ export function apiRoutes(context: Context): Router {
   mount(accountApi.google, anyone, account.google);
   mount(accountApi.signOut, signedIn, account.signOut);
   mount(accountApi.read, signedIn, account.read);
+  mount(accountApi.sync, signedIn, account.sync);
+  mount(accountApi.celebrate, signedIn, account.celebrate);
   mount(accountApi.rename, inGoodStanding, account.rename);
   mount(accountApi.delete, signedIn, account.remove);
   mount(accountApi.stats, signedIn, account.stats);

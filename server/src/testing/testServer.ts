@@ -88,7 +88,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     query: (statement: string) => queryRows<Record<string, unknown>>(context.db, sql.raw(statement)),
     /** Empties the database. */
     async reset() {
-      await context.db.execute(sql`truncate users, restaurants, sign_in_links, file_deletions cascade`);
+      await context.db.execute(
+        sql`truncate users, restaurants, sign_in_links, deleted_sessions, file_deletions cascade`,
+      );
     },
     async close() {
       await close();

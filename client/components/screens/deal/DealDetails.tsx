@@ -5,7 +5,7 @@ import { useDirections } from "@/hooks/deals/useDirections";
 import { useShareDeal } from "@/hooks/deals/useShareDeal";
 import { useVote } from "@/hooks/deals/useVote";
 import { useNow } from "@/hooks/device/useNow";
-import { useIsSaved } from "@/hooks/marks/useIsSaved";
+import { useIsSaved } from "@/hooks/marks/useMarks";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { openMenu } from "@/services/links";
 import { useViewer } from "@/stores/account";

@@ -1,15 +1,19 @@
+import type { DealViewer } from "@student-deals/shared/contracts/deals";
+import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { unblockPoster, unhideDeal } from "@/actions/marks";
-import type { DealDetail } from "@/data/cachedDeals";
 import { useDeal } from "@/hooks/deals/useDeal";
 import { returnTo } from "@/services/navigation";
 
 import { Button } from "../../bases/Button";
 import { EmptyView, LoadingView } from "../../bases/EmptyView";
 
-export type ShownDeal = Pick<DealDetail, "deal" | "viewer">;
+export interface ShownDeal {
+  deal: Deal;
+  viewer: DealViewer;
+}
 
 /** The deal that the route names, or a placeholder: loading, missing, hidden or blocked. */
 export function DealFromRoute({ children }: { children: (detail: ShownDeal) => ReactNode }) {

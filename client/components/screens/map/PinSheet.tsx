@@ -1,14 +1,13 @@
 import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
-import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
 import { openDealMenu } from "@/actions/marks";
 import { categoryStyles } from "@/config";
+import { useLiveDeals } from "@/hooks/deals/useLiveDeals";
 import { useNow } from "@/hooks/device/useNow";
-import { useLiveDeals } from "@/hooks/finding/useLiveDeals";
 import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { openDeal, openRestaurant } from "@/services/navigation";
 import { useDealFilters } from "@/stores/filters";
@@ -37,10 +36,13 @@ function RestaurantDeals({
   onBack?: () => void;
   onClose: () => void;
 }) {
-  const { restaurant, deals, error, reload } = useRestaurantDeals(pin.restaurantId, useDealFilters());
+  const { restaurant, deals, polledIds, error, reload } = useRestaurantDeals(
+    pin.restaurantId,
+    useDealFilters(),
+  );
   const shown = deals?.slice(0, PAGE_SIZES.dealsPerSection);
   const now = useNow();
-  useLiveDeals(shown?.map(({ id }) => id) ?? [], useIsFocused());
+  useLiveDeals(shown?.map(({ id }) => id) ?? [], polledIds);
   return (
     <>
       <View className="flex-row items-center">

@@ -6,9 +6,8 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { deleteDeal } from "@/actions/ownDeal";
-import { refreshProfile } from "@/actions/profile";
+import { refreshAll } from "@/data/queryClient";
 import { useMyDeals, useMyStats } from "@/hooks/account/useProfile";
-import { useOnRefocus } from "@/hooks/device/useForeground";
 import { useNow } from "@/hooks/device/useNow";
 import { openDeal } from "@/services/navigation";
 import { useUnreachable } from "@/stores/connection";
@@ -99,8 +98,7 @@ function OwnDealCard({ deal, mayEdit }: { deal: Deal; mayEdit: boolean }) {
 }
 
 export function ScoutProfile({ user }: { user: User }) {
-  const { pages, ...source } = useMyDeals();
-  useOnRefocus(() => void refreshProfile());
+  const { deals, ...source } = useMyDeals(user.id);
   const ladder = (
     <View className="pt-4">
       <LevelLadder points={user.points} />
@@ -108,10 +106,10 @@ export function ScoutProfile({ user }: { user: User }) {
   );
   return (
     <LongList
-      items={pages?.flatMap(({ deals }) => deals)}
+      items={deals}
       keyOf={({ id }) => id}
       renderRow={(deal) => <OwnDealCard deal={deal} mayEdit={!user.suspended} />}
-      source={{ ...source, reload: refreshProfile }}
+      source={{ ...source, reload: refreshAll }}
       header={<ProfileSummary user={user} />}
       footer={ladder}
       empty={

@@ -1,5 +1,5 @@
 import { unblockPoster } from "@/actions/marks";
-import { useBlockedPosters } from "@/hooks/marks/useHiddenAndBlocked";
+import { useBlockedPosters } from "@/hooks/marks/useMarkedDeals";
 
 import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";

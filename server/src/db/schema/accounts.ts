@@ -14,6 +14,8 @@ export const users = pgTable(
     role: text({ enum: ["student", "restaurant"] }).notNull(),
     displayName: text().notNull(),
     points: integer().notNull().default(0),
+    /** The balance when a level was last celebrated. */
+    celebratedPoints: integer().notNull().default(0),
     votesCast: integer().notNull().default(0),
     suspendedAt: instant(),
     createdAt: instant().notNull(),
@@ -37,6 +39,12 @@ export const sessions = pgTable(
   },
   (t) => [index().on(t.userId)],
 );
+
+/** The sessions of deleted accounts, tied to nobody, so that their devices learn to erase what they hold. */
+export const deletedSessions = pgTable("deleted_sessions", {
+  tokenHash: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
 
 export const signInLinks = pgTable(
   "sign_in_links",

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgTable, primaryKey, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { check, index, integer, pgTable, primaryKey, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { userReference } from "./accounts";
 import { instant } from "./columns";
@@ -9,10 +9,11 @@ export const favorites = pgTable(
   "favorites",
   {
     userId: userReference().notNull(),
-    dealId: dealReference(),
+    /** May name a deal that was deleted, so that the Stash can say so. */
+    dealId: integer().notNull(),
     createdAt: instant().notNull(),
   },
-  (t) => [primaryKey({ columns: [t.userId, t.dealId] }), index().on(t.dealId)],
+  (t) => [primaryKey({ columns: [t.userId, t.dealId] })],
 );
 
 export const hides = pgTable(

@@ -1,0 +1,51 @@
+// Keeps the device's deals in step with the server.
+import { type AreaFilters, findingApi, type Pin } from "@student-deals/shared/contracts/finding";
+import type { Point } from "@student-deals/shared/rules/geo";
+import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
+import { replaceEqualDeep } from "@tanstack/react-query";
+
+import { call } from "@/api/call";
+import { isInArea, storeDeals, storeMissing, useDealStore } from "@/stores/deals";
+import { currentMarks } from "@/stores/marks";
+import { type Box, isInBox } from "@/utils/camera";
+import { pinsOf } from "@/utils/dealGroups";
+import { without } from "@/utils/marks";
+import { isLive, searchDeals, visibilityOf } from "@/utils/visibility";
+
+export const idsOf = (deals: { id: string }[]) => deals.map(({ id }) => id);
+
+/** Learns the true state of these deals: changed, gone, or no longer there at all. */
+export async function lookUpDeals(ids: string[], signal?: AbortSignal): Promise<null> {
+  for (let start = 0; start < ids.length; start += PAGE_SIZES.lookup) {
+    const asked = ids.slice(start, start + PAGE_SIZES.lookup);
+    const { deals } = await call(findingApi.lookup, { query: { ids: asked, withHidden: true }, signal });
+    storeDeals(deals);
+    storeMissing(without(asked, idsOf(deals)));
+  }
+  return null;
+}
+
+/** Copies the live deals nearest to a point, and asks what became of those that have left them. */
+export async function copyArea(centre: Point, signal: AbortSignal): Promise<null> {
+  const { deals, completeWithinMiles } = await call(findingApi.area, { query: centre, signal });
+  storeDeals(deals);
+  const area = { ...centre, miles: completeWithinMiles };
+  const thoughtLive = [...useDealStore.getState().deals.values()].filter(
+    (deal) => isInArea(deal.restaurant, area) && isLive(deal, Date.now()),
+  );
+  await lookUpDeals(without(idsOf(thoughtLive), idsOf(deals)), signal);
+  useDealStore.setState((state) => (replaceEqualDeep(state.area, area) === state.area ? state : { area }));
+  return null;
+}
+
+/** Whether the server's pins tell of a change that the area's copy lacks. */
+export function isAreaBehind(pins: Pin[], filters: AreaFilters, box: Box): boolean {
+  const { deals, area } = useDealStore.getState();
+  const comparable = (all: Pin[]) =>
+    Object.fromEntries(
+      all.filter((pin) => isInArea(pin, area) && isInBox(pin, box)).map((pin) => [pin.restaurantId, pin]),
+    );
+  const now = Date.now();
+  const own = comparable(pinsOf(searchDeals(deals, filters, visibilityOf(currentMarks(), now)), now));
+  return replaceEqualDeep(own, comparable(pins)) !== own;
+}

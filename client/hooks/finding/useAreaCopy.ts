@@ -1,0 +1,26 @@
+import { roundPoint } from "@student-deals/shared/rules/geo";
+import { skipToken } from "@tanstack/react-query";
+import { useDebounce } from "use-debounce";
+
+import { timing } from "@/config";
+import { copyArea } from "@/data/deals";
+import { useCentre } from "@/stores/searchLocation";
+
+import { useKey, useLiveQuery } from "../useLiveQuery";
+
+/** Leaves time to draw the first pins or rows. */
+const START_DELAY_MS = 400;
+
+/** Keeps the deals around the search centre on the device, whatever the filters are. */
+export function useAreaCopy(isWanted: boolean, staleTime: number = timing.areaRefreshMs) {
+  const exact = useCentre();
+  const centre = exact && roundPoint(exact);
+  const [enabled] = useDebounce(isWanted, START_DELAY_MS);
+  return useLiveQuery({
+    queryKey: useKey("area", centre),
+    queryFn: centre ? ({ signal }) => copyArea(centre, signal) : skipToken,
+    enabled: enabled && centre !== null,
+    staleTime,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,16 @@
+import { useQuery, type UseQueryOptions } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import { GUEST_SCOPE, type QueryKind } from "@/data/queryClient";
+import { useAccount } from "@/stores/account";
+
+/** Every key starts with its kind and its account, so that one account never reads another's answers. */
+export function useKey(kind: QueryKind, ...rest: unknown[]): unknown[] {
+  return [kind, useAccount(({ user }) => user?.id ?? GUEST_SCOPE), ...rest];
+}
+
+/** A screen's query. It is asked again when the screen comes into view, and at every poll while it stays there. */
+export function useLiveQuery<Data>(options: UseQueryOptions<Data> & { enabled?: boolean }) {
+  const isFocused = useIsFocused();
+  return useQuery({ ...options, enabled: isFocused && options.enabled !== false });
+}
