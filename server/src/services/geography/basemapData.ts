@@ -1,6 +1,6 @@
 import type { Point } from "@student-deals/shared/rules/geo";
 
-import { geoFile } from "./dataFiles";
+import { hasGeoFile, readGeoFile } from "./dataFiles";
 
 export const TILE_PX = 512;
 /** Base tiles are made at build time, down to this zoom. A deeper tile enlarges a part of one. */
@@ -40,7 +40,10 @@ export function pixelsPerMetre(z: number, y: number): number {
   return (TILE_PX * 2 ** z * Math.cosh((0.5 - y) * 2 * Math.PI)) / EQUATOR_METRES;
 }
 
-const baseTiles = () => geoFile("tiles.json") as Record<string, BaseTile>;
+export const baseTileFile = (key: string) => `tiles/${key}.json`;
 
-/** Tiles of open sea are not stored. */
-export const readBaseTile = (tile: Tile): BaseTile => baseTiles()[tileKey(tile)] ?? {};
+/** Read for each request, as keeping them all would add 60 MB to the server's peak. Open sea has no file. */
+export function readBaseTile(tile: Tile): BaseTile {
+  const file = baseTileFile(tileKey(tile));
+  return hasGeoFile(file) ? (readGeoFile(file) as BaseTile) : {};
+}

@@ -2,7 +2,8 @@ import assert from "node:assert";
 
 import type { Point } from "@student-deals/shared/rules/geo";
 
-import { geoFile } from "./dataFiles";
+import { type Columns, packNumbers, rowAt } from "./columns";
+import { readGeoFile } from "./dataFiles";
 
 /** A US state or territory, or another country. */
 export interface Region {
@@ -22,31 +23,42 @@ export interface Town extends Point {
   isMinor: boolean;
 }
 
-/** Parallel lists, sorted by key. They take a third of the memory of an object per entry. */
-export interface NameIndex {
-  keys: string[];
-  /** Indexes into `towns`. */
-  towns: number[];
+/** The tables below refer to a town by its index in `towns`. */
+interface InTown {
+  town: number;
 }
 
-export interface Zip extends Point {
-  code: string;
-  /** Its post office's: "West Lafayette, IN". */
-  town: string;
-}
+export type NameIndex = Columns<InTown & { key: string }>;
 
 export interface TownData {
   regions: Region[];
   /** Largest first. */
-  towns: Town[];
-  /** Sorted by code. */
-  zips: Zip[];
+  towns: Columns<Town>;
+  /** Sorted by code. The town is the post office's. */
+  zips: Columns<InTown & Point & { code: number }>;
+  /** The centres of towns and of their ZIP codes, from south to north. */
+  centres: Columns<InTown & Point>;
+  /** Sorted by key. */
   wholeNames: NameIndex;
   /** Names from their second word on, so that "vegas" finds Las Vegas. */
   laterWords: NameIndex;
 }
 
-export const townData = () => geoFile("towns.json") as TownData;
+let loaded: TownData | undefined;
+
+/** Read on first use, and then kept. */
+export function townData(): TownData {
+  if (!loaded) {
+    loaded = readGeoFile("towns.json") as TownData;
+    const { towns, zips, centres, wholeNames, laterWords } = loaded;
+    [towns, zips, centres, wholeNames, laterWords].forEach(packNumbers);
+  }
+  return loaded;
+}
+
+export const townAt = (index: number) => rowAt(townData().towns, index);
+
+export const allTowns = () => Array.from(townData().towns.name, (_, index) => townAt(index));
 
 export function regionOf(town: Town): Region {
   return townData().regions[town.region] ?? assert.fail(`${town.name} has no region.`);

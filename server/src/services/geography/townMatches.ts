@@ -1,9 +1,9 @@
 // The ways in which a text can name a town.
 import { isOneSlipApart } from "@student-deals/shared/rules/search/spelling";
 
-import { sortedIndexBy } from "../../utils/sortedIndexBy";
+import { rowAt, sortedIndex } from "./columns";
 import { isStreetWord, placeKeys } from "./placeNames";
-import { type NameIndex, type Region, regionOf, type Town, townData } from "./townData";
+import { type NameIndex, type Region, regionOf, type Town, townAt, townData } from "./townData";
 
 export interface Match {
   town: Town;
@@ -37,13 +37,11 @@ const ORDINARY_WORDS = new Set(
 
 /** The towns whose key begins with `start`, and passes `accepts` if that is given. */
 function townsStarting(index: NameIndex, start: string, accepts?: (key: string) => boolean) {
-  const { towns } = townData();
   const found: { key: string; town: Town }[] = [];
-  for (let at = sortedIndexBy(index.keys, start, (key) => key); ; at++) {
-    const key = index.keys[at];
+  for (let at = sortedIndex(index.key, start); ; at++) {
+    const key = index.key[at];
     if (!key?.startsWith(start)) return found;
-    const town = (!accepts || accepts(key)) && towns[index.towns[at] ?? -1];
-    if (town) found.push({ key, town });
+    if (!accepts || accepts(key)) found.push({ key, town: townAt(rowAt(index, at).town) });
   }
 }
 

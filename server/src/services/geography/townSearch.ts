@@ -111,7 +111,11 @@ function bestMatches(matches: Ranked[]): Ranked[] {
   matches.sort((a, b) => a.rank - b.rank || b.town.population - a.town.population);
   const best: Ranked[] = [];
   for (const match of matches) {
-    if (best.length < MAX_RESULTS && !best.some(({ town }) => town === match.town)) best.push(match);
+    if (
+      best.length < MAX_RESULTS &&
+      !best.some(({ town }) => town.name === match.town.name && town.lat === match.town.lat)
+    )
+      best.push(match);
   }
   // Eight small American namesakes must not crowd Oxford or Manchester out altogether.
   const abroad = matches.find(({ rank, kind }) => rank >= ABROAD && kind === "whole");

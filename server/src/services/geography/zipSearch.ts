@@ -1,6 +1,6 @@
-import { sortedIndexBy } from "../../utils/sortedIndexBy";
+import { rowAt, sortedIndex } from "./columns";
 import { isStreetWord } from "./placeNames";
-import { townData, type Zip } from "./townData";
+import { fullName, townAt, townData } from "./townData";
 
 /** "479", "47907", "479072040", or the end of an address. */
 const ZIP_AT_END = /^(\d{1,5})$|(?:^| )(\d{5})(?: ?\d{4})?$/;
@@ -13,8 +13,12 @@ export function zipDigitsIn(words: string[]): string | undefined {
   return alone ?? atEnd ?? atStart;
 }
 
-export function zipsStarting(digits: string, limit: number): Zip[] {
+export function zipsStarting(digits: string, limit: number) {
   const { zips } = townData();
-  const start = sortedIndexBy(zips, digits, ({ code }) => code);
-  return zips.slice(start, start + limit).filter(({ code }) => code.startsWith(digits));
+  const start = sortedIndex(zips.code, Number(digits.padEnd(5, "0")));
+  return Array.from({ length: Math.min(limit, zips.code.length - start) }, (_, nth) =>
+    rowAt(zips, start + nth),
+  )
+    .map((zip) => ({ ...zip, code: String(zip.code).padStart(5, "0"), town: fullName(townAt(zip.town)) }))
+    .filter(({ code }) => code.startsWith(digits));
 }
