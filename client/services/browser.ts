@@ -5,6 +5,8 @@ const inBrowser = Platform.OS === "web";
 
 export const isPhoneBrowser = () => inBrowser && /Android|iPhone|iPad/.test(navigator.userAgent);
 
+export const isAppleBrowser = () => inBrowser && /iPhone|iPad/.test(navigator.userAgent);
+
 /** Lets the app start with no connection. */
 export function cacheAppFiles(): void {
   if (!inBrowser || __DEV__ || !("serviceWorker" in navigator)) return;

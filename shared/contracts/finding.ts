@@ -39,7 +39,7 @@ const box = listParameter(
     .refine(([, south, , north]) => south <= north, BOX_MESSAGE),
 );
 
-export const PLACE_KINDS = ["restaurant", "city", "zip"] as const;
+export const PLACE_KINDS = ["restaurant", "city", "zip", "landmark"] as const;
 
 const section = z.object({ restaurant, dealCount: count, deals: z.array(listedDeal) });
 const area = z.object({ lat: z.number(), lng: z.number(), count, lowestPriceCents: count.nullable() });
@@ -61,6 +61,7 @@ const place = z.object({
   lat: z.number(),
   lng: z.number(),
   restaurantId: id.nullable(),
+  /** For a landmark, its campus or town. */
   address: z.string().nullable(),
   /** The search is only the start or a part of its name, as "MIT" is of Mitchell. */
   partial: z.boolean().default(false),
@@ -137,7 +138,7 @@ export const findingApi = {
   places: endpoint({
     method: "get",
     path: "/places",
-    summary: "Find restaurants, then cities and ZIP codes, by name; with an empty q, the nearest",
+    summary: "Find restaurants, landmarks, cities and ZIP codes by name; with an empty q, the nearest",
     query: z.object({
       q: searchText,
       lat: queryLatitude.optional(),

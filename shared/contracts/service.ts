@@ -5,6 +5,26 @@ import { endpoint } from "./endpoint";
 /** The web map's own tiles: SVG, 512 px square, numbered like any slippy map. */
 export const BASEMAP_TILE_PX = 512;
 
+const campus = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
+const bounds = z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() });
+
+/** The server always sends the optional fields, but an answer that the app stored may be older than they are. */
+const appSettings = z.object({
+  publicUrl: z.string(),
+  /** The first of `GOOGLE_CLIENT_IDS`, which the web app signs in with. */
+  googleClientId: z.string().nullable(),
+  mapTileUrl: z.string().nullable(),
+  /** Set in demo mode: where the sample deals are. */
+  demoCampus: campus.nullable(),
+  /** The main campus of each imported map. */
+  campuses: z.array(campus).optional(),
+  /** Where the tiles have streets from an imported map. */
+  streetAreas: z.array(bounds).optional(),
+  /** Changes with each import. */
+  mapVersion: z.string().optional(),
+});
+export type AppSettings = z.infer<typeof appSettings>;
+
 export const serviceApi = {
   health: endpoint({
     method: "get",
@@ -17,20 +37,17 @@ export const serviceApi = {
     method: "get",
     path: "/app-settings",
     summary: "What the app needs to know of this server",
-    response: z.object({
-      publicUrl: z.string(),
-      /** The first of `GOOGLE_CLIENT_IDS`, which the web app signs in with. */
-      googleClientId: z.string().nullable(),
-      mapTileUrl: z.string().nullable(),
-      /** Set in demo mode: where the sample deals are. */
-      demoCampus: z.object({ name: z.string(), lat: z.number(), lng: z.number() }).nullable(),
-    }),
+    response: appSettings,
     status: 200,
   }),
   basemap: endpoint({
     method: "get",
     path: "/basemap/:z/:x/:y",
-    summary: "An SVG tile of land, county outlines and town names",
+    summary: "An SVG tile: streets where a map was imported, and elsewhere outlines and town names",
+    query: z.object({
+      /** The settings' `mapVersion`. With it, the tile may be kept for a week. */
+      v: z.string().optional(),
+    }),
     status: 200,
   }),
 };

@@ -4,7 +4,12 @@ import { palette } from "@/config";
 
 import { MenuRow } from "../bases/MenuRow";
 
-const ICONS = { restaurant: "storefront-outline", city: "business-outline", zip: "mail-outline" } as const;
+const ICONS = {
+  restaurant: "storefront-outline",
+  landmark: "location-outline",
+  city: "business-outline",
+  zip: "mail-outline",
+} as const;
 
 interface PlaceRowsProps {
   places: Place[];

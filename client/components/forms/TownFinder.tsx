@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
+import { useAppSettings } from "@/hooks/useAppSettings";
 
 import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
@@ -14,6 +15,7 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
   const [typed, setTyped] = useState("");
   const [submitted, setSubmitted] = useState<string>();
   const { places, isSettled, error, reload } = usePlaces(typed, TOWN_KINDS, { strict: false });
+  const hasLandmarks = Boolean(useAppSettings().data?.streetAreas?.length);
 
   // Enter takes the best match, also when it is pressed before the matches are in. "MIT" must not go to Mitchell.
   const best = isSettled && submitted === typed ? places[0] : undefined;
@@ -30,7 +32,7 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
     <View className="gap-2">
       <TextField
         label="City or ZIP code"
-        placeholder="Ann Arbor MI, or 47907"
+        placeholder={hasLandmarks ? "Or a campus, hall or street address" : "Ann Arbor MI, or 47907"}
         value={typed}
         error={error?.message ?? notFound}
         autoCorrect={false}
@@ -46,7 +48,7 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
       )}
       {places.length > 0 && (
         <Card>
-          <PlaceRows places={places} onPick={onPick} />
+          <PlaceRows places={places} detailOf={({ address }) => address} onPick={onPick} />
         </Card>
       )}
     </View>

@@ -1,3 +1,4 @@
+import type { AppSettings } from "@student-deals/shared/contracts/service";
 import type { Point, Radius } from "@student-deals/shared/rules/geo";
 
 import type { Camera, Size } from "@/utils/camera";
@@ -12,8 +13,8 @@ export interface CanvasProps {
   selectedKey?: string;
   /** The search centre, and the radius drawn around it. */
   search?: { centre: Point; radius: Radius; isDevice: boolean };
-  /** The operator's own tiles, on the web. */
-  tileUrl?: string | null;
+  /** They say which tiles the web map has. */
+  settings?: AppSettings;
   /** Called all through a move, so it must not cause a render. */
   onMove: (camera: Camera) => void;
   onSettle: (camera: Camera) => void;

@@ -38,7 +38,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
     start ? { lat: start.lat, lng: start.lng, zoom: STREET_ZOOM } : WHOLE_COUNTRY,
   );
   const { top, bottom } = useSafeAreaInsets();
-  const tileUrl = useAppSettings().data?.mapTileUrl;
+  const settings = useAppSettings().data;
   const { place, device } = useSearchLocation();
   const centre = place ?? device;
   return (
@@ -57,7 +57,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
               destination={destination}
               onMarkerPress={({ lat, lng }) => moveTo({ ...target(), lat, lng })}
               search={centre ? { centre, radius: "all", isDevice: !place } : undefined}
-              tileUrl={tileUrl}
+              settings={settings}
               onMove={follow}
               onSettle={settle}
             />

@@ -10,7 +10,7 @@ import { cleanSearch } from "@/utils/cleanSearch";
 
 import { useKey } from "../useLiveQuery";
 
-export const TOWN_KINDS: Place["kind"][] = ["city", "zip"];
+export const TOWN_KINDS: Place["kind"][] = ["landmark", "city", "zip"];
 
 const SHORTEST_QUERY = 2;
 

@@ -50,8 +50,8 @@ export function launch(command: string, args: string[], env: Settings, cwd?: str
   return { child, exited, stop, output: () => output };
 }
 
-export const launchServer = (settings: Settings) =>
-  launch(process.execPath, [BUNDLE], { PORT: "0", ...settings });
+export const launchServer = (settings: Settings, args: string[] = []) =>
+  launch(process.execPath, [BUNDLE, ...args], { PORT: "0", ...settings });
 
 export const clientWithToken = (url: string, token: string) =>
   createClient(url, { Authorization: `Bearer ${token}` });

@@ -1,6 +1,7 @@
 import type { Command } from "./command";
 import { runCommandLine } from "./commandLine";
+import { importMap } from "./importMap";
 
-const COMMANDS: Record<string, Command> = {};
+const COMMANDS: Record<string, Command> = { "import-map": importMap };
 
 void runCommandLine(COMMANDS, process.argv.slice(2), process.env).then((code) => (process.exitCode = code));

@@ -7,6 +7,7 @@ import { listPins } from "../models/finding/pins";
 import { searchRestaurants } from "../models/finding/restaurantSearch";
 import { listRestaurantDeals, listSections } from "../models/finding/sections";
 import { parseId, validIds } from "../models/ids";
+import { withLandmarks } from "../models/maps/landmarks";
 import type { Viewer } from "../models/visibility";
 import { searchTowns, townAround } from "../services/geography/townSearch";
 import type { Controller } from "./types";
@@ -44,5 +45,9 @@ export const places: Controller<Api["places"], Viewer> = async ({
   const restaurants = kinds.has("restaurant") ? await searchRestaurants(context, q, near) : [];
   const towns =
     q === "" && near && kind?.includes("city") ? townAround(near) : searchTowns(q, { near, strict });
-  return { places: [...restaurants, ...towns.filter((town) => kinds.has(town.kind))] };
+  const wanted = towns.filter((town) => kinds.has(town.kind));
+  const others = kinds.has("landmark")
+    ? await withLandmarks(context.db, wanted, q, { near, strict })
+    : wanted;
+  return { places: [...restaurants, ...others] };
 };

@@ -2,8 +2,9 @@ import type { serviceApi } from "@student-deals/shared/contracts/service";
 import { sql } from "drizzle-orm";
 
 import { notFound } from "../errors";
+import { describeMaps, readSheets } from "../models/maps/streetMaps";
 import type { Viewer } from "../models/visibility";
-import { basemapTile } from "../services/geography/basemap";
+import { basemapTile, isTile } from "../services/geography/basemap";
 import type { Controller } from "./types";
 
 type Api = typeof serviceApi;
@@ -13,15 +14,23 @@ export const health: Controller<Api["health"], Viewer> = async ({ context }) => 
   return { ok: true };
 };
 
-export const settings: Controller<Api["settings"], Viewer> = ({ context }) => {
+export const settings: Controller<Api["settings"], Viewer> = async ({ context }) => {
   const { googleClientIds, mapTileUrl, demoCampus } = context.settings;
-  return { publicUrl: context.publicUrl, googleClientId: googleClientIds[0] ?? null, mapTileUrl, demoCampus };
+  return {
+    publicUrl: context.publicUrl,
+    googleClientId: googleClientIds[0] ?? null,
+    mapTileUrl,
+    demoCampus,
+    ...(await describeMaps(context.db)),
+  };
 };
 
-export const basemap: Controller<Api["basemap"], Viewer> = ({ path: { z, x, y }, response }) => {
-  const tile =
-    [z, x, y].every((part) => /^\d{1,9}$/.test(part)) && basemapTile(Number(z), Number(x), Number(y));
-  if (!tile) throw notFound("tile");
-  // A release may redraw the tiles under the same addresses.
-  response.set("Cache-Control", "public, max-age=604800").type("svg").send(tile);
+export const basemap: Controller<Api["basemap"], Viewer> = async ({ context, path, query, response }) => {
+  const toNumber = (part: string) => (/^\d{1,9}$/.test(part) ? Number(part) : NaN);
+  const tile = { z: toNumber(path.z), x: toNumber(path.x), y: toNumber(path.y) };
+  if (!isTile(tile)) throw notFound("tile");
+  const svg = basemapTile(tile, await readSheets(context.db, tile));
+  // An import changes the version. A release may redraw the tiles without one, so they still expire.
+  const lifetime = query.v ? "max-age=604800" : "no-cache";
+  response.set("Cache-Control", `public, ${lifetime}`).type("svg").send(svg);
 };

@@ -38,6 +38,11 @@ export const isoTime = (time: SQL) =>
 export const allOf = (...conditions: (SQL | false | null | undefined)[]) =>
   sql`(${sql.join([sql`true`, ...conditions.filter((condition) => !!condition)], sql` and `)})`;
 
+/** A statement takes at most 65,535 values, and a large one takes much memory. */
+export async function inBatches<Row>(rows: Row[], write: (batch: Row[]) => PromiseLike<unknown>, size = 500) {
+  for (let start = 0; start < rows.length; start += size) await write(rows.slice(start, start + size));
+}
+
 /** Makes transactions that name the same thing take turns, in every server process. */
 export async function lockName(tx: Db, kind: "email" | "restaurant" | "device" | "chore", name: string) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${kind}), hashtext(${name}))`);

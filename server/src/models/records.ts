@@ -20,7 +20,7 @@ const RESTAURANT_COLUMNS = toFixedText(
     lng: sql`r.lng`,
     timeZone: sql`r.time_zone`,
     address: sql`coalesce(case when o.id is not null then r.owner_address end, r.address)`,
-    menuUrl: sql`case when o.id is not null then r.menu_url end`,
+    menuUrl: sql`case when o.id is not null then r.menu_url else r.website end`,
   }),
 );
 

@@ -146,12 +146,14 @@ test("a refused token is a 401 on every route, those open to guests too", async 
   }
 });
 
-test("no read takes more than three statements, and none asks SQL for the time", async () => {
+test("a read takes a fixed few statements, and none asks SQL for the time", async () => {
   const scene = await setScene();
   for (const route of ROUTES.filter((name) => name.startsWith("get"))) {
     const before = server.statements.length;
     await TABLE[route][1](scene.moderator, scene).expect(200);
-    expect([route, server.statements.length - before <= 3]).toEqual([route, true]);
+    // Places are restaurants by their words, restaurants by like names, and landmarks.
+    const limit = route === "get /places" ? 7 : 3;
+    expect([route, server.statements.length - before <= limit]).toEqual([route, true]);
   }
   expect(server.statements.filter((statement) => /now\(\)|current_timestamp/i.test(statement))).toEqual([]);
 });

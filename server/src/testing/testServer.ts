@@ -89,7 +89,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** Empties the database. */
     async reset() {
       await context.db.execute(
-        sql`truncate users, restaurants, sign_in_links, deleted_sessions, file_deletions cascade`,
+        sql`truncate users, restaurants, maps, sign_in_links, deleted_sessions, file_deletions cascade`,
       );
     },
     async close() {

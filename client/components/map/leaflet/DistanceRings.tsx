@@ -78,25 +78,27 @@ function Ring({ map, centre: { lat, lng }, miles, isEdge, labelAt }: RingProps) 
   );
 }
 
-/** With no streets to judge by, rings around the search centre say how far things are. */
+/** With no streets to judge by, rings around the search centre say how far things are. Streets need only the radius. */
 export function DistanceRings({
   map,
   camera,
   centre,
   radius,
   markers,
+  hasStreets,
 }: {
   map: LeafletMap;
   camera: Camera;
   centre: Point;
   radius: Radius;
   markers: Point[];
+  hasStreets: boolean;
 }) {
   return RING_MILES.filter((miles) => {
     const points = miles * pointsPerMile(camera);
     const isLegible =
       points >= (miles === radius ? 8 : SMALLEST_RING_POINTS) && points <= LARGEST_RING_POINTS;
-    return isLegible && (radius === "all" || miles <= radius);
+    return isLegible && (miles === radius || (!hasStreets && (radius === "all" || miles < radius)));
   }).map((miles) => (
     <Ring
       key={miles}

@@ -1,28 +1,17 @@
 import "leaflet/dist/leaflet.css";
 
-import { BASEMAP_TILE_PX } from "@student-deals/shared/contracts/service";
 import { type Point, wrapLongitude } from "@student-deals/shared/rules/geo";
-import { map as createMap, type Map as LeafletMap, tileLayer } from "leaflet";
+import { map as createMap, type Map as LeafletMap } from "leaflet";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { palette } from "@/config";
-import { serverUrl } from "@/services/serverUrl";
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@/utils/camera";
 
 import type { CanvasProps } from "../canvasProps";
 import { CentreDot, faceOf, MarkerFace, markerLabel } from "../MarkerFace";
+import { Basemap, hasStreetsAt } from "./Basemap";
 import { DistanceRings } from "./DistanceRings";
 import { LeafletMarker, nearestCopy } from "./LeafletMarker";
-
-function tilesFrom(tileUrl: string | null | undefined) {
-  return tileUrl
-    ? tileLayer(tileUrl, { maxZoom: MAX_ZOOM })
-    : tileLayer(`${serverUrl}/basemap/{z}/{x}/{y}`, {
-        maxZoom: MAX_ZOOM,
-        tileSize: BASEMAP_TILE_PX,
-        zoomOffset: -1,
-      });
-}
 
 const cameraAt = ({ lat, lng }: Point, zoom: number): Camera => ({ lat, lng: wrapLongitude(lng), zoom });
 
@@ -32,7 +21,7 @@ export function LeafletCanvas({
   markers,
   selectedKey,
   search,
-  tileUrl,
+  settings,
   ...events
 }: CanvasProps) {
   const container = useRef<HTMLDivElement>(null);
@@ -80,12 +69,6 @@ export function LeafletCanvas({
 
   useEffect(() => {
     if (!map) return;
-    const tiles = tilesFrom(tileUrl).addTo(map);
-    return () => void tiles.remove();
-  }, [map, tileUrl]);
-
-  useEffect(() => {
-    if (!map) return;
     const move = () => map.setView(nearestCopy(destination, map.getCenter().lng), destination.zoom);
     // A move asked for during a zoom animation would be dropped.
     if (container.current?.querySelector(".leaflet-zoom-anim")) map.once("moveend", move);
@@ -101,6 +84,7 @@ export function LeafletCanvas({
         aria-label="Map"
         style={{ position: "absolute", inset: 0, zIndex: 0, background: palette.page }}
       />
+      {map && settings && <Basemap map={map} settings={settings} />}
       {view && search && (
         <>
           <DistanceRings
@@ -108,6 +92,7 @@ export function LeafletCanvas({
             centre={nearestCopy(search.centre, view.camera.lng)}
             radius={search.radius}
             markers={markers}
+            hasStreets={hasStreetsAt(settings, search.centre)}
           />
           <LeafletMarker map={view.map} at={nearestCopy(search.centre, view.camera.lng)}>
             <CentreDot isDevice={search.isDevice} />

@@ -80,7 +80,7 @@ describe("handing over to the phone", () => {
   const messageFor = (deal) =>
     expect.stringMatching(`^Deal at Taco Spot at Taco Spot: http.*/deal/${deal.id}$`);
 
-  test("Directions opens the phone's own maps with only the destination, and asks on return", async () => {
+  test("Directions opens the phone's own maps at the named restaurant, and asks on return", async () => {
     const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     const { restaurant } = await openDeal(await seed.session());
     await press("Directions");
@@ -88,8 +88,8 @@ describe("handing over to the phone", () => {
     expect(openURL.mock.calls).toEqual([
       [
         Platform.select({
-          ios: `https://maps.apple.com/?daddr=${to}`,
-          android: `https://www.google.com/maps/dir/?api=1&destination=${to}`,
+          ios: `https://maps.apple.com/?ll=${to}&q=Taco%20Spot`,
+          android: `geo:0,0?q=${to}(Taco%20Spot)`,
         }),
       ],
     ]);

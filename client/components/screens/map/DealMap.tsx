@@ -25,7 +25,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, zoomToNearest } = view;
   const { points, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
   const isDevice = useSearchLocation(({ place }) => place === null);
-  const tileUrl = useAppSettings().data?.mapTileUrl;
+  const settings = useAppSettings().data;
   const nearMe = useSearchNearMe();
 
   // A pan within the same box has no new query of its own, so it asks the old one again.
@@ -60,7 +60,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
         camera={camera}
         selectedKey={selection?.key}
         search={{ centre, radius: filters.radius, isDevice }}
-        tileUrl={tileUrl}
+        settings={settings}
         onMove={view.follow}
         onSettle={view.settle}
         onMarkerPress={pressMarker}

@@ -14,7 +14,7 @@ const SECTIONS = {
   "What you may post":
     "Real deals that you have seen, with a photo that you took or may share. No ads, no made-up offers, nothing hateful or explicit, and no photos of people who haven't agreed. Moderators review reports within 24 hours, and can remove deals and suspend accounts.",
   Credits:
-    "Cities and ZIP codes are from GeoNames (CC BY 4.0). Map outlines are from the US Census Bureau and Natural Earth. Time zones derive from OpenStreetMap (ODbL).",
+    "Streets, campuses and the restaurants from them are © OpenStreetMap contributors (ODbL, openstreetmap.org/copyright). Cities and ZIP codes are from GeoNames (CC BY 4.0). Map outlines are from the US Census Bureau and Natural Earth. Time zones derive from OpenStreetMap (ODbL).",
 };
 
 export function AboutScreen() {

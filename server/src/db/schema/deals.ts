@@ -39,6 +39,12 @@ export const restaurants = pgTable(
     ownerAddress: text(),
     menuUrl: text(),
     ownerId: uuid().references(() => users.id),
+    /** True when `import-map` added it. */
+    fromMap: boolean().notNull().default(false),
+    /** From an imported map. It stands in for the menu link while there is no owner. */
+    website: text(),
+    /** When an owner or a moderator last corrected or merged it. No import changes it after that. */
+    correctedAt: instant(),
     createdAt: instant().notNull(),
   },
   (t) => [

@@ -16,7 +16,7 @@ const RARE_BELOW = { listings: 3, restaurants: 20 };
 /** Scanning this many listings costs about half of fetching a common word from the index, at a million deals. */
 export const LONGEST_SCAN = 30_000;
 
-const quote = (word: string) =>
+export const quote = (word: string) =>
   `'${Array.from(word).slice(0, MAX_WORD_LENGTH).join("").replace(/['\\]/g, "$&$&")}'`;
 const startingWith = (start: string) => `${quote(start)}:*`;
 

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { basemapTile } from "./basemap";
+import { basemapTile, isTile } from "./basemap";
 import { MAX_BASE_ZOOM, project, readBaseTile, TILE_PX } from "./basemapData";
 import { labelHalfSize } from "./basemapLabels";
 
@@ -13,7 +13,7 @@ function locate(lat, lng, z) {
 
 function tileAt(lat, lng, z) {
   const { x, y } = locate(lat, lng, z);
-  return basemapTile(z, x, y);
+  return basemapTile({ z, x, y });
 }
 
 async function surfaceAt(lat, lng, z) {
@@ -42,7 +42,7 @@ test.each([
   [2.5, 0, 0],
   [NaN, 0, 0],
 ])("there is no tile %d/%d/%d", (z, x, y) => {
-  expect(basemapTile(z, x, y)).toBeNull();
+  expect(isTile({ z, x, y })).toBe(false);
 });
 
 test.each([
@@ -74,7 +74,8 @@ test("names are escaped", () => {
 
 test("a name on an edge is drawn in the same place by both tiles", () => {
   const { x, y } = locate(41.88, -87.63, 7);
-  const column = (across) => [0, 1, 2, 3, 4].flatMap((down) => namesIn(basemapTile(7, across, y + down)));
+  const column = (across) =>
+    [0, 1, 2, 3, 4].flatMap((down) => namesIn(basemapTile({ z: 7, x: across, y: y + down })));
   const onEdge = column(x).filter((name) => Math.abs(name.x - TILE_PX) < 15);
   expect(onEdge).not.toEqual([]);
   const shifted = onEdge.map((name) => ({ ...name, x: name.x - TILE_PX }));

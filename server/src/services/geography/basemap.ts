@@ -8,10 +8,9 @@ import {
   type Tile,
 } from "./basemapData";
 import { townLabels } from "./basemapLabels";
-
-const MAX_ZOOM = 18;
-const LAND = "#f4f1e6";
-const WATER = "#c5dfea";
+import { pixelBox, STREET_ZOOMS } from "./streetData";
+import { LAND, WATER } from "./streetStyle";
+import { drawStreets, type MapSheet } from "./streetTiles";
 
 // The outlines can be a kilometre or two out. From city zooms on, the land therefore steps down into the water
 // over that distance, and at street zooms no outline is drawn at all.
@@ -28,18 +27,24 @@ const BOUNDARIES = [
   { layer: "countries", colour: "#b7af9f", widthPx: 1.1, fromZoom: 0, toZoom: 8 },
 ] as const;
 
-/** A 512 px slippy-map tile as SVG, or null when there is no such tile. */
-export function basemapTile(z: number, x: number, y: number): string | null {
+export function isTile({ z, x, y }: Tile): boolean {
   const isBelow = (value: number, limit: number) => Number.isInteger(value) && value >= 0 && value < limit;
-  if (!isBelow(z, MAX_ZOOM + 1) || !isBelow(x, 2 ** z) || !isBelow(y, 2 ** z)) return null;
-  const tile = { z, x, y };
+  return isBelow(z, STREET_ZOOMS.last + 1) && isBelow(x, 2 ** z) && isBelow(y, 2 ** z);
+}
+
+/** A 512 px slippy-map tile as SVG: the bundled outlines, and over them any imported maps. */
+export function basemapTile(tile: Tile, sheets: MapSheet[] = []): string {
+  const { z } = tile;
+  // Close up, an imported map names its own towns, clear of its other names.
+  const selfNamed = z >= STREET_ZOOMS.firstNamed ? sheets.map(({ bounds }) => pixelBox(bounds, z)) : [];
   const base = baseTileHolding(tile);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_PX}" height="${TILE_PX}" viewBox="0 0 ${TILE_PX} ${TILE_PX}">`,
     wholeTile(`fill="${LAND}"`),
     z < STREET_ZOOM ? geography(tile, base) : "",
     z >= GRID.fromZoom ? dotGrid() : "",
-    townLabels(tile, base.contents.towns ?? []),
+    sheets.length > 0 ? drawStreets(tile, sheets) : "",
+    townLabels(tile, base.contents.towns ?? [], selfNamed),
     "</svg>",
   ].join("");
 }

@@ -33,6 +33,10 @@ export function project({ lat, lng }: Point): { x: number; y: number } {
   return { x: lng / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin((lat * Math.PI) / 180)) / (2 * Math.PI) };
 }
 
+export function unproject(x: number, y: number): Point {
+  return { lat: (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI, lng: (x - 0.5) * 360 };
+}
+
 const EQUATOR_METRES = 40_075_017;
 
 /** The scale at zoom `z`, at a height `y` from 0 to 1 down the world. */

@@ -1,6 +1,7 @@
 import { type TownLabel, TILE_PX, type Tile } from "./basemapData";
+import { escapeXml, textGroup } from "./basemapText";
+import { type Box, overlap } from "./streetData";
 
-const FONT = "system-ui,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 // No common sans-serif averages more than this share of its size per letter.
 const LETTER_WIDTH = 0.66;
 // A search around a town puts a marker on its centre, so close up the label is lifted clear of the marker.
@@ -18,12 +19,13 @@ export function labelHalfSize(name: string, population: number): { across: numbe
   return { across: (name.length * size * LETTER_WIDTH) / 2 + 4, down: size };
 }
 
-const escapeXml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
 const touchesTile = (px: number, reach: number) => px > -reach && px < TILE_PX + reach;
 
-/** Names that reach into the tile from a neighbour are drawn too, so that they are whole across its edges. */
-export function townLabels({ z, x, y }: Tile, towns: TownLabel[]): string {
+/**
+ * Names that reach into the tile from a neighbour are drawn too, so that they are whole across its edges.
+ * Those that reach into a `taken` box are left out.
+ */
+export function townLabels({ z, x, y }: Tile, towns: TownLabel[], taken: Box[]): string {
   const tilesAcross = 2 ** z;
   let names = "";
   for (const [townX, townY, population, name, fromZoom] of towns) {
@@ -32,9 +34,12 @@ export function townLabels({ z, x, y }: Tile, towns: TownLabel[]): string {
     const left = (townX * tilesAcross - x) * TILE_PX;
     const { across, down } = labelHalfSize(name, population);
     if (!touchesTile(left, across) || !touchesTile(top, down)) continue;
+    const [worldX, worldY] = [x * TILE_PX + left, y * TILE_PX + top];
+    const reach: Box = [worldX - across, worldY - down, worldX + across, worldY + down];
+    if (taken.some((box) => overlap(box, reach))) continue;
     const size = fontSize(population);
     const weight = size >= 13 ? 600 : 400;
     names += `<text x="${Math.round(left)}" y="${Math.round(top + size / 3)}" font-size="${size}" font-weight="${weight}">${escapeXml(name)}</text>`;
   }
-  return `<g font-family="${FONT}" text-anchor="middle" fill="#706e66" stroke="#faf8f2" stroke-opacity=".85" stroke-width="3" stroke-linejoin="round" paint-order="stroke">${names}</g>`;
+  return textGroup(names);
 }
