@@ -34,6 +34,7 @@ export const aDeal = (fields: Partial<Deal> = {}): Deal => ({
   goneCount: 0,
   official: false,
   photoKey: "photo",
+  sourceUrl: null,
   createdAt: ago(0),
   lastConfirmedAt: fields.createdAt ?? ago(0),
   editedAt: null,

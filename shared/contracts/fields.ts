@@ -66,19 +66,22 @@ export const email = z
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
 
 /** A link as people type it: "tacospot.com/menu" gets its https://. Blank means none. */
-export const menuLink = lineOfText("The menu link", TEXT_LIMITS.link)
-  .transform((text) => (text === "" ? null : HAS_SCHEME.test(text) ? text : `https://${text}`))
-  .pipe(
-    z
-      .url({
-        protocol: /^https?$/,
-        hostname: /\./,
-        normalize: true,
-        error: "The menu link must be a web address (http or https).",
-      })
-      .nullable(),
-  )
-  .nullable();
+export const webLink = (label: string) =>
+  lineOfText(label, TEXT_LIMITS.link)
+    .transform((text) => (text === "" ? null : HAS_SCHEME.test(text) ? text : `https://${text}`))
+    .pipe(
+      z
+        .url({
+          protocol: /^https?$/,
+          hostname: /\./,
+          normalize: true,
+          error: `${label} must be a web address (http or https).`,
+        })
+        .nullable(),
+    )
+    .nullable();
+
+export const menuLink = webLink("The menu link");
 
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Give a time as HH:MM, such as 17:30.");
 const DAYS_MESSAGE = "Days run from 0 (Sunday) to 6 (Saturday).";

@@ -53,8 +53,10 @@ export const listedDeal = z.object({
   held: z.boolean(),
   goneCount: count,
   official: z.boolean(),
-  /** Null when a moderator removed the deal and the viewer may no longer see its photo. */
+  /** Null for an imported deal, and when a moderator removed the deal and the viewer may no longer see its photo. */
   photoKey: z.string().nullable(),
+  /** Where an imported deal came from. */
+  sourceUrl: z.string().nullable().default(null),
   createdAt: instant,
   /** Equals `createdAt` until someone confirms the deal. */
   lastConfirmedAt: instant,

@@ -2,7 +2,7 @@ import { type DealCategory, isOnlyAlcohol } from "./categories";
 import { isOnNow, matchesDay, type Schedule } from "./schedule";
 import { matchesWords } from "./search/match";
 import { readQuery } from "./search/query";
-import { needsCheck } from "./status";
+import { needsCheck, type VouchedDeal } from "./status";
 
 /** Every way to narrow deals. The query, the SQL, the offline rule and the filter bar must each cover all of them. */
 export interface DealFilters {
@@ -37,14 +37,12 @@ export function mapFilters<Result>(filters: DealFilters, handlers: FilterHandler
 }
 
 /** What the filters read of a deal. */
-export interface FilterableDeal extends Schedule {
+export interface FilterableDeal extends Schedule, VouchedDeal {
   title: string;
   description: string | null;
   category: DealCategory;
   alsoCategory: DealCategory | null;
   priceCents: number | null;
-  goneCount: number;
-  lastConfirmedAt: string;
   restaurant: { name: string; timeZone: string };
 }
 

@@ -1,3 +1,4 @@
+import { isImported } from "./campusList";
 import { DAY_MS } from "./time";
 
 export const GONE_VOTES_TO_REMOVE = 3;
@@ -19,8 +20,22 @@ export function statusAt(
   return deal.status === "active" && lapsed ? "expired" : deal.status;
 }
 
-export const needsCheck = (deal: { goneCount: number; lastConfirmedAt: string }, nowMs: number) =>
-  deal.goneCount > 0 || nowMs - Date.parse(deal.lastConfirmedAt) >= CONFIRMATION_HOLDS_MS;
+/** What tells whether anyone vouches for a deal. */
+export interface VouchedDeal {
+  goneCount: number;
+  createdAt: string;
+  lastConfirmedAt: string;
+  poster: { id: string };
+}
+
+export const wasConfirmed = (deal: VouchedDeal) =>
+  Date.parse(deal.lastConfirmedAt) > Date.parse(deal.createdAt);
+
+/** A poster has seen their deal, while nobody has seen an imported one until it is confirmed. */
+export const isUnseen = (deal: VouchedDeal) => isImported(deal) && !wasConfirmed(deal);
+
+export const needsCheck = (deal: VouchedDeal, nowMs: number) =>
+  deal.goneCount > 0 || isUnseen(deal) || nowMs - Date.parse(deal.lastConfirmedAt) >= CONFIRMATION_HOLDS_MS;
 
 export const isStale = (deal: { lastConfirmedAt: string }, nowMs: number) =>
   nowMs - Date.parse(deal.lastConfirmedAt) > STALE_AFTER_MS;

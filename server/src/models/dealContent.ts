@@ -11,7 +11,9 @@ const LAST_YEAR = 9999;
 export type StoredContent = Pick<DealRow, keyof DealContent>;
 
 /** Fills in what was left out, and gives each meaning one form. */
-export function toStoredContent(given: DealContent): StoredContent {
+export function toStoredContent(
+  given: Omit<DealContent, "photoKey"> & Pick<DealRow, "photoKey">,
+): StoredContent {
   const { title, category, alsoCategory = null, hours = null, moreHours } = given;
   return {
     photoKey: given.photoKey,

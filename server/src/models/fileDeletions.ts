@@ -9,7 +9,8 @@ type Kind = typeof fileDeletions.$inferSelect.kind;
 const BATCH = 200;
 
 /** Notes files for `deleteDueFiles`, so that they go even if the server dies right after the commit. */
-export async function scheduleDeletion(tx: Db, kind: Kind, names: string[], dueAt: Date) {
+export async function scheduleDeletion(tx: Db, kind: Kind, given: (string | null)[], dueAt: Date) {
+  const names = given.filter((name) => name !== null);
   for (let start = 0; start < names.length; start += BATCH) {
     const rows = names.slice(start, start + BATCH).map((name) => ({ kind, name, dueAt }));
     await tx.insert(fileDeletions).values(rows).onConflictDoNothing();

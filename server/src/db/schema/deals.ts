@@ -70,7 +70,11 @@ export const deals = pgTable(
     priceCents: integer(),
     category: dealCategory().notNull(),
     alsoCategory: dealCategory(),
-    photoKey: text().notNull(),
+    /** Null for an imported deal. */
+    photoKey: text(),
+    sourceUrl: text(),
+    /** For an imported deal, its restaurant as the sheet gave it. */
+    sheetPlace: text(),
     official: boolean().notNull(),
     hours: json().$type<Hours>(),
     moreHours: json().$type<Hours[]>().notNull().default([]),

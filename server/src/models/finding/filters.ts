@@ -1,4 +1,5 @@
 // The filters of shared/rules/filters.ts, as conditions on a row of `listings`.
+import { CAMPUS_LIST } from "@student-deals/shared/rules/campusList";
 import type { DealCategory } from "@student-deals/shared/rules/categories";
 import { type DealFilters, mapFilters } from "@student-deals/shared/rules/filters";
 import { readQuery } from "@student-deals/shared/rules/search/query";
@@ -14,7 +15,8 @@ import { hasSearchWords } from "./words";
 /** Votes are kept on the deal, so that voting never rewrites a listing. */
 const needsCheck = (now: Date) =>
   sql`exists ${subqueryFence(sql`select from deals where deals.id = deal_id
-    and (gone_count > 0 or last_confirmed_at <= ${timeParam(after(now, -CONFIRMATION_HOLDS_MS))})`)}`;
+    and (gone_count > 0 or last_confirmed_at <= ${timeParam(after(now, -CONFIRMATION_HOLDS_MS))}
+      or (deals.poster_id = ${CAMPUS_LIST.id} and last_confirmed_at <= deals.created_at))`)}`;
 
 function hasCategory(categories: DealCategory[]) {
   const chosen = sql`${`{${categories.join()}}`}::deal_category[]`;
