@@ -37,6 +37,7 @@ services:
       SMTP_URL: ${SMTP_URL:?Set it in .env}
       MAIL_FROM: ${MAIL_FROM:?Set it in .env}
       MODERATOR_EMAILS: ${MODERATOR_EMAILS:-}
+      STUDENT_EMAIL_DOMAINS: ${STUDENT_EMAIL_DOMAINS:-}
       GOOGLE_CLIENT_IDS: ${GOOGLE_CLIENT_IDS:-}
       MAP_TILE_URL: ${MAP_TILE_URL:-}
       TRUST_PROXY: 1

@@ -1,4 +1,5 @@
 import { accountApi } from "@student-deals/shared/contracts/account";
+import { restaurantsApi } from "@student-deals/shared/contracts/restaurants";
 
 import { call } from "@/api/call";
 import { refreshAll } from "@/data/queryClient";
@@ -12,7 +13,7 @@ export async function renameViewer(displayName: string): Promise<void> {
 }
 
 export async function setMenuLink(restaurantId: string, menuUrl: string): Promise<void> {
-  await call(accountApi.setMenu, { path: { id: restaurantId }, body: { menuUrl } });
+  await call(restaurantsApi.correct, { path: { id: restaurantId }, body: { menuUrl } });
   void refreshAll();
   showToast({ message: "Menu link saved." });
 }

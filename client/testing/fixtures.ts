@@ -20,6 +20,7 @@ export const aRestaurant = (id: string, lat = 42) => ({
   lng: -83,
   address: "Ann Arbor, MI",
   menuUrl: null,
+  ownerConfirmed: false,
   timeZone: "America/Detroit",
 });
 

@@ -1,14 +1,16 @@
-import type { OpenReport, ReportReason } from "@student-deals/shared/contracts/moderation";
+import type { OpenReport } from "@student-deals/shared/contracts/moderation";
 import { REPORT_REVIEW_MS } from "@student-deals/shared/rules/limits";
 
 import { durationText } from "./timeText";
 
-export const REASON_TEXTS: Record<ReportReason, string> = {
+export const REASON_TEXTS: Record<OpenReport["reason"], string> = {
   fake: "Fake",
   expired: "Expired",
+  wrong: "Wrong details",
   offensive: "Offensive",
   spam: "Spam",
   other: "Other",
+  appeal: "Its poster asks for a review",
 };
 
 /** The review timer. The server's word that a report is overdue outranks this device's clock. */

@@ -43,6 +43,7 @@ export function statusText(deal: ListedDeal, now: number): { text: string; tone:
 const END_TEXTS = {
   votes: `${GONE_VOTES_TO_REMOVE} people voted it gone`,
   moderator: "a moderator removed it",
+  restaurant: "the restaurant ended it",
   expiry: "it expired",
   poster: "its poster ended it",
 };

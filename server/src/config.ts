@@ -34,6 +34,15 @@ const variables = z.object({
     .optional(),
   GOOGLE_CLIENT_IDS: listParameter(z.array(z.string())).default([]),
   MODERATOR_EMAILS: listParameter(z.array(email)).default([]),
+  STUDENT_EMAIL_DOMAINS: listParameter(
+    z.array(
+      z
+        .string()
+        .toLowerCase()
+        .overwrite((domain) => domain.replace(/^@/, ""))
+        .regex(z.regexes.domain, "must be domains with commas, such as berkeley.edu"),
+    ),
+  ).default([]),
   MAP_TILE_URL: z
     .url({ protocol: /^https?$/, abort: true, error: "must start with http:// or https://" })
     .regex(/^(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})/, "must hold {z}, {x} and {y}")
@@ -64,6 +73,8 @@ export interface Settings {
   mailFrom: string;
   googleClientIds: string[];
   moderatorEmails: string[];
+  /** Empty when any address may sign up as a student. */
+  studentEmailDomains: string[];
   mapTileUrl: string | null;
   ipRateLimits: boolean;
   /** How many proxies stand in front of the server. */
@@ -92,6 +103,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     mailFrom: data.MAIL_FROM ?? "Student Deals <deals@localhost>",
     googleClientIds: data.GOOGLE_CLIENT_IDS,
     moderatorEmails: data.MODERATOR_EMAILS,
+    studentEmailDomains: data.STUDENT_EMAIL_DOMAINS,
     mapTileUrl: data.MAP_TILE_URL ?? null,
     ipRateLimits: data.IP_RATE_LIMITS === "on",
     trustProxy: data.TRUST_PROXY,

@@ -20,7 +20,7 @@ export class RequestError extends Error {
 export const badInput = (field: string | undefined, message: string) =>
   new RequestError(400, "bad_input", message, { field });
 
-export type EntityName = "deal" | "restaurant" | "user" | "report" | "photo" | "page" | "tile";
+export type EntityName = "deal" | "restaurant" | "user" | "report" | "claim" | "photo" | "page" | "tile";
 
 export const notFound = (thing: EntityName) =>
   new RequestError(404, "not_found", `We couldn't find that ${thing}.`);

@@ -1,11 +1,12 @@
 import * as z from "zod";
 
 import { TEXT_LIMITS } from "../rules/limits";
+import { isReservedName } from "../rules/reservedNames";
 import { newRestaurant } from "./deals";
 import { endpoint } from "./endpoint";
-import { count, email, id, instant, lineOfText, menuLink, openEnum } from "./fields";
+import { count, email, id, instant, lineOfText, menuLink, openEnum, paragraph } from "./fields";
 import { nextCursor, paging } from "./parameters";
-import { dealPage, person, restaurant, user } from "./shapes";
+import { dealPage, person, user } from "./shapes";
 
 export const ownedRestaurant = newRestaurant.extend({ menuUrl: menuLink.optional() });
 
@@ -13,6 +14,8 @@ export const ownedRestaurant = newRestaurant.extend({ menuUrl: menuLink.optional
 const signUp = z.object({
   role: z.enum(["student", "restaurant"], "Sign up as a student or a restaurant.").optional(),
   restaurant: ownedRestaurant.optional(),
+  /** For the moderators, when another account holds the restaurant. */
+  dispute: paragraph("Your reason", { ...TEXT_LIMITS.reportNote, min: 1 }).optional(),
 });
 
 const secret = (label: string) =>
@@ -20,7 +23,10 @@ const secret = (label: string) =>
 
 const session = z.object({ token: z.string(), user });
 
-export const displayName = lineOfText("Your name", TEXT_LIMITS.displayName);
+export const displayName = lineOfText("Your name", TEXT_LIMITS.displayName).refine(
+  (name) => !isReservedName(name),
+  "That name could pass for the people who run the app. Choose another.",
+);
 
 /** `nextAt` is set when none are left. */
 const allowance = z.object({ left: count, nextAt: instant.nullable() });
@@ -131,14 +137,6 @@ export const accountApi = {
     summary: "Your points history, newest first",
     query: paging,
     response: z.object({ events: z.array(pointEvent), nextCursor }),
-    status: 200,
-  }),
-  setMenu: endpoint({
-    method: "patch",
-    path: "/restaurants/:id",
-    summary: "Change your restaurant's menu link",
-    body: z.object({ menuUrl: menuLink }),
-    response: z.object({ restaurant }),
     status: 200,
   }),
 };

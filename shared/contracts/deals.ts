@@ -52,6 +52,11 @@ const viewer = z.object({
   earnsAt: instant.nullable(),
   /** Set while the viewer is at the daily vote limit. */
   nextVoteAt: instant.nullable(),
+  /** True when their Gone vote no longer counts, as after a Still here vote. */
+  voteWasReset: z.boolean().default(false),
+  /** True for the poster of a removed deal, until they have asked for a review. */
+  canAppeal: z.boolean().default(false),
+  canCorrectRestaurant: z.boolean().default(false),
   saved: z.boolean(),
   hidden: z.boolean(),
   blocked: z.boolean(),
@@ -84,7 +89,7 @@ export const dealsApi = {
   edit: endpoint({
     method: "patch",
     path: "/deals/:id",
-    summary: "Change your own deal",
+    summary: "Change your own deal, or any as a moderator",
     body: dealContent.partial(),
     response: z.object({ deal }),
     status: 200,
@@ -92,7 +97,7 @@ export const dealsApi = {
   end: endpoint({
     method: "post",
     path: "/deals/:id/end",
-    summary: "Expire your own deal now, keeping its points",
+    summary: "Expire your own deal now, keeping its points; a confirmed owner removes another's",
     response: z.object({ deal }),
     status: 200,
   }),

@@ -4,6 +4,8 @@ import type { Endpoint } from "./endpoint";
 import { findingApi } from "./finding";
 import { marksApi } from "./marks";
 import { moderationApi } from "./moderation";
+import { restaurantsApi } from "./restaurants";
+import { scoutsApi } from "./scouts";
 import { serviceApi } from "./service";
 
 const GROUPS: Record<string, Record<string, Endpoint>> = {
@@ -12,6 +14,8 @@ const GROUPS: Record<string, Record<string, Endpoint>> = {
   account: accountApi,
   marks: marksApi,
   moderation: moderationApi,
+  restaurants: restaurantsApi,
+  scouts: scoutsApi,
   service: serviceApi,
 };
 

@@ -26,11 +26,13 @@ const dealFilters = z.object({
   hideAlcohol: flagParameter.optional(),
 } satisfies { [Name in keyof Required<DealFilters>]: z.ZodType<DealFilters[Name]> });
 
-const areaFilters = dealFilters.extend({
+export const searchArea = z.object({
   lat: queryLatitude,
   lng: queryLongitude,
   radius: numberParameter(z.literal(RADII, `The radius must be one of ${RADII.join(", ")}.`)),
 });
+
+const areaFilters = dealFilters.extend(searchArea.shape);
 
 const BOX_MESSAGE = "Give the box as west,south,east,north.";
 const box = listParameter(

@@ -13,6 +13,8 @@ const appSettings = z.object({
   publicUrl: z.string(),
   /** The first of `GOOGLE_CLIENT_IDS`, which the web app signs in with. */
   googleClientId: z.string().nullable(),
+  /** Where a new student's email address must be. Empty when any will do. */
+  studentEmailDomains: z.array(z.string()).default([]),
   mapTileUrl: z.string().nullable(),
   /** Set in demo mode: where the sample deals are. */
   demoCampus: campus.nullable(),

@@ -22,6 +22,13 @@ export const user = z.object({
 
 export const person = z.object({ id, displayName: z.string() });
 
+export const poster = person.extend({
+  level: openEnum(
+    LEVELS.map((level) => level.id),
+    "broke",
+  ),
+});
+
 export const restaurant = z.object({
   id,
   name: z.string(),
@@ -29,10 +36,12 @@ export const restaurant = z.object({
   lng: z.number(),
   address: z.string(),
   menuUrl: z.string().nullable(),
+  /** True once a moderator has confirmed the account that holds it. */
+  ownerConfirmed: z.boolean().default(false),
   timeZone: z.string(),
 });
 
-export const END_CAUSES = ["votes", "moderator", "expiry", "poster"] as const;
+export const END_CAUSES = ["votes", "moderator", "restaurant", "expiry", "poster"] as const;
 
 export const shownCategory = openEnum(DEAL_CATEGORIES, "other");
 export const dealStatus = openEnum(DEAL_STATUSES, "expired");
@@ -64,12 +73,7 @@ export const listedDeal = z.object({
   expiresAt: instant.nullable(),
   hours: hours.nullable(),
   moreHours: z.array(hours).default([]),
-  poster: person.extend({
-    level: openEnum(
-      LEVELS.map((level) => level.id),
-      "broke",
-    ),
-  }),
+  poster,
 });
 
 export const deal = listedDeal.extend({ restaurant });

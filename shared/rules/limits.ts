@@ -20,7 +20,15 @@ export const TEXT_LIMITS = {
 
 export const PHOTO_LIMITS = { longSidePx: 1600, bytes: 2 * 1024 * 1024 } as const;
 
-export const PAGE_SIZES = { sections: 20, dealsPerSection: 10, items: 50, lookup: 100, area: 1000 } as const;
+export const PAGE_SIZES = {
+  sections: 20,
+  dealsPerSection: 10,
+  items: 50,
+  lookup: 100,
+  toCheck: 3,
+  topScouts: 5,
+  area: 1000,
+} as const;
 
 /** Past this many restaurants the map gets counted areas. */
 export const MAX_PINS = 5000;
@@ -31,6 +39,12 @@ export const NEAR_MATCH_MILES = 250 / METRES_PER_MILE;
 
 export const SIGN_IN_LINK = { lifetimeMs: 15 * MINUTE_MS, perLifetime: 5 } as const;
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+/** Deals to check and Top scouts look this far when the radius is All. */
+export const WIDEST_SCOUT_MILES = 25 as const;
+
+/** How long a suspension outlasts the deletion of its account. */
+export const SUSPENSION_KEPT_MS = 365 * DAY_MS;
 
 export const REPORTS_TO_HOLD = 5;
 export const REPORT_REVIEW_MS = DAY_MS;

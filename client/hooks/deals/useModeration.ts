@@ -20,7 +20,7 @@ export function useReportDeal(dealId: string) {
 }
 
 export const useOpenReports = () =>
-  usePages(useKey("reports"), (cursor, signal) => call(moderationApi.queue, { query: { cursor }, signal }));
+  usePages(useKey("reports"), (cursor, signal) => call(moderationApi.reports, { query: { cursor }, signal }));
 
 export const useRemovedDeals = () =>
   usePages(useKey("removedDeals"), (cursor, signal) =>

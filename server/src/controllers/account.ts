@@ -4,10 +4,8 @@ import { badInput } from "../errors";
 import { bearerTokenOf } from "../middlewares/identify";
 import { deleteAccount, readStats, renameUser } from "../models/accounts";
 import { listOwnDeals } from "../models/deals";
-import { parseId } from "../models/ids";
 import { listMarks } from "../models/marks";
 import { claimCelebration, listPointEvents } from "../models/points";
-import { setMenuLink } from "../models/restaurants";
 import { closeSession, signInVerified } from "../models/sessions";
 import * as links from "../models/signInLinks";
 import type { Viewer } from "../models/visibility";
@@ -15,10 +13,10 @@ import type { Controller } from "./types";
 
 type Api = typeof accountApi;
 
-function signUpOf({ role, restaurant }: SignUp): SignUp {
+function signUpOf({ role, restaurant, dispute }: SignUp): SignUp {
   if (role !== "restaurant") return {};
   if (!restaurant) throw badInput("restaurant", "Give your restaurant's name and position.");
-  return { role, restaurant };
+  return { role, restaurant, dispute };
 }
 
 export const requestLink: Controller<Api["requestLink"], Viewer> = ({ context, body }) =>
@@ -57,6 +55,3 @@ export const deals: Controller<Api["deals"]> = ({ context, caller, query }) =>
 
 export const points: Controller<Api["points"]> = ({ context, caller, query }) =>
   listPointEvents(context, caller, query.cursor);
-
-export const setMenu: Controller<Api["setMenu"]> = ({ context, caller, path, body }) =>
-  setMenuLink(context, caller, parseId("restaurant", path.id), body.menuUrl);

@@ -15,10 +15,11 @@ export const health: Controller<Api["health"], Viewer> = async ({ context }) => 
 };
 
 export const settings: Controller<Api["settings"], Viewer> = async ({ context }) => {
-  const { googleClientIds, mapTileUrl, demoCampus } = context.settings;
+  const { googleClientIds, studentEmailDomains, mapTileUrl, demoCampus } = context.settings;
   return {
     publicUrl: context.publicUrl,
     googleClientId: googleClientIds[0] ?? null,
+    studentEmailDomains,
     mapTileUrl,
     demoCampus,
     ...(await describeMaps(context.db)),

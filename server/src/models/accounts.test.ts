@@ -92,10 +92,11 @@ describe("email links", () => {
       restaurantId: null,
     });
 
+    const rivalsToken = await linkToken("rival@taco.example", asOwner);
     const { user } = await signInByMail("owner@taco.example", asOwner);
     expect(user).toMatchObject({ role: "restaurant", restaurantId: expect.any(String) });
     expect((await signInByMail("owner@taco.example", asOwner)).user).toEqual(user);
-    await spend(await linkToken("rival@taco.example", asOwner)).expect(409);
+    await spend(rivalsToken).expect(409);
     expect((await signInByMail("rival@taco.example")).user.role).toBe("student");
   });
 });

@@ -18,12 +18,15 @@ import {
 } from "../db/schema";
 import { isoTime, lockName, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { sessionEnded } from "../errors";
+import { RequestError, sessionEnded } from "../errors";
 import { mailboxOf } from "../services/mail/mailer";
 import { inventDisplayName } from "../utils/displayNames";
 import { allowanceRecord } from "./allowances";
+import { claimRestaurant, NO_OWNER } from "./claims";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
-import { claimRestaurant } from "./restaurants";
+import { countPeople } from "./mailboxes";
+import { stopSuggestingIfNoDeals } from "./restaurants";
+import { inheritSuspension, rememberSuspension } from "./suspensions";
 import { writeExclusively, writeAs } from "./transactions";
 import { recount } from "./votes";
 
@@ -40,6 +43,16 @@ export async function findUser(db: Db, { moderatorEmails }: Settings, condition:
   return user;
 }
 
+/** An operator may keep new student accounts to the school's domains and their subdomains. */
+export async function checkMaySignUp(db: Db, settings: Settings, email: string, { role }: SignUp) {
+  const { studentEmailDomains: domains, moderatorEmails, demoCampus } = settings;
+  if (domains.length === 0 || demoCampus || role === "restaurant" || moderatorEmails.includes(email)) return;
+  if (domains.some((domain) => email.endsWith(`@${domain}`) || email.endsWith(`.${domain}`))) return;
+  if ((await db.$count(users, eq(users.email, email))) > 0) return;
+  const message = `Students sign up here with their school address, at ${domains.join(" or ")}.`;
+  throw new RequestError(403, "not_school_email", message, { field: "email" });
+}
+
 /** `signUp` counts only when the account is new. */
 export async function findOrAddUser(
   tx: Db,
@@ -49,13 +62,17 @@ export async function findOrAddUser(
   now: Date,
 ): Promise<User> {
   await lockName(tx, "email", email);
-  const { role = "student", restaurant } = signUp;
+  await checkMaySignUp(tx, settings, email, signUp);
+  const { role = "student" } = signUp;
   const [added] = await tx
     .insert(users)
     .values({ email, role, displayName: inventDisplayName(), createdAt: now })
     .onConflictDoNothing()
     .returning({ id: users.id });
-  if (added && role === "restaurant" && restaurant) await claimRestaurant(tx, added.id, restaurant, now);
+  if (added) {
+    await inheritSuspension(tx, settings, added.id, now);
+    if (role === "restaurant") await claimRestaurant(tx, added.id, signUp, now);
+  }
   const user = await findUser(tx, settings, eq(users.email, email));
   if (!user) throw sessionEnded();
   return user;
@@ -70,12 +87,12 @@ export function renameUser(context: Context, user: User, displayName: string) {
 
 export async function readStats({ db, clock }: Context, user: User) {
   const now = clock.now();
+  const confirmers = countPeople(sql`votes.user_id`, sql`votes`, sql`deal_id = deals.id and kind = 'still'`);
   const [stats] = await queryRows<ResponseOf<typeof accountApi.stats>>(
     db,
     sql`select votes_cast as "votesCast",
         (select count(*)::int from deals where poster_id = users.id) as "dealsPosted",
-        (select count(*)::int from deals join votes on votes.deal_id = deals.id
-          where deals.poster_id = users.id and votes.kind = 'still') as "confirmationsReceived",
+        (select coalesce(sum(${confirmers}), 0)::int from deals where poster_id = users.id) as "confirmationsReceived",
         ${allowanceRecord(user.id, "posts", now)} as posts, ${allowanceRecord(user.id, "votes", now)} as votes
       from users where id = ${user.id}`,
   );
@@ -85,10 +102,11 @@ export async function readStats({ db, clock }: Context, user: User) {
 
 export async function deleteAccount(context: Context, { id, email }: User) {
   await writeExclusively(context, async (tx, now) => {
+    await rememberSuspension(tx, context.settings, id, now);
     const posted = await tx
       .delete(deals)
       .where(eq(deals.posterId, id))
-      .returning({ photoKey: deals.photoKey });
+      .returning({ photoKey: deals.photoKey, restaurantId: deals.restaurantId });
     const unused = await tx.delete(uploads).where(eq(uploads.userId, id)).returning();
     await scheduleDeletion(
       tx,
@@ -105,10 +123,11 @@ export async function deleteAccount(context: Context, { id, email }: User) {
     );
 
     await tx.update(reports).set({ reporterId: null, note: null }).where(eq(reports.reporterId, id));
-    await tx
-      .update(restaurants)
-      .set({ ownerId: null, ownerAddress: null, menuUrl: null })
-      .where(eq(restaurants.ownerId, id));
+    await tx.update(restaurants).set(NO_OWNER).where(eq(restaurants.ownerId, id));
+    await stopSuggestingIfNoDeals(
+      tx,
+      posted.map(({ restaurantId }) => restaurantId),
+    );
     await tx.delete(signInLinks).where(eq(signInLinks.email, email));
     await tx
       .insert(deletedSessions)

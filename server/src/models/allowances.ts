@@ -8,17 +8,18 @@ import { isoTime, timeParam, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { RequestError } from "../errors";
 import { after } from "../services/clock";
+import { accountsSharingMailbox } from "./mailboxes";
 
 type Limited = keyof typeof DAILY_LIMITS;
 
-/** An `Allowance`: what is left of a limit over the last 24 hours. */
+/** An `Allowance`: what is left of a mailbox's limit over the last 24 hours. */
 export const allowanceRecord = (userId: string, kind: Limited, now: Date) => sql`(
   select json_build_object(
     'left', greatest(0, ${DAILY_LIMITS[kind]} - count(*)),
     'nextAt', case when count(*) >= ${DAILY_LIMITS[kind]}
       then ${isoTime(sql`min(u.created_at) + interval '24 hours'`)} end)
   from daily_uses u
-  where u.user_id = ${userId} and u.kind = ${kind} and u.created_at > ${timeParam(after(now, -DAY_MS))})`;
+  where u.user_id in ${accountsSharingMailbox(userId)} and u.kind = ${kind} and u.created_at > ${timeParam(after(now, -DAY_MS))})`;
 
 export async function checkAllowance(db: Db, userId: string, kind: Limited, now: Date) {
   const statement = sql`select ${allowanceRecord(userId, kind, now)} as allowance`;

@@ -6,7 +6,9 @@ import type { Context } from "../context";
 import { intArrayParam, isoTime, queryRows } from "../db/sql";
 import { notFound } from "../errors";
 import { allowanceRecord } from "./allowances";
+import { accountsSharingMailbox } from "./mailboxes";
 import { type DealRecord, dealRecord, readDealPage, showDeal } from "./records";
+import { mayCorrect } from "./restaurantCorrections";
 import { isBlocked, isHidden, isReadable, isNotHiddenOrBlocked, type Viewer } from "./visibility";
 import { paysAgainAt } from "./votes";
 
@@ -19,7 +21,11 @@ export async function readDeal({ db, clock }: Context, viewer: Viewer, dealId: n
   const [row] = await queryRows<ViewerRow & { deal: DealRecord }>(
     db,
     sql`select ${dealRecord(sql`deals.id`)} as deal,
-        votes.kind as vote, ${isoTime(sql`votes.created_at`)} as "votedAt",
+        votes.kind as vote, votes.reset_at is not null as "voteWasReset",
+        (select ${isoTime(sql`max(created_at)`)} from votes
+          where deal_id = deals.id and user_id in ${accountsSharingMailbox(sql`${userId}`)}) as "votedAt",
+        (poster_id = ${userId} and removed_by is not null and appealed_at is null) is true as "canAppeal",
+        (select ${mayCorrect(user)} from restaurants where id = deals.restaurant_id) as "canCorrectRestaurant",
         ${user ? sql`${allowanceRecord(user.id, "votes", now)} ->> 'nextAt'` : sql`null`} as "nextVoteAt",
         exists (select from favorites f where f.user_id = ${userId} and f.deal_id = deals.id) as saved,
         ${isHidden(viewer, sql`deals.id`)} as hidden,

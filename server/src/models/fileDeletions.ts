@@ -1,4 +1,4 @@
-import { inArray, lte } from "drizzle-orm";
+import { and, inArray, lte, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { fileDeletions } from "../db/schema";
@@ -7,6 +7,9 @@ import type { Db } from "../db/types";
 type Kind = typeof fileDeletions.$inferSelect.kind;
 
 const BATCH = 200;
+/** A photo waits for as long as an open report shows it. */
+const NOT_REPORTED = sql`not exists (
+  select from reports where reported_deal is not null and reported_deal ->> 'photoKey' = file_deletions.name)`;
 
 /** Notes files for `deleteDueFiles`, so that they go even if the server dies right after the commit. */
 export async function scheduleDeletion(tx: Db, kind: Kind, given: (string | null)[], dueAt: Date) {
@@ -24,7 +27,7 @@ export async function deleteDueFiles({ db, clock, photos, mailer, log }: Context
       const due = await db
         .select()
         .from(fileDeletions)
-        .where(lte(fileDeletions.dueAt, clock.now()))
+        .where(and(lte(fileDeletions.dueAt, clock.now()), NOT_REPORTED))
         .limit(BATCH);
       if (due.length === 0) return;
       await Promise.all(

@@ -61,24 +61,33 @@ async function lockAround(tx: Db, points: Point[]) {
   for (const degree of [...degrees].sort((a, b) => a - b)) await lockName(tx, "restaurant", String(degree));
 }
 
-function readAround(tx: Db, points: Point[]) {
+/** A merged restaurant keeps its name and position, under the id of the one that it became. */
+async function readNeighbourhood(tx: Db, points: Point[], exceptId?: number) {
   const boxes = points.map((point) => boxAround(point, SAME_RESTAURANT_MILES));
-  return queryRows<NamedPoint & { id: number }>(
+  const rows = await queryRows<NamedPoint & { id: number }>(
     tx,
-    sql`select id, name, lat, lng from restaurants where id in (
+    sql`select coalesce(merged_into, id) as id, name, lat, lng from restaurants where id in (
       select id from unnest(${sql.param(boxes)}::text[]) area,
       lateral ${subqueryFence(sql`select id from restaurants where ${positionInBox(sql`area`)}`)} nearby)`,
   );
+  const neighbourhood = createNeighbourhood();
+  for (const row of rows) if (row.id !== exceptId) neighbourhood.add({ ...row, name: parseName(row.name) });
+  return neighbourhood;
 }
 
-const rowOf = ({ name, lat, lng, address }: NewRestaurant, now: Date) => ({
+/** The id of the restaurant of the same name within 100 m, if there is one. */
+export async function findRestaurant(db: Db, given: NamedPoint, exceptId?: number) {
+  const neighbourhood = await readNeighbourhood(db, [given], exceptId);
+  return neighbourhood.findSame({ id: 0, lat: given.lat, lng: given.lng, name: parseName(given.name) })?.id;
+}
+
+export const restaurantColumns = ({ name, lat, lng, address }: NewRestaurant) => ({
   name,
   words: wordsOf(name),
   lat,
   lng,
   address: address || nearestTown({ lat, lng }).name,
   timeZone: timeZoneAt({ lat, lng }),
-  createdAt: now,
 });
 
 /**
@@ -87,8 +96,7 @@ const rowOf = ({ name, lat, lng, address }: NewRestaurant, now: Date) => ({
  */
 export async function findOrAddRestaurants(tx: Db, list: NewRestaurant[], now: Date) {
   await lockAround(tx, list);
-  const neighbourhood = createNeighbourhood();
-  for (const row of await readAround(tx, list)) neighbourhood.add({ ...row, name: parseName(row.name) });
+  const neighbourhood = await readNeighbourhood(tx, list);
 
   const found = list.map((given) => {
     const wanted = { id: 0, lat: given.lat, lng: given.lng, name: parseName(given.name) };
@@ -100,7 +108,7 @@ export async function findOrAddRestaurants(tx: Db, list: NewRestaurant[], now: D
   const added = found.filter(({ isNew }) => isNew);
   for (let start = 0; start < added.length; start += ROWS_PER_INSERT) {
     const batch = added.slice(start, start + ROWS_PER_INSERT);
-    const rows = batch.map(({ given }) => rowOf(given, now));
+    const rows = batch.map(({ given }) => ({ ...restaurantColumns(given), createdAt: now }));
     const stored = await tx.insert(restaurants).values(rows).returning({ id: restaurants.id });
     batch.forEach(({ restaurant }, at) => Object.assign(restaurant, stored[at]));
   }

@@ -9,6 +9,7 @@ import {
   listings,
   sessions,
   signInLinks,
+  suspendedMailboxes,
   uploads,
 } from "../db/schema";
 import { lockName } from "../db/sql";
@@ -27,6 +28,7 @@ export async function sweep(context: Context) {
     await tx.delete(sessions).where(lte(sessions.expiresAt, now));
     await tx.delete(deletedSessions).where(lte(deletedSessions.expiresAt, now));
     await tx.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
+    await tx.delete(suspendedMailboxes).where(lte(suspendedMailboxes.expiresAt, now));
     await tx.delete(dailyUses).where(lte(dailyUses.createdAt, after(now, -DAY_MS)));
     await tx.delete(idempotencyKeys).where(lte(idempotencyKeys.createdAt, after(now, -IDEMPOTENCY_KEY_MS)));
     const unused = await tx

@@ -1,3 +1,5 @@
+import { readdir } from "node:fs/promises";
+
 import { HOUR_MS } from "@student-deals/shared/rules/time";
 
 import { CAMPUS } from "../testing/client";
@@ -18,7 +20,11 @@ beforeEach(async () => {
 });
 
 const queue = async () => (await moderator.read("/moderation/reports")).reports;
-const act = (report, action) => moderator.post(`/moderation/reports/${report.id}/actions`, { action });
+const act = (report, action, others = []) =>
+  moderator.post(`/moderation/reports/${report.id}/actions`, {
+    action,
+    reportIds: others.map(({ id }) => id),
+  });
 const isListed = async () =>
   (await server.guest.read("/deals/pins", { ...CAMPUS, radius: 1 })).pins.length > 0;
 const statusesAt = (path) =>
@@ -39,7 +45,7 @@ test("the queue is oldest first, flags what is over 24 hours old, and ignores bl
   ]);
 });
 
-test("five people hold a deal, one cannot, and a dismissal frees it", async () => {
+test("five people hold a deal, one cannot, and only dismissing all their reports frees it", async () => {
   await students[0].put(`/favorites/${deal.id}`).expect(204);
   for (let time = 0; time < 5; time++) await students[0].report(deal).expect(204);
   expect(await isListed()).toBe(true);
@@ -59,9 +65,11 @@ test("five people hold a deal, one cannot, and a dismissal frees it", async () =
   );
   expect(await isListed()).toBe(false);
 
-  const [first, second] = await queue();
+  const [first, second, ...rest] = await queue();
   await act(first, "dismiss").expect(204);
-  await act(second, "remove").expect(409);
+  expect([(await queue()).length, await isListed()]).toEqual([4, false]);
+  await act(second, "dismiss", rest).expect(204);
+  await act(rest[0], "remove").expect(409);
   expect([await queue(), await isListed()]).toEqual([[], true]);
 });
 
@@ -71,7 +79,7 @@ test("a removed deal keeps its photo and description from outsiders until it is 
     .expect(200);
   await students[0].vote(deal, "gone").expect(200);
   for (const student of students.slice(0, 2)) await student.report(deal).expect(204);
-  await act((await queue())[0], "remove").expect(204);
+  await act((await queue())[0], "remove", await queue()).expect(204);
 
   const seenBy = async (client) => (await client.read(`/deals/${deal.id}`)).deal;
   expect([await queue(), await isListed()]).toEqual([[], false]);
@@ -149,4 +157,101 @@ test("the address from a claim shows only while its owner is in good standing", 
   expect(await addresses()).toEqual(["Closed", "Closed"]);
   await server.suspend(claimant.id);
   expect(await addresses()).toEqual(["1 Main St", "1 Main St"]);
+});
+
+const cards = async () => (await moderator.read("/moderation/queue")).deals;
+const logged = async () => (await moderator.read("/moderation/log")).entries;
+const isOnDisk = async (photoKey) =>
+  (await readdir(server.context.photos.folder)).some((name) => name.startsWith(photoKey));
+
+test("the queue has one card for each deal, and a decision reaches no other deal's reports", async () => {
+  const other = await poster.postDeal();
+  for (const [student, reported] of [
+    [0, deal],
+    [1, other],
+    [2, deal],
+  ]) {
+    server.clock.advance(HOUR_MS);
+    await students[student].post("/reports", { dealId: reported.id, reason: "wrong" }).expect(204);
+  }
+  const [first, second] = await cards();
+  expect([first, second]).toMatchObject([
+    { current: { id: deal.id }, reports: [{ reason: "wrong", asReported: null }, {}] },
+    { current: { id: other.id }, reports: [{}] },
+  ]);
+  await act(first.reports[0], "dismiss", [...first.reports, ...second.reports]).expect(204);
+  expect(await cards()).toEqual([second]);
+});
+
+test("moderators see a deal as it was reported, after an edit and after its deletion", async () => {
+  await students[0].report(deal).expect(204);
+  const photoKey = await poster.newPhotoKey();
+  await poster.patch(`/deals/${deal.id}`, { description: "Kind words", photoKey }).expect(200);
+  expect(await cards()).toMatchObject([
+    { current: { photoKey }, reports: [{ asReported: { description: "Rude words" } }] },
+  ]);
+  await poster.delete(`/deals/${deal.id}`).expect(204);
+
+  expect(await cards()).toMatchObject([{ dealId: deal.id, current: null }]);
+  const [report] = await queue();
+  expect(report.deal).toMatchObject({ id: deal.id, description: "Rude words", photoKey: deal.photoKey });
+  expect(await statusesAt(`/photos/${deal.photoKey}`)).toEqual([404, 404, 404, 200]);
+  expect(await isOnDisk(photoKey)).toBe(false);
+  await act(report, "suspend").expect(204);
+  expect((await poster.read("/me")).user.suspended).toBe(true);
+  await act(report, "remove").expect(204);
+  expect([await queue(), await isOnDisk(deal.photoKey)]).toEqual([[], false]);
+});
+
+test("deleting an account removes its reported copies too", async () => {
+  await students[0].report(deal).expect(204);
+  await poster.delete(`/deals/${deal.id}`).expect(204);
+  await poster.delete("/me").expect(204);
+  expect([await server.query("select from reports"), await isOnDisk(deal.photoKey)]).toEqual([[], false]);
+});
+
+test("a poster can appeal a removal once, and a restore grants it", async () => {
+  const appeal = () => poster.post(`/deals/${deal.id}/appeal`, { note: "It runs on Tuesdays" });
+  const canAppeal = async () => (await poster.read(`/deals/${deal.id}`)).viewer.canAppeal;
+  const voteOut = () =>
+    Promise.all(students.slice(0, 3).map((voter) => voter.vote(deal, "gone").expect(200)));
+  await voteOut();
+  expect(await canAppeal()).toBe(true);
+  await appeal().expect(204);
+  expect(await queue()).toMatchObject([{ reason: "appeal", note: "It runs on Tuesdays" }]);
+  await moderator.post(`/moderation/deals/${deal.id}/restore`).expect(204);
+  expect([await queue(), await isListed()]).toEqual([[], true]);
+  await voteOut();
+  expect([await canAppeal(), (await appeal().expect(409)).body.error.code]).toEqual([
+    false,
+    "already_appealed",
+  ]);
+});
+
+test("each of a moderator's actions is recorded, and keeps nothing of a deleted account", async () => {
+  await students[0].report(deal).expect(204);
+  const [report] = await queue();
+  await moderator.patch(`/deals/${deal.id}`, { title: "$4 tacos" }).expect(200);
+  await act(report, "suspend").expect(204);
+  await act(report, "remove").expect(204);
+  await act(report, "remove").expect(409);
+  await moderator.post(`/moderation/deals/${deal.id}/restore`).expect(204);
+  await moderator.post(`/moderation/users/${poster.id}/unsuspend`).expect(204);
+
+  const entries = (await logged()).toReversed();
+  expect(entries.map(({ action }) => action)).toEqual([
+    "correctDeal",
+    "suspend",
+    "remove",
+    "restore",
+    "unsuspend",
+  ]);
+  expect(entries[0]).toMatchObject({
+    moderator: { id: moderator.id },
+    createdAt: server.clock.now().toISOString(),
+    deal: { title: "$4 tacos" },
+    user: { id: poster.id },
+  });
+  await poster.delete("/me").expect(204);
+  expect(await logged()).toMatchObject(entries.map(() => ({ deal: null, user: null })));
 });

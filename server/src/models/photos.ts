@@ -45,11 +45,14 @@ export async function claimUpload(tx: Db, user: User, photoKey: string) {
 /** Throws unless the user may see the photo, and tells whether others may not. */
 export async function checkPhotoAccess({ db }: Context, user: User | null, photoKey: string) {
   if (!isPhotoKey(photoKey)) throw notFound("photo");
-  const [photo] = await queryRows<{ posterId: string; restricted: boolean }>(
+  const [photo] = await queryRows<{ posterId: string | null; restricted: boolean }>(
     db,
     sql`select poster_id as "posterId", held or removed_by is not distinct from 'moderator' as restricted
       from deals where photo_key = ${photoKey}
-      union all select user_id, false from uploads where photo_key = ${photoKey}`,
+      union all select user_id, false from uploads where photo_key = ${photoKey}
+      union all select null, true from reports
+        where reported_deal is not null and reported_deal ->> 'photoKey' = ${photoKey}
+      order by 1 nulls last limit 1`,
   );
   if (!photo || (photo.restricted && !isPosterOrModerator(user, photo.posterId))) throw notFound("photo");
   return { restricted: photo.restricted };

@@ -10,6 +10,7 @@ import { onlyRow } from "../db/sql";
 import type { Db } from "../db/types";
 import { badInput, RequestError } from "../errors";
 import { spendAllowance } from "./allowances";
+import { isConfirmedOwner } from "./claims";
 import { applyEdit, changedFields, checkExpiry, checkHours, toStoredContent } from "./dealContent";
 import { changeDeal, statusOf } from "./dealState";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
@@ -17,10 +18,13 @@ import { relist } from "./finding/listings";
 import { findOrAddRestaurant } from "./findOrAddRestaurants";
 import { withIdempotencyKey } from "./idempotency";
 import { parseId } from "./ids";
+import { logAction } from "./moderationLog";
 import { claimUpload } from "./photos";
 import { addPoints } from "./points";
 import { showWrittenDeal } from "./records";
-import { readRestaurant } from "./restaurants";
+import { keepReportedCopy } from "./reports";
+import { fillMissingAddress } from "./restaurantCorrections";
+import { readRestaurant, stopSuggestingIfNoDeals } from "./restaurants";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
 export type NewDeal = BodyOf<typeof dealsApi.post>;
@@ -40,7 +44,9 @@ async function chooseRestaurant(tx: Db, user: User, { restaurantId, restaurant }
       "A restaurant account can post only for its own restaurant.",
     );
   }
-  return readRestaurant(tx, parseId("restaurant", chosenId));
+  const id = parseId("restaurant", chosenId);
+  if (restaurant?.address) await fillMissingAddress(tx, id, restaurant.address);
+  return readRestaurant(tx, id);
 }
 
 export function postDeal(context: Context, user: User, draft: NewDeal, idempotencyKey?: string) {
@@ -75,16 +81,16 @@ export function postDeal(context: Context, user: User, draft: NewDeal, idempoten
   );
 }
 
-async function lockOwnDeal(tx: Db, user: User, dealId: number): Promise<DealRow> {
-  const deal = await lockDeal(tx, user, dealId);
+function checkIsPoster(user: User, deal: DealRow) {
   if (deal.posterId !== user.id)
     throw new RequestError(403, "not_your_deal", "Only its poster can change this deal.");
-  return deal;
 }
 
 export async function editDeal(context: Context, user: User, dealId: number, edit: Partial<DealContent>) {
   const deal = await writeAs(context, user, async (tx, now) => {
-    const stored = await lockOwnDeal(tx, user, dealId);
+    const stored = await lockDeal(tx, user, dealId);
+    const isCorrection = user.role === "moderator" && stored.posterId !== user.id;
+    if (!isCorrection) checkIsPoster(user, stored);
     const content = applyEdit(stored, edit);
     // A form sends back the fields that were not touched, an expiry that has passed among them.
     const changed = new Set(changedFields(stored, content));
@@ -97,6 +103,8 @@ export async function editDeal(context: Context, user: User, dealId: number, edi
       await scheduleDeletion(tx, "photo", [stored.photoKey], now);
     }
     if (changed.size > 0) {
+      if (isCorrection) await logAction(tx, user, "correctDeal", { dealId, userId: stored.posterId }, now);
+      else await keepReportedCopy(tx, dealId);
       const endedByPoster = stored.endedByPoster && !changed.has("expiresAt");
       await changeDeal(tx, dealId, { ...content, endedByPoster, editedAt: now });
     }
@@ -108,19 +116,27 @@ export async function editDeal(context: Context, user: User, dealId: number, edi
 
 export function endDeal(context: Context, user: User, dealId: number) {
   return writeAs(context, user, async (tx, now) => {
-    const status = statusOf(await lockOwnDeal(tx, user, dealId), now);
+    const deal = await lockDeal(tx, user, dealId);
+    const isAnothers = deal.posterId !== user.id;
+    if (!(isAnothers && (await isConfirmedOwner(tx, user, deal.restaurantId)))) checkIsPoster(user, deal);
+    const status = statusOf(deal, now);
     if (status === "removed")
       throw new RequestError(409, "deal_removed", "This deal has already been removed.");
-    if (status === "active") await changeDeal(tx, dealId, { expiresAt: now, endedByPoster: true });
+    // A poster could bring an expired deal back, so the restaurant's word removes it.
+    if (isAnothers) await changeDeal(tx, dealId, { removedBy: "restaurant", removedAt: now });
+    else if (status === "active") await changeDeal(tx, dealId, { expiresAt: now, endedByPoster: true });
     return { deal: await showWrittenDeal(tx, dealId, user, now) };
   });
 }
 
 export async function deleteDeal(context: Context, user: User, dealId: number) {
   await writeAs(context, user, async (tx, now) => {
-    const { photoKey } = await lockOwnDeal(tx, user, dealId);
+    const deal = await lockDeal(tx, user, dealId);
+    checkIsPoster(user, deal);
+    await keepReportedCopy(tx, dealId);
     await tx.delete(deals).where(eq(deals.id, dealId));
-    await scheduleDeletion(tx, "photo", [photoKey], now);
+    await stopSuggestingIfNoDeals(tx, [deal.restaurantId]);
+    await scheduleDeletion(tx, "photo", [deal.photoKey], now);
     await addPoints(tx, { userId: user.id, amount: -POINTS.post, reason: "post", dealId, createdAt: now });
   });
   await deleteDueFiles(context);

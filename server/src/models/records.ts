@@ -9,6 +9,7 @@ import { isoTime, onlyRow, queryRows, selectList, toFixedText } from "../db/sql"
 import type { Db } from "../db/types";
 import { statusOf } from "./dealState";
 import { readPageByTime, type TimeOrderedList } from "./paging";
+import type { DealRow } from "./transactions";
 import { isPosterOrModerator } from "./visibility";
 
 /** What a suspended owner gave is not shown. */
@@ -19,6 +20,7 @@ const RESTAURANT_COLUMNS = toFixedText(
     lat: sql`r.lat`,
     lng: sql`r.lng`,
     timeZone: sql`r.time_zone`,
+    ownerConfirmed: sql`o.id is not null and r.owner_confirmed_at is not null`,
     address: sql`coalesce(case when o.id is not null then r.owner_address end, r.address)`,
     menuUrl: sql`case when o.id is not null then r.menu_url else r.website end`,
   }),
@@ -33,7 +35,7 @@ export const restaurantRecord = (restaurantId: SQL) => sql`(
 
 /** A deal and its poster as they are stored. It must go through `showListedDeal` before it is sent. */
 export interface ListedDealRecord extends Omit<ListedDeal, "status" | "endedBy" | "poster"> {
-  removedBy: "votes" | "moderator" | null;
+  removedBy: DealRow["removedBy"];
   endedByPoster: boolean;
   posterId: string;
   posterName: string;

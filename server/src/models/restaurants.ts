@@ -1,63 +1,32 @@
-import type { NewRestaurant } from "@student-deals/shared/contracts/deals";
-import type { Restaurant, User } from "@student-deals/shared/contracts/shapes";
-import { and, eq, isNull, notExists, sql } from "drizzle-orm";
+import type { Restaurant } from "@student-deals/shared/contracts/shapes";
+import { sql } from "drizzle-orm";
 
-import type { Context } from "../context";
 import { listings, restaurants } from "../db/schema";
 import { intArrayParam, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
-import { notFound, RequestError } from "../errors";
+import { notFound } from "../errors";
 import { timeZoneAt } from "../services/geography/timeZones";
 import { relist } from "./finding/listings";
-import { findOrAddRestaurant } from "./findOrAddRestaurants";
 import { restaurantRecord } from "./records";
-import { writeAs } from "./transactions";
 
+/** The id of a merged restaurant gives the one that it became. */
 export async function readRestaurant(db: Db, id: number): Promise<Restaurant> {
-  const statement = sql`select ${restaurantRecord(sql`${id}`)} as restaurant`;
+  const keptId = sql`(select coalesce(merged_into, id) from restaurants where id = ${id})`;
+  const statement = sql`select ${restaurantRecord(keptId)} as restaurant`;
   const { restaurant } = onlyRow(await queryRows<{ restaurant: Restaurant | null }>(db, statement));
   if (!restaurant) throw notFound("restaurant");
   return restaurant;
 }
 
-export async function claimRestaurant(
-  tx: Db,
-  ownerId: string,
-  given: NewRestaurant & { menuUrl?: string | null },
-  now: Date,
-) {
-  const id = await findOrAddRestaurant(tx, given, now);
-  const claimed = await tx
-    .update(restaurants)
-    .set({ ownerId, menuUrl: given.menuUrl, ownerAddress: given.address || null, suggested: true })
-    .where(and(eq(restaurants.id, id), isNull(restaurants.ownerId)))
-    .returning({ id: restaurants.id });
-  if (claimed.length === 0)
-    throw new RequestError(409, "restaurant_owned", "That restaurant already has an account.");
-}
-
-/** The name or address may be what got its deal removed, so a restaurant with nothing else leaves autocomplete. */
-export async function stopSuggestingIfNoDeals(tx: Db, id: number) {
-  const listed = tx.select().from(listings).where(eq(listings.restaurantId, id));
+/** The name may have been the abuse, so a restaurant that only posts vouched for leaves autocomplete with them. */
+export async function stopSuggestingIfNoDeals(tx: Db, ids: number[]) {
   await tx
     .update(restaurants)
     .set({ suggested: false })
-    .where(and(eq(restaurants.id, id), notExists(listed)));
-}
-
-export function setMenuLink(context: Context, user: User, id: number, menuUrl: string | null) {
-  return writeAs(context, user, async (tx) => {
-    const restaurant = await readRestaurant(tx, id);
-    if (restaurant.id !== user.restaurantId) {
-      throw new RequestError(
-        403,
-        "not_your_restaurant",
-        "Only this restaurant's account can change its menu link.",
-      );
-    }
-    await tx.update(restaurants).set({ menuUrl }).where(eq(restaurants.id, id));
-    return { restaurant: { ...restaurant, menuUrl } };
-  });
+    .where(
+      sql`id = any(${intArrayParam(ids)}) and owner_confirmed_at is null and not from_map and not exists (
+        select from deals where restaurant_id = restaurants.id and removed_by is distinct from 'moderator')`,
+    );
 }
 
 /** Gives each restaurant, and its listings, the time zone that the bundled boundaries put it in. */

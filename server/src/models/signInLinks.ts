@@ -9,6 +9,8 @@ import type { Db } from "../db/types";
 import { RequestError } from "../errors";
 import { after } from "../services/clock";
 import { digest, newToken } from "../utils/secrets";
+import { checkMaySignUp } from "./accounts";
+import { checkClaimable } from "./claims";
 import { openSession } from "./sessions";
 import { write } from "./transactions";
 
@@ -50,6 +52,8 @@ export async function requestLink(
     return { demoLinkToken: await write(context, (tx, now) => addLink(tx, DEMO_STUDENT_EMAIL, {}, now)) };
   }
   const token = await write(context, async (tx, now) => {
+    await checkMaySignUp(tx, settings, email, signUp);
+    await checkClaimable(tx, email, signUp);
     await checkLinkLimit(tx, email, now);
     return addLink(tx, email, signUp, now);
   });

@@ -1,5 +1,5 @@
 // Every write takes its locks in one order, so that no two can wait for each other:
-// the lock on all writes, then the acting user, then a name or a deal, then that deal's votes, reports and marks.
+// the lock on all writes, then the acting user's mailbox, then a name or a deal, then that deal's votes, reports and marks.
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { eq, type SQL, sql } from "drizzle-orm";
 
@@ -7,6 +7,7 @@ import type { Context } from "../context";
 import { deals, users } from "../db/schema";
 import type { Db } from "../db/types";
 import { notFound, sessionEnded } from "../errors";
+import { LOCK_MAILBOX } from "./mailboxes";
 import { isPosterOrModerator } from "./visibility";
 
 type Work<Result> = (tx: Db, now: Date) => Promise<Result>;
@@ -27,14 +28,10 @@ export const write = <Result>(context: Context, work: Work<Result>) =>
 export const writeExclusively = <Result>(context: Pick<Context, "db" | "clock">, work: Work<Result>) =>
   withWriteLock(sql`pg_advisory_xact_lock`, context, work);
 
-/** One user's writes take turns, which keeps their limits, retries and balance exact. */
+/** The writes of one mailbox's accounts take turns, which keeps their limits, retries and balance exact. */
 export function writeAs<Result>(context: Context, user: User, work: Work<Result>): Promise<Result> {
   return write(context, async (tx) => {
-    const [row] = await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, user.id))
-      .for("no key update");
+    const [row] = await tx.select({ lock: LOCK_MAILBOX }).from(users).where(eq(users.id, user.id));
     if (!row) throw sessionEnded();
     return work(tx, context.clock.now());
   });

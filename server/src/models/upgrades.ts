@@ -11,6 +11,7 @@ import { digest } from "../utils/secrets";
 import { relistAll } from "./finding/listings";
 import { correctTimeZones } from "./restaurants";
 import { writeExclusively } from "./transactions";
+import { recount } from "./votes";
 
 async function readPricesFromTitles(tx: Db) {
   const titled = await tx.select({ id: deals.id, title: deals.title }).from(deals);
@@ -23,9 +24,22 @@ async function readPricesFromTitles(tx: Db) {
     from unnest(${intArrayParam(ids)}, ${intArrayParam(prices)}) priced(id, cents) where deals.id = priced.id`);
 }
 
+/** Removed deals stay as they are. */
+async function recountDoubtedDeals(tx: Db) {
+  const doubted = await tx
+    .select({ id: deals.id })
+    .from(deals)
+    .where(sql`gone_count > 1 and removed_by is null`);
+  await recount(
+    tx,
+    doubted.map(({ id }) => id),
+  );
+}
+
 /** Each runs once, in this order. To run one again, give it a new name. Relisting comes last, as it reads the rest. */
 const UPGRADES: Record<string, (tx: Db) => Promise<void>> = {
   prices: readPricesFromTitles,
+  "gone counts by mailbox": recountDoubtedDeals,
   "time zones 1": correctTimeZones,
   [`listings 2, search ${digest(searchEdition())}`]: relistAll,
 };

@@ -42,7 +42,7 @@ export const isVisible = (viewer: Viewer, now: Date) =>
   sql`(${isLive(now)} and ${isNotHiddenOrBlocked(viewer, sql`listings.deal_id`, sql`listings.poster_id`)})`;
 
 /** A deal's poster and the moderators see what reports and moderation keep from everyone else. */
-export const isPosterOrModerator = (user: User | null, posterId: string) =>
+export const isPosterOrModerator = (user: User | null, posterId: string | null) =>
   user?.role === "moderator" || user?.id === posterId;
 
 /** For a row of `deals`: a held deal does not exist but for its poster and the moderators. */

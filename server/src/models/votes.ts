@@ -14,6 +14,7 @@ import { after } from "../services/clock";
 import { spendAllowance } from "./allowances";
 import { changeDeal, statusOf } from "./dealState";
 import { withIdempotencyKey } from "./idempotency";
+import { accountsSharingMailbox, countPeople } from "./mailboxes";
 import { addPoints } from "./points";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
@@ -23,16 +24,20 @@ type Outcome = ResponseOf<typeof dealsApi.vote>;
 export const paysAgainAt = (votedAt: Date) => after(votedAt, VOTE_PAY_GAP_MS);
 
 /** Gone votes cast so far stop counting, whatever later becomes of the cause of the reset. */
-export async function resetGoneVotes(tx: Db, dealId: number) {
+export async function resetGoneVotes(tx: Db, dealId: number, now: Date) {
   await tx
     .update(votes)
-    .set({ counted: false })
+    .set({ counted: false, resetAt: now })
     .where(and(eq(votes.dealId, dealId), eq(votes.counted, true)));
 }
 
-/** The one rule for `goneCount`: the standing Gone votes cast since the last reset. */
+/** The one rule for `goneCount`: the people whose standing Gone vote was cast since the last reset. */
 export function recount(tx: Db, dealIds: number[], lastConfirmedAt?: Date) {
-  const goneCount = sql`(select count(*) from votes where votes.deal_id = deals.id and votes.counted)`;
+  const goneCount = countPeople(
+    sql`votes.user_id`,
+    sql`votes`,
+    sql`votes.deal_id = deals.id and votes.counted`,
+  );
   return tx
     .update(deals)
     .set({ goneCount, lastConfirmedAt })
@@ -40,8 +45,9 @@ export function recount(tx: Db, dealIds: number[], lastConfirmedAt?: Date) {
     .returning();
 }
 
-function checkOpenTo(user: User, deal: DealRow, now: Date) {
-  if (deal.posterId === user.id) throw new RequestError(403, "own_deal", "You can't vote on your own deal.");
+async function checkOpenTo(tx: Db, user: User, deal: DealRow, now: Date) {
+  if ((await tx.$count(users, sql`id = ${deal.posterId} and id in ${accountsSharingMailbox(user.id)}`)) > 0)
+    throw new RequestError(403, "own_deal", "You can't vote on your own deal.");
   const status = statusOf(deal, now);
   if (status === "removed")
     throw new RequestError(409, "deal_removed", "This deal is gone, so voting has closed.");
@@ -49,12 +55,14 @@ function checkOpenTo(user: User, deal: DealRow, now: Date) {
     throw new RequestError(409, "deal_expired", "This deal has expired, so voting has closed.");
 }
 
-/** Replaces the user's standing vote, and tells whether the new one pays. */
+/** Replaces the standing vote of the user's mailbox, and tells whether the new one pays. */
 async function replaceVote(tx: Db, vote: typeof votes.$inferSelect): Promise<boolean> {
-  const [earlier] = await tx
-    .select()
-    .from(votes)
-    .where(and(eq(votes.dealId, vote.dealId), eq(votes.userId, vote.userId)));
+  // Another account's row stays, so that deleting this one does not make the next vote pay.
+  const earlier = await tx
+    .update(votes)
+    .set({ counted: false, resetAt: null })
+    .where(sql`deal_id = ${vote.dealId} and user_id in ${accountsSharingMailbox(vote.userId)}`)
+    .returning({ createdAt: votes.createdAt });
   await tx
     .insert(votes)
     .values(vote)
@@ -63,7 +71,7 @@ async function replaceVote(tx: Db, vote: typeof votes.$inferSelect): Promise<boo
     .update(users)
     .set({ votesCast: sql`${users.votesCast} + 1` })
     .where(eq(users.id, vote.userId));
-  return !earlier || paysAgainAt(earlier.createdAt) <= vote.createdAt;
+  return earlier.every(({ createdAt }) => paysAgainAt(createdAt) <= vote.createdAt);
 }
 
 export function castVote(
@@ -80,7 +88,7 @@ export function castVote(
       tx,
       { userId, action: `vote ${dealId}`, idempotencyKey, now },
       async (): Promise<Outcome> => {
-        checkOpenTo(user, await lockDeal(tx, user, dealId), now);
+        await checkOpenTo(tx, user, await lockDeal(tx, user, dealId), now);
         await spendAllowance(tx, userId, "votes", now);
 
         const pays = await replaceVote(tx, {
@@ -88,9 +96,10 @@ export function castVote(
           userId,
           kind,
           counted: kind === "gone",
+          resetAt: null,
           createdAt: now,
         });
-        if (kind === "still") await resetGoneVotes(tx, dealId);
+        if (kind === "still") await resetGoneVotes(tx, dealId, now);
         const { goneCount, lastConfirmedAt } = onlyRow(
           await recount(tx, [dealId], kind === "still" ? now : undefined),
         );

@@ -3,6 +3,8 @@ import { dealsApi } from "@student-deals/shared/contracts/deals";
 import { findingApi } from "@student-deals/shared/contracts/finding";
 import { marksApi } from "@student-deals/shared/contracts/marks";
 import { moderationApi } from "@student-deals/shared/contracts/moderation";
+import { restaurantsApi } from "@student-deals/shared/contracts/restaurants";
+import { scoutsApi } from "@student-deals/shared/contracts/scouts";
 import { serviceApi } from "@student-deals/shared/contracts/service";
 import { Router } from "express";
 
@@ -12,6 +14,8 @@ import * as deals from "../controllers/deals";
 import * as finding from "../controllers/finding";
 import * as marks from "../controllers/marks";
 import * as moderation from "../controllers/moderation";
+import * as restaurants from "../controllers/restaurants";
+import * as scouts from "../controllers/scouts";
 import * as service from "../controllers/service";
 import { limitByAddress } from "../middlewares/addressLimits";
 import { anyone, inGoodStanding, moderator, signedIn, userOrDevice, voter } from "../middlewares/guards";
@@ -62,10 +66,23 @@ export function apiRoutes(context: Context): Router {
   mount(accountApi.stats, signedIn, account.stats);
   mount(accountApi.deals, signedIn, account.deals);
   mount(accountApi.points, signedIn, account.points);
-  mount(accountApi.setMenu, inGoodStanding, account.setMenu);
+
+  mount(scoutsApi.top, anyone, scouts.top);
+  mount(scoutsApi.toCheck, signedIn, scouts.toCheck);
+  mount(scoutsApi.updates, signedIn, scouts.updates);
+  mount(scoutsApi.markUpdatesSeen, signedIn, scouts.markSeen);
+
+  mount(restaurantsApi.correct, inGoodStanding, restaurants.correct);
+  mount(restaurantsApi.merge, moderator, restaurants.merge);
+  mount(restaurantsApi.ownClaim, signedIn, restaurants.ownClaim);
+  mount(restaurantsApi.claims, moderator, restaurants.claims);
+  mount(restaurantsApi.decideClaim, moderator, restaurants.decideClaim);
 
   mount(moderationApi.report, inGoodStanding, moderation.report);
+  mount(moderationApi.appeal, inGoodStanding, moderation.appeal);
   mount(moderationApi.queue, moderator, moderation.queue);
+  mount(moderationApi.reports, moderator, moderation.reports);
+  mount(moderationApi.log, moderator, moderation.log);
   mount(moderationApi.act, moderator, moderation.act);
   mount(moderationApi.removedDeals, moderator, moderation.removedDeals);
   mount(moderationApi.restore, moderator, moderation.restore);

@@ -8,8 +8,8 @@ import { sql } from "drizzle-orm";
 
 import { readSettings, type Settings } from "../config";
 import { queryRows } from "../db/sql";
-import { setSuspension } from "../models/moderation";
 import { signInVerified } from "../models/sessions";
+import { setSuspension } from "../models/suspensions";
 import { write } from "../models/transactions";
 import { type Overrides, startServer } from "../server";
 import { createLog } from "../services/log";
@@ -89,7 +89,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** Empties the database. */
     async reset() {
       await context.db.execute(
-        sql`truncate users, restaurants, maps, sign_in_links, deleted_sessions, file_deletions cascade`,
+        sql`truncate users, restaurants, maps, sign_in_links, deleted_sessions, file_deletions,
+          suspended_mailboxes cascade`,
       );
     },
     async close() {

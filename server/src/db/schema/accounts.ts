@@ -10,6 +10,14 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique(),
+    /** The address without its +tag. Gmail also ignores dots, and has a second domain. */
+    mailbox: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when split_part(email, '@', 2) in ('gmail.com', 'googlemail.com')
+          then replace(split_part(split_part(email, '@', 1), '+', 1), '.', '') || '@gmail.com'
+          else split_part(split_part(email, '@', 1), '+', 1) || '@' || split_part(email, '@', 2) end`,
+      ),
     /** Moderators are named in the settings, not here. */
     role: text({ enum: ["student", "restaurant"] }).notNull(),
     displayName: text().notNull(),
@@ -17,11 +25,13 @@ export const users = pgTable(
     /** The balance when a level was last celebrated. */
     celebratedPoints: integer().notNull().default(0),
     votesCast: integer().notNull().default(0),
+    updatesSeenAt: instant(),
     suspendedAt: instant(),
     createdAt: instant().notNull(),
   },
   (t) => [
     check("users_points_not_negative", sql`points >= 0`),
+    index().on(t.mailbox),
     index()
       .on(t.suspendedAt, t.id)
       .where(sql`suspended_at is not null`),

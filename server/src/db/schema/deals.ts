@@ -1,9 +1,9 @@
 import { VOTE_KINDS } from "@student-deals/shared/contracts/deals";
-import { REPORT_REASONS } from "@student-deals/shared/contracts/moderation";
 import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
 import type { Hours } from "@student-deals/shared/rules/hours";
 import { sql } from "drizzle-orm";
 import {
+  type AnyPgColumn,
   boolean,
   doublePrecision,
   index,
@@ -33,12 +33,14 @@ export const restaurants = pgTable(
     lng: doublePrecision().notNull(),
     address: text().notNull(),
     timeZone: text().notNull(),
-    /** False once a moderator removes its last deal, until it has another. */
+    /** False once its last deal is deleted or removed by a moderator, until it has another. */
     suggested: boolean().notNull().default(true),
     /** What the owner gave. Both are shown only while the owner is in good standing. */
     ownerAddress: text(),
     menuUrl: text(),
     ownerId: uuid().references(() => users.id),
+    ownerConfirmedAt: instant(),
+    mergedInto: integer().references((): AnyPgColumn => restaurants.id),
     /** True when `import-map` added it. */
     fromMap: boolean().notNull().default(false),
     /** From an imported map. It stands in for the menu link while there is no owner. */
@@ -80,8 +82,9 @@ export const deals = pgTable(
     moreHours: json().$type<Hours[]>().notNull().default([]),
     expiresAt: instant(),
     endedByPoster: boolean().notNull().default(false),
-    removedBy: text({ enum: ["votes", "moderator"] }),
+    removedBy: text({ enum: ["votes", "moderator", "restaurant"] }),
     removedAt: instant(),
+    appealedAt: instant(),
     held: boolean().notNull().default(false),
     goneCount: smallint().notNull().default(0),
     lastConfirmedAt: instant().notNull(),
@@ -112,33 +115,8 @@ export const votes = pgTable(
     kind: text({ enum: VOTE_KINDS }).notNull(),
     /** True for a Gone vote cast since the deal's last reset. */
     counted: boolean().notNull(),
+    resetAt: instant(),
     createdAt: instant().notNull(),
   },
   (t) => [primaryKey({ columns: [t.dealId, t.userId] }), index().on(t.userId)],
-);
-
-export const reports = pgTable(
-  "reports",
-  {
-    id: integer().primaryKey().generatedAlwaysAsIdentity(),
-    dealId: dealReference(),
-    reporterId: uuid().references(() => users.id),
-    reason: text({ enum: REPORT_REASONS }).notNull(),
-    note: text(),
-    state: text({ enum: ["open", "dismissed", "actioned"] })
-      .notNull()
-      .default("open"),
-    createdAt: instant().notNull(),
-    resolvedAt: instant(),
-  },
-  (t) => [
-    uniqueIndex()
-      .on(t.dealId, t.reporterId)
-      .where(sql`state = 'open'`),
-    index()
-      .on(t.createdAt, t.id)
-      .where(sql`state = 'open'`),
-    index().on(t.dealId),
-    index().on(t.reporterId),
-  ],
 );

@@ -4,4 +4,5 @@ export * from "./files";
 export * from "./finding";
 export * from "./maps";
 export * from "./marks";
+export * from "./moderation";
 export * from "./upgrades";

@@ -73,7 +73,7 @@ export async function listRestaurantDeals(
     {
       item: listedDealRecord(sql`match.deal_id`),
       from: sql`${matchingListings(viewer, query, now)} match`,
-      where: sql`match.restaurant_id = ${restaurantId}`,
+      where: sql`match.restaurant_id = ${restaurant.id}`,
       time: sql`match.created_at`,
       id: sql`match.deal_id`,
     },

@@ -1,0 +1,114 @@
+// The first account to claim a restaurant holds it, unconfirmed. Later ones can dispute that, and a moderator decides.
+import type { SignUp } from "@student-deals/shared/contracts/account";
+import {
+  type Claim,
+  type ClaimAction,
+  type OwnClaim,
+  RESTAURANT_OWNED,
+} from "@student-deals/shared/contracts/restaurants";
+import type { User } from "@student-deals/shared/contracts/shapes";
+import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
+
+import type { Context } from "../context";
+import { claims, deals, restaurants } from "../db/schema";
+import { isoTime, queryRows } from "../db/sql";
+import type { Db } from "../db/types";
+import { notFound, RequestError } from "../errors";
+import { findOrAddRestaurant, findRestaurant } from "./findOrAddRestaurants";
+import { isUuid } from "./ids";
+import { logAction } from "./moderationLog";
+import { readPageByTime } from "./paging";
+import { restaurantRecord } from "./records";
+import { writeExclusively } from "./transactions";
+
+export const NO_OWNER = { ownerId: null, ownerAddress: null, menuUrl: null, ownerConfirmedAt: null };
+
+const alreadyOwned = () =>
+  new RequestError(409, RESTAURANT_OWNED, "That restaurant already has an account.", { field: "restaurant" });
+
+/** Tells a second claimant before any mail is sent. The holder may be filling in the form again. */
+export async function checkClaimable(db: Db, email: string, { restaurant, dispute }: SignUp) {
+  const id = restaurant && !dispute && (await findRestaurant(db, restaurant));
+  const isAnothers = sql`(select email from users where users.id = owner_id) <> ${email}`;
+  if (id && (await db.$count(restaurants, and(eq(restaurants.id, id), isAnothers))) > 0) throw alreadyOwned();
+}
+
+export async function claimRestaurant(tx: Db, userId: string, { restaurant, dispute }: SignUp, now: Date) {
+  if (!restaurant) return;
+  const restaurantId = await findOrAddRestaurant(tx, restaurant, now);
+  const { menuUrl, address } = restaurant;
+  const held = await tx
+    .update(restaurants)
+    .set({ ownerId: userId, menuUrl, ownerAddress: address || null, suggested: true })
+    .where(and(eq(restaurants.id, restaurantId), isNull(restaurants.ownerId)))
+    .returning({ id: restaurants.id });
+  if (held.length === 0 && !dispute) throw alreadyOwned();
+  await tx.insert(claims).values({ userId, restaurantId, note: dispute, createdAt: now });
+}
+
+export async function isConfirmedOwner(db: Db, user: User, restaurantId: number) {
+  const isTheirs = and(eq(restaurants.id, restaurantId), eq(restaurants.ownerId, user.id));
+  return (await db.$count(restaurants, and(isTheirs, isNotNull(restaurants.ownerConfirmedAt)))) > 0;
+}
+
+const CLAIMS = sql`claims join restaurants claimed on claimed.id = claims.restaurant_id`;
+const STATE = sql`case
+  when claimed.owner_id = claims.user_id
+    then case when claimed.owner_confirmed_at is null then 'pending' else 'confirmed' end
+  when claims.released_at is null then 'disputed' else 'released' end`;
+const CLAIM_FIELDS = sql`'restaurant', ${restaurantRecord(sql`claimed.id`)}, 'state', ${STATE},
+  'createdAt', ${isoTime(sql`claims.created_at`)}`;
+
+export async function readOwnClaim({ db }: Context, user: User) {
+  const [row] = await queryRows<{ claim: OwnClaim }>(
+    db,
+    sql`select json_build_object(${CLAIM_FIELDS}) as claim from ${CLAIMS} where claims.user_id = ${user.id}`,
+  );
+  return row ?? { claim: null };
+}
+
+export async function listClaims({ db }: Context, show: "undecided" | "all", cursor?: string) {
+  const { items, nextCursor } = await readPageByTime<Claim>(
+    db,
+    {
+      item: sql`json_build_object(${CLAIM_FIELDS}, 'note', claims.note,
+        'claimant', json_build_object('id', users.id, 'displayName', users.display_name, 'email', users.email))`,
+      from: sql`${CLAIMS} join users on users.id = claims.user_id`,
+      where: show === "all" ? sql`true` : sql`${STATE} in ('pending', 'disputed')`,
+      time: sql`claims.created_at`,
+      id: sql`claims.user_id`,
+      isId: isUuid,
+    },
+    cursor,
+  );
+  return { claims: items, nextCursor };
+}
+
+/** What the account gave goes with it, and its deals are no longer Official. */
+async function release(tx: Db, userId: string, now: Date) {
+  await tx.update(restaurants).set(NO_OWNER).where(eq(restaurants.ownerId, userId));
+  await tx.update(claims).set({ releasedAt: now }).where(eq(claims.userId, userId));
+  await tx.update(deals).set({ official: false }).where(eq(deals.posterId, userId));
+}
+
+export function decideClaim(context: Context, moderator: User, userId: string, action: ClaimAction) {
+  return writeExclusively(context, async (tx, now) => {
+    const [claim] = await tx
+      .select({ restaurantId: restaurants.id, holderId: restaurants.ownerId })
+      .from(claims)
+      .innerJoin(restaurants, eq(restaurants.id, claims.restaurantId))
+      .where(eq(claims.userId, userId));
+    if (!claim) throw notFound("claim");
+    const { restaurantId, holderId } = claim;
+    await logAction(tx, moderator, `${action}Claim`, { restaurantId, userId }, now);
+    if (action === "release") return release(tx, userId, now);
+
+    if (holderId && holderId !== userId) await release(tx, holderId, now);
+    await tx
+      .update(restaurants)
+      .set({ ownerId: userId, ownerConfirmedAt: now })
+      .where(eq(restaurants.id, restaurantId));
+    await tx.update(claims).set({ releasedAt: null }).where(eq(claims.userId, userId));
+    await tx.update(deals).set({ official: true }).where(eq(deals.posterId, userId));
+  });
+}
