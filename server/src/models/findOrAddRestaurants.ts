@@ -12,7 +12,7 @@ import { sql } from "drizzle-orm";
 
 import { subqueryFence } from "../db/planner";
 import { restaurants } from "../db/schema";
-import { lockName, onlyRow, queryRows } from "../db/sql";
+import { inBatches, lockName, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { nearestTown } from "../services/geography/nearestTown";
 import { timeZoneAt } from "../services/geography/timeZones";
@@ -20,7 +20,6 @@ import { boxAround, positionInBox } from "./finding/geometry";
 import { wordsOf } from "./finding/words";
 
 const SAME_RESTAURANT_DEGREES = SAME_RESTAURANT_MILES / MILES_PER_DEGREE;
-const ROWS_PER_INSERT = 1000;
 
 interface Known extends Point {
   /** 0 until a new restaurant is stored. */
@@ -105,13 +104,14 @@ export async function findOrAddRestaurants(tx: Db, list: NewRestaurant[], now: D
     return { given, restaurant: same ?? wanted, isNew: !same };
   });
 
-  const added = found.filter(({ isNew }) => isNew);
-  for (let start = 0; start < added.length; start += ROWS_PER_INSERT) {
-    const batch = added.slice(start, start + ROWS_PER_INSERT);
-    const rows = batch.map(({ given }) => ({ ...restaurantColumns(given), createdAt: now }));
-    const stored = await tx.insert(restaurants).values(rows).returning({ id: restaurants.id });
-    batch.forEach(({ restaurant }, at) => Object.assign(restaurant, stored[at]));
-  }
+  await inBatches(
+    found.filter(({ isNew }) => isNew),
+    async (batch) => {
+      const rows = batch.map(({ given }) => ({ ...restaurantColumns(given), createdAt: now }));
+      const stored = await tx.insert(restaurants).values(rows).returning({ id: restaurants.id });
+      batch.forEach(({ restaurant }, at) => Object.assign(restaurant, stored[at]));
+    },
+  );
   return found.map(({ restaurant, isNew }) => ({ id: restaurant.id, isNew }));
 }
 

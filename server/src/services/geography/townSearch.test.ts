@@ -151,6 +151,13 @@ describe("searchTowns", () => {
     expect(searchTowns(query, { strict: true })[0].name).toBe(name);
   });
 
+  test("a strict search offers the city close by from three letters, unless they may be food", () => {
+    const offered = (query, near) => searchTowns(query, { near, strict: true }).map(({ name }) => name);
+    expect(offered("ann", { lat: 42.28, lng: -83.74 })).toEqual(["Ann Arbor, MI"]);
+    expect(offered("ann", { lat: 47.25, lng: -122.44 })).toEqual([]);
+    expect(offered("taco", { lat: 47.25, lng: -122.44 })).toEqual([]);
+  });
+
   test("the start of a ZIP lists eight codes in order", () => {
     const found = names("479");
     expect(found).toHaveLength(8);

@@ -90,6 +90,7 @@ function clearlyNamedBy(words: string[]) {
         return isKnown && !hasFood && (hasRegion || !startsMenuWord(words.at(-1) ?? ""));
       default:
         if (hasFood || wordCount > 1) return isKnown && !hasFood;
+        if (isNearby && isAtLeast(SIZES.city)) return text.length > 2;
         // A word of its own, such as the "Cherry" of Cherry Hill, may be meant as it stands.
         return (
           text.length >= SHORTEST_CLEAR_START &&
