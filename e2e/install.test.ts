@@ -14,10 +14,10 @@ const run = promisify(execFile);
 async function installTarball() {
   const folder = await newFolder();
   // `npm test` has built it already.
-  const packing = await run("npm", ["pack", "--ignore-scripts", "--json", "--pack-destination", folder], {
+  const packing = await run("npm", ["pack", "--ignore-scripts", "--silent", "--pack-destination", folder], {
     cwd: ROOT,
   });
-  await run("tar", ["-xzf", JSON.parse(packing.stdout)[0].filename], { cwd: folder });
+  await run("tar", ["-xzf", packing.stdout.trim()], { cwd: folder });
   const { bin, dependencies } = JSON.parse(await readFile(join(folder, "package/package.json"), "utf8"));
   for (const name of Object.keys(dependencies)) {
     const link = join(folder, "node_modules", name);

@@ -63,7 +63,7 @@ async function withWordsStarting(
 }
 
 /** The very nearest restaurants, and a little farther those with a word that starts like one of `words`. */
-async function closeBy(db: Db, words: string[], near: Point): Promise<Candidate[]> {
+async function closeBy(db: Db, words: string[], near: Point, miles: number): Promise<Candidate[]> {
   const starts = words.map((word) => Array.from(word).slice(0, SHARED_START).join(""));
   const hasSharedStart = hasSomeWordStarting(starts);
   if (!hasSharedStart) return [];
@@ -71,7 +71,7 @@ async function closeBy(db: Db, words: string[], near: Point): Promise<Candidate[
     db,
     sql`select id, name, lat, lng from (
         select *, row_number() over () as place from (
-          select id, name, lat, lng, words, suggested from restaurants where ${positionInBox(boxAround(near, LOCAL_MILES))}
+          select id, name, lat, lng, words, suggested from restaurants where ${positionInBox(boxAround(near, miles))}
           order by point(lng, lat) <-> point(${near.lng}, ${near.lat}) limit ${inlineNumber(LIKE_NAMES.scanned)}) nearest) numbered
       where suggested and (place <= ${inlineNumber(LIKE_NAMES.nearest)} or ${hasSharedStart})
       limit ${inlineNumber(LIKE_NAMES.withSharedStart)}`,
@@ -87,12 +87,15 @@ async function findByName(db: Db, query: string, near?: Point): Promise<Candidat
     !!near && milesBetween(near, candidate) <= miles;
   const [isOnSpot, isLocal] = [within(NEAR_MATCH_MILES), within(LOCAL_MILES)];
   const matches = await withWordsStarting(db, query, near);
+  if (query.length < SHARED_START) return matches;
+  // With no row to spare, only what is on the spot can take one.
+  const isFull = matches.filter(isLocal).length === MAX_RESTAURANTS;
 
   const words = tellingWords(query);
   const firstWord = words[0]?.replace(/(?<=...)s$/, "");
   const looksFarther = firstWord && firstWord !== query.toLowerCase() && !matches.some(isLocal);
   const candidates = [
-    ...(near ? await closeBy(db, words, near) : []),
+    ...(near ? await closeBy(db, words, near, isFull ? NEAR_MATCH_MILES : LOCAL_MILES) : []),
     ...(looksFarther ? await withWordsStarting(db, firstWord, near, LIKE_NAMES.withFirstWord) : []),
   ];
   const others = new Map(candidates.map((candidate) => [candidate.id, candidate]));
