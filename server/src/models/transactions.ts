@@ -21,7 +21,7 @@ function withWriteLock<Result>(lock: SQL, { db, clock }: Pick<Context, "db" | "c
   });
 }
 
-export const write = <Result>(context: Context, work: Work<Result>) =>
+export const write = <Result>(context: Pick<Context, "db" | "clock">, work: Work<Result>) =>
   withWriteLock(sql`pg_advisory_xact_lock_shared`, context, work);
 
 /** Runs with no other write under way. For work that reaches into many people's rows, as deleting an account does. */

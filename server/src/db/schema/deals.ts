@@ -1,5 +1,5 @@
 import { VOTE_KINDS } from "@student-deals/shared/contracts/deals";
-import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
+import { DEAL_CATEGORIES, type DealCategory } from "@student-deals/shared/rules/categories";
 import type { Hours } from "@student-deals/shared/rules/hours";
 import { sql } from "drizzle-orm";
 import {
@@ -59,6 +59,18 @@ export const restaurants = pgTable(
   ],
 );
 
+export interface SheetContent {
+  title: string;
+  description: string | null;
+  priceCents: number | null;
+  category: DealCategory;
+  alsoCategory: DealCategory | null;
+  hours: Hours | null;
+  moreHours: Hours[];
+  expiresAt: string | null;
+  sourceUrl: string | null;
+}
+
 export const deals = pgTable(
   "deals",
   {
@@ -75,8 +87,9 @@ export const deals = pgTable(
     /** Null for an imported deal. */
     photoKey: text(),
     sourceUrl: text(),
-    /** For an imported deal, its restaurant as the sheet gave it. */
+    /** An imported deal's restaurant and content as the sheet last gave them, whatever was corrected since. */
     sheetPlace: text(),
+    sheetContent: json().$type<SheetContent>(),
     official: boolean().notNull(),
     hours: json().$type<Hours>(),
     moreHours: json().$type<Hours[]>().notNull().default([]),
