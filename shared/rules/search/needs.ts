@@ -3,7 +3,7 @@ import { wordsIn } from "../text";
 import { type Concept, isIgnored, onlyStartsIgnored } from "./lexicon";
 import { type Mention, mentionsIn, reword } from "./reading";
 import { isLetters, stem } from "./spelling";
-import { clipped, conceptTerm, phraseTerm, slipTerms, startTerm } from "./terms";
+import { clipped, conceptTerm, slipTerms, startTerm } from "./terms";
 
 /** One word or phrase of a search. A deal meets it with any of the `terms`, or any term that has one of the `starts`. */
 export interface Need {
@@ -19,7 +19,7 @@ const MIN_SLIP_LENGTH = 5;
 function needOfUnknown(word: string): Pick<Need, "terms" | "starts"> {
   return {
     terms: [stem(word), ...(word.length >= MIN_SLIP_LENGTH ? slipTerms(word) : [])],
-    starts: isLetters(word) ? [word, phraseTerm(word)] : [word],
+    starts: [word],
   };
 }
 
@@ -31,7 +31,7 @@ function needOf({ words, concept, written }: Mention, isLast: boolean): Need {
   return {
     text,
     concept,
-    terms: [conceptTerm(concept), phraseTerm(words.join("")), ...unfinished, ...asWritten.terms],
+    terms: [conceptTerm(concept), ...unfinished, ...asWritten.terms],
     starts: asWritten.starts,
   };
 }
@@ -40,8 +40,7 @@ function needOf({ words, concept, written }: Mention, isLast: boolean): Need {
 function startsOfPair(first?: Mention, second?: Mention): string[] {
   const [left, right] = [first?.words.at(-1), second?.words[0]];
   if (!left || !right || !isLetters(left + right)) return [];
-  const joined = left + right.replace(/(.)s$/, "$1");
-  return [joined, phraseTerm(joined)];
+  return [left + right.replace(/(.)s$/, "$1")];
 }
 
 /** The results stay while "near me" or "under $5" is being typed after a dish. */

@@ -36,14 +36,10 @@ const MIN_RARE_WORD_LENGTH = 6;
 export const clipped = (term: string) =>
   term.length > MAX_TERM_LENGTH ? Array.from(term).slice(0, MAX_TERM_LENGTH).join("") : term;
 
-/** Several words as one. No folded word has a capital, so "beer" is not the start of this for "beer cheese". */
-export const phraseTerm = (joined: string) => `P${joined}`;
-
-/** A menu word that starts a longer word, so that "chip" finds Chipotle on the way to it. */
+/** A menu word that starts a longer one, so that "chip" finds Chipotle. No folded word has the capital that marks it. */
 export const startTerm = (word: string) => `W${word}`;
 
-export const conceptTerm = ({ name }: Concept) =>
-  name.includes(" ") ? phraseTerm(name.replaceAll(" ", "")) : name;
+export const conceptTerm = ({ name }: Concept) => name.replaceAll(" ", "");
 
 /** For words outside the vocabulary, such as names. Two that are one slip apart share one of these. */
 export const slipTerms = (word: string) =>
@@ -68,7 +64,7 @@ const wordTerms = memoized((word) =>
 /** A mention by its concepts, and by its own spelling for those who have typed half of that. */
 const mentionTerms = ({ words }: Mention, concepts: Concept[]) => [
   ...concepts.map(conceptTerm),
-  ...(words.length > 1 ? [phraseTerm(words.join(""))] : words.flatMap(wordTerms)),
+  ...(words.length > 1 ? [words.join("")] : words.flatMap(wordTerms)),
 ];
 
 const dishesOf = (mentions: Mention[]) =>
@@ -109,14 +105,14 @@ function restaurantTerms(name: Mention[], categories: Concept[], offer: Mention[
       !dishesOf(offer).some((dish) => areRivals(dish, concept))
     )
       return mentionTerms(mention, concepts);
-    return headsMenu(concept) ? [] : mentionTerms(mention, [concept]);
+    return headsMenu(concept) && name.length > 1 ? [] : mentionTerms(mention, [concept]);
   });
 }
 
 /** Each word with the next, so that "wingstop" finds "Wing Stop", and "joes pizza" all that is at Joe's Pizza. */
 function pairTerms(words: string[]): string[] {
   const pairs = words.slice(1).map((word, at) => `${words[at] ?? ""}${word}`);
-  return pairs.filter(isLetters).map(phraseTerm);
+  return pairs.filter(isLetters);
 }
 
 /** Words outside the vocabulary, as written and as read. */
@@ -137,7 +133,7 @@ const readName = memoized((name) => {
     ...plainTerms(name, mentions),
     ...pairTerms(mentions.flatMap(({ words }) => words)),
     ...rareWordTerms(name),
-    phraseTerm(nameKey(name)),
+    nameKey(name),
   ];
   return { mentions, terms };
 });
