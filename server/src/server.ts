@@ -8,9 +8,7 @@ import { HOUR_MS } from "@student-deals/shared/rules/time";
 import { createApp } from "./app";
 import type { Settings } from "./config";
 import type { Context } from "./context";
-import { openEmbedded } from "./db/embedded";
-import { openPostgres } from "./db/postgres";
-import type { DrizzleOptions } from "./db/types";
+import { openDatabase } from "./db/open";
 import { sweep } from "./models/housekeeping";
 import { runUpgrades } from "./models/upgrades";
 import { WEB_DIR } from "./paths";
@@ -41,11 +39,6 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-export function openDatabase({ databaseUrl, dataDir }: Settings, { onStatement }: Overrides, log: Log) {
-  const options: DrizzleOptions = { casing: "snake_case", logger: onStatement && { logQuery: onStatement } };
-  return databaseUrl ? openPostgres(databaseUrl, options, log) : openEmbedded(dataDir, options, log);
-}
-
 async function drain(http: Server) {
   // A kept-alive connection stays open after its last answer unless it is closed.
   const closingIdle = setInterval(() => http.closeIdleConnections(), 50);
@@ -60,7 +53,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
     throw new Error("Demo mode lets anyone sign in, so it does not start with NODE_ENV=production.");
   }
   const log = overrides.log ?? createLog();
-  const database = await openDatabase(settings, overrides, log);
+  const database = await openDatabase(settings, log, overrides.onStatement);
   const clock = overrides.clock ?? systemClock;
   await runUpgrades({ db: database.db, clock });
 

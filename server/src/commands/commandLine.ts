@@ -6,7 +6,7 @@ import { DrizzleQueryError } from "drizzle-orm";
 import { explain } from "../command";
 import { readSettings, type Settings } from "../config";
 import { DatabaseInUse } from "../db/embedded";
-import { openDatabase } from "../server";
+import { openDatabase } from "../db/open";
 import { systemClock } from "../services/clock";
 import { createLog } from "../services/log";
 import type { Command, Store } from "./command";
@@ -48,7 +48,7 @@ async function checkFile(file: string) {
 }
 
 async function withDatabase<Result>(settings: Settings, work: (store: Store) => Promise<Result>) {
-  const { db, close } = await openDatabase(settings, {}, createLog()).catch((error: unknown) => {
+  const { db, close } = await openDatabase(settings, createLog()).catch((error: unknown) => {
     if (!(error instanceof DatabaseInUse)) throw error;
     throw new Error(
       `The embedded database in ${settings.dataDir} is in use. Stop the server, run this again, and then start it.`,

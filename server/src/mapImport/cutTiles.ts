@@ -58,14 +58,15 @@ function reachOf({ z, x, y }: Tile, overhangPx = 0): Box {
 }
 
 function clipShapes(shapes: Shape[], reach: Box): Shape[] {
-  return shapes.flatMap((shape) => {
-    if (!overlap(reach, shape.box)) return [];
-    if (encloses(reach, shape.box)) return [shape];
-    const parts = shape.isArea
-      ? clipRings(shape.parts, reach)
-      : shape.parts.flatMap((line) => polyline(line, reach));
-    return parts.length > 0 ? [{ ...shape, parts, box: boxOf(parts) }] : [];
-  });
+  return shapes
+    .filter(({ box }) => overlap(reach, box))
+    .map((shape) => {
+      if (encloses(reach, shape.box)) return shape;
+      const parts = shape.isArea
+        ? clipRings(shape.parts, reach)
+        : shape.parts.flatMap((line) => polyline(line, reach));
+      return { ...shape, parts, box: boxOf(parts) };
+    });
 }
 
 function pathData(part: Line, isArea: boolean, tile: Tile): string {
@@ -74,19 +75,22 @@ function pathData(part: Line, isArea: boolean, tile: Tile): string {
   if (Math.abs(area) < SMALLEST_AREA_PX) return "";
   const tolerance = tile.z === STREET_ZOOMS.lastCut ? TOLERANCE_PX.enlarged : TOLERANCE_PX.other;
   // All rings run one way, so that areas that overlap in one path do not cancel out.
-  const points = simplify(area < 0 ? part.toReversed() : part, tolerance / scale);
+  const clockwise = area < 0 ? part.toReversed() : part;
+  // Most areas are four-cornered buildings, with nothing to simplify.
+  const points = isArea && part.length <= 5 ? clockwise : simplify(clockwise, tolerance / scale);
 
   const units = unitsPerTile(tile.z);
   const toUnits = (position: number, tiles: number) =>
     Math.round(((position * scale) / TILE_PX - tiles) * units);
-  let [lastX, lastY] = [0, 0];
-  const [start = "", ...steps] = points.map((point) => {
-    const [x, y] = [toUnits(point[0], tile.x), toUnits(point[1], tile.y)];
-    const step = `${x - lastX} ${y - lastY}`;
-    [lastX, lastY] = [x, y];
-    return step;
-  });
-  return `M${start}l${steps.join(" ")}${isArea ? "z" : ""}`.replaceAll(" -", "-");
+  let [data, lastX, lastY] = ["", 0, 0];
+  for (const point of points) {
+    const x = toUnits(point[0], tile.x);
+    const y = toUnits(point[1], tile.y);
+    data += data ? `${x < lastX ? "" : " "}${x - lastX}${y < lastY ? "" : " "}${y - lastY}` : `M${x} ${y}l`;
+    lastX = x;
+    lastY = y;
+  }
+  return isArea ? `${data}z` : data;
 }
 
 function pathsOf(shapes: Shape[], tile: Tile): StreetTile["paths"] {
@@ -129,7 +133,10 @@ export function cutTiles(features: Features, allLabels: Label[], report: (share:
       };
       tiles.push({ ...tile, json: JSON.stringify(contents) });
     }
-    if (isLast) return report((done += surface(reach)) / surface(box));
+    if (isLast) {
+      report((done += surface(reach)) / surface(box));
+      return;
+    }
     for (const quarter of [0, 1, 2, 3]) {
       cut({ z: tile.z + 1, x: 2 * tile.x + (quarter % 2), y: 2 * tile.y + (quarter >> 1) }, shapes, labels);
     }

@@ -9,7 +9,7 @@ import {
   STREET_ZOOMS,
 } from "../services/geography/streetData";
 import { boxOf, holds, isInside, type Line, medianOf, middleOf, type Position, toPoint } from "./geometry";
-import { BadMap, type OsmElement, type OsmWay, type Tags } from "./osm/elements";
+import { BadMap, type OsmElement, type OsmRelation, type OsmWay, type Tags } from "./osm/elements";
 import { checkArea, type Extract } from "./osm/readExtract";
 import { closeOutline, type Evidence } from "./outlines";
 import {
@@ -76,6 +76,15 @@ function linesOf({ positionOf }: Extract, way?: OsmWay): Line[] {
   return lines.filter((line) => line.length > 1);
 }
 
+function outlineOf(extract: Extract, element: OsmWay | OsmRelation) {
+  if (element.type === "way") return { lines: linesOf(extract, element), hasOuter: true };
+  const present = element.members.filter(({ type, ref }) => type === "way" && extract.ways.has(ref));
+  return {
+    lines: present.flatMap(({ ref }) => linesOf(extract, extract.ways.get(ref))),
+    hasOuter: present.some(({ role }) => role !== "inner"),
+  };
+}
+
 function boundsAroundStreets(streets: Line[], extract: Extract): Bounds {
   const restaurants = extract.nodes
     .filter(({ tags = {} }) => sellsFood(tags))
@@ -119,11 +128,14 @@ export function findFeatures(extract: Extract): Features {
   }
 
   const buildings: { area: Area; tags: Tags }[] = [];
-  function addArea(element: OsmElement, tags: Tags, outline: () => Line[], layer?: AreaLayer) {
+  function addArea(element: OsmWay | OsmRelation, tags: Tags, layer?: AreaLayer) {
     const isPlace =
       isSpot(tags) && (!!layer || sellsFood(tags) || isVenue(tags) || !!tags["addr:housenumber"]);
     if (!layer && !isPlace) return;
-    const rings = closeOutline(outline(), box, (layer && evidence[layer]) ?? {});
+    const { lines, hasOuter } = outlineOf(extract, element);
+    // With only its holes in the file, an area may lie all around them. The streets can tell that for water.
+    if (!hasOuter && layer !== "water") return;
+    const rings = closeOutline(lines, box, (layer && evidence[layer]) ?? {}, hasOuter);
     if (rings.length === 0) return;
     if (layer) {
       const area = { layer, rings };
@@ -147,14 +159,11 @@ export function findFeatures(extract: Extract): Features {
     if (layer) {
       const lines = linesOf(extract, way).flatMap((line) => polyline(line, box));
       if (lines.length > 0) features.routes.push({ layer, name: cleanText(tags.name), lines });
-    } else addArea(way, tags, () => linesOf(extract, way), areaLayer);
+    } else addArea(way, tags, areaLayer);
   }
   for (const relation of extract.relations) {
-    const { tags, members } = relation;
-    if (tags?.type !== "multipolygon") continue;
-    const outline = () =>
-      members.flatMap(({ type, ref }) => (type === "way" ? linesOf(extract, extract.ways.get(ref)) : []));
-    addArea(relation, tags, outline, areaLayerOf(tags, true));
+    const { tags } = relation;
+    if (tags?.type === "multipolygon") addArea(relation, tags, areaLayerOf(tags, true));
   }
 
   // The sea is no area in OpenStreetMap: there is only the coast, whose closed rings are islands.

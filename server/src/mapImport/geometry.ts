@@ -26,9 +26,10 @@ export function toPoint([x, y]: Position): Point {
   return { lat: Number(lat.toFixed(7)), lng: Number(lng.toFixed(7)) };
 }
 
-export const distance = (a: Position, b: Position) => Math.hypot(a[0] - b[0], a[1] - b[1]);
+export const distance = (a: Position, b: Position) => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);
 
-export const holds = (box: Box, [x, y]: Position) => x >= box[0] && y >= box[1] && x <= box[2] && y <= box[3];
+export const holds = (box: Box, at: Position) =>
+  at[0] >= box[0] && at[1] >= box[1] && at[0] <= box[2] && at[1] <= box[3];
 
 export function boxOf(lines: Line[]): Box {
   const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
@@ -70,12 +71,15 @@ export function isInside(rings: Line[], [x, y]: Position): boolean {
 }
 
 export function simplify(line: Line, tolerance: number): Line {
+  if (line.length <= 2) return line;
   const points = line.map(([x, y]) => ({ x, y }));
   return simplifyPoints(points, tolerance, true).map(({ x, y }) => [x, y]);
 }
 
 export const clipRings = (rings: Line[], box: Box) =>
-  rings.map((ring) => polygon(ring, box)).filter((ring) => ring.length > 2);
+  rings
+    .map((ring) => (ring.every((point) => holds(box, point)) ? ring : polygon(ring, box)))
+    .filter((ring) => ring.length > 2);
 
 /** The point deepest inside an area, and its distance from the outline. */
 export function middleOf(rings: Line[]): { at: Position; radius: number } {
@@ -97,6 +101,7 @@ export function medianOf(points: Position[]): Position {
 
 /** Joins lines that share an end, in either direction. */
 export function joinLines(lines: Line[]): Line[] {
+  if (lines.length === 1) return lines;
   const byEnd = new Map<string, Line[]>();
   const keyOf = (end?: Position) => String(end);
   for (const line of lines) {

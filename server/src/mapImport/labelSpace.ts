@@ -9,8 +9,6 @@ import {
 import { distance, type Position, scaleAt } from "./geometry";
 
 const CELL_PX = 8;
-/** More than the rows of cells in the world at the deepest zoom. */
-const CELL_ROWS = 2 ** 25;
 /** For the halo, and for fonts wider than `textWidth` reckons. A tile draws a name only if its box reaches in. */
 const SLACK = { px: 3, share: 1.2 };
 
@@ -38,6 +36,7 @@ export function createLabelSpace(zoom: number, mapBox: Box) {
   const scale = scaleAt(zoom);
   const edge: Box = [mapBox[0] * scale, mapBox[1] * scale, mapBox[2] * scale, mapBox[3] * scale];
   const takenCells = new Set<number>();
+  const rows = Math.ceil((edge[3] - edge[1]) / CELL_PX) + 1;
   const placesByText = new Map<string, Position[]>();
   const labels: Label[] = [];
 
@@ -45,7 +44,7 @@ export function createLabelSpace(zoom: number, mapBox: Box) {
     const [x, y] = [Math.round(at[0] * scale), Math.round(at[1] * scale)];
     const text = lines.join(" ");
     const namesakes = placesByText.get(text) ?? [];
-    if (namesakes.some((other) => distance(other, [x, y]) < repeatPx)) return;
+    if (namesakes.some((other) => distance(other, at) * scale < repeatPx)) return;
 
     const halfWidth = Math.max(...lines.map((line) => textWidth(line, kind))) / 2;
     const halfHeight = (lines.length * LABEL_SIZES[kind] * LINE_HEIGHT) / 2;
@@ -58,17 +57,20 @@ export function createLabelSpace(zoom: number, mapBox: Box) {
 
     function cellsUnder(extra: number) {
       const cells = [];
-      for (const along of stepsAcross(halfWidth + extra)) {
-        for (const up of stepsAcross(halfHeight + extra)) {
-          const column = Math.floor((x + along * cos - up * sin) / CELL_PX);
-          cells.push(column * CELL_ROWS + Math.floor((y + along * sin + up * cos) / CELL_PX));
+      const [reachAlong, reachUp] = [halfWidth + extra, halfHeight + extra];
+      const [stepAlong, stepUp] = [stepFor(reachAlong), stepFor(reachUp)];
+      for (let along = -reachAlong; along < reachAlong + stepAlong / 2; along += stepAlong) {
+        for (let up = -reachUp; up < reachUp + stepUp / 2; up += stepUp) {
+          const column = Math.floor((x - edge[0] + along * cos - up * sin) / CELL_PX);
+          const row = Math.floor((y - edge[1] + along * sin + up * cos) / CELL_PX);
+          cells.push(column * rows + row);
         }
       }
       return cells;
     }
     if (cellsUnder(margin).some((cell) => takenCells.has(cell))) return;
     for (const cell of cellsUnder(0)) takenCells.add(cell);
-    namesakes.push([x, y]);
+    namesakes.push(at);
     placesByText.set(text, namesakes);
     labels.push({ zoom, kind, lines, box, degrees });
   }
@@ -77,8 +79,5 @@ export function createLabelSpace(zoom: number, mapBox: Box) {
 
 export type LabelSpace = ReturnType<typeof createLabelSpace>;
 
-/** From `-reach` to `reach`, closely enough to miss no cell at any angle. */
-function stepsAcross(reach: number): number[] {
-  const count = Math.ceil((2 * reach * Math.SQRT2) / CELL_PX);
-  return Array.from({ length: count + 1 }, (_, step) => reach * ((2 * step) / count - 1));
-}
+/** Divides twice the reach evenly, and finely enough to miss no cell at any angle. */
+const stepFor = (reach: number) => (2 * reach) / Math.ceil((2 * reach * Math.SQRT2) / CELL_PX);

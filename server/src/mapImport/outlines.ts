@@ -42,7 +42,7 @@ function closeAlongEdge(line: Line, box: Box): Line {
 /** True also where the ends are nearer to each other than to the edge. */
 function isClosed(line: Line, box: Box): boolean {
   const [first, last] = [line[0], line.at(-1)];
-  if (!first || !last) return true;
+  if (!first || !last || distance(first, last) === 0) return true;
   const toEdge = (end: Position) => (holds(box, end) ? distance(end, nearestEdge(box, end).at) : 0);
   return distance(first, last) <= toEdge(first) + toEdge(last);
 }

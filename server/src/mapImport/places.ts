@@ -5,6 +5,7 @@ import type { NewLandmark } from "../models/maps/landmarks";
 import type { MapRestaurant } from "../models/maps/mapRestaurants";
 import { bareName, initialsOf } from "../services/geography/landmarkNames";
 import { nearestTown } from "../services/geography/nearestTown";
+import { wordsInEveryForm } from "../services/geography/streetNames";
 import { type Features, isHall, type Spot } from "./features";
 import { distance, medianOf, type Position, toPoint } from "./geometry";
 import type { Tags } from "./osm/elements";
@@ -57,7 +58,7 @@ function townFinder() {
   };
 }
 
-type Draft = Omit<NewLandmark, "lat" | "lng" | "surroundings"> & { at: Position; campus?: Spot };
+type Draft = Omit<NewLandmark, "lat" | "lng" | "wordsAround"> & { at: Position; campus?: Spot };
 
 /** Each street once for each town, at a point on it near its middle. */
 function draftStreets({ routes }: Features, townAt: (at: Position) => string): Draft[] {
@@ -125,11 +126,16 @@ export function listLandmarks(features: Features): NewLandmark[] {
   );
   const drafts = [...withoutRepeats(named), ...draftStreets(features, townAt), ...withoutRepeats(addresses)];
 
-  // Which town a place is in is only a guess near a border, so any town that is some place's nearest will do.
-  const towns = [...new Set(drafts.map(({ at }) => townAt(at)))];
+  // Which town a place is in is only a guess near a border, so any town of the map will do.
+  const towns = new Set(
+    drafts.flatMap(({ at, kind, locality }) => (kind === "hall" ? townAt(at) : locality)),
+  );
+  const townWords = [...new Set([...towns].flatMap(wordsInEveryForm))];
   return drafts.map(({ at, campus, ...draft }) => ({
     ...draft,
     ...toPoint(at),
-    surroundings: [draft.locality, ...towns, ...(campus ? campusNames(campus) : [])],
+    wordsAround: campus
+      ? [...townWords, ...[campus.name ?? "", ...campusNames(campus)].flatMap(wordsInEveryForm)]
+      : townWords,
   }));
 }

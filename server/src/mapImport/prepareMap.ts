@@ -16,9 +16,11 @@ export async function prepareMap(
     return (share: number) => report?.(name, from + (to - from) * share);
   }
   try {
-    const extract = await readExtract(file, step("Reading the file", 0, 0.3));
-    step("Tracing streets and buildings", 0.3, 0.55);
-    const features = findFeatures(extract);
+    // No variable holds the extract, so its memory is free for the steps that follow.
+    const features = await readExtract(file, step("Reading the file", 0, 0.3)).then((extract) => {
+      step("Tracing streets and buildings", 0.3, 0.55);
+      return findFeatures(extract);
+    });
     const labels = placeLabels(features, step("Placing names", 0.55, 0.8));
     const tiles = cutTiles(features, labels, step("Cutting tiles", 0.8, 1));
     return {

@@ -176,6 +176,14 @@ describe("an outline that the cut left open", () => {
     expect(across).toEqual(["land", "water", "land", "water", "land"]);
   });
 
+  test("of a lake with only its island in the file has water all around", async () => {
+    const file = seaside();
+    file.multipolygon([999, file.area(square(0, 0, 0.2))], { natural: "water" });
+    file.way(square(0, 0, 0.1), { highway: "residential" });
+    await load(file);
+    expect([await surfaceAt(at(0.2, 0.5)), await surfaceAt(at(0.15, -0.15))]).toEqual(["water", "land"]);
+  });
+
   test("of a campus has its grounds where its halls are", async () => {
     const file = seaside();
     file.way([at(-0.29, 0.1), at(0, 0.08), at(0.29, 0.1)], { amenity: "university", name: "Huron Tech" });

@@ -66,7 +66,7 @@ function dataBlock(elements: OsmElement[]) {
       if (element.type === "relation") {
         pbf.writePackedVarint(
           8,
-          element.members.map(() => 0),
+          element.members.map(({ role }) => stringId(role)),
         );
         pbf.writePackedSVarint(9, deltas(element.members.map(({ ref }) => ref)));
         pbf.writePackedVarint(

@@ -20,7 +20,7 @@ export interface OsmWay {
 export interface OsmRelation {
   type: "relation";
   id: number;
-  members: { type: string; ref: number }[];
+  members: { type: string; ref: number; role?: string }[];
   tags?: Tags;
 }
 

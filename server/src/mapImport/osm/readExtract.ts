@@ -4,6 +4,7 @@ import { type Bounds, milesBetween } from "@student-deals/shared/rules/geo";
 
 import { type Position, toPosition } from "../geometry";
 import { BadMap, notAMap, type OsmNode, type OsmRelation, type OsmSink, type OsmWay } from "./elements";
+import { createNodeIndex } from "./nodeIndex";
 import { readPbf } from "./pbf";
 import { readXml } from "./xml";
 
@@ -65,13 +66,13 @@ async function chooseReader(file: string) {
 /** `report` is told the share of the file that has been read. */
 export async function readExtract(file: string, report: (share: number) => void): Promise<Extract> {
   const { read, size } = await chooseReader(file);
-  const positions = new Map<number, Position>();
+  const positions = createNodeIndex();
   const extract: Extract = {
     bounds: null,
     nodes: [],
     ways: new Map(),
     relations: [],
-    positionOf: (nodeId) => positions.get(nodeId),
+    positionOf: positions.positionOf,
   };
 
   const sink: OsmSink = {
@@ -90,7 +91,7 @@ export async function readExtract(file: string, report: (share: number) => void)
       if (element.type === "way") extract.ways.set(element.id, element);
       else if (element.type === "relation") extract.relations.push(element);
       else if (Math.abs(element.lat) <= MAX_LATITUDE && Math.abs(element.lon) <= 180) {
-        positions.set(element.id, toPosition({ lat: element.lat, lng: element.lon }));
+        positions.add(element.id, toPosition({ lat: element.lat, lng: element.lon }));
         if (element.tags) extract.nodes.push(element);
       } else throw new BadMap(`is damaged: node ${element.id} has no position on the map.`);
     },

@@ -14,10 +14,11 @@ function startElement(type: string, { id, lat, lon, action, visible }: Attribute
   return type === "relation" ? { type, id: Number(id), members: [] } : null;
 }
 
-function addChild(element: OsmElement, name: string, { k, v, ref, type = "" }: Attributes) {
+function addChild(element: OsmElement, name: string, { k, v, ref, role, type = "" }: Attributes) {
   if (name === "tag" && k) (element.tags ??= {})[k] = v;
   else if (name === "nd" && element.type === "way") element.refs.push(Number(ref));
-  else if (name === "member" && element.type === "relation") element.members.push({ type, ref: Number(ref) });
+  else if (name === "member" && element.type === "relation")
+    element.members.push({ type, ref: Number(ref), role });
 }
 
 export async function readXml(file: string, sink: OsmSink) {

@@ -28,22 +28,28 @@ export interface NewLandmark extends Point {
   /** Short names, initials and the like. */
   otherNames?: string[];
   locality: string;
-  /** Names of the campus and towns around it, which a search may add to its own. */
-  surroundings: string[];
+  /** Words of the campus and towns around it, which a search may add to its name. */
+  wordsAround: string[];
 }
 
-const wordsOfNames = (names: string[]) => toTsvector(names.flatMap(wordsInEveryForm));
-
-export function landmarkRow({ otherNames = [], surroundings, ...landmark }: NewLandmark) {
-  const names = [landmark.name, ...otherNames];
-  const address = landmark.kind === "address" ? readLandmarkQuery(landmark.name).address : null;
-  return {
-    ...landmark,
-    houseNumber: address?.number,
-    keys: [...new Set(names.map(landmarkKey))],
-    nameWords: wordsOfNames(names),
-    words: wordsOfNames([...names, ...surroundings]),
-  };
+/** As one JSON value, since Drizzle takes seconds to write the statements for a town's addresses. */
+export async function insertLandmarks(tx: Db, mapId: number, list: NewLandmark[]) {
+  const rows = list.map(({ otherNames = [], wordsAround, isMain = false, ...landmark }) => {
+    const names = [landmark.name, ...otherNames];
+    const nameWords = toTsvector(names.flatMap(wordsInEveryForm));
+    return {
+      ...landmark,
+      map_id: mapId,
+      is_main: isMain,
+      house_number: landmark.kind === "address" ? readLandmarkQuery(landmark.name).address?.number : null,
+      keys: [...new Set(names.map(landmarkKey))],
+      name_words: nameWords,
+      words: `${nameWords} ${toTsvector(wordsAround)}`,
+    };
+  });
+  await tx.execute(
+    sql`insert into landmarks select * from json_populate_recordset(null::landmarks, ${JSON.stringify(rows)}::text::json)`,
+  );
 }
 
 interface Match extends Point {

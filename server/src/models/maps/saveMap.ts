@@ -8,7 +8,7 @@ import type { Db } from "../../db/types";
 import type { Tile } from "../../services/geography/basemapData";
 import { inBox } from "../finding/geometry";
 import { writeExclusively } from "../transactions";
-import { landmarkRow, type NewLandmark } from "./landmarks";
+import { insertLandmarks, type NewLandmark } from "./landmarks";
 import { type MapRestaurant, saveMapRestaurants } from "./mapRestaurants";
 
 export interface NewMap {
@@ -62,9 +62,7 @@ export async function saveMap({ db, clock }: Pick<Context, "db" | "clock">, map:
       (tiles) => tx.insert(mapTiles).values(tiles.map((tile) => ({ ...tile, mapId }))),
       20,
     );
-    await inBatches(map.landmarks, (some) =>
-      tx.insert(landmarks).values(some.map((landmark) => ({ ...landmarkRow(landmark), mapId }))),
-    );
+    await inBatches(map.landmarks, (some) => insertLandmarks(tx, mapId, some));
     // Last, so that users' writes wait only for this part. No write of theirs touches the tables above.
     return writeExclusively({ db: tx, clock }, (inner, now) =>
       saveMapRestaurants(inner, map.bounds, map.restaurants, now),

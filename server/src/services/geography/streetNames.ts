@@ -59,11 +59,13 @@ const SHORT_WORDS = new Map([
   ...Object.entries({ av: "ave", saint: "st", mount: "mt", fort: "ft", junior: "jr", building: "bldg" }),
 ]);
 
+const LONG_WORDS = new Map<string, string[]>();
+for (const [long, short] of SHORT_WORDS) LONG_WORDS.set(short, [...(LONG_WORDS.get(short) ?? []), long]);
+
 /** The words of a name, each in its short form, so that "4th St" and "Fourth Street" are alike. */
 export const shortWords = (name: string) => placeWords(name).map((word) => SHORT_WORDS.get(word) ?? word);
 
 /** The same with the long forms too, for a search that has got as far as "Fourth Stre". */
 export function wordsInEveryForm(name: string): string[] {
-  const short = shortWords(name);
-  return [...short, ...[...SHORT_WORDS].filter(([, form]) => short.includes(form)).map(([long]) => long)];
+  return shortWords(name).flatMap((word) => [word, ...(LONG_WORDS.get(word) ?? [])]);
 }
