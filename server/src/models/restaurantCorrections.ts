@@ -37,7 +37,7 @@ async function readRow(tx: Db, id: number) {
 }
 
 /** Without a typed address, a restaurant has the name of its town. */
-const hasAddress = (restaurant: RestaurantRow) => restaurant.address !== nearestTown(restaurant).name;
+export const hasAddress = (restaurant: RestaurantRow) => restaurant.address !== nearestTown(restaurant).name;
 
 export async function fillMissingAddress(tx: Db, id: number, address: string) {
   const stored = await readRow(tx, id);

@@ -2,12 +2,12 @@ import type { Bounds, Point } from "@student-deals/shared/rules/geo";
 import { isSameName, parseName } from "@student-deals/shared/rules/restaurantNames";
 import { and, eq, isNotNull, isNull, notExists, sql } from "drizzle-orm";
 
-import { deals, mapRestaurants, restaurants } from "../../db/schema";
+import { claims, deals, mapRestaurants, restaurants } from "../../db/schema";
 import { inBatches, intArrayParam } from "../../db/sql";
 import type { Db } from "../../db/types";
-import { nearestTown } from "../../services/geography/nearestTown";
 import { inBox } from "../finding/geometry";
 import { findOrAddRestaurants } from "../findOrAddRestaurants";
+import { hasAddress } from "../restaurantCorrections";
 
 export interface MapRestaurant extends Point {
   /** Such as "node/42". */
@@ -44,6 +44,7 @@ async function dropOutdated(tx: Db, bounds: Bounds, onMap: MapRestaurant[]) {
         sql`from_map and suggested and ${inBox(bounds)}`,
         isNull(restaurants.ownerId),
         isNull(restaurants.correctedAt),
+        notExists(tx.select().from(claims).where(eq(claims.restaurantId, restaurants.id))),
         notExists(tx.select().from(deals).where(eq(deals.restaurantId, restaurants.id))),
       ),
     );
@@ -54,7 +55,7 @@ async function dropOutdated(tx: Db, bounds: Bounds, onMap: MapRestaurant[]) {
   return outdated.length;
 }
 
-/** An address that a person typed stays. One that only names the town gives way to the map's. */
+/** A restaurant that a person added keeps the address that they typed. */
 async function fillDetails(tx: Db, joined: (MapRestaurant & { id: number })[]) {
   const details = new Map<number, Pick<MapRestaurant, "address" | "website">>();
   for (const { id, address, website } of joined) {
@@ -67,7 +68,7 @@ async function fillDetails(tx: Db, joined: (MapRestaurant & { id: number })[]) {
     .where(and(hasId([...details.keys()]), isNull(restaurants.correctedAt)));
   const changes = rows.flatMap((row) => {
     const { address: found = null, website = null } = details.get(row.id) ?? {};
-    const address = found && (row.fromMap || row.address === nearestTown(row).name) ? found : row.address;
+    const address = found && (row.fromMap || !hasAddress(row)) ? found : row.address;
     return address === row.address && website === row.website ? [] : [{ id: row.id, address, website }];
   });
   await tx.execute(
