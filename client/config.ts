@@ -9,6 +9,7 @@ export const palette = {
   danger: "#C9251C",
   ink: "#424242",
   muted: "#666666",
+  faint: "#949494",
   line: "#E4E4E4",
   page: "#F0F0F0",
   card: "#FFFFFF",

@@ -77,7 +77,8 @@ test("search reads titles, descriptions and names on both tabs, and offers towns
   await phone.openTab("Map");
   await expect(phone.search).toHaveValue("free cof");
   await phone.seesMarkers("Wing Hut, Food, 1 deal");
-  await phone.chip("Coffee").click();
+  await phone.chip("Dessert").click();
+  await expect(phone.text("Nothing matches “free cof” + Dessert within 5 miles")).toBeVisible();
   await phone.tap("Clear filters");
   await expect(phone.markers).toHaveCount(3);
 
@@ -168,8 +169,8 @@ test("hours are read in the restaurant's time zone, On now filters both tabs, an
   await phone.seesPoints(10);
   await phone.back();
 
-  await expect(phone.chip("On now")).not.toBeChecked();
-  await phone.chip("On now").click();
+  await phone.tap("When");
+  await phone.radio("On now").click();
   await phone.seesDeals("Always on", "Happy hour");
   await phone.openTab("Map");
   await phone.seesMarkers("Deli, Food, 1 deal", "Pub, Food, 1 deal");

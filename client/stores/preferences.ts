@@ -4,6 +4,8 @@ import { persistedStore } from "./persistedStore";
 
 interface Preferences {
   defaultRadius: Radius;
+  /** Leaves out deals that are only alcohol, wherever a hide applies. */
+  hideAlcohol: boolean;
   noticesOn: boolean;
   /** When each expiry notice was, or will be, raised. */
   noticeTimes: Record<string, number>;
@@ -13,6 +15,7 @@ interface Preferences {
 
 export const usePreferences = persistedStore<Preferences>("preferences", {
   defaultRadius: 5,
+  hideAlcohol: false,
   noticesOn: false,
   noticeTimes: {},
   afterSignIn: "/",

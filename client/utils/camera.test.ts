@@ -1,9 +1,9 @@
 import { findingApi } from "@student-deals/shared/contracts/finding";
-import { boundsAround, wrapLongitude } from "@student-deals/shared/rules/geo";
+import { boundsAround } from "@student-deals/shared/rules/geo";
 
 import { between, fc } from "@/testing/fixtures";
 
-import { boxInView, boxToQuery, cameraAround, cameraBelow, degreesAcross, screenOffset } from "./camera";
+import { boxInView, boxToQuery, cameraAround, cameraMovedBy, screenOffset } from "./camera";
 
 const longitude = fc.oneof(between(-180, 180), between(179.9, 180), between(-180, -179.9));
 const anyCamera = fc.record({ lat: between(-75, 75), lng: longitude, zoom: between(2, 19) });
@@ -24,10 +24,7 @@ test("a view across the date line has its west greater than its east", () => {
 test("the queried box fits the contract and holds every point on screen", () => {
   fc.assert(
     fc.property(anyCamera, anySize, between(-0.5, 0.5), between(-0.5, 0.5), (camera, size, across, down) => {
-      const point = {
-        lat: cameraBelow(camera, camera.zoom, down * size.height).lat,
-        lng: wrapLongitude(camera.lng + degreesAcross(across * size.width, camera.zoom)),
-      };
+      const point = cameraMovedBy(camera, across * size.width, down * size.height);
       const { bbox } = findingApi.pins.query.parse({ ...camera, radius: 5, bbox: boxToQuery(camera, size) });
       expect(holds(bbox, point)).toBe(true);
     }),

@@ -46,10 +46,10 @@ export function pointsApart(camera: Camera, point: Point): number {
   return Math.hypot(x, y);
 }
 
-/** The camera that draws `point` this many points above the middle. */
-export const cameraBelow = (point: Point, zoom: number, points: number): Camera => ({
-  lat: latitudeAt(mercatorY(point.lat) - points / worldPoints(zoom)),
-  lng: point.lng,
+/** The camera that looks this many points to the right and down. */
+export const cameraMovedBy = ({ lat, lng, zoom }: Camera, x: number, y: number): Camera => ({
+  lat: latitudeAt(mercatorY(lat) - y / worldPoints(zoom)),
+  lng: wrapLongitude(lng + degreesAcross(x, zoom)),
   zoom,
 });
 

@@ -1,56 +1,79 @@
 import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
+import { NO_PRICE } from "@student-deals/shared/rules/ranking";
 import Supercluster from "supercluster";
 
-import {
-  type Box,
-  boxInView,
-  type Camera,
-  MAX_ZOOM,
-  MIN_ZOOM,
-  screenOffset,
-  type Size,
-  TILE_POINTS,
-} from "./camera";
-
-export const MAX_MARKERS = 150;
-export const MARKER_POINTS = 44;
-export const NAME_SIZE = { width: 104, height: 16 };
+import { type Box, type Camera, cameraMovedBy, MAX_ZOOM, screenOffset, TILE_POINTS } from "./camera";
 
 export const CLUSTER_RADIUS_POINTS = 50;
-const WHOLE_WORLD: Box = [-180, -90, 180, 90];
-const OFFSCREEN_MARGINS = [TILE_POINTS / 2, MARKER_POINTS / 2];
-const LARGEST_SHARE_AFTER_TAP = 0.7;
-const NAMES_FROM_ZOOM = 14;
-const NAME_CHARACTER_POINTS = 6.5;
+/** From here a cluster's places are a short walk apart, so a few of them can stand behind one offer. */
+export const STREET_ZOOM = 14;
+export const FEW_PLACES = 8;
 
-export interface MapMarker extends Point {
-  /** Stays the same across pans and refreshes, so that a marker is not drawn again. */
-  key: string;
+const WHOLE_WORLD: Box = [-180, -90, 180, 90];
+const LARGEST_SHARE_AFTER_TAP = 0.7;
+/** Up to this many, one tap zooms all the way to named offers. It aims low, as touching clusters merge again. */
+const DOWNTOWN_PLACES = 50;
+
+interface Totals {
   /** Deals, not restaurants. */
   count: number;
-  /** Set when the marker is a single restaurant. */
-  pin?: Pin;
-  /** Set when it is a cluster. */
-  members?: () => (Pin | Area)[];
-  showsName?: boolean;
+  /** Infinity with a counted area among them, which does not say. */
+  places: number;
+  lowestPriceCents: number | null;
+  /** The restaurant with the best offer. */
+  best?: Pin;
+}
+
+/** One restaurant, or all that are too close to tell apart. */
+export interface Cluster extends Point, Totals {
+  members: () => (Pin | Area)[];
 }
 
 export const isPin = (point: object): point is Pin => "restaurantId" in point;
 
-/** Gives the markers in a box, at a whole zoom. */
-type ClusterIndex = (zoom: number, box: Box) => MapMarker[];
+export const isQuiet = ({ isOnNow, isStale }: Pick<Pin, "isOnNow" | "isStale">) => !isOnNow || isStale;
+
+/** As within a restaurant: on now first, then cheapest. */
+export const betterOffer = (a: Pin, b: Pin) =>
+  Number(b.isOnNow) - Number(a.isOnNow) ||
+  (a.priceCents ?? NO_PRICE) - (b.priceCents ?? NO_PRICE) ||
+  Number(a.isStale) - Number(b.isStale) ||
+  (a.restaurantId < b.restaurantId ? -1 : 1);
+
+const totalsOf = (point: Pin | Area): Totals => ({
+  count: point.count,
+  lowestPriceCents: point.lowestPriceCents,
+  ...(isPin(point) ? { places: 1, best: point } : { places: Infinity }),
+});
+
+function addTo(total: Totals, { count, places, lowestPriceCents, best }: Totals) {
+  total.count += count;
+  total.places += places;
+  if ((lowestPriceCents ?? NO_PRICE) < (total.lowestPriceCents ?? NO_PRICE))
+    total.lowestPriceCents = lowestPriceCents;
+  if (best && (!total.best || betterOffer(best, total.best) < 0)) total.best = best;
+}
+
+/** It stands where the first does. */
+export function mergeClusters(first: Cluster, others: Cluster[]): Cluster {
+  if (others.length === 0) return first;
+  const merged = { ...first, members: () => [first, ...others].flatMap(({ members }) => members()) };
+  for (const other of others) addTo(merged, other);
+  return merged;
+}
+
+/** Gives the clusters in a box, at a whole zoom. */
+export type ClusterIndex = (zoom: number, box: Box) => Cluster[];
 
 function clusterAt(zoom: number, points: (Pin | Area)[]) {
-  return new Supercluster<Pin | Area, { count: number }>({
+  return new Supercluster<Pin | Area, Totals>({
     minZoom: zoom,
     maxZoom: zoom,
     radius: CLUSTER_RADIUS_POINTS,
     extent: TILE_POINTS,
-    map: ({ count }) => ({ count }),
-    reduce: (total, { count }) => {
-      total.count += count;
-    },
+    map: totalsOf,
+    reduce: addTo,
   }).load(
     points.map((point) => ({
       type: "Feature",
@@ -65,71 +88,52 @@ export function indexPins(points: (Pin | Area)[]): ClusterIndex {
   const byZoom: Partial<Record<number, ReturnType<typeof clusterAt>>> = {};
   return (zoom, box) => {
     const clusters = (byZoom[zoom] ??= clusterAt(zoom, points));
-    return clusters.getClusters(box, zoom).map(({ geometry, properties }): MapMarker => {
+    return clusters.getClusters(box, zoom).map(({ geometry, properties }): Cluster => {
       const [lng = 0, lat = 0] = geometry.coordinates;
-      const marker = { key: `${lat.toFixed(6)},${lng.toFixed(6)}`, lat, lng, count: properties.count };
-      if ("cluster_id" in properties) {
-        const members = () =>
-          clusters.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties);
-        return { ...marker, members };
-      }
-      return isPin(properties) ? { ...marker, key: properties.restaurantId, pin: properties } : marker;
+      if (!("cluster_id" in properties))
+        return { lat, lng, ...totalsOf(properties), members: () => [properties] };
+      const { count, places, lowestPriceCents, best, cluster_id } = properties;
+      const members = () => clusters.getLeaves(cluster_id, Infinity).map((leaf) => leaf.properties);
+      return { lat, lng, count, places, lowestPriceCents, best, members };
     });
   };
 }
 
-/** Gives up the off-screen margin first, then detail, until the markers are few enough. */
-function fewEnoughMarkers(index: ClusterIndex, camera: Camera, size: Size) {
-  // A pinch on a phone can go past MAX_ZOOM.
-  for (let zoom = Math.min(MAX_ZOOM, Math.round(camera.zoom)); zoom >= MIN_ZOOM; zoom--) {
-    for (const margin of OFFSCREEN_MARGINS) {
-      const markers = index(zoom, boxInView(camera, size, margin));
-      if (markers.length <= MAX_MARKERS) return markers;
-    }
-  }
-  return index(MIN_ZOOM - 1, boxInView(camera, size));
-}
+export const namesOffer = ({ places }: Totals, zoom: number) =>
+  places === 1 || (places <= FEW_PLACES && Math.round(zoom) >= STREET_ZOOM);
 
-/** Names the restaurants whose label would cover no marker and no other label. */
-function withNames(markers: MapMarker[], camera: Camera): MapMarker[] {
-  const faces = markers.map((marker) => ({ ...screenOffset(camera, marker), width: 36, height: 36, marker }));
-  const taken: (Size & { x: number; y: number })[] = [...faces];
-  return faces.map(({ x, y, marker }) => {
-    if (!marker.pin) return marker;
-    const label = {
-      x,
-      y: y + (MARKER_POINTS + NAME_SIZE.height) / 2,
-      width: Math.min(NAME_SIZE.width, marker.pin.name.length * NAME_CHARACTER_POINTS + 8),
-      height: NAME_SIZE.height,
-    };
-    const collides = taken.some(
-      (other) =>
-        Math.abs(other.x - label.x) * 2 < other.width + label.width &&
-        Math.abs(other.y - label.y) * 2 < other.height + label.height,
-    );
-    if (collides) return marker;
-    taken.push(label);
-    return { ...marker, showsName: true };
-  });
-}
-
-export function markersInView(index: ClusterIndex, camera: Camera, size: Size): MapMarker[] {
-  const markers = fewEnoughMarkers(index, camera, size);
-  return camera.zoom >= NAMES_FROM_ZOOM ? withNames(markers, camera) : markers;
-}
-
-/** A tap opens a restaurant, zooms into a cluster, or lists a cluster that no zoom would split. */
-export function tapOutcome(marker: MapMarker, zoom: number): { pins: Pin[] } | { zoom: number } {
-  if (marker.pin) return { pins: [marker.pin] };
-  if (!marker.members) return { zoom: Math.min(MAX_ZOOM, Math.round(zoom) + 2) };
-  const members = marker.members();
+/** The first zoom that breaks up most of a cluster, if any splits it at all. */
+function zoomToSplit(members: (Pin | Area)[], zoom: number): number | undefined {
   const index = indexPins(members);
-  const largestAt = (closer: number) => Math.max(...index(closer, WHOLE_WORLD).map(({ count }) => count));
+  const largestAt = (closer: number) =>
+    Math.max(...index(closer, WHOLE_WORLD).map((part) => part.members().length));
   const core = largestAt(MAX_ZOOM);
   // Zooming only until one restaurant splits off would take too many taps.
-  const goal = Math.max(core, marker.count * LARGEST_SHARE_AFTER_TAP);
-  for (let closer = Math.round(zoom) + 1; closer <= MAX_ZOOM && core < marker.count; closer++) {
-    if (largestAt(closer) <= goal) return { zoom: closer };
+  const share = members.length * LARGEST_SHARE_AFTER_TAP;
+  const goal = Math.max(core, members.length <= DOWNTOWN_PLACES ? Math.min(share, FEW_PLACES / 2) : share);
+  for (let closer = zoom + 1; closer <= MAX_ZOOM && core < members.length; closer++) {
+    if (largestAt(closer) <= goal) return closer;
   }
-  return { pins: members.filter(isPin).sort((a, b) => a.name.localeCompare(b.name)) };
+}
+
+/** Looks at the middle of the box around a cluster's members. */
+function cameraOver(cluster: Point, members: Point[], zoom: number): Camera {
+  const camera = { lat: cluster.lat, lng: cluster.lng, zoom };
+  const offsets = members.map((member) => screenOffset(camera, member));
+  const middle = (along: number[]) => (Math.min(...along) + Math.max(...along)) / 2;
+  return cameraMovedBy(camera, middle(offsets.map(({ x }) => x)), middle(offsets.map(({ y }) => y)));
+}
+
+/**
+ * A tap zooms into a cluster that can split. It opens the places, best offer first, of one that cannot, and of
+ * one that names an offer, so that what was tapped is always the next thing seen.
+ */
+export function tapOutcome(cluster: Cluster, zoom: number): { pins?: Pin[]; camera?: Camera } {
+  const [members, whole] = [cluster.members(), Math.round(zoom)];
+  const at = (closer: number) => cameraOver(cluster, members, Math.min(MAX_ZOOM, closer));
+  if (members.length === 1 && !cluster.best) return { camera: at(whole + 2) };
+  const closer = zoomToSplit(members, whole);
+  const pins = members.filter(isPin).sort(betterOffer);
+  if (closer === undefined) return { pins };
+  return namesOffer(cluster, zoom) ? { pins, camera: at(whole + 1) } : { camera: at(closer) };
 }

@@ -9,6 +9,8 @@ import {
   toPin,
   toSections,
 } from "@student-deals/shared/rules/ranking";
+import { isOnNow, matchesDay } from "@student-deals/shared/rules/schedule";
+import { statusAt } from "@student-deals/shared/rules/status";
 
 export interface DealGroup {
   restaurant: Restaurant;
@@ -27,3 +29,16 @@ export const sectionsOf = (deals: Deal[], order: SectionOrder, centre: Point) =>
 
 export const pinsOf = (deals: Deal[], now: number): Pin[] =>
   byRestaurant(deals).map((here) => toPin(here, now));
+
+/** For the Stash: on now, later today, another day, and last what is over. Otherwise the order is kept. */
+export function todayFirst<Row extends { deal?: Deal }>(rows: Row[], now: number): Row[] {
+  function rank({ deal }: Row) {
+    if (!deal || statusAt(deal, now) !== "active") return 3;
+    if (isOnNow(deal, deal.restaurant.timeZone, now)) return 0;
+    return matchesDay(deal, "today", deal.restaurant.timeZone, now) ? 1 : 2;
+  }
+  return rows
+    .map((row) => ({ row, rank: rank(row) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ row }) => row);
+}

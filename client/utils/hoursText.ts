@@ -1,12 +1,21 @@
 import {
+  ALL_DAY,
   type Hours,
+  isAllDay,
   MINUTES_PER_DAY,
-  MINUTES_PER_WEEK,
   minuteOfDay,
   minuteOfWeek,
   WEEKDAYS,
-  weeklyWindows,
 } from "@student-deals/shared/rules/hours";
+import {
+  type NextStart,
+  nextStart,
+  type OnUntil,
+  onUntil,
+  type Schedule,
+  windowsOf,
+} from "@student-deals/shared/rules/schedule";
+import { DAY_MS } from "@student-deals/shared/rules/time";
 
 export const DAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 const NAMED_DAY_SETS: Record<string, string> = { "0123456": "Daily", "12345": "Weekdays", "06": "Weekends" };
@@ -30,33 +39,54 @@ function daysText(days: number[]): string {
   );
 }
 
-/** "Tuesdays 5–8 PM", "Weekdays 11 AM–2 PM", "Fri, Sat 10 PM–2 AM". */
-export function scheduleText({ days, from, to }: Hours): string {
-  if (from === "00:00" && to === "00:00") return `${daysText(days)}, all day`;
+/** "Tuesdays 5–8 PM", "Weekdays 11 AM–2 PM", "Fri, Sat 10 PM until close". */
+export function scheduleText({ days, from, to, untilClose }: Hours): string {
+  if (isAllDay({ from, to })) return `${daysText(days)}, all day`;
   const [start, end] = [clockText(minuteOfDay(from)), clockText(minuteOfDay(to))];
+  if (untilClose) return `${daysText(days)} ${start} until close`;
+  // From midnight into the day means from opening time.
+  if (from === ALL_DAY.from && to > "06:00") return `${daysText(days)} until ${end}`;
   const sharesHalfOfDay = from < to && start.slice(-2) === end.slice(-2);
   return `${daysText(days)} ${sharesHalfOfDay ? start.slice(0, -3) : start}–${end}`;
 }
 
-/** "On now until 7 PM", "Starts at 5 PM" when it runs later today, or else its schedule. */
-export function hoursText(hours: Hours, timeZone: string, now: number): { text: string; isOn: boolean } {
-  const minute = minuteOfWeek(now, timeZone);
-  const thisWeek = weeklyWindows(hours);
-  const nextWeek = thisWeek.map(({ start, end }) => ({
-    start: start + MINUTES_PER_WEEK,
-    end: end + MINUTES_PER_WEEK,
-  }));
-  const windows = [...thisWeek, ...nextWeek];
+function onNowText({ inMinutes, minute, untilClose }: OnUntil, isAllDayToday: boolean): string {
+  if (inMinutes > MINUTES_PER_DAY) return "On now";
+  if (isAllDayToday && minute === 0) return "On now, all day";
+  return `On now until ${untilClose ? "close" : clockText(minute)}`;
+}
 
-  // Windows that touch run on as one.
-  const onUntil = windows.reduce(
-    (until, { start, end }) => (start <= until && until < end ? end : until),
-    minute,
-  );
-  if (onUntil - minute > MINUTES_PER_DAY) return { text: "On now", isOn: true };
-  if (onUntil > minute) return { text: `On now until ${clockText(onUntil)}`, isOn: true };
+function startText({ hours, day, isToday }: Omit<NextStart, "inMinutes">): string {
+  const time = clockText(minuteOfDay(hours.from));
+  if (isToday) return `Starts at ${time}`;
+  return isAllDay(hours) ? `Starts ${DAY_NAMES[day]}` : `Starts ${WEEKDAYS[day]} at ${time}`;
+}
 
-  const midnight = minute - (minute % MINUTES_PER_DAY) + MINUTES_PER_DAY;
-  const laterToday = windows.find(({ start }) => minute < start && start < midnight);
-  return { text: laterToday ? `Starts at ${clockText(laterToday.start)}` : scheduleText(hours), isOn: false };
+/** With this long to go, every window still runs in full once more. */
+const WHOLE_WEEK_MS = 8 * DAY_MS;
+
+/**
+ * The hours pill: "On now until 7 PM", "Starts at 5 PM" when that is later today, or else the next window.
+ * While the student asks about another `day`, it is that day's window. Null for a deal without hours.
+ */
+export function hoursText(schedule: Schedule, timeZone: string, now: number, day?: number): string | null {
+  const windows = windowsOf(schedule);
+  if (windows.length === 0) return null;
+  const today = Math.floor(minuteOfWeek(now, timeZone) / MINUTES_PER_DAY);
+  const endsSoon = !!schedule.expiresAt && new Date(schedule.expiresAt).getTime() - now < WHOLE_WEEK_MS;
+  const among = (hours: Hours) =>
+    `${scheduleText(hours)}${windows.length > 1 ? ` +${windows.length - 1}` : ""}`;
+
+  const asked = day !== undefined && day !== today && windows.find(({ days }) => days.includes(day));
+  if (asked) return endsSoon ? startText({ hours: asked, day, isToday: false }) : among(asked);
+
+  const until = onUntil(schedule, timeZone, now);
+  if (until)
+    return onNowText(
+      until,
+      windows.some((hours) => isAllDay(hours) && hours.days.includes(today)),
+    );
+  const next = nextStart(schedule, timeZone, now);
+  if (!next) return "Not on again before it ends";
+  return next.isToday || endsSoon ? startText(next) : among(next.hours);
 }

@@ -1,5 +1,11 @@
-import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
-import { CONFIRMATION_HOLDS_MS, GONE_VOTES_TO_REMOVE, statusAt } from "@student-deals/shared/rules/status";
+import type { Deal, ListedDeal } from "@student-deals/shared/contracts/shapes";
+import { isOnNow } from "@student-deals/shared/rules/schedule";
+import {
+  CONFIRMATION_HOLDS_MS,
+  GONE_VOTES_TO_REMOVE,
+  isStale,
+  statusAt,
+} from "@student-deals/shared/rules/status";
 import { DAY_MS, HOUR_MS } from "@student-deals/shared/rules/time";
 
 import { ageText, durationText } from "./timeText";
@@ -10,6 +16,10 @@ const ENDING_SOON_MS = 3 * HOUR_MS;
 const NEW_FOR_MS = 2 * DAY_MS;
 
 export const EDITED_TEXT = "Edited since last confirmed";
+
+/** Not on now, or long unconfirmed. */
+export const isQuietDeal = (deal: Deal, now: number) =>
+  statusAt(deal, now) !== "active" || !isOnNow(deal, deal.restaurant.timeZone, now) || isStale(deal, now);
 
 export const wasConfirmed = (deal: ListedDeal) =>
   Date.parse(deal.lastConfirmedAt) > Date.parse(deal.createdAt);

@@ -1,5 +1,6 @@
 import type { AreaFilters } from "@student-deals/shared/contracts/finding";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { isOnlyAlcohol } from "@student-deals/shared/rules/categories";
 import { type DealFilters, matchesFilters } from "@student-deals/shared/rules/filters";
 import { milesBetween, type Point } from "@student-deals/shared/rules/geo";
 import { statusAt } from "@student-deals/shared/rules/status";
@@ -9,19 +10,25 @@ import type { Marks } from "./marks";
 export interface VisibilityContext {
   hidden: ReadonlySet<string>;
   blocked: ReadonlySet<string>;
+  hidesAlcohol: boolean;
   now: number;
 }
 
-export const visibilityOf = ({ hide, block }: Marks, now: number): VisibilityContext => ({
+export const visibilityOf = (
+  { hide, block }: Marks,
+  now: number,
+  hidesAlcohol = false,
+): VisibilityContext => ({
   hidden: new Set(hide),
   blocked: new Set(block),
+  hidesAlcohol,
   now,
 });
 
 export const isLive = (deal: Deal, now: number) => statusAt(deal, now) === "active" && !deal.held;
 
-export const isHiddenOrBlocked = (deal: Deal, { hidden, blocked }: VisibilityContext) =>
-  hidden.has(deal.id) || blocked.has(deal.poster.id);
+export const isHiddenOrBlocked = (deal: Deal, { hidden, blocked, hidesAlcohol }: VisibilityContext) =>
+  hidden.has(deal.id) || blocked.has(deal.poster.id) || (hidesAlcohol && isOnlyAlcohol(deal));
 
 /** The one test of whether a deal shows on the map and in lists. */
 export const isVisible = (deal: Deal, visibility: VisibilityContext) =>

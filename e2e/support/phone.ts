@@ -28,7 +28,9 @@ export function phoneShowing(page: Page) {
           .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
           .map((row) => row.ariaLabel?.split(", ")[0] ?? `# ${row.textContent}`),
       );
-  const markerLabels = () => markers.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel ?? "").sort());
+  /** Without the offer, which follows the colon. */
+  const markerLabels = () =>
+    markers.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel?.split(":")[0] ?? "").sort());
 
   async function scroll(by: number) {
     await page.mouse.move(150, 500);

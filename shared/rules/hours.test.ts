@@ -1,4 +1,5 @@
-import { isOnAt, weeklyWindows, minuteOfWeek } from "./hours";
+import { minuteOfWeek, weeklyWindows } from "./hours";
+import { isOnNow } from "./schedule";
 
 test("a window past Saturday midnight wraps to the start of the week", () => {
   expect(weeklyWindows({ days: [6], from: "23:00", to: "01:00" })).toEqual([
@@ -21,12 +22,12 @@ test.each([
   ["2030-01-08T17:00:00-05:00", "America/Los_Angeles", false],
   ["2030-01-08T17:00:00+05:45", "Asia/Kathmandu", true],
 ])("Tuesdays 5 PM to 1 AM, at %s in %s: %s", (time, zone, isOn) => {
-  expect(isOnAt({ days: [2], from: "17:00", to: "01:00" }, zone, Date.parse(time))).toBe(isOn);
+  expect(isOnNow({ hours: { days: [2], from: "17:00", to: "01:00" } }, zone, Date.parse(time))).toBe(isOn);
 });
 
 test("hours follow the wall clock when it jumps forward", () => {
   const isOn = (time) =>
-    isOnAt({ days: [0], from: "02:30", to: "04:00" }, "America/Detroit", Date.parse(time));
+    isOnNow({ hours: { days: [0], from: "02:30", to: "04:00" } }, "America/Detroit", Date.parse(time));
   expect(["2030-03-10T06:59Z", "2030-03-10T07:00Z", "2030-03-10T08:00Z"].map(isOn)).toEqual([
     false,
     true,
@@ -34,7 +35,7 @@ test("hours follow the wall clock when it jumps forward", () => {
   ]);
 });
 
-test("a deal with no hours is always on", () => expect(isOnAt(null, "UTC", 0)).toBe(true));
+test("a deal with no hours is always on", () => expect(isOnNow({ hours: null }, "UTC", 0)).toBe(true));
 
 test.each([
   ["Mon 17:05", 17 * 60 + 5],

@@ -103,10 +103,3 @@ export function fromWallMinutes(wallMinutes: number, timeZone: string): number {
   const [before, after] = [withOffsetOf(-1), withOffsetOf(1)];
   return [before, after].find((ms) => toWallMinutes(ms, timeZone) === wallMinutes) ?? before;
 }
-
-/** A deal with no hours is always on. */
-export function isOnAt(hours: Hours | null, timeZone: string, nowMs: number): boolean {
-  if (!hours) return true;
-  const minute = minuteOfWeek(nowMs, timeZone);
-  return weeklyWindows(hours).some(({ start, end }) => start <= minute && minute < end);
-}

@@ -54,12 +54,17 @@ export function toSections<Deal extends RankedDeal>(deals: Deal[], order: Sectio
     .map(({ section }) => section);
 }
 
-/** The pin of a restaurant's matching deals. It shows the best of them: on now first, then cheapest. */
+/** On now first, then cheapest. */
+export function bestFirst<Deal extends RankedDeal>(deals: Deal[], nowMs: number): Deal[] {
+  const onNow = new Set(deals.filter((deal) => isOnNow(deal, deal.restaurant.timeZone, nowMs)));
+  return [...deals].sort((a, b) => Number(onNow.has(b)) - Number(onNow.has(a)) || cheaper(a, b));
+}
+
+/** The pin of a restaurant's matching deals. It shows the best of them. */
 export function toPin(deals: DealsOfRestaurant<RankedDeal>, nowMs: number) {
   const { id, name, lat, lng, timeZone } = deals[0].restaurant;
-  const [cheapest = deals[0], ...dearer] = [...deals].sort(cheaper);
-  const cheapestOnNow = [cheapest, ...dearer].find((deal) => isOnNow(deal, timeZone, nowMs));
-  const best = cheapestOnNow ?? cheapest;
+  const [cheapest = deals[0]] = [...deals].sort(cheaper);
+  const [best = deals[0]] = bestFirst(deals, nowMs);
   return {
     restaurantId: id,
     name,
@@ -71,7 +76,7 @@ export function toPin(deals: DealsOfRestaurant<RankedDeal>, nowMs: number) {
     priceCents: best.priceCents,
     category: best.category,
     alsoCategory: best.alsoCategory,
-    isOnNow: cheapestOnNow !== undefined,
+    isOnNow: isOnNow(best, timeZone, nowMs),
     isStale: isStale(best, nowMs),
   };
 }

@@ -1,6 +1,14 @@
 import fc from "fast-check";
 
-import { ALL_DAY, EVERY_DAY, fromWallMinutes, isOnAt, toWallMinutes, UNTIL_CLOSE } from "./hours";
+import {
+  ALL_DAY,
+  EVERY_DAY,
+  fromWallMinutes,
+  minuteOfWeek,
+  toWallMinutes,
+  UNTIL_CLOSE,
+  weeklyWindows,
+} from "./hours";
 import {
   comesBeforeEnd,
   dateOfNight,
@@ -82,7 +90,7 @@ test.each(["Pacific/Kiritimati", "Pacific/Pago_Pago", "Asia/Kathmandu"])(
 );
 
 test("says until close only when the deal lasts that long", () => {
-  const windows = [on([2], "20:00", "22:00"), { days: [2], from: "22:00", ...UNTIL_CLOSE }];
+  const windows = [on([2], "20:00", "22:00"), { days: [2], from: "22:00", ...UNTIL_CLOSE, weeklyWindows }];
   const until = (end?) => onUntil(scheduleOf(windows, end), ZONE, at("Tue 21:00"));
   expect(until()).toEqual({ inMinutes: 300, minute: 120, untilClose: true });
   expect(until("Tue 23:30")).toEqual({ inMinutes: 150, minute: 1410, untilClose: false });
@@ -106,7 +114,10 @@ test("starts and stops agree with a scan of the hours ahead", () => {
         const instant = (step) => at("Mon 00:00") + (from + step) * STEP * MINUTE_MS;
         const schedule = { ...toSchedule(windows), expiresAt: new Date(instant(steps)) };
         const scan = Array.from({ length: steps }, (_, step) =>
-          windows.some((one) => isOnAt(one, ZONE, instant(step))),
+          weeklyWindows(...windows).some(({ start, end }) => {
+            const minute = minuteOfWeek(instant(step), ZONE);
+            return start <= minute && minute < end;
+          }),
         );
         const now = instant(0);
 

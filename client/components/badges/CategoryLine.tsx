@@ -7,12 +7,20 @@ import { ageText } from "@/utils/timeText";
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
 
+export const categoriesText = ({ category, alsoCategory }: ListedDeal) =>
+  [category, alsoCategory].flatMap((one) => (one ? categoryStyles[one].label : [])).join(" & ");
+
 export function CategoryLine({ deal, now }: { deal: ListedDeal; now: number }) {
-  const { label, icon, color } = categoryStyles[deal.category];
+  const icons = [deal.category, deal.alsoCategory].flatMap((one) => (one ? categoryStyles[one] : []));
   return (
     <View className="flex-row items-center gap-1">
-      <AppIcon name={icon} size={14} color={color} />
-      <AppText variant="note" className="shrink">{`${label} · ${ageText(deal.createdAt, now)}`}</AppText>
+      {icons.map(({ icon, color }) => (
+        <AppIcon key={icon} name={icon} size={14} color={color} />
+      ))}
+      <AppText
+        variant="note"
+        className="shrink"
+      >{`${categoriesText(deal)} · ${ageText(deal.createdAt, now)}`}</AppText>
     </View>
   );
 }

@@ -9,9 +9,11 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface ChipProps extends Omit<TouchableProps, "children"> {
   label: string;
-  role: "checkbox" | "radio";
+  role: "checkbox" | "radio" | "button";
   chosen: boolean;
   icon?: IconName;
+  /** Says what a tap does, on a chip that is a button. */
+  endIcon?: IconName;
   color?: string;
   /** Limits how far large-text settings enlarge the label, as a fixed bar needs. */
   limitScaling?: boolean;
@@ -23,6 +25,7 @@ export function Chip({
   label,
   chosen,
   icon,
+  endIcon,
   color = palette.accent,
   limitScaling,
   fillsRow,
@@ -31,14 +34,15 @@ export function Chip({
   return (
     <Touchable
       aria-label={label}
-      aria-checked={chosen}
+      aria-checked={props.role === "button" ? undefined : chosen}
       {...props}
-      className={twMerge("focus-on-face max-w-full py-1", fillsRow && "max-w-32 grow")}
+      className={twMerge("focus-on-face max-w-full py-1", fillsRow && "max-w-40 grow")}
     >
       <View
         className={twMerge(
           "min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3",
           fillsRow && "px-1",
+          endIcon && "gap-1 pl-2.5 pr-2",
         )}
         style={{ backgroundColor: chosen ? color : palette.card, borderColor: chosen ? color : palette.line }}
       >
@@ -50,14 +54,20 @@ export function Chip({
         >
           {label}
         </AppText>
+        {endIcon && <AppIcon name={endIcon} size={14} color={chosen ? palette.card : palette.muted} />}
       </View>
     </Touchable>
   );
 }
 
+export type ChipOption<Value> = { value: Value } & Pick<
+  ChipProps,
+  "label" | "aria-label" | "icon" | "color" | "fillsRow" | "limitScaling"
+>;
+
 interface ChipChoiceProps<Value> {
   label: string;
-  options: { value: Value; label: string; icon?: IconName; color?: string }[];
+  options: ChipOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }

@@ -49,9 +49,11 @@ interface TextFieldProps extends TextInputProps {
   error?: string | undefined;
   /** Shows a counter near the limit. Longer text can still be typed, so that a paste is never cut. */
   limit?: number;
+  /** A button in the same row. */
+  beside?: ReactNode;
 }
 
-export function TextField({ label, error, limit, ...input }: TextFieldProps) {
+export function TextField({ label, error, limit, beside, ...input }: TextFieldProps) {
   const length = countedLength(input.value, input.multiline);
   const counter = limit !== undefined && length >= limit * COUNTER_FROM && (
     <AppText
@@ -61,18 +63,21 @@ export function TextField({ label, error, limit, ...input }: TextFieldProps) {
   );
   return (
     <Field label={label} error={error} aside={counter}>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        placeholderTextColor={palette.muted}
-        textAlignVertical={input.multiline ? "top" : "center"}
-        {...input}
-        className={twMerge(
-          "min-h-12 rounded-xl border border-line bg-page px-3 py-2.5 text-[1rem] text-ink",
-          input.multiline && "min-h-24",
-          error && "border-danger",
-        )}
-      />
+      <View className="flex-row gap-2">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={palette.muted}
+          textAlignVertical={input.multiline ? "top" : "center"}
+          {...input}
+          className={twMerge(
+            "min-h-12 min-w-0 flex-1 rounded-xl border border-line bg-page px-3 py-2.5 text-[1rem] text-ink",
+            input.multiline && "min-h-24",
+            error && "border-danger",
+          )}
+        />
+        {beside}
+      </View>
     </Field>
   );
 }

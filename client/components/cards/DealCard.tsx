@@ -1,19 +1,19 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import type { Point } from "@student-deals/shared/rules/geo";
+import { headlineOf } from "@student-deals/shared/rules/offer";
 import { statusAt } from "@student-deals/shared/rules/status";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { categoryStyles } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { distanceText } from "@/utils/distanceText";
-import { hoursText } from "@/utils/hoursText";
-import { statusText } from "@/utils/statusText";
+import { isQuietDeal, statusText } from "@/utils/statusText";
 import { ageText } from "@/utils/timeText";
 
-import { CategoryLine } from "../badges/CategoryLine";
-import { DealPills } from "../badges/DealPills";
+import { categoriesText, CategoryLine } from "../badges/CategoryLine";
+import { dealHoursText, DealPills } from "../badges/DealPills";
+import { PriceTag } from "../badges/PriceTag";
 import { AppText } from "../bases/AppText";
 import { IconButton } from "../bases/Button";
 import { Card } from "../bases/Card";
@@ -23,6 +23,8 @@ import { DealPhoto } from "./DealPhoto";
 interface DealCardProps {
   deal: Deal;
   now: number;
+  /** The weekday that the student asks about, whose hours are then shown. */
+  day?: number;
   onOpen: (deal: Deal) => void;
   onMenu?: (deal: Deal) => unknown;
   /** Given when the card stands without its restaurant's heading: it then names the place and the distance. */
@@ -34,44 +36,63 @@ interface DealCardProps {
 export const DealCard = memo(function DealCard({
   deal,
   now,
+  day,
   onOpen,
   onMenu,
   centre,
   children,
 }: DealCardProps) {
   const isOver = statusAt(deal, now) !== "active";
+  const isQuiet = isQuietDeal(deal, now);
+  const headline = headlineOf(deal.title, deal.priceCents);
   const distance = distanceText(centre ?? null, deal.restaurant);
   const isCompact = useIsCompact();
   // In the order shown, so that voice control matches what is read off the card.
   const spoken = [
     deal.title,
+    headline,
     centre !== undefined && deal.restaurant.name,
     distance?.miles,
-    categoryStyles[deal.category].label,
+    categoriesText(deal),
     ageText(deal.createdAt, now),
     statusText(deal, now).text,
-    !isOver && deal.hours && hoursText(deal.hours, deal.restaurant.timeZone, now).text,
+    dealHoursText(deal, now, day),
     deal.official && "Official",
     centre === undefined && `at ${deal.restaurant.name}`,
   ];
   return (
-    <Card testID="deal-card" className={twMerge(isOver && "bg-page")}>
+    <Card
+      testID="deal-card"
+      className={twMerge(isQuiet && "border-dashed border-faint/60", isOver && "bg-page")}
+    >
       <Touchable
         role="link"
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => onOpen(deal)}
-        className={isCompact ? "gap-2 p-2" : "flex-row gap-3 p-2"}
+        className={isCompact ? "gap-2 p-2" : "flex-row gap-2.5 p-1.5"}
       >
-        <DealPhoto
-          deal={deal}
-          size="thumb"
-          className={twMerge("min-h-20 rounded-lg", isCompact ? "w-32" : "w-20", isOver && "opacity-40")}
-        />
-        <View className={twMerge("justify-center gap-1", !isCompact && "flex-1")}>
+        <View className={isCompact ? "w-32" : "w-[76px]"}>
+          <DealPhoto
+            deal={deal}
+            size="thumb"
+            className={twMerge(
+              "min-h-[72px] grow rounded-lg",
+              isQuiet && "opacity-60",
+              isOver && "opacity-40",
+            )}
+          />
+          {headline && <PriceTag text={headline} isQuiet={isQuiet} className="absolute left-0 top-0" />}
+        </View>
+        <View className={twMerge("justify-center gap-0.5", !isCompact && "flex-1")}>
           <AppText
             variant="strong"
             numberOfLines={isCompact ? undefined : 3}
-            className={twMerge("leading-5", onMenu && !isCompact && "pr-8", isOver && "text-muted")}
+            className={twMerge(
+              "leading-5",
+              onMenu && !isCompact && "pr-8",
+              isQuiet && "font-normal",
+              isOver && "text-muted",
+            )}
           >
             {deal.title}
           </AppText>
@@ -84,7 +105,7 @@ export const DealCard = memo(function DealCard({
             </View>
           )}
           <CategoryLine deal={deal} now={now} />
-          <DealPills deal={deal} now={now} />
+          <DealPills deal={deal} now={now} day={day} />
         </View>
       </Touchable>
       {onMenu && (

@@ -1,5 +1,6 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { LEVELS } from "@student-deals/shared/rules/points";
+import { windowsOf } from "@student-deals/shared/rules/schedule";
 import { View } from "react-native";
 
 import { levelIcons, palette } from "@/config";
@@ -25,7 +26,8 @@ function Fact({ icon, text, children }: { icon: IconName; text: string; children
 }
 
 export function DealFacts({ deal, now }: { deal: Deal; now: number }) {
-  const { hours, expiresAt, poster } = deal;
+  const { expiresAt, poster } = deal;
+  const windows = windowsOf(deal);
   const level = LEVELS.find(({ id }) => id === poster.level) ?? LEVELS[0];
   return (
     <Card className="gap-3 p-4">
@@ -36,7 +38,9 @@ export function DealFacts({ deal, now }: { deal: Deal; now: number }) {
         }
       />
       {editedSinceConfirmed(deal) && <Fact icon="create-outline" text={EDITED_TEXT} />}
-      {hours && <Fact icon="time-outline" text={`Runs ${scheduleText(hours)}`} />}
+      {windows.length > 0 && (
+        <Fact icon="time-outline" text={`Runs ${windows.map(scheduleText).join("\nand ")}`} />
+      )}
       {expiresAt && (
         <Fact
           icon="hourglass-outline"

@@ -1,5 +1,6 @@
 import type { Point } from "@student-deals/shared/rules/geo";
 import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
 
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { distanceText } from "@/utils/distanceText";
@@ -9,21 +10,23 @@ import { AppText } from "../bases/AppText";
 interface RestaurantHeadingProps {
   restaurant: Point & { name: string; address?: string };
   centre: Point | null;
+  /** One line, without the address, where many restaurants share the screen. */
+  isBrief?: boolean;
 }
 
-export function RestaurantHeading({ restaurant, centre }: RestaurantHeadingProps) {
+export function RestaurantHeading({ restaurant, centre, isBrief = false }: RestaurantHeadingProps) {
   const distance = distanceText(centre, restaurant);
   const isCompact = useIsCompact();
   return (
-    <View className={isCompact ? "grow" : "grow flex-row gap-3"}>
+    <View className={isCompact ? "grow" : twMerge("grow flex-row gap-3", isBrief && "items-baseline")}>
       <View className={isCompact ? "w-full" : "flex-1"}>
         <AppText variant="heading" level={2} className="leading-6">
           {restaurant.name}
         </AppText>
-        <AppText variant="note">{restaurant.address ?? " "}</AppText>
+        {!isBrief && <AppText variant="note">{restaurant.address ?? " "}</AppText>}
       </View>
       {distance && (
-        <View className={isCompact ? "flex-row flex-wrap items-baseline gap-x-3" : "items-end"}>
+        <View className={isCompact || isBrief ? "flex-row flex-wrap items-baseline gap-x-2" : "items-end"}>
           <AppText variant="strong">{distance.miles}</AppText>
           {distance.walk && <AppText variant="note">{distance.walk}</AppText>}
         </View>

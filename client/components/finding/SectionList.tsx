@@ -54,6 +54,8 @@ interface SectionListProps {
   groups: DealGroup[] | undefined;
   /** A longer section ends with Show all. */
   dealsPerSection?: number;
+  /** The weekday whose hours the cards show. */
+  day?: number;
   centre: Point | null;
   source: SectionSource;
   header?: ReactNode;
@@ -64,6 +66,7 @@ interface SectionListProps {
 export function SectionList({
   groups,
   dealsPerSection = Infinity,
+  day,
   centre,
   header,
   ...list
@@ -93,7 +96,7 @@ export function SectionList({
 
   function renderRow(row: Row) {
     if (row.type === "deal")
-      return <DealCard deal={row.deal} now={now} onOpen={openDeal} onMenu={openDealMenu} />;
+      return <DealCard deal={row.deal} now={now} day={day} onOpen={openDeal} onMenu={openDealMenu} />;
     const { restaurant, dealCount } = row;
     if (row.type === "more") {
       return (
@@ -105,8 +108,8 @@ export function SectionList({
       );
     }
     return (
-      <View className="px-1 pt-3">
-        <RestaurantHeading restaurant={restaurant} centre={centre} />
+      <View className="-mb-1 px-1 pt-1">
+        <RestaurantHeading restaurant={restaurant} centre={centre} isBrief={dealsPerSection < Infinity} />
       </View>
     );
   }

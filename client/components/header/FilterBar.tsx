@@ -1,82 +1,96 @@
-import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
-import type { PerFilter } from "@student-deals/shared/rules/filters";
 import { router } from "expo-router";
-import { Fragment, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { categoryStyles, palette } from "@/config";
+import { palette } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
-import { chooseRadius, setFilter, toggleCategory, useDealFilters, useRadius } from "@/stores/filters";
+import { chooseRadius, useRadius } from "@/stores/filters";
 import { useCentreName } from "@/stores/searchLocation";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
 import { Chip } from "../bases/Chip";
 import { Touchable } from "../bases/Touchable";
+import { focusOn } from "../keyboard/focus";
 import { RadiusPicker } from "../selectors/RadiusPicker";
+import { QuestionChips, type QuestionChipsProps, type Toggle, useToggles } from "./FilterChips";
 
-// From here the categories fit without "On now", which spares a mouse from scrolling sideways.
+// From here the chips wrap, which spares a mouse from scrolling sideways.
 const WIDE_FROM = 680;
 
-function OnNowChip() {
-  const { onNow = false } = useDealFilters();
-  return (
+/** Chips that are on stand still and wrap, so they are always in sight. The rest scroll in the room that is left. */
+function NarrowChips(props: QuestionChipsProps) {
+  const toggles = useToggles();
+  // A chip is made anew when it changes sides, so the keyboard's focus must follow it.
+  const [pressed, setPressed] = useState<{ label: string; isOn: boolean }>();
+  const pressedChip = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    focusOn(pressedChip.current);
+    if (pressed?.isOn) scroller.current?.scrollTo({ x: 0, animated: false });
+  }, [pressed]);
+
+  const chipOf = ({ onPress, ...toggle }: Toggle) => (
     <Chip
+      key={toggle.label}
+      ref={toggle.label === pressed?.label ? pressedChip : undefined}
       role="checkbox"
-      label="On now"
-      icon="time-outline"
-      color={palette.action}
       limitScaling
-      chosen={onNow}
-      onPress={() => setFilter("onNow", !onNow || undefined)}
+      {...toggle}
+      onPress={() => {
+        onPress();
+        setPressed({ label: toggle.label, isOn: !toggle.chosen });
+      }}
     />
+  );
+  return (
+    <View className="flex-row flex-wrap gap-x-1.5 pb-0.5 pl-3">
+      <QuestionChips {...props} />
+      {toggles.filter(({ chosen }) => chosen).map(chipOf)}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        // The padding brings a focused chip wholly into view.
+        className="grow basis-12 web:scroll-px-12"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-x-1.5 pr-3"
+      >
+        {toggles.filter(({ chosen }) => !chosen).map(chipOf)}
+      </ScrollView>
+    </View>
   );
 }
 
-function CategoryChips({ fillsRow }: { fillsRow: boolean }) {
-  const { category: chosen = [] } = useDealFilters();
-  return DEAL_CATEGORIES.map((category) => (
-    <Chip
-      key={category}
-      role="checkbox"
-      {...categoryStyles[category]}
-      limitScaling
-      fillsRow={fillsRow}
-      chosen={chosen.includes(category)}
-      onPress={() => toggleCategory(category)}
-    />
-  ));
+function WideChips() {
+  return (
+    <View className="flex-row flex-wrap gap-x-1.5 px-3 pb-0.5">
+      {useToggles().map((toggle) => (
+        <Chip key={toggle.label} role="checkbox" limitScaling fillsRow {...toggle} />
+      ))}
+    </View>
+  );
 }
 
-export function FilterBar() {
+export function FilterBar(props: QuestionChipsProps) {
   const near = `Near ${useCentreName()}`;
   const isWide = useWindowDimensions().width >= WIDE_FROM;
   const isCompact = useIsCompact();
-  const controls: PerFilter<ReactNode> = {
-    // Typed in the search field above.
-    q: null,
-    day: null,
-    maxPriceCents: null,
-    needsCheck: null,
-    hideAlcohol: null,
-    onNow: !isWide && <OnNowChip />,
-    category: <CategoryChips fillsRow={isWide} />,
-  };
   return (
     <View className="border-b border-line bg-card">
-      <View className="w-full max-w-column self-center">
+      <View className="w-full max-w-[840px] self-center">
         <View
           className={twMerge(
             "flex-row items-center gap-1 px-3 pt-0.5",
-            isWide && "gap-2",
+            isWide && "flex-wrap gap-x-2 gap-y-0",
             isCompact && "gap-0 px-1",
           )}
         >
           <Touchable
             aria-label={`${near}. Change place`}
             onPress={() => router.push("/place")}
-            className="mr-auto shrink flex-row items-center gap-0.5"
+            className={twMerge("mr-auto shrink flex-row items-center gap-0.5", isWide && "max-w-44")}
           >
             <AppText
               variant="label"
@@ -88,21 +102,10 @@ export function FilterBar() {
             </AppText>
             <AppIcon name="chevron-down" size={14} color={palette.muted} />
           </Touchable>
-          {isWide && <OnNowChip />}
+          {isWide && <QuestionChips {...props} />}
           <RadiusPicker label="Search radius" value={useRadius()} onChange={chooseRadius} />
         </View>
-        <ScrollView
-          horizontal
-          // Brings a focused chip wholly into view.
-          className="web:scroll-px-28"
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={twMerge("gap-x-1.5 px-3 pb-0.5", isWide && "w-full flex-wrap")}
-        >
-          {Object.entries(controls).map(([name, control]) => (
-            <Fragment key={name}>{control}</Fragment>
-          ))}
-        </ScrollView>
+        {isWide ? <WideChips /> : <NarrowChips {...props} />}
       </View>
     </View>
   );

@@ -17,3 +17,8 @@ export const tabStopsIn = (area: Element) =>
 export function focusInside(view: View | null): void {
   if (Platform.OS === "web" && view instanceof Element) tabStopsIn(view)[0]?.focus();
 }
+
+/** Does nothing on a phone. */
+export function focusOn(control: View | null): void {
+  if (Platform.OS === "web" && control instanceof HTMLElement) control.focus({ preventScroll: true });
+}

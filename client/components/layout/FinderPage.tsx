@@ -10,6 +10,9 @@ import { AppText } from "../bases/AppText";
 import { DeferredMount } from "../bases/DeferredMount";
 import { LoadingView } from "../bases/EmptyView";
 import { FilterBar } from "../header/FilterBar";
+import type { FilterMenuName } from "../header/FilterChips";
+import { FilterMenu } from "../header/FilterMenu";
+import { PartialMatchNote } from "../header/PartialMatchNote";
 import { SearchPill } from "../header/SearchPill";
 import { TopBar } from "../header/TopBar";
 import { TownSuggestions } from "../header/TownSuggestions";
@@ -21,6 +24,8 @@ export function FinderPage({ title, children }: { title: string; children: (cent
   const settings = useAppSettings();
   const isFocused = useIsFocused();
   const [isTyping, setTyping] = useState(false);
+  const [menu, setMenu] = useState<FilterMenuName | null>(null);
+  if (menu && !isFocused) setMenu(null);
 
   if (!centre) {
     if (settings.isPending || settings.data?.demoCampus || !isFocused) return <LoadingView />;
@@ -35,8 +40,10 @@ export function FinderPage({ title, children }: { title: string; children: (cent
         <SearchPill onTyping={setTyping} />
       </TopBar>
       <TownSuggestions isTyping={isTyping} />
-      <FilterBar />
+      <FilterBar openMenu={menu} onMenu={setMenu} />
       <View className="flex-1">
+        {menu && <FilterMenu name={menu} onClose={() => setMenu(null)} />}
+        <PartialMatchNote centre={centre} />
         <DeferredMount>{children(centre)}</DeferredMount>
       </View>
     </ScreenBackground>

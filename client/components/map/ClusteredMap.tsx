@@ -1,26 +1,60 @@
 import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import { useDeferredValue, useMemo } from "react";
+import { View } from "react-native";
 
 import type { Camera } from "@/utils/camera";
-import { indexPins, markersInView } from "@/utils/clusters";
+import { indexPins, isPin } from "@/utils/clusters";
+import { CONTROL_GUTTER, CONTROL_SIZES } from "@/utils/mapControls";
+import { layOutMap } from "@/utils/markers";
 
 import type { CanvasProps } from "./canvasProps";
+import { OffScreenButton } from "./MapButtons";
 import { MapCanvas } from "./MapCanvas";
 
-interface ClusteredMapProps extends Omit<CanvasProps, "markers"> {
+interface ClusteredMapProps extends Omit<CanvasProps, "markers" | "controls"> {
   points: (Pin | Area)[];
   camera: Camera;
+  hasSearchAreaButton: boolean;
+  /** Left out while a sheet covers the buttons. */
+  onShowOffScreen?: (pins: Pin[]) => void;
 }
 
 /**
  * Renders markers at low priority, so that touches stay responsive. It must read no store or query:
  * a change in one during that render makes React redo it synchronously.
  */
-export function ClusteredMap({ points, camera, ...canvas }: ClusteredMapProps) {
+export function ClusteredMap({
+  points,
+  camera,
+  hasSearchAreaButton,
+  onShowOffScreen,
+  ...canvas
+}: ClusteredMapProps) {
   const { size } = canvas;
+  const centre = canvas.search?.centre;
   const drawnPoints = useDeferredValue(points);
   const drawnCamera = useDeferredValue(camera);
   const index = useMemo(() => indexPins(drawnPoints), [drawnPoints]);
-  const markers = useMemo(() => markersInView(index, drawnCamera, size), [index, drawnCamera, size]);
-  return <MapCanvas {...canvas} markers={markers} />;
+  const pins = useMemo(() => drawnPoints.filter(isPin), [drawnPoints]);
+  const { markers, controls, offScreen } = useMemo(
+    () => layOutMap(index, pins, { camera: drawnCamera, size, centre }, hasSearchAreaButton),
+    [index, pins, drawnCamera, size, centre, hasSearchAreaButton],
+  );
+  return (
+    <>
+      <MapCanvas {...canvas} markers={markers} controls={controls} />
+      {onShowOffScreen && offScreen.length > 0 && (
+        <View
+          className="absolute"
+          style={{
+            left: CONTROL_GUTTER,
+            bottom: CONTROL_SIZES.credit.height,
+            maxWidth: CONTROL_SIZES.offScreen.width,
+          }}
+        >
+          <OffScreenButton places={offScreen.length} onPress={() => onShowOffScreen(offScreen)} />
+        </View>
+      )}
+    </>
+  );
 }

@@ -13,7 +13,7 @@ import {
   type Size,
   zoomShowing,
 } from "@/utils/camera";
-import { MARKER_POINTS, NAME_SIZE } from "@/utils/clusters";
+import { labelShift, MARKER_POINTS } from "@/utils/markers";
 
 import type { CanvasProps } from "./canvasProps";
 import { CentreDot, faceOf, MarkerFace, markerLabel } from "./MarkerFace";
@@ -120,15 +120,16 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
       )}
       {markers.map((marker) => {
         const face = faceOf(marker, marker.key === selectedKey);
-        const nameHeight = marker.showsName ? NAME_SIZE.height : 0;
+        const shift = labelShift(marker.label);
         return (
           <StaticMarker
-            key={marker.key}
+            // On iOS a marker's bounds only grow, so one whose size changes is made anew.
+            key={`${marker.key} ${shift}`}
             appearance={JSON.stringify(face)}
             coordinate={coordinateOf(marker)}
             // Google's map reads `anchor` and Apple's reads `centerOffset`.
-            anchor={{ x: 0.5, y: MARKER_POINTS / 2 / (MARKER_POINTS + nameHeight) }}
-            centerOffset={{ x: 0, y: nameHeight / 2 }}
+            anchor={{ x: 0.5 - shift / (MARKER_POINTS + (marker.label?.width ?? 0)), y: 0.5 }}
+            centerOffset={{ x: shift, y: 0 }}
             zIndex={1}
             stopPropagation
             accessibilityRole="button"

@@ -2,105 +2,144 @@ import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { categoryStyles, palette, shadows } from "@/config";
-import { type MapMarker, MARKER_POINTS, NAME_SIZE } from "@/utils/clusters";
-import { pluralize, shortCount } from "@/utils/countText";
+import { isQuiet } from "@/utils/clusters";
+import { shortCount } from "@/utils/countText";
+import { LABEL_STYLE, type MapMarker, MARKER_POINTS, type MarkerLabel } from "@/utils/markers";
+import { priceTagText, spokenText } from "@/utils/markerText";
 
 import { AppIcon } from "../bases/AppIcon";
 
-export const markerLabel = ({ pin, count }: MapMarker) =>
-  pin
-    ? `${pin.name}, ${categoryStyles[pin.category].label}, ${pluralize(count, "deal")}`
-    : `Cluster of ${pluralize(count, "deal")}`;
+const DISC_POINTS = 32;
+const PILL_INSET = 3;
+
+export const markerLabel = (marker: MapMarker) => spokenText(marker, marker.label?.title);
 
 /** All that decides how a marker looks, so that it is drawn again only when this changes. */
-export const faceOf = ({ pin, count, showsName }: MapMarker, isSelected: boolean) => ({
+export const faceOf = ({ best, places, count, lowestPriceCents, label }: MapMarker, isSelected: boolean) => ({
   count,
-  category: pin?.category,
-  name: showsName ? pin?.name : undefined,
+  category: places === 1 ? best?.category : undefined,
+  priceTag: places > 1 && !label && lowestPriceCents !== null ? priceTagText(lowestPriceCents) : undefined,
+  isQuiet: best !== undefined && isQuiet(best),
   isSelected,
+  ...(label as Partial<MarkerLabel>),
 });
 
-const disc = (size: number, backgroundColor: string) => [
-  styles.disc,
-  shadows.raised,
-  { width: size, height: size, backgroundColor },
-];
+type Face = ReturnType<typeof faceOf>;
 
-export const MarkerFace = memo(function MarkerFace({
-  count,
-  category,
-  name,
-  isSelected,
-}: ReturnType<typeof faceOf>) {
-  const appearance = category && categoryStyles[category];
-  const figure = (color: string, fontSize: number) => (
-    <Text allowFontScaling={false} style={[styles.figure, { color, fontSize }]}>
-      {shortCount(count)}
-    </Text>
-  );
+const Line = ({ text, style }: { text: string; style: Text["props"]["style"] }) => (
+  <Text allowFontScaling={false} numberOfLines={1} style={style}>
+    {text}
+  </Text>
+);
+
+/** A restaurant has its deal's icon, and a cluster its count. A quiet one is hollow. */
+function Disc({ count, category, isQuiet }: Face) {
+  const color = category ? categoryStyles[category].color : palette.brand;
+  const [backgroundColor, ink] = isQuiet ? [palette.card, color] : [color, palette.card];
   return (
-    <View style={styles.marker}>
-      <View style={[styles.target, isSelected && styles.selected]}>
-        {appearance ? (
-          <View style={disc(34, appearance.color)}>
-            <AppIcon name={appearance.icon} size={18} color={palette.card} />
-          </View>
-        ) : (
-          <View style={disc(count < 10 ? 34 : count < 100 ? 38 : 42, palette.brand)}>
-            {figure(palette.card, 14)}
+    <View style={[styles.disc, { backgroundColor, borderColor: color }]}>
+      {category ? (
+        <AppIcon name={categoryStyles[category].icon} size={18} color={ink} />
+      ) : (
+        <Line text={shortCount(count)} style={[styles.figure, { color: ink }, count < 100 && styles.large]} />
+      )}
+    </View>
+  );
+}
+
+export const MarkerFace = memo(function MarkerFace(face: Face) {
+  const { count, category, priceTag, isQuiet, isSelected, title, detail = "", width = 0, side = 1 } = face;
+  const direction = side > 0 ? styles.rightwards : styles.leftwards;
+  const selected = isSelected && styles.selectedText;
+  return (
+    <View style={[styles.marker, direction, { width: MARKER_POINTS + width }]}>
+      <View
+        style={[
+          styles.pill,
+          direction,
+          isQuiet ? styles.quiet : shadows.raised,
+          isSelected && styles.selected,
+        ]}
+      >
+        <Disc {...face} />
+        {title !== undefined && (
+          <View style={[styles.label, side > 0 ? styles.labelAfter : styles.labelBefore]}>
+            <Line text={title} style={[styles.title, isQuiet && styles.quietTitle, selected]} />
+            <Line text={detail} style={[styles.detail, selected]} />
           </View>
         )}
-        {appearance && count > 1 && <View style={styles.count}>{figure(palette.ink, 12)}</View>}
       </View>
-      {name !== undefined && (
-        <Text allowFontScaling={false} numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
+      {category && count > 1 && (
+        <View style={[styles.tag, side > 0 ? styles.topLeft : styles.topRight]}>
+          <Line text={shortCount(count)} style={styles.figure} />
+        </View>
+      )}
+      {priceTag && (
+        <View style={styles.bottom}>
+          <View style={[styles.tag, styles.inFlow]}>
+            <Line text={priceTag} style={styles.figure} />
+          </View>
+        </View>
       )}
     </View>
   );
 });
 
 export function CentreDot({ isDevice }: { isDevice: boolean }) {
+  const color = isDevice ? palette.you : palette.ink;
   return (
-    <View style={[styles.halo, { backgroundColor: `${isDevice ? palette.you : palette.ink}29` }]}>
-      <View style={disc(16, isDevice ? palette.you : palette.ink)} />
+    <View style={[styles.halo, { backgroundColor: `${color}29` }]}>
+      <View style={[styles.dot, shadows.raised, { backgroundColor: color }]} />
     </View>
   );
 }
 
-const centred = { alignItems: "center", justifyContent: "center" } as const;
+const round = { alignItems: "center", justifyContent: "center", borderRadius: MARKER_POINTS / 2 } as const;
 
 // Plain styles: up to 150 of these are drawn at once.
 const styles = StyleSheet.create({
-  marker: { alignItems: "center" },
-  target: { ...centred, width: MARKER_POINTS, height: MARKER_POINTS, borderRadius: MARKER_POINTS / 2 },
-  selected: { backgroundColor: palette.ink },
-  disc: { ...centred, borderRadius: MARKER_POINTS, borderWidth: 2, borderColor: palette.card },
-  halo: { ...centred, width: MARKER_POINTS, height: MARKER_POINTS, borderRadius: MARKER_POINTS / 2 },
-  figure: { fontWeight: "700" },
-  count: {
-    ...centred,
+  marker: { height: MARKER_POINTS, alignItems: "center", paddingHorizontal: PILL_INSET },
+  rightwards: { flexDirection: "row" },
+  leftwards: { flexDirection: "row-reverse" },
+  pill: {
+    ...round,
+    flexShrink: 1,
+    padding: PILL_INSET - 1,
+    borderWidth: 1,
+    borderColor: palette.card,
+    backgroundColor: palette.card,
+  },
+  quiet: { borderColor: palette.faint, borderStyle: "dashed" },
+  selected: { borderColor: palette.ink, backgroundColor: palette.ink },
+  disc: { ...round, width: DISC_POINTS, height: DISC_POINTS, borderWidth: 1.5 },
+  label: { flexShrink: 1 },
+  labelAfter: { paddingLeft: 4, paddingRight: LABEL_STYLE.padding - 4 },
+  labelBefore: { paddingLeft: LABEL_STYLE.padding - 4, paddingRight: 4, alignItems: "flex-end" },
+  title: {
+    maxWidth: "100%",
+    fontSize: LABEL_STYLE.titleSize,
+    lineHeight: 16,
+    fontWeight: "700",
+    color: palette.ink,
+  },
+  quietTitle: { fontWeight: "400" },
+  detail: { maxWidth: "100%", fontSize: LABEL_STYLE.detailSize, lineHeight: 14, color: palette.muted },
+  selectedText: { color: palette.card },
+  figure: { fontSize: 11, lineHeight: 13, fontWeight: "700", color: palette.ink },
+  large: { fontSize: 14, lineHeight: 16 },
+  tag: {
+    ...round,
     position: "absolute",
-    top: 0,
-    right: 0,
-    minWidth: 18,
-    height: 18,
-    paddingHorizontal: 3,
-    borderRadius: 9,
+    minWidth: 16,
+    paddingHorizontal: 2,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  name: {
-    maxWidth: NAME_SIZE.width,
-    paddingHorizontal: 4,
-    borderRadius: 6,
-    overflow: "hidden",
-    fontSize: 12,
-    lineHeight: NAME_SIZE.height,
-    fontWeight: "600",
-    color: palette.ink,
-    backgroundColor: palette.card,
-  },
+  topLeft: { top: 0, left: 0 },
+  topRight: { top: 0, right: 0 },
+  bottom: { position: "absolute", left: 0, right: 0, bottom: 0, alignItems: "center" },
+  inFlow: { position: "relative" },
+  halo: { ...round, width: MARKER_POINTS, height: MARKER_POINTS },
+  dot: { ...round, width: 16, height: 16, borderWidth: 2, borderColor: palette.card },
 });

@@ -6,6 +6,8 @@ import { palette, shadows } from "@/config";
 
 export interface SheetProps {
   label: string;
+  /** When it changes, the content is scrolled back to its top. */
+  contentKey?: string;
   maxHeight: number;
   onClose: () => void;
   children: ReactNode;
@@ -28,7 +30,7 @@ const Background = ({ style }: BottomSheetBackgroundProps) => (
 );
 
 /** As tall as its content, up to `maxHeight`; a swipe down closes it. */
-export function Sheet({ label, maxHeight, onClose, children }: SheetProps) {
+export function Sheet({ label, contentKey, maxHeight, onClose, children }: SheetProps) {
   return (
     <BottomSheet
       enablePanDownToClose
@@ -42,7 +44,7 @@ export function Sheet({ label, maxHeight, onClose, children }: SheetProps) {
       backgroundComponent={Background}
       containerStyle={{ maxWidth: 680, marginHorizontal: "auto" }}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView key={contentKey}>
         <View role="region" aria-label={label} className="gap-2 px-4 pb-4">
           {children}
         </View>

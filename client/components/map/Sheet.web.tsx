@@ -8,7 +8,7 @@ import type { SheetProps } from "./Sheet";
 const CLOSES_AFTER_POINTS = 60;
 
 /** The phone's sheet library, with its animation and gesture engines, would add a third to the web's download. */
-export function Sheet({ label, maxHeight, onClose, children }: SheetProps) {
+export function Sheet({ label, contentKey, maxHeight, onClose, children }: SheetProps) {
   const [drag, setDrag] = useState<{ from: number; by: number }>();
   return (
     <div
@@ -31,7 +31,9 @@ export function Sheet({ label, maxHeight, onClose, children }: SheetProps) {
       >
         <View className="h-1 w-10 rounded-full bg-muted/40" />
       </div>
-      <ScrollView contentContainerClassName="gap-2 px-4 pb-4">{children}</ScrollView>
+      <ScrollView key={contentKey} contentContainerClassName="gap-2 px-4 pb-4">
+        {children}
+      </ScrollView>
     </div>
   );
 }

@@ -2,7 +2,8 @@ import type { AppSettings } from "@student-deals/shared/contracts/service";
 import type { Point, Radius } from "@student-deals/shared/rules/geo";
 
 import type { Camera, Size } from "@/utils/camera";
-import type { MapMarker } from "@/utils/clusters";
+import type { Rect } from "@/utils/mapControls";
+import type { MapMarker } from "@/utils/markers";
 
 /** The props of both the native map and the web map. They only draw; the logic is shared. */
 export interface CanvasProps {
@@ -10,6 +11,8 @@ export interface CanvasProps {
   /** The map goes here when this changes. Otherwise the map controls its own camera, so `onSettle` never causes a move. */
   destination: Camera;
   markers: MapMarker[];
+  /** The buttons over the map, for labels of its own to avoid. */
+  controls?: Rect[];
   selectedKey?: string;
   /** The search centre, and the radius drawn around it. */
   search?: { centre: Point; radius: Radius; isDevice: boolean };

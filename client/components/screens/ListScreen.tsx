@@ -1,6 +1,7 @@
 import type { SectionOrder } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
+import { SECTION_ORDERS } from "@student-deals/shared/rules/ranking";
 import { hashKey } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { memo, type ReactNode } from "react";
@@ -10,19 +11,30 @@ import { palette } from "@/config";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { useSections } from "@/hooks/finding/useSections";
 import { useViewer } from "@/stores/account";
-import { useSearch } from "@/stores/filters";
+import { useAskedDay, useSearch } from "@/stores/filters";
+import { noDealsText } from "@/utils/filterText";
 
 import { IconButton } from "../bases/Button";
-import { ChipChoice } from "../bases/Chip";
+import { ChipChoice, type ChipOption } from "../bases/Chip";
 import { EmptyView } from "../bases/EmptyView";
-import { NoDealsActions, noDealsText } from "../finding/NoDeals";
+import { NoDealsActions } from "../finding/NoDeals";
 import { SectionList } from "../finding/SectionList";
 import { FinderPage } from "../layout/FinderPage";
 
-const ORDERS: { value: SectionOrder; label: string; color: string }[] = [
-  { value: "newest", label: "Newest first", color: palette.ink },
-  { value: "nearest", label: "Nearest first", color: palette.ink },
-];
+const ORDER_NAMES: Record<SectionOrder, string> = {
+  newest: "Newest",
+  nearest: "Nearest",
+  cheapest: "Cheapest",
+};
+
+const ORDERS = SECTION_ORDERS.map((value): ChipOption<SectionOrder> => ({
+  value,
+  label: ORDER_NAMES[value],
+  "aria-label": `${ORDER_NAMES[value]} first`,
+  color: palette.ink,
+  fillsRow: true,
+  limitScaling: true,
+}));
 
 /** Behind another screen the rows stay as they were, and they catch up when the student returns. */
 const FrozenWhenUnfocused = memo(
@@ -36,6 +48,7 @@ function DealList({ centre }: { centre: Point }) {
   const filters = useAreaFilters(centre);
   const { groups, order, ...source } = useSections(filters);
   const isFocused = useIsFocused();
+  const day = useAskedDay();
   const viewerId = useViewer()?.id;
   const list = (
     <SectionList
@@ -43,11 +56,12 @@ function DealList({ centre }: { centre: Point }) {
       key={hashKey([filters, order, viewerId])}
       groups={groups}
       dealsPerSection={PAGE_SIZES.dealsPerSection}
+      day={day}
       centre={centre}
       source={source}
       header={
-        <View className="-mb-3 flex-row items-center justify-between pt-1">
-          <View className="flex-1">
+        <View className="-mb-2 flex-row items-center justify-between gap-1 pt-0.5">
+          <View className="max-w-xs flex-1">
             <ChipChoice
               label="Order"
               options={ORDERS}
@@ -55,7 +69,7 @@ function DealList({ centre }: { centre: Point }) {
               onChange={(chosen) => useSearch.setState({ order: chosen })}
             />
           </View>
-          <IconButton icon="refresh-outline" label="Refresh" onPress={source.reload} />
+          <IconButton icon="refresh-outline" label="Refresh" className="-mr-2" onPress={source.reload} />
         </View>
       }
       empty={

@@ -5,7 +5,7 @@ import {
   WOULD_REMOVE,
 } from "@student-deals/shared/contracts/deals";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
-import { isOnAt } from "@student-deals/shared/rules/hours";
+import { isOnNow, windowsOf } from "@student-deals/shared/rules/schedule";
 import { GONE_VOTES_TO_REMOVE } from "@student-deals/shared/rules/status";
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
@@ -22,11 +22,12 @@ import { dateTimeText } from "@/utils/timeText";
 
 import { useKey } from "../useLiveQuery";
 
-async function isReallyGone({ hours, restaurant }: Deal): Promise<boolean> {
-  if (!hours || isOnAt(hours, restaurant.timeZone, Date.now())) return true;
+async function isReallyGone(deal: Deal): Promise<boolean> {
+  const windows = windowsOf(deal);
+  if (windows.length === 0 || isOnNow(deal, deal.restaurant.timeZone, Date.now())) return true;
   return confirmFirst(
     "Is it really gone?",
-    `This deal runs ${scheduleText(hours)}, so it isn't on right now. Vote only if it has stopped for good.`,
+    `This deal runs ${windows.map(scheduleText).join(" and ")}, so it isn't on right now. Vote only if it has stopped for good.`,
     "Yes, it's gone",
   );
 }

@@ -1,4 +1,5 @@
 import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/finding";
+import type { FilterName } from "@student-deals/shared/rules/filters";
 
 import { call } from "@/api/call";
 import { storeDeals, useDealStore } from "@/stores/deals";
@@ -9,20 +10,29 @@ import { isHiddenOrBlocked, isInRadius, searchDeals, visibilityOf } from "@/util
 import { useKey, useLiveQuery } from "../useLiveQuery";
 import { useVisibilityContext } from "./useVisibilityContext";
 
-/** Why a search is empty: how many matches are hidden, and the nearest one beyond the radius. */
-export function useLeftOut(filters: AreaFilters) {
-  const { data: serverCount = 0 } = useLiveQuery({
+export function useLeftOutQuery(filters: AreaFilters, enabled = true) {
+  return useLiveQuery({
     queryKey: useKey("leftOut", filters),
     queryFn: async ({ signal }) => {
-      const { hiddenCount, nearest } = await call(findingApi.leftOut, { query: filters, signal });
+      const { nearest, ...answer } = await call(findingApi.leftOut, { query: filters, signal });
       if (nearest) storeDeals([nearest]);
-      return hiddenCount;
+      return answer;
     },
+    enabled,
     gcTime: 0,
   });
+}
+
+/** Why a search is empty: how many matches are hidden, the nearest one beyond the radius, and what each filter costs. */
+export function useLeftOut(filters: AreaFilters) {
+  const serverCount = useLeftOutQuery(filters).data?.hiddenCount ?? 0;
   const deals = useDealStore((state) => state.deals);
   const visibility = useVisibilityContext();
-  const matches = searchDeals(deals, { ...filters, radius: "all" }, visibilityOf(NO_MARKS, visibility.now));
+  const matches = searchDeals(
+    deals,
+    { ...filters, radius: "all", hideAlcohol: false },
+    visibilityOf(NO_MARKS, visibility.now),
+  );
   const hidden = matches.filter(
     (deal) => isHiddenOrBlocked(deal, visibility) && isInRadius(deal.restaurant, filters),
   );
@@ -32,5 +42,7 @@ export function useLeftOut(filters: AreaFilters) {
   return {
     hiddenCount: Math.max(serverCount, hidden.length),
     nearest: sectionsOf(beyond, "nearest", filters)[0]?.deals[0] ?? null,
+    countWithout: (name: FilterName) =>
+      searchDeals(deals, { ...filters, [name]: undefined }, visibility).length,
   };
 }

@@ -1,18 +1,18 @@
+import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import { milesBetween, type Point, type Radius } from "@student-deals/shared/rules/geo";
 import { useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
 import { timing } from "@/config";
 import { boxToQuery, type Camera, cameraAround, pointsApart, type Size } from "@/utils/camera";
+import { isOnScreen } from "@/utils/markers";
+import { openingView } from "@/utils/openingView";
 
 import { useMovingCamera } from "./useMovingCamera";
 
 const WIDEST_MILES = 25;
-const CLOSEST_MILES = 0.2;
 /** A new device position this near the last one does not disturb the map. */
 const DRIFT_MILES = 0.25;
-/** Past this many restaurants, a new search opens on the nearest ones instead of on one big cluster. */
-const RESTAURANTS_IN_FIRST_VIEW = 20;
 const OFF_CENTRE_POINTS = 80;
 
 /** The camera that follows a search, and the box that it asks pins for once panning stops. */
@@ -22,12 +22,15 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
   const { camera, destination, moveTo, target } = moving;
   const [settled, setSettled] = useState(() => ({ box: boxToQuery(camera, size), pans: 0 }));
   const [mayAutoZoom, setMayAutoZoom] = useState(true);
+  /** Where the app last showed the search from, which may lean away from its centre. */
+  const [home, setHome] = useState<Point>(centre);
   const [search, setSearch] = useState({ centre, radius });
 
   const driftMiles = milesBetween(search.centre, centre);
   if (driftMiles > 0 || search.radius !== radius) {
     setSearch({ centre, radius });
     const isInPlace = driftMiles < DRIFT_MILES || pointsApart(camera, centre) < 1;
+    if (driftMiles >= DRIFT_MILES) setHome(centre);
     if (search.radius !== radius || !isInPlace) {
       const whole = wholeRadius();
       moveTo(whole);
@@ -45,7 +48,7 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
   return {
     ...moving,
     ...settled,
-    isOffCentre: pointsApart(camera, centre) > OFF_CENTRE_POINTS,
+    isOffCentre: [centre, home].every((point) => pointsApart(camera, point) > OFF_CENTRE_POINTS),
     settle: (at: Camera) => {
       const hasMoved = moving.settle(at);
       if (!hasMoved) return;
@@ -58,15 +61,17 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
       if (milesBetween(centre, { lat, lng }) < DRIFT_MILES)
         moveTo({ lat, lng, zoom: Math.max(target().zoom, wholeRadius().zoom) });
     },
-    /** Zooms in on a search's nearest pins. Does nothing once the student has moved the map. */
-    zoomToNearest: (points: Point[]) => {
-      if (!mayAutoZoom) return;
+    /**
+     * Opens a new search on its offers, unless the student has moved the map since. After a change of filters,
+     * the map moves only if it would be blank.
+     */
+    showMatches: (points: (Pin | Area)[], areFiltersNew: boolean) => {
+      const isBlank = () => !points.some((point) => isOnScreen(point, { camera: target(), size }));
+      if (!mayAutoZoom && !(areFiltersNew && isBlank())) return;
       setMayAutoZoom(false);
-      const miles = points.map((point) => milesBetween(centre, point)).sort((a, b) => a - b)[
-        RESTAURANTS_IN_FIRST_VIEW
-      ];
-      const closer = miles !== undefined && cameraAround(centre, Math.max(miles, CLOSEST_MILES), size);
-      if (closer && closer.zoom > destination.zoom) moveTo(closer);
+      const opening = openingView(points, wholeRadius(), size);
+      setHome(opening);
+      moveTo(opening);
     },
   };
 }

@@ -4,7 +4,8 @@ import { useMemo } from "react";
 
 import { call } from "@/api/call";
 import { boxToQuery, type Camera, type Size } from "@/utils/camera";
-import { indexPins, markersInView } from "@/utils/clusters";
+import { indexPins } from "@/utils/clusters";
+import { markersInView } from "@/utils/markers";
 
 import { useKey } from "../useLiveQuery";
 
@@ -19,7 +20,7 @@ export function useNearbyPins(camera: Camera, size: Size) {
     gcTime: 0,
   });
   return useMemo(
-    () => markersInView(indexPins(data?.pins ?? []), camera, size).filter(({ pin }) => pin),
+    () => markersInView(indexPins(data?.pins ?? []), { camera, size }).filter(({ places }) => places === 1),
     [data, camera, size],
   );
 }

@@ -16,6 +16,8 @@ import { useStableValue } from "../useStableValue";
 import { useAreaCopy } from "./useAreaCopy";
 import { useMatchingDeals, useSections } from "./useSections";
 
+const NO_PINS: Pin[] = [];
+
 async function fetchPins(filters: AreaFilters, bbox: Box, signal: AbortSignal) {
   const answer = await call(findingApi.pins, { query: { ...filters, bbox }, signal });
   if (answer.areas.length === 0 && isAreaBehind(answer.pins, filters, bbox))
@@ -51,8 +53,14 @@ export function usePins(filters: AreaFilters, bbox: Box) {
   const isCurrent = data !== undefined && !isPlaceholderData;
   // An empty view may still have deals outside it, which the list's first page tells.
   const { groups } = useSections(filters, isCurrent && points.length === 0);
+  const elsewhere = useMemo(
+    () => (points.length === 0 ? pinsOf(matches, now) : NO_PINS),
+    [points, matches, now],
+  );
   return {
     points,
+    /** While there are no points, the matches that the device knows of outside the view. */
+    elsewhere,
     /** False until the server has answered for this view. */
     isCurrent,
     hasNoDeals: groups?.length === 0,

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { usePreferences } from "@/stores/preferences";
 import { type VisibilityContext, visibilityOf } from "@/utils/visibility";
 
 import { useNow } from "../device/useNow";
@@ -8,5 +9,6 @@ import { useMarks } from "../marks/useMarks";
 export function useVisibilityContext(): VisibilityContext {
   const marks = useMarks();
   const now = useNow();
-  return useMemo(() => visibilityOf(marks, now), [marks, now]);
+  const hideAlcohol = usePreferences((preferences) => preferences.hideAlcohol);
+  return useMemo(() => visibilityOf(marks, now, hideAlcohol), [marks, now, hideAlcohol]);
 }

@@ -4,9 +4,12 @@ import { useMemo, useState } from "react";
 
 import { useDealStore } from "@/stores/deals";
 import { useMarkStore } from "@/stores/marks";
+import { usePreferences } from "@/stores/preferences";
+import { todayFirst } from "@/utils/dealGroups";
 import { isHiddenOrBlocked, visibilityOf } from "@/utils/visibility";
 
 import { useLiveDeals } from "../deals/useLiveDeals";
+import { useNow } from "../device/useNow";
 import { useAccountSync, useMarks } from "./useMarks";
 
 /** A saved or hidden deal. With no `deal` it is either missing from the server, or not yet on the device. */
@@ -42,16 +45,18 @@ function useLiveRows(rows: MarkedDeal[], ids: string[]) {
 export function useSavedDeals() {
   const marks = useMarks();
   const saved = useMarkedDeals(marks.save);
+  const hideAlcohol = usePreferences((preferences) => preferences.hideAlcohol);
   return useMemo(() => {
-    const visibility = visibilityOf(marks, 0);
+    const visibility = visibilityOf(marks, 0, hideAlcohol);
     const rows = saved.filter(({ deal }) => !deal || !isHiddenOrBlocked(deal, visibility));
     return { rows, ids: marks.save, hiddenCount: saved.length - rows.length };
-  }, [saved, marks]);
+  }, [saved, marks, hideAlcohol]);
 }
 
 export function useStash() {
   const { rows, ids, hiddenCount } = useSavedDeals();
-  return { ...useLiveRows(rows, ids), hiddenCount };
+  const now = useNow();
+  return { ...useLiveRows(todayFirst(rows, now), ids), hiddenCount };
 }
 
 export function useHiddenDeals() {

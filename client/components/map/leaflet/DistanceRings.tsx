@@ -11,14 +11,14 @@ import { useEffect } from "react";
 import { palette } from "@/config";
 import { type Camera, pointsPerMile, screenOffset } from "@/utils/camera";
 import { walkText } from "@/utils/distanceText";
+import { overlaps, type Rect } from "@/utils/mapControls";
 
 import { AppText } from "../../bases/AppText";
 import { LeafletMarker } from "./LeafletMarker";
 
 const RING_MILES = [0.1, 0.25, 0.5, 1, 2, 5, 10, 25];
 const SMALLEST_RING_POINTS = 60;
-/** How far a marker must be from a label. One above needs more, for its name. */
-const LABEL_ROOM = { beside: 58, below: 28, above: 44 };
+const LABEL_ROOM = { width: 100, height: 24 };
 // A browser stalls on dashing a circle far larger than the screen.
 const LARGEST_RING_POINTS = 20_000;
 
@@ -28,17 +28,15 @@ const LABEL_BEARINGS = [0, 10, 20, 30, 45, 180, 170, 160, 150, 135, 60, 120, 90]
   turn,
 ]);
 
-/** A point on the ring where no marker would cover its label, if there is one. */
-function labelSpot(centre: Point, miles: number, zoom: number, markers: Point[]) {
+/** A point on the ring where no marker or button would cover its label, if there is one. */
+function labelSpot(centre: Point, miles: number, camera: Camera, taken: Rect[]) {
   const { north, east } = boundsAround(centre, miles);
   const spotAt = (degrees: number) => ({
     lat: centre.lat + (north - centre.lat) * Math.cos((degrees * Math.PI) / 180),
     lng: centre.lng + wrapLongitude(east - centre.lng) * Math.sin((degrees * Math.PI) / 180),
   });
   const isClear = (spot: Point) =>
-    markers
-      .map((marker) => screenOffset({ ...spot, zoom }, marker))
-      .every(({ x, y }) => Math.abs(x) > LABEL_ROOM.beside || y > LABEL_ROOM.below || -y > LABEL_ROOM.above);
+    !taken.some((rect) => overlaps(rect, { ...screenOffset(camera, spot), ...LABEL_ROOM }));
   return LABEL_BEARINGS.map(spotAt).find(isClear);
 }
 
@@ -84,15 +82,15 @@ export function DistanceRings({
   camera,
   centre,
   radius,
-  markers,
   hasStreets,
+  taken,
 }: {
   map: LeafletMap;
   camera: Camera;
   centre: Point;
   radius: Radius;
-  markers: Point[];
   hasStreets: boolean;
+  taken: Rect[];
 }) {
   return RING_MILES.filter((miles) => {
     const points = miles * pointsPerMile(camera);
@@ -106,7 +104,7 @@ export function DistanceRings({
       centre={centre}
       miles={miles}
       isEdge={miles === radius}
-      labelAt={labelSpot(centre, miles, camera.zoom, markers)}
+      labelAt={labelSpot(centre, miles, camera, taken)}
     />
   ));
 }

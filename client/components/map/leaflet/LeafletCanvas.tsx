@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { palette } from "@/config";
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@/utils/camera";
+import { labelShift, markerRect } from "@/utils/markers";
 
 import type { CanvasProps } from "../canvasProps";
 import { CentreDot, faceOf, MarkerFace, markerLabel } from "../MarkerFace";
@@ -19,6 +20,7 @@ export function LeafletCanvas({
   size,
   destination,
   markers,
+  controls = [],
   selectedKey,
   search,
   settings,
@@ -91,8 +93,8 @@ export function LeafletCanvas({
             {...view}
             centre={nearestCopy(search.centre, view.camera.lng)}
             radius={search.radius}
-            markers={markers}
             hasStreets={hasStreetsAt(settings, search.centre)}
+            taken={[...controls, ...markers.map((marker) => markerRect(marker, view.camera))]}
           />
           <LeafletMarker map={view.map} at={nearestCopy(search.centre, view.camera.lng)}>
             <CentreDot isDevice={search.isDevice} />
@@ -106,6 +108,7 @@ export function LeafletCanvas({
             map={view.map}
             at={nearestCopy(marker, view.camera.lng)}
             label={markerLabel(marker)}
+            shift={labelShift(marker.label)}
             onPress={() => events.onMarkerPress?.(marker)}
           >
             <MarkerFace {...faceOf(marker, marker.key === selectedKey)} />

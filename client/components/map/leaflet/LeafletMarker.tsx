@@ -2,7 +2,7 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { divIcon, type Map as LeafletMap, type Marker, marker as createMarker } from "leaflet";
 import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from "react";
 
-import { MARKER_POINTS } from "@/utils/clusters";
+import { MARKER_POINTS } from "@/utils/markers";
 
 /** Leaflet repeats the world sideways; this is the copy of a point that is nearest the view. */
 export const nearestCopy = ({ lat, lng }: Point, viewLng: number): Point => ({
@@ -15,6 +15,8 @@ interface LeafletMarkerProps {
   at: Point;
   /** Without one the marker is decoration, and lies under the rest. */
   label?: string;
+  /** How far the middle of the face lies to the right of the position. */
+  shift?: number;
   onPress?: () => void;
   children: ReactNode;
 }
@@ -23,7 +25,14 @@ interface LeafletMarkerProps {
  * Draws React children as a Leaflet marker, so that both maps share one marker face. React renders the face
  * here and Leaflet moves the element into its pane. A portal would add over a hundred listeners per marker.
  */
-export function LeafletMarker({ map, at: { lat, lng }, label, onPress, children }: LeafletMarkerProps) {
+export function LeafletMarker({
+  map,
+  at: { lat, lng },
+  label,
+  shift = 0,
+  onPress,
+  children,
+}: LeafletMarkerProps) {
   const face = useRef<HTMLDivElement>(null);
   const marker = useRef<Marker>(null);
   const press = useEffectEvent(() => onPress?.());
@@ -57,7 +66,8 @@ export function LeafletMarker({ map, at: { lat, lng }, label, onPress, children 
       <div
         ref={face}
         aria-hidden
-        className="pointer-events-none absolute left-1/2 top-0 w-max -translate-x-1/2"
+        className="absolute left-1/2 top-0 w-max -translate-x-1/2"
+        style={{ marginLeft: shift }}
       >
         {children}
       </div>

@@ -1,3 +1,4 @@
+import { headlineOf } from "@student-deals/shared/rules/offer";
 import { View } from "react-native";
 
 import { toggleSaved } from "@/actions/marks";
@@ -12,10 +13,12 @@ import { useViewer } from "@/stores/account";
 import { useUnreachable } from "@/stores/connection";
 import { showFailure } from "@/stores/overlays";
 import { useCentre } from "@/stores/searchLocation";
+import { isQuietDeal } from "@/utils/statusText";
 import { voteBlockedReason } from "@/utils/voteBlockedReason";
 
 import { CategoryLine } from "../../badges/CategoryLine";
 import { DealPills } from "../../badges/DealPills";
+import { PriceTag } from "../../badges/PriceTag";
 import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { ScrollColumn } from "../../bases/ScrollColumn";
@@ -39,6 +42,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
   const openDirections = useDirections(deal, blockedReason ? null : vote);
   const { share, text } = useShareDeal(deal);
   const isSaved = useIsSaved(deal.id);
+  const headline = headlineOf(deal.title, deal.priceCents);
   const { menuUrl } = deal.restaurant;
   const description = deal.description ? <AppText selectable>{deal.description}</AppText> : null;
   const isBrief = BRIEF_TEXT.test(deal.description ?? "");
@@ -59,6 +63,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
       <ScrollColumn className="pt-0">
         <HeroPhoto deal={deal} />
         <View className="gap-1.5">
+          {headline && <PriceTag text={headline} isQuiet={isQuietDeal(deal, now)} className="px-2" />}
           <AppText variant={isCompact ? "banner" : "title"} level={2} selectable>
             {deal.title}
           </AppText>

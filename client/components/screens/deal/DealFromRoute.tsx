@@ -1,11 +1,14 @@
 import type { DealViewer } from "@student-deals/shared/contracts/deals";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
-import { useLocalSearchParams } from "expo-router";
+import { isOnlyAlcohol } from "@student-deals/shared/rules/categories";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { unblockPoster, unhideDeal } from "@/actions/marks";
 import { useDeal } from "@/hooks/deals/useDeal";
 import { returnTo } from "@/services/navigation";
+import { useViewer } from "@/stores/account";
+import { usePreferences } from "@/stores/preferences";
 
 import { Button } from "../../bases/Button";
 import { EmptyView, LoadingView } from "../../bases/EmptyView";
@@ -19,6 +22,8 @@ export interface ShownDeal {
 export function DealFromRoute({ children }: { children: (detail: ShownDeal) => ReactNode }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { detail, isMissing, error, reload } = useDeal(id);
+  const hideAlcohol = usePreferences((preferences) => preferences.hideAlcohol);
+  const userId = useViewer()?.id;
   const toMap = <Button variant="outline" label="See deals nearby" onPress={() => returnTo("/")} />;
 
   if (isMissing) {
@@ -35,6 +40,14 @@ export function DealFromRoute({ children }: { children: (detail: ShownDeal) => R
   if (!detail) return <LoadingView error={error} onRetry={reload} />;
 
   const { deal, viewer } = detail;
+  if (hideAlcohol && isOnlyAlcohol(deal) && deal.poster.id !== userId) {
+    return (
+      <EmptyView icon="eye-off-outline" title="This deal is only alcohol" message="Hide alcohol is on.">
+        <Button label="Open Settings" onPress={() => router.push("/settings")} />
+        {toMap}
+      </EmptyView>
+    );
+  }
   if (!viewer.blocked && !viewer.hidden) return children(detail);
   return (
     <EmptyView

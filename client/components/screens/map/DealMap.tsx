@@ -1,9 +1,9 @@
-import type { Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { searchArea } from "@/actions/searchArea";
+import { isUnreachable } from "@/api/errors";
 import { useSearchNearMe } from "@/hooks/device/useLocate";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { useMapCamera } from "@/hooks/finding/useMapCamera";
@@ -11,19 +11,21 @@ import { usePins } from "@/hooks/finding/usePins";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { showFailure } from "@/stores/overlays";
 import { useSearchLocation } from "@/stores/searchLocation";
-import { cameraBelow, screenOffset, type Size } from "@/utils/camera";
-import { type MapMarker, tapOutcome } from "@/utils/clusters";
+import { cameraMovedBy, screenOffset, type Size } from "@/utils/camera";
+import { tapOutcome } from "@/utils/clusters";
+import type { MapMarker } from "@/utils/markers";
+import { nearestFirst } from "@/utils/openingView";
 
 import { ClusteredMap } from "../../map/ClusteredMap";
 import { LoadingDisc, NearMeButton, SearchAreaButton, ZoomButtons } from "../../map/MapButtons";
 import { MapMessage } from "./MapMessage";
-import { PinSheet, SHEET_SHARE } from "./PinSheet";
+import { type OpenedPlaces, PinSheet, SHEET_SHARE } from "./PinSheet";
 
 export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   const filters = useAreaFilters(centre);
   const view = useMapCamera(centre, filters.radius, size);
-  const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, zoomToNearest } = view;
-  const { points, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
+  const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, showMatches } = view;
+  const { points, elsewhere, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
   const isDevice = useSearchLocation(({ place }) => place === null);
   const settings = useAppSettings().data;
   const nearMe = useSearchNearMe();
@@ -31,24 +33,29 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   // A pan within the same box has no new query of its own, so it asks the old one again.
   const afterPan = useEffectEvent(reload);
   useEffect(() => afterPan(), [pans]);
-  const afterAnswer = useEffectEvent(() => isCurrent && zoomToNearest(points));
-  useEffect(() => void afterAnswer(), [isCurrent, points]);
+  const shownFilters = useRef(filters);
+  const afterAnswer = useEffectEvent(() => {
+    const matches = points.length > 0 ? points : elsewhere;
+    if (!(isCurrent || isUnreachable(error)) || matches.length === 0) return;
+    showMatches(matches, shownFilters.current !== filters);
+    shownFilters.current = filters;
+  });
+  useEffect(() => afterAnswer(), [isCurrent, error, points, elsewhere, filters]);
 
-  const [opened, setOpened] = useState<{ key: string; pins: Pin[]; filters: typeof filters }>();
+  const [opened, setOpened] = useState<OpenedPlaces & { key?: string; filters: typeof filters }>();
   const selection = opened?.filters === filters ? opened : undefined;
+
+  const clearOfSheet = (size.height * SHEET_SHARE) / 2;
+  const showAboveSheet = ({ lat, lng }: Point, zoom = target().zoom) =>
+    moveTo(cameraMovedBy({ lat, lng, zoom }, 0, clearOfSheet));
 
   function pressMarker(marker: MapMarker) {
     Keyboard.dismiss();
-    const outcome = tapOutcome(marker, camera.zoom);
-    if ("zoom" in outcome) {
-      setOpened(undefined);
-      moveTo({ lat: marker.lat, lng: marker.lng, zoom: outcome.zoom });
-      return;
-    }
-    setOpened({ key: marker.key, pins: outcome.pins, filters });
-    const clearOfSheet = (size.height * SHEET_SHARE) / 2;
-    if (screenOffset(target(), marker).y > -clearOfSheet / 2)
-      moveTo(cameraBelow(marker, target().zoom, clearOfSheet));
+    const { pins, camera: closer } = tapOutcome(marker, camera.zoom);
+    setOpened(pins && { key: marker.key, pins, filters });
+    if (closer && pins) showAboveSheet(closer, closer.zoom);
+    else if (closer) moveTo(closer);
+    else if (screenOffset(target(), marker).y > -clearOfSheet / 2) showAboveSheet(marker);
   }
 
   return (
@@ -58,6 +65,12 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
         destination={view.destination}
         points={points}
         camera={camera}
+        hasSearchAreaButton={isOffCentre}
+        onShowOffScreen={
+          selection
+            ? undefined
+            : (pins) => setOpened({ pins: nearestFirst(pins, centre), areOffScreen: true, filters })
+        }
         selectedKey={selection?.key}
         search={{ centre, radius: filters.radius, isDevice }}
         settings={settings}
@@ -71,11 +84,17 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
       />
       {selection ? (
         <PinSheet
-          key={selection.key}
-          opened={selection.pins}
+          key={selection.pins[0]?.restaurantId}
+          pins={selection.pins}
+          areOffScreen={selection.areOffScreen}
           points={points}
           centre={centre}
           mapHeight={size.height}
+          onPick={(pin) => {
+            if (!selection.areOffScreen) return;
+            setOpened({ ...selection, key: pin.restaurantId });
+            showAboveSheet(pin);
+          }}
           onClose={() => setOpened(undefined)}
         />
       ) : (

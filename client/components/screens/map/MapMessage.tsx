@@ -3,11 +3,12 @@ import type { Point } from "@student-deals/shared/rules/geo";
 
 import { isUnreachable } from "@/api/errors";
 import { shadows } from "@/config";
+import { noDealsText } from "@/utils/filterText";
 
 import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { Card } from "../../bases/Card";
-import { NoDealsActions, noDealsText } from "../../finding/NoDeals";
+import { NoDealsActions } from "../../finding/NoDeals";
 
 interface MapMessageProps {
   filters: AreaFilters;

@@ -4,145 +4,110 @@ import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { openDealMenu } from "@/actions/marks";
 import { categoryStyles } from "@/config";
-import { useLiveDeals } from "@/hooks/deals/useLiveDeals";
-import { useNow } from "@/hooks/device/useNow";
-import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
-import { openDeal, openRestaurant } from "@/services/navigation";
-import { useDealFilters } from "@/stores/filters";
-import { isPin } from "@/utils/clusters";
+import { FEW_PLACES, isPin } from "@/utils/clusters";
 import { pluralize } from "@/utils/countText";
+import { directionText } from "@/utils/distanceText";
 
 import { AppText } from "../../bases/AppText";
 import { Button, IconButton } from "../../bases/Button";
-import { LoadingView } from "../../bases/EmptyView";
 import { MenuRow } from "../../bases/MenuRow";
-import { DealCard } from "../../cards/DealCard";
-import { RestaurantHeading } from "../../cards/RestaurantHeading";
 import { Sheet } from "../../map/Sheet";
+import { PlaceDeals } from "./PlaceDeals";
 
 /** The most of the map's height that the sheet covers. */
 export const SHEET_SHARE = 0.62;
 
-function RestaurantDeals({
-  pin,
-  centre,
-  onBack,
-  onClose,
-}: {
-  pin: Pin;
-  centre: Point;
-  onBack?: () => void;
-  onClose: () => void;
-}) {
-  const { restaurant, deals, polledIds, error, reload } = useRestaurantDeals(
-    pin.restaurantId,
-    useDealFilters(),
-  );
-  const shown = deals?.slice(0, PAGE_SIZES.dealsPerSection);
-  const now = useNow();
-  useLiveDeals(shown?.map(({ id }) => id) ?? [], polledIds);
-  return (
-    <>
-      <View className="flex-row items-center">
-        {onBack && (
-          <IconButton
-            icon="chevron-back"
-            label="Back to all places here"
-            onPress={onBack}
-            className="-ml-3"
-          />
-        )}
-        <View className="flex-1">
-          <RestaurantHeading restaurant={restaurant ?? pin} centre={centre} />
-        </View>
-        <IconButton icon="close" label="Close" onPress={onClose} className="-mr-2" />
-      </View>
-      {!shown && <LoadingView error={error} onRetry={reload} />}
-      {shown?.length === 0 && <AppText className="py-4 text-muted">No deals left here.</AppText>}
-      {shown?.map((deal) => (
-        <DealCard key={deal.id} deal={deal} now={now} onOpen={openDeal} onMenu={openDealMenu} />
-      ))}
-      {deals && deals.length > PAGE_SIZES.dealsPerSection && (
-        <Button
-          variant="outline"
-          label="Show all"
-          onPress={() => openRestaurant(pin.restaurantId, "filtered")}
-        />
-      )}
-    </>
-  );
+/** One restaurant, those of a cluster, or those that are off the screen. */
+export interface OpenedPlaces {
+  pins: Pin[];
+  areOffScreen?: boolean;
 }
 
-function PlacesHere({
-  pins,
-  onPick,
-  onClose,
-}: {
-  pins: Pin[];
-  onPick: (pin: Pin) => void;
-  onClose: () => void;
-}) {
+function PlaceRows({ pins, from, onPick }: { pins: Pin[]; from?: Point; onPick: (pin: Pin) => void }) {
   const [limit, setLimit] = useState<number>(PAGE_SIZES.items);
   return (
-    <>
-      <View className="flex-row items-center justify-between">
-        <AppText variant="heading" level={2}>{`${pluralize(pins.length, "place")} here`}</AppText>
-        <IconButton icon="close" label="Close" onPress={onClose} className="-mr-2" />
-      </View>
-      <View className="-mx-4">
-        {pins.slice(0, limit).map((pin) => {
-          const { icon, color } = categoryStyles[pin.category];
-          return (
-            <MenuRow
-              key={pin.restaurantId}
-              icon={icon}
-              iconColor={color}
-              label={pin.name}
-              detail={pluralize(pin.count, "deal")}
-              onPress={() => onPick(pin)}
-            />
-          );
-        })}
-      </View>
+    <View className="-mx-4">
+      {pins.slice(0, limit).map((pin) => {
+        const { icon, color } = categoryStyles[pin.category];
+        const facts = [pin.offer, pluralize(pin.count, "deal"), from && directionText(from, pin)];
+        return (
+          <MenuRow
+            key={pin.restaurantId}
+            icon={icon}
+            iconColor={color}
+            label={pin.name}
+            detail={facts.filter(Boolean).join(" · ")}
+            onPress={() => onPick(pin)}
+          />
+        );
+      })}
       {pins.length > limit && (
-        <Button variant="outline" label="Show more" onPress={() => setLimit(limit + PAGE_SIZES.items)} />
+        <Button variant="text" label="Show more" onPress={() => setLimit(limit + PAGE_SIZES.items)} />
       )}
-    </>
+    </View>
   );
 }
 
-interface PinSheetProps {
-  /** One restaurant, or all those of a cluster that cannot split. */
-  opened: Pin[];
+interface PinSheetProps extends OpenedPlaces {
   /** The map's current pins, since some of the opened ones may have changed or gone. */
   points: (Pin | Area)[];
   centre: Point;
   mapHeight: number;
+  onPick: (pin: Pin) => void;
   onClose: () => void;
 }
 
-export function PinSheet({ opened, points, centre, mapHeight, onClose }: PinSheetProps) {
-  const isStack = opened.length > 1;
-  const [picked, setPicked] = useState(isStack ? undefined : opened[0]);
+/** A few places show their deals at once. More are a list to pick from. */
+export function PinSheet({ pins, areOffScreen, points, centre, mapHeight, onPick, onClose }: PinSheetProps) {
+  const isList = areOffScreen || pins.length > FEW_PLACES;
+  const [picked, setPicked] = useState(!isList && pins.length === 1 ? pins[0] : undefined);
   const current = new Map(points.filter(isPin).map((pin) => [pin.restaurantId, pin]));
+  const places = pins.map((pin) => current.get(pin.restaurantId) ?? pin);
+  const close = <IconButton icon="close" label="Close" onPress={onClose} className="-mr-2" />;
+  const back = (
+    <IconButton
+      icon="chevron-back"
+      label="Back to all places here"
+      onPress={() => setPicked(undefined)}
+      className="-ml-3"
+    />
+  );
+
+  function content() {
+    if (picked) return <PlaceDeals pin={picked} centre={centre} before={isList && back} after={close} />;
+    return (
+      <>
+        <View className="-mb-2 flex-row items-center justify-between">
+          <AppText variant="label" className="shrink text-muted">
+            {`${pluralize(places.length, "place")} ${areOffScreen ? "off the screen" : "here"}`}
+          </AppText>
+          {close}
+        </View>
+        {isList ? (
+          <PlaceRows
+            pins={places}
+            from={areOffScreen ? centre : undefined}
+            onPick={(pin) => {
+              setPicked(pin);
+              onPick(pin);
+            }}
+          />
+        ) : (
+          places.map((pin) => <PlaceDeals key={pin.restaurantId} pin={pin} centre={centre} />)
+        )}
+      </>
+    );
+  }
   return (
-    <Sheet label="Deals at this pin" maxHeight={mapHeight * SHEET_SHARE} onClose={onClose}>
-      {picked ? (
-        <RestaurantDeals
-          pin={picked}
-          centre={centre}
-          onBack={isStack ? () => setPicked(undefined) : undefined}
-          onClose={onClose}
-        />
-      ) : (
-        <PlacesHere
-          pins={opened.flatMap(({ restaurantId }) => current.get(restaurantId) ?? [])}
-          onPick={setPicked}
-          onClose={onClose}
-        />
-      )}
+    // A picked place starts from the top.
+    <Sheet
+      label="Deals at this pin"
+      contentKey={picked?.restaurantId}
+      maxHeight={mapHeight * SHEET_SHARE}
+      onClose={onClose}
+    >
+      {content()}
     </Sheet>
   );
 }

@@ -2,16 +2,14 @@ import { displayName } from "@student-deals/shared/contracts/account";
 import { menuLink } from "@student-deals/shared/contracts/fields";
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { router } from "expo-router";
-import { Switch, View } from "react-native";
 
 import { goSignIn } from "@/actions/account";
 import { switchNotices } from "@/actions/notices";
 import { renameViewer, setMenuLink } from "@/actions/profile";
-import { palette } from "@/config";
 import { useSignOut } from "@/hooks/account/useSignOut";
 import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { useViewer } from "@/stores/account";
-import { chooseRadius, NO_FILTERS } from "@/stores/filters";
+import { chooseRadius, NO_FILTERS, setHideAlcohol } from "@/stores/filters";
 import { showFailure } from "@/stores/overlays";
 import { usePreferences } from "@/stores/preferences";
 
@@ -21,6 +19,7 @@ import { Card } from "../../bases/Card";
 import { Field } from "../../bases/Field";
 import { MenuRow } from "../../bases/MenuRow";
 import { ScrollColumn } from "../../bases/ScrollColumn";
+import { SwitchRow } from "../../bases/SwitchRow";
 import { OneLineForm } from "../../forms/OneLineForm";
 import { Page } from "../../layout/Page";
 import { RadiusPicker } from "../../selectors/RadiusPicker";
@@ -65,7 +64,7 @@ function AccountSettings({ user }: { user: User }) {
 
 export function SettingsScreen() {
   const user = useViewer();
-  const { defaultRadius, noticesOn } = usePreferences();
+  const { defaultRadius, hideAlcohol, noticesOn } = usePreferences();
   return (
     <Page title="Settings">
       <ScrollColumn>
@@ -80,18 +79,18 @@ export function SettingsScreen() {
               }}
             />
           </Field>
-          <View className="flex-row items-center gap-4">
-            <View className="flex-1">
-              <AppText variant="label">Notifications</AppText>
-              <AppText variant="note">When a saved deal is about to end, or is gone.</AppText>
-            </View>
-            <Switch
-              accessibilityLabel="Notifications"
-              value={noticesOn}
-              trackColor={{ false: palette.muted, true: palette.action }}
-              onValueChange={(on) => switchNotices(on).catch(showFailure)}
-            />
-          </View>
+          <SwitchRow
+            label="Hide alcohol"
+            detail="Leaves out deals that are only alcohol. Those with food stay."
+            value={hideAlcohol}
+            onChange={setHideAlcohol}
+          />
+          <SwitchRow
+            label="Notifications"
+            detail="When a saved deal is about to end, or is gone."
+            value={noticesOn}
+            onChange={(on) => switchNotices(on).catch(showFailure)}
+          />
         </Card>
         <Card className="py-1">
           <MenuRow

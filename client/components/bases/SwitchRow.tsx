@@ -1,0 +1,29 @@
+import { Switch, View } from "react-native";
+
+import { palette } from "@/config";
+
+import { AppText } from "./AppText";
+
+interface SwitchRowProps {
+  label: string;
+  detail: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+}
+
+export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
+  return (
+    <View className="flex-row items-center gap-4">
+      <View className="flex-1">
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="note">{detail}</AppText>
+      </View>
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        trackColor={{ false: palette.muted, true: palette.action }}
+        onValueChange={(on) => void onChange(on)}
+      />
+    </View>
+  );
+}
