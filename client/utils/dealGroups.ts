@@ -1,6 +1,7 @@
 // The one place where the device's deals become list sections and map pins. The rules are the server's too.
 import type { Pin, SectionOrder } from "@student-deals/shared/contracts/finding";
 import type { Deal, Restaurant } from "@student-deals/shared/contracts/shapes";
+import type { DealFilters } from "@student-deals/shared/rules/filters";
 import type { Point } from "@student-deals/shared/rules/geo";
 import {
   byRestaurant,
@@ -41,4 +42,11 @@ export function todayFirst<Row extends { deal?: Deal }>(rows: Row[], now: number
     .map((row) => ({ row, rank: rank(row) }))
     .sort((a, b) => a.rank - b.rank)
     .map(({ row }) => row);
+}
+
+/** A deal of two categories shows the icon of the one asked for, so that Food brings no wine glasses. */
+export function withAskedCategory(pin: Pin, { category: asked, hideAlcohol }: DealFilters): Pin {
+  const { category, alsoCategory } = pin;
+  const isUnwanted = (asked && !asked.includes(category)) || (hideAlcohol && category === "alcohol");
+  return isUnwanted && alsoCategory ? { ...pin, category: alsoCategory, alsoCategory: category } : pin;
 }

@@ -152,6 +152,7 @@ describe("a week of specials", () => {
     expect(screen.queryByRole("checkbox", { name: "Alcohol" })).toBeNull();
     await goTo("/");
     expect(dealsOnMap()).toBe(3);
+    expect(screen.getByRole("button", { name: /^Pub, Food, 1 deal: \$6 wings/ })).toBeOnTheScreen();
     await goTo(`/restaurant/${lager.restaurant.id}`);
     expect(shownTitles()).toEqual(["$6 wings and beer"]);
     await goTo(`/deal/${lager.id}`);

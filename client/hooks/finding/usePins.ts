@@ -8,7 +8,7 @@ import { ofKinds, queryClient } from "@/data/queryClient";
 import { useUnreachable } from "@/stores/connection";
 import { isInArea, useDealStore } from "@/stores/deals";
 import type { Box } from "@/utils/camera";
-import { pinsOf } from "@/utils/dealGroups";
+import { pinsOf, withAskedCategory } from "@/utils/dealGroups";
 
 import { useNow } from "../device/useNow";
 import { useKey, useLiveQuery } from "../useLiveQuery";
@@ -46,8 +46,10 @@ export function usePins(filters: AreaFilters, bbox: Box) {
       isOffline || !data
         ? own
         : [...own.filter((pin) => isInArea(pin, area)), ...data.pins.filter((pin) => !isInArea(pin, area))];
-    return pins.sort((a, b) => (a.restaurantId < b.restaurantId ? -1 : 1));
-  }, [matches, data, area, isOffline, now]);
+    return pins
+      .map((pin) => withAskedCategory(pin, filters))
+      .sort((a, b) => (a.restaurantId < b.restaurantId ? -1 : 1));
+  }, [matches, data, area, isOffline, now, filters]);
 
   const points = useStableValue(current);
   const isCurrent = data !== undefined && !isPlaceholderData;
