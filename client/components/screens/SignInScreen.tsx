@@ -1,10 +1,12 @@
 import { email as emailSchema } from "@student-deals/shared/contracts/fields";
-import { SIGN_IN_LINK } from "@student-deals/shared/rules/limits";
+import { RESTAURANT_OWNED } from "@student-deals/shared/contracts/restaurants";
+import { SIGN_IN_LINK, TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 import { MINUTE_MS } from "@student-deals/shared/rules/time";
 import { revalidateLogic, useForm, useSelector } from "@tanstack/react-form";
 import { useRef } from "react";
 import { Platform } from "react-native";
 
+import { isClientError } from "@/api/errors";
 import { googlePhoneClientIds } from "@/config";
 import { useGoogleSignIn, useLeaveWhen, useRequestLink } from "@/hooks/account/useSignIn";
 import { useAppSettings } from "@/hooks/useAppSettings";
@@ -15,7 +17,7 @@ import { BLANK_SIGN_IN, signUpOf, signUpProblems } from "@/utils/signInForm";
 
 import { AppText } from "../bases/AppText";
 import { Button } from "../bases/Button";
-import { FailureNote } from "../bases/Callout";
+import { Callout, FailureNote } from "../bases/Callout";
 import { ChipChoice } from "../bases/Chip";
 import { EmptyView } from "../bases/EmptyView";
 import { Field, TextField } from "../bases/Field";
@@ -35,10 +37,13 @@ function useGoogleClientId() {
   return web && Platform.select({ ...googlePhoneClientIds, web });
 }
 
+const isTaken = (error: unknown) => isClientError(error) && error.code === RESTAURANT_OWNED;
+
 export function SignInScreen() {
   const link = useRequestLink();
   const google = useGoogleSignIn();
   const googleClientId = useGoogleClientId();
+  const schoolDomains = useAppSettings().data?.studentEmailDomains ?? [];
   const method = useRef<"email" | "google">("email");
   useLeaveWhen(useViewer() !== null);
 
@@ -53,10 +58,17 @@ export function SignInScreen() {
           email: method.current === "email" ? problemWith(emailSchema, value.email) : undefined,
         }),
     },
-    onSubmit: ({ value }) =>
-      method.current === "email" && link.mutate({ ...signUpOf(value), email: value.email.trim() }),
+    onSubmit: ({ value }): unknown =>
+      method.current === "email" &&
+      link.mutate({ ...signUpOf(value), email: value.email.trim() }, { onError: offerDispute }),
   });
   const values = useSelector(form.store, (state) => state.values);
+  const domains = values.role === "student" ? schoolDomains : [];
+  const failure = link.error ?? google.error;
+
+  function offerDispute(error: Error): void {
+    if (isTaken(error)) form.setFieldValue("dispute", "", { dontValidate: true });
+  }
 
   function submitBy(chosen: typeof method.current) {
     method.current = chosen;
@@ -99,7 +111,7 @@ export function SignInScreen() {
         </form.Field>
         {values.role === "restaurant" && (
           <>
-            <form.Field name="restaurant">
+            <form.Field name="restaurant" listeners={{ onChange: () => form.setFieldValue("dispute", null) }}>
               {({ state: { value, meta }, handleChange }) => (
                 <RestaurantFields
                   value={value}
@@ -125,13 +137,43 @@ export function SignInScreen() {
                 />
               )}
             </form.Field>
+            <form.Field name="dispute">
+              {(field) =>
+                field.state.value !== null && (
+                  <>
+                    <Callout
+                      tone="warning"
+                      icon="storefront-outline"
+                      text="That restaurant already has an account. If it should be yours, say why, and a moderator will decide."
+                    />
+                    <TextField
+                      multiline
+                      autoFocus
+                      label="Why is it yours?"
+                      placeholder="Your role there, and how a moderator can check"
+                      value={field.state.value}
+                      limit={TEXT_LIMITS.reportNote.max}
+                      error={firstProblem(field)}
+                      onChangeText={field.handleChange}
+                    />
+                  </>
+                )
+              }
+            </form.Field>
           </>
+        )}
+        {domains.length > 0 && (
+          <Callout
+            tone="new"
+            icon="school-outline"
+            text={`New students sign up with their school address, at ${domains.join(" or ")}.`}
+          />
         )}
         <form.Field name="email">
           {(field) => (
             <TextField
               label="Email"
-              placeholder="name@school.edu"
+              placeholder={`name@${domains[0] ?? "school.edu"}`}
               inputMode="email"
               autoComplete="email"
               autoCapitalize="none"
@@ -143,7 +185,7 @@ export function SignInScreen() {
             />
           )}
         </form.Field>
-        <FailureNote error={link.error ?? google.error} />
+        <FailureNote error={isTaken(failure) ? null : failure} />
         <Button
           icon="mail-outline"
           label="Email me a link"
@@ -155,7 +197,7 @@ export function SignInScreen() {
             clientId={googleClientId}
             busy={google.isPending}
             mayStart={() => submitBy("google")}
-            onToken={(idToken) => google.mutate({ ...signUpOf(values), idToken })}
+            onToken={(idToken) => google.mutate({ ...signUpOf(values), idToken }, { onError: offerDispute })}
             onFailure={showFailure}
           />
         ) : null}
