@@ -86,7 +86,14 @@ export const accountApi = {
     method: "get",
     path: "/me/sync",
     summary: "Your account with all its marks, each list latest first; a saved deal may have been deleted",
-    response: z.object({ user, saved: z.array(id), hidden: z.array(id), blocked: z.array(person) }),
+    response: z.object({
+      user,
+      saved: z.array(id),
+      hidden: z.array(id),
+      blocked: z.array(person),
+      /** How many of `GET /me/updates` are new. */
+      newUpdates: count.default(0),
+    }),
     status: 200,
   }),
   celebrate: endpoint({

@@ -56,6 +56,8 @@ const viewer = z.object({
   voteWasReset: z.boolean().default(false),
   /** True for the poster of a removed deal, until they have asked for a review. */
   canAppeal: z.boolean().default(false),
+  /** Set for the poster, once they have asked. */
+  appeal: openEnum(["open", "decided"], "decided").nullable().default(null),
   canCorrectRestaurant: z.boolean().default(false),
   saved: z.boolean(),
   hidden: z.boolean(),

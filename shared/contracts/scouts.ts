@@ -12,8 +12,8 @@ const topScout = poster.extend({
 });
 
 const dealUpdate = z.object({
-  /** Your deal was confirmed or removed, or your Gone vote on someone's was reset. */
-  kind: openEnum(["confirmed", "removed", "voteReset", "other"], "other"),
+  /** Your deal was confirmed, removed, or reviewed at your request, or your Gone vote on someone's was reset. */
+  kind: openEnum(["confirmed", "removed", "reviewed", "voteReset", "other"], "other"),
   at: instant,
   isNew: z.boolean(),
   deal,

@@ -14,6 +14,7 @@ const DEFAULT_VIEWER: DealViewer = {
   nextVoteAt: null,
   voteWasReset: false,
   canAppeal: false,
+  appeal: null,
   canCorrectRestaurant: false,
   saved: false,
   hidden: false,

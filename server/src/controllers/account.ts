@@ -6,6 +6,7 @@ import { deleteAccount, readStats, renameUser } from "../models/accounts";
 import { listOwnDeals } from "../models/deals";
 import { listMarks } from "../models/marks";
 import { claimCelebration, listPointEvents } from "../models/points";
+import { countNewUpdates } from "../models/scouts";
 import { closeSession, signInVerified } from "../models/sessions";
 import * as links from "../models/signInLinks";
 import type { Viewer } from "../models/visibility";
@@ -38,6 +39,7 @@ export const read: Controller<Api["read"]> = ({ caller }) => ({ user: caller });
 export const sync: Controller<Api["sync"]> = async ({ context, caller }) => ({
   user: caller,
   ...(await listMarks(context, caller)),
+  newUpdates: await countNewUpdates(context, caller),
 });
 
 export const celebrate: Controller<Api["celebrate"]> = ({ context, caller }) =>

@@ -108,8 +108,14 @@ describe("the seeded campus", () => {
   test("the student is one vote short of a level, with deals and favorites", async () => {
     const statuses = async (path) => new Set((await get(path)).deals.map(({ status }) => status));
     expect(levelProgress((await get("/me")).user.points).pointsToNext).toBe(POINTS.vote);
-    expect(await statuses("/me/deals")).toEqual(new Set(["active", "expired"]));
+    expect(await statuses("/me/deals")).toEqual(new Set(["active", "expired", "removed"]));
     expect(await statuses("/favorites")).toEqual(new Set(["active", "removed"]));
+  });
+
+  test("the student has updates of each kind, and deals to check", async () => {
+    const kinds = new Set((await get("/me/updates")).updates.map(({ kind }) => kind));
+    expect(kinds).toEqual(new Set(["confirmed", "removed", "voteReset"]));
+    expect((await get(`/me/to-check?${around}`)).deals).toHaveLength(3);
   });
 
   test("every balance equals its ledger", async () => {

@@ -5,24 +5,14 @@ import { eq, type SQL, sql } from "drizzle-orm";
 
 import type { Settings } from "../config";
 import type { Context } from "../context";
-import {
-  deals,
-  deletedSessions,
-  reports,
-  restaurants,
-  sessions,
-  signInLinks,
-  uploads,
-  users,
-  votes,
-} from "../db/schema";
+import { deals, deletedSessions, reports, sessions, signInLinks, uploads, users, votes } from "../db/schema";
 import { isoTime, lockName, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { RequestError, sessionEnded } from "../errors";
 import { mailboxOf } from "../services/mail/mailer";
 import { inventDisplayName } from "../utils/displayNames";
 import { allowanceRecord } from "./allowances";
-import { claimRestaurant, NO_OWNER } from "./claims";
+import { claimRestaurant, disown } from "./claims";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { countPeople } from "./mailboxes";
 import { stopSuggestingIfNoDeals } from "./restaurants";
@@ -123,7 +113,7 @@ export async function deleteAccount(context: Context, { id, email }: User) {
     );
 
     await tx.update(reports).set({ reporterId: null, note: null }).where(eq(reports.reporterId, id));
-    await tx.update(restaurants).set(NO_OWNER).where(eq(restaurants.ownerId, id));
+    await disown(tx, id);
     await stopSuggestingIfNoDeals(
       tx,
       posted.map(({ restaurantId }) => restaurantId),

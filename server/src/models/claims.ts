@@ -19,6 +19,7 @@ import { isUuid } from "./ids";
 import { logAction } from "./moderationLog";
 import { readPageByTime } from "./paging";
 import { restaurantRecord } from "./records";
+import { stopSuggestingIfNoDeals } from "./restaurants";
 import { writeExclusively } from "./transactions";
 
 export const NO_OWNER = { ownerId: null, ownerAddress: null, menuUrl: null, ownerConfirmedAt: null };
@@ -84,9 +85,21 @@ export async function listClaims({ db }: Context, show: "undecided" | "all", cur
   return { claims: items, nextCursor };
 }
 
-/** What the account gave goes with it, and its deals are no longer Official. */
+/** What the account gave goes with it, and so does a name in autocomplete that nothing else vouches for. */
+export async function disown(tx: Db, userId: string) {
+  const held = await tx
+    .update(restaurants)
+    .set(NO_OWNER)
+    .where(eq(restaurants.ownerId, userId))
+    .returning({ id: restaurants.id });
+  await stopSuggestingIfNoDeals(
+    tx,
+    held.map(({ id }) => id),
+  );
+}
+
 async function release(tx: Db, userId: string, now: Date) {
-  await tx.update(restaurants).set(NO_OWNER).where(eq(restaurants.ownerId, userId));
+  await disown(tx, userId);
   await tx.update(claims).set({ releasedAt: now }).where(eq(claims.userId, userId));
   await tx.update(deals).set({ official: false }).where(eq(deals.posterId, userId));
 }
@@ -106,7 +119,7 @@ export function decideClaim(context: Context, moderator: User, userId: string, a
     if (holderId && holderId !== userId) await release(tx, holderId, now);
     await tx
       .update(restaurants)
-      .set({ ownerId: userId, ownerConfirmedAt: now })
+      .set({ ownerId: userId, ownerConfirmedAt: now, suggested: true })
       .where(eq(restaurants.id, restaurantId));
     await tx.update(claims).set({ releasedAt: null }).where(eq(claims.userId, userId));
     await tx.update(deals).set({ official: true }).where(eq(deals.posterId, userId));

@@ -25,6 +25,9 @@ export async function readDeal({ db, clock }: Context, viewer: Viewer, dealId: n
         (select ${isoTime(sql`max(created_at)`)} from votes
           where deal_id = deals.id and user_id in ${accountsSharingMailbox(sql`${userId}`)}) as "votedAt",
         (poster_id = ${userId} and removed_by is not null and appealed_at is null) is true as "canAppeal",
+        case when poster_id = ${userId} and appealed_at is not null then coalesce(
+          (select 'open' from reports where deal_id = deals.id and reason = 'appeal' and state = 'open'),
+          'decided') end as appeal,
         (select ${mayCorrect(user)} from restaurants where id = deals.restaurant_id) as "canCorrectRestaurant",
         ${user ? sql`${allowanceRecord(user.id, "votes", now)} ->> 'nextAt'` : sql`null`} as "nextVoteAt",
         exists (select from favorites f where f.user_id = ${userId} and f.deal_id = deals.id) as saved,

@@ -67,6 +67,7 @@ test("an account's marks come latest first, a guest's in the order made, and a s
     saved: [a, c, b, d],
     hidden: [b],
     blocked: [{ id: poster.id, displayName: poster.user.displayName }],
+    newUpdates: 0,
   });
 
   await student.delete(`/favorites/${c}`).expect(204);

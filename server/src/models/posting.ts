@@ -104,7 +104,7 @@ export async function editDeal(context: Context, user: User, dealId: number, edi
     }
     if (changed.size > 0) {
       if (isCorrection) await logAction(tx, user, "correctDeal", { dealId, userId: stored.posterId }, now);
-      else await keepReportedCopy(tx, dealId);
+      else await keepReportedCopy(tx, [dealId]);
       const endedByPoster = stored.endedByPoster && !changed.has("expiresAt");
       await changeDeal(tx, dealId, { ...content, endedByPoster, editedAt: now });
     }
@@ -133,7 +133,7 @@ export async function deleteDeal(context: Context, user: User, dealId: number) {
   await writeAs(context, user, async (tx, now) => {
     const deal = await lockDeal(tx, user, dealId);
     checkIsPoster(user, deal);
-    await keepReportedCopy(tx, dealId);
+    await keepReportedCopy(tx, [dealId]);
     await tx.delete(deals).where(eq(deals.id, dealId));
     await stopSuggestingIfNoDeals(tx, [deal.restaurantId]);
     await scheduleDeletion(tx, "photo", [deal.photoKey], now);

@@ -2,7 +2,7 @@
 import type { ReportReason } from "@student-deals/shared/contracts/moderation";
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { REPORTS_TO_HOLD } from "@student-deals/shared/rules/limits";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { deals, reports } from "../db/schema";
@@ -65,10 +65,10 @@ export function appealRemoval(context: Context, user: User, dealId: number, note
   });
 }
 
-/** Call it before a poster changes or deletes a locked deal, so that moderators still see what was reported. */
-export async function keepReportedCopy(tx: Db, dealId: number) {
+/** Call it before a poster changes a locked deal or its restaurant, or deletes it, so that moderators still see what was reported. */
+export async function keepReportedCopy(tx: Db, dealIds: number[]) {
   await tx
     .update(reports)
-    .set({ reportedDeal: dealRecord(sql`${dealId}`) })
-    .where(and(openReportsOf(dealId), isNull(reports.reportedDeal)));
+    .set({ reportedDeal: dealRecord(sql`reports.deal_id`) })
+    .where(and(inArray(reports.dealId, dealIds), eq(reports.state, "open"), isNull(reports.reportedDeal)));
 }

@@ -14,6 +14,7 @@ import { NO_OWNER } from "./claims";
 import { relist } from "./finding/listings";
 import { findRestaurant, restaurantColumns } from "./findOrAddRestaurants";
 import { logAction } from "./moderationLog";
+import { keepReportedCopy } from "./reports";
 import { readRestaurant } from "./restaurants";
 import { writeExclusively } from "./transactions";
 
@@ -45,12 +46,9 @@ export async function fillMissingAddress(tx: Db, id: number, address: string) {
     await tx.update(restaurants).set({ address }).where(eq(restaurants.id, stored.id));
 }
 
-async function relistDealsAt(tx: Db, id: number) {
+async function dealIdsAt(tx: Db, id: number) {
   const posted = await tx.select({ id: deals.id }).from(deals).where(eq(deals.restaurantId, id));
-  await relist(
-    tx,
-    posted.map((deal) => deal.id),
-  );
+  return posted.map((deal) => deal.id);
 }
 
 async function correctDetails(
@@ -77,6 +75,8 @@ async function correctDetails(
     const message = "A restaurant of that name is already there. A moderator can merge the two.";
     throw new RequestError(409, "same_restaurant", message, { field: "name" });
   }
+  const dealIds = await dealIdsAt(tx, stored.id);
+  if (user.role !== "moderator") await keepReportedCopy(tx, dealIds);
   await tx
     .update(restaurants)
     .set({
@@ -86,7 +86,7 @@ async function correctDetails(
       correctedAt: user.role === "student" ? undefined : now,
     })
     .where(isThis);
-  await relistDealsAt(tx, stored.id);
+  await relist(tx, dealIds);
 }
 
 export function correctRestaurant(
@@ -134,7 +134,7 @@ export function mergeRestaurants(context: Context, moderator: User, id: number, 
       .where(eq(restaurants.id, kept.id));
     await tx.update(claims).set({ restaurantId: kept.id }).where(eq(claims.restaurantId, merged.id));
     await tx.update(deals).set({ restaurantId: kept.id }).where(eq(deals.restaurantId, merged.id));
-    await relistDealsAt(tx, kept.id);
+    await relist(tx, await dealIdsAt(tx, kept.id));
     await logAction(tx, moderator, "mergeRestaurant", { restaurantId: merged.id }, now);
     return { restaurant: await readRestaurant(tx, kept.id) };
   });

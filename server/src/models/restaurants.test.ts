@@ -141,3 +141,21 @@ test("a second claimant learns before any mail that it is taken, disputes it, an
   await decide(session.user, "release");
   expect((await real.read("/me")).user.restaurantId).toBeNull();
 });
+
+test("a name that only a claim vouched for leaves autocomplete with that claim", async () => {
+  const owner = await server.signInOwner({ name: "Rude Name" });
+  await decide(owner, "release");
+  expect(await suggested("rude")).toEqual([]);
+  await decide(owner, "confirm");
+  expect(await suggested("rude")).toEqual(["Rude Name"]);
+  await owner.delete("/me").expect(204);
+  expect(await suggested("rude")).toEqual([]);
+});
+
+test("moderators see the restaurant's name as it was reported, after its poster changes it", async () => {
+  await student.report(deal).expect(204);
+  await poster.patch(path, { name: "Nice Name" }).expect(200);
+  expect((await moderator.read("/moderation/queue")).deals).toMatchObject([
+    { current: { restaurant: { name: "Nice Name" } }, reports: [{ asReported: { restaurant: TACO_SPOT } }] },
+  ]);
+});

@@ -94,3 +94,31 @@ test("a poster learns of a confirmation and a removal, and a Gone voter of a res
   for (const voter of others) await voter.vote(deal, "gone").expect(200);
   expect(await updatesOf(poster)).toMatchObject([{ kind: "removed", isNew: true }]);
 });
+
+test("a poster learns how their appeal went, and the account's sync counts what is new", async () => {
+  const [deal, moderator] = [await poster.postDeal(), await server.signInModerator()];
+  const standing = async () => [
+    (await poster.read(`/deals/${deal.id}`)).viewer.appeal,
+    (await poster.read("/me/updates")).updates.map(({ kind }) => kind),
+    (await poster.read("/me/sync")).newUpdates,
+  ];
+  for (const voter of await server.signInMany(3)) await voter.vote(deal, "gone").expect(200);
+  expect(await standing()).toEqual([null, ["removed"], 1]);
+  await poster.post("/me/updates/seen", { upTo: server.clock.now() }).expect(204);
+  await poster.post(`/deals/${deal.id}/appeal`, {}).expect(204);
+  expect(await standing()).toEqual(["open", ["removed"], 0]);
+  expect((await scout.read(`/deals/${deal.id}`)).viewer.appeal).toBeNull();
+
+  server.clock.advance(HOUR_MS);
+  const [appeal] = (await moderator.read("/moderation/reports")).reports;
+  await moderator.post(`/moderation/reports/${appeal.id}/actions`, { action: "dismiss" }).expect(204);
+  expect(await standing()).toEqual(["decided", ["reviewed"], 1]);
+});
+
+test("no update brings back a deal by a blocked poster", async () => {
+  const deal = await poster.postDeal();
+  await scout.vote(deal, "gone").expect(200);
+  await (await server.signIn()).vote(deal, "still").expect(200);
+  await scout.post("/blocks", { userId: poster.id }).expect(204);
+  expect((await scout.read("/me/updates")).updates).toEqual([]);
+});

@@ -19,7 +19,7 @@ import { nearestRestaurants } from "./finding/nearest";
 import { accountsSharingMailbox } from "./mailboxes";
 import { readPageByTime } from "./paging";
 import { type DealRecord, dealRecord, showDeal } from "./records";
-import { asViewer, isBlocked, isReadable, type Viewer } from "./visibility";
+import { asViewer, isBlocked, isNotHiddenOrBlocked, isReadable, type Viewer } from "./visibility";
 
 const nearby = ({ lat, lng, radius }: Circle) => ({
   lat,
@@ -75,19 +75,33 @@ export async function listTopScouts({ db, clock }: Context, viewer: Viewer, area
   return { scouts: rows.map(({ points, ...scout }) => ({ ...scout, level: levelFor(points).id })) };
 }
 
-/** Read from the deals and votes themselves, so each deal has only its latest. */
+/** Read from the deals, appeals and votes themselves. Each deal has only its latest. */
+function updatesOf(user: User) {
+  const viewer = asViewer(user);
+  return sql`(
+    select distinct on (deal_id) *,
+      at > (select coalesce(updates_seen_at, '-infinity') from users where id = ${user.id}) as is_new
+    from (
+      select id as deal_id, case when removed_at is null then 'confirmed' else 'removed' end as kind,
+        coalesce(removed_at, last_confirmed_at) as at
+      from deals where poster_id = ${user.id} and (removed_at is not null or last_confirmed_at > created_at)
+      union all select deal_id, 'reviewed', resolved_at from reports join deals on deals.id = deal_id
+      where reporter_id = ${user.id} and reason = 'appeal' and resolved_at is not null
+      union all select deal_id, 'voteReset', reset_at from votes join deals on deals.id = deal_id
+      where user_id = ${user.id} and reset_at is not null and ${isReadable(viewer)}
+        and ${isNotHiddenOrBlocked(viewer, sql`deals.id`, sql`deals.poster_id`)}) events
+    order by deal_id, at desc, kind desc) updates`;
+}
+
+export const countNewUpdates = ({ db }: Context, user: User) => db.$count(updatesOf(user), sql`is_new`);
+
 export async function listUpdates({ db, clock }: Context, user: User, cursor?: string) {
   const { items, nextCursor } = await readPageByTime<Omit<DealUpdate, "deal"> & { deal: DealRecord }>(
     db,
     {
       item: sql`json_build_object('kind', kind, 'at', ${isoTime(sql`at`)}, 'deal', ${dealRecord(sql`updates.deal_id`)},
-        'isNew', at > (select coalesce(updates_seen_at, '-infinity') from users where id = ${user.id}))`,
-      from: sql`(
-        select id as deal_id, case when removed_at is null then 'confirmed' else 'removed' end as kind,
-          coalesce(removed_at, last_confirmed_at) as at
-        from deals where poster_id = ${user.id} and (removed_at is not null or last_confirmed_at > created_at)
-        union all select deal_id, 'voteReset', reset_at from votes join deals on deals.id = deal_id
-        where user_id = ${user.id} and reset_at is not null and ${isReadable(asViewer(user))}) updates`,
+        'isNew', is_new)`,
+      from: updatesOf(user),
       where: sql`true`,
       time: sql`at`,
       id: sql`updates.deal_id`,
