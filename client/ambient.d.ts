@@ -13,3 +13,8 @@ declare namespace NodeJS {
     EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID?: string;
   }
 }
+
+// The build that needs none of Node's modules.
+declare module "pngjs/browser" {
+  export * from "pngjs";
+}

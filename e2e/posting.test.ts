@@ -4,20 +4,9 @@ import sharp from "sharp";
 import { blankImage, CAMPUS } from "../server/src/testing/client";
 import { setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
-import { dropCalls, loseAnswers } from "./support/network";
-import type { Phone } from "./support/phone";
+import { addPhoto, fillIn, seesPhoto, yourPhoto } from "./support/posting";
 
 const campus = setUpCampus();
-
-const yourPhoto = ({ page }: Phone) => page.getByRole("img", { name: "Your photo" });
-
-async function fillIn(phone: Phone, restaurant: string) {
-  await phone.choosePhoto(await blankImage().jpeg().toBuffer());
-  await expect(yourPhoto(phone)).toBeVisible();
-  await phone.field("Restaurant name").fill(restaurant);
-  await phone.tap("I'm at the restaurant");
-  await expect(phone.text(/^Position set/)).toBeVisible();
-}
 
 /** As a phone stores a portrait: on its side, with a note to turn it. Upright, its top half is blue. */
 function sidewaysPhoto() {
@@ -56,10 +45,11 @@ test("mistakes are named beside their fields, and a sideways photo posts upright
 
   await phone.field("Title").fill("$1 drip");
   await phone.field("Description (optional)").fill("Bring a mug.");
-  await phone.radio("Set days and hours").click();
+  await phone.radio("Set hours").click();
+  await phone.tap("Choose Mon–Fri");
   await phone.chip("Friday").click();
   await phone.field("From").fill("07:30");
-  await phone.radio("In a week").click();
+  await phone.radio("Pick a date").click();
   await phone.tap("Place a pin");
   // Pressed before the map has come to rest.
   await phone.drag(0, 180, () => phone.button("Use this spot").press("Enter"));
@@ -105,73 +95,114 @@ test("autocomplete offers known restaurants first, with the deals that are alrea
   await phone.seesRows("# Ann's Tacos", "Free churro", "Two tacos");
 });
 
-test("a draft and its photo survive a failed upload and a restart, and a lost answer never posts twice", async () => {
-  const scout = await campus.server.signIn();
-  let phone = await campus.openPhone("/post", { as: scout });
-  await fillIn(phone, "Taco Spot");
-  await phone.field("Title").fill("Two tacos");
-  await dropCalls(phone, "POST /photos");
-  await phone.tap("Post deal");
-  await expect(phone.text(/^Can't reach the server/)).toBeVisible();
-
-  phone = await campus.restart(phone, "/post");
-  await expect(phone.field("Title")).toHaveValue("Two tacos");
-  await expect(phone.field("Restaurant name")).toHaveValue("Taco Spot");
-  await eventually(async () =>
-    expect(await yourPhoto(phone).evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe(64),
-  );
-  await loseAnswers(phone, "POST /deals");
-  await phone.tap("Post deal");
-  await expect(phone.text(/^Can't reach the server/)).toBeVisible();
-  expect((await scout.read("/me/deals")).deals).toHaveLength(1);
-
-  phone = await campus.restart(phone, "/post");
-  await phone.field("Title").fill("Three tacos");
-  await phone.tap("Post deal");
-  await expect(phone.heading("Three tacos")).toBeVisible();
-  await phone.seesPoints(25);
-  expect((await scout.read("/me/deals")).deals).toMatchObject([{ title: "Three tacos" }]);
-});
-
-test("a post over the daily limit says when the next is possible, and the draft stays until discarded", async () => {
-  const scout = await campus.server.signIn();
-  await campus.postDeals(10, (number) => ({ title: `Special ${number}`, by: scout }));
-  const phone = await campus.openPhone("/post", { as: scout });
-  await fillIn(phone, "Bean Bar");
-  await phone.tap("Post deal");
-  await expect(phone.alerts).toContainText(/10 .* Try again tomorrow at \d/);
-  await phone.seesPoints(250);
-  await expect(phone.field("Restaurant name")).toHaveValue("Bean Bar");
-
-  await phone.tap("Discard draft");
-  await phone.answer("Discard");
-  await expect(phone.field("Restaurant name")).toHaveValue("");
-  await expect(yourPhoto(phone)).toBeHidden();
-});
-
-test("after a lost answer, a draft is posted afresh if it names another restaurant or its deal was deleted", async () => {
+test("a deal at a known restaurant takes a photo, a tap and a title, and Tuesdays one tap more", async () => {
+  await campus.postDeal("Soup", { at: "Soup Stop", north: 0.4 });
+  await campus.postDeal("Two tacos", { at: "Taco Spot", north: 0.1 });
+  await campus.postDeal("Pie", { at: "Pie Far Away", north: 30 });
   const scout = await campus.server.signIn();
   const phone = await campus.openPhone("/post", { as: scout });
-  const posted = async () => (await scout.read("/me/deals")).deals;
-  async function postUnanswered(restaurant) {
-    await fillIn(phone, restaurant);
-    const restore = await loseAnswers(phone, "POST /deals");
-    await phone.tap("Post deal");
-    await expect(phone.text(/^Can't reach the server/)).toBeVisible();
-    restore();
-  }
-
-  await postUnanswered("Taco Spot");
-  await phone.field("Restaurant name").fill("Pizza Barn");
+  await addPhoto(phone);
+  await expect(phone.button(/Ann Arbor/).first()).toContainText("Taco Spot");
+  await expect(phone.button(/^Pie Far Away/)).toBeHidden();
+  await phone.tap(/^Soup Stop/);
+  await phone.field("Title").fill("$3.50 chili");
+  await phone.chip("Tuesday").click();
   await phone.tap("Post deal");
-  await expect(phone.toast).toContainText("Your earlier try, at Taco Spot, got through too");
+  await expect(phone.heading("$3.50 chili")).toBeVisible();
+  expect((await scout.read("/me/deals")).deals).toMatchObject([
+    { priceCents: 350, hours: { days: [2], from: "00:00", to: "00:00" }, restaurant: { name: "Soup Stop" } },
+  ]);
+});
+
+test("a happy hour has two categories and two windows, and Tonight ends with the restaurant's night", async () => {
+  await campus.setTime("2030-01-08T14:00:00-05:00");
+  const scout = await campus.server.signIn();
+  const phone = await campus.openPhone("/post", { as: scout, timezoneId: "Asia/Tokyo" });
+  await fillIn(phone, "Corner Tap");
+  await phone.tap("Add a second category");
+  await phone.radio("Alcohol").last().click();
+  await phone.tap("Add description, hours or end date");
+  await phone.radio("Tonight").click();
+  await phone.chip("Thursday").click();
+  await phone.tap("Post deal");
+  await expect(phone.alerts).toContainText("The deal would end before its hours come.");
+
+  await phone.chip("Tuesday").click();
+  await phone.radio("Set hours").click();
+  await expect(phone.text(/^Ends Tue, Jan 8 at midnight/)).toBeVisible();
+  await phone.tap("Add other hours");
+  await phone.field("From").last().fill("22:00");
+  await expect(phone.text(/^Ends Wed, Jan 9 at 2 AM/)).toBeVisible();
+  await expect(phone.alerts).toBeHidden();
+  await phone.tap("Post deal");
+  await expect(phone.heading("Food deal at Corner Tap")).toBeVisible();
+  expect((await scout.read("/me/deals")).deals).toMatchObject([
+    {
+      alsoCategory: "alcohol",
+      hours: { days: [2, 4], from: "17:00", to: "20:00" },
+      moreHours: [{ days: [2, 4], from: "22:00", to: "02:00", untilClose: true }],
+      expiresAt: "2030-01-09T07:00:00.000Z",
+    },
+  ]);
+});
+
+test("with a position set, names are still suggested, and a near match is asked about", async () => {
+  const known = (await campus.postDeal("Slice", { at: "Mancini's Pizza" })).restaurant;
+  const scout = await campus.server.signIn();
+  const phone = await campus.openPhone("/post", { as: scout });
+  const newest = async () => (await scout.read("/me/deals")).deals[0].restaurant;
+  await fillIn(phone, "New place");
+  await phone.field("Restaurant name").fill("Mancini");
+  await expect(phone.button(/^Mancini's Pizza/)).toBeVisible();
+  await phone.tap("Clear the position");
+  await expect(phone.text(/^Position set/)).toBeHidden();
+
+  await fillIn(phone, "Mancini Pizzeria");
+  await phone.tap("Post deal");
+  await expect(phone.dialog).toContainText("Did you mean Mancini's Pizza?");
+  await phone.answer("Cancel");
+  await phone.tap("Post deal");
+  await phone.answer("Yes, Mancini's Pizza");
+  await expect(phone.heading("Food deal at Mancini's Pizza")).toBeVisible();
+  expect(await newest()).toEqual(known);
 
   await phone.back();
-  await postUnanswered("Soup Stop");
-  await scout.delete(`/deals/${(await posted())[0].id}`).expect(204);
+  await fillIn(phone, "Mancini's Coffee");
   await phone.tap("Post deal");
-  await expect(phone.heading("Food deal at Soup Stop")).toBeVisible();
-  expect((await posted()).map(({ title, restaurant }) => [title, restaurant.name])).toEqual(
-    ["Soup Stop", "Pizza Barn", "Taco Spot"].map((name) => [`Food deal at ${name}`, name]),
+  await phone.answer("No, add Mancini's Coffee");
+  await expect(phone.heading("Food deal at Mancini's Coffee")).toBeVisible();
+  expect((await newest()).id).not.toBe(known.id);
+});
+
+test("a tall, transparent menu is posted black on white, and opens at full width to be zoomed", async () => {
+  const scout = await campus.server.signIn();
+  const phone = await campus.openPhone("/post", { as: scout });
+  const sheet = (width, height, background) =>
+    sharp({ create: { width, height, channels: 4, background } }).png();
+  const menu = sheet(600, 2400, "#0000").composite([
+    { input: await sheet(600, 300, "black").toBuffer(), left: 0, top: 0 },
+  ]);
+  await fillIn(phone, "Taco Spot");
+  await phone.choosePhoto(await menu.toBuffer(), "menu.png", "image/png");
+  await seesPhoto(phone, 400);
+  await phone.tap("Post deal");
+  await phone.tap("Show the whole photo");
+
+  const photo = phone.dialog.getByRole("img").first();
+  await eventually(async () =>
+    expect(await photo.boundingBox()).toEqual({ x: 0, y: 0, width: 390, height: 1560 }),
   );
+  await phone.tap("Zoom in");
+  await eventually(async () =>
+    expect(await photo.boundingBox()).toMatchObject({ x: expect.closeTo(-97.5, -1), width: 585 }),
+  );
+  await phone.tap("Close the photo");
+  await expect(phone.dialog).toBeHidden();
+
+  const [{ photoKey }] = (await scout.read("/me/deals")).deals;
+  const grey = await sharp((await scout.get(`/photos/${photoKey}`)).body)
+    .greyscale()
+    .raw()
+    .toBuffer();
+  expect([grey[0], grey.at(-1)]).toEqual([0, 255]);
 });

@@ -140,7 +140,7 @@ test("End deal takes a deal off the list and keeps its points, and a later end b
   await phone.openTab("Profile");
   await expect(phone.card("Two tacos")).toContainText("Expired");
   await phone.tap("Edit Two tacos");
-  await phone.radio("In a week").click();
+  await phone.radio("Pick a date").click();
   await phone.tap("Save changes");
   await phone.openTab("List");
   await phone.seesDeals("Two tacos");

@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 
 import { call } from "@/api/call";
 import { openAccount, useAccount } from "@/stores/account";
-import { discardDraft, useDraft } from "@/stores/draft";
+import { discardDraftsExcept } from "@/stores/draft";
 import { eraseAccountData } from "@/stores/eraseAccount";
 import { resetSearch } from "@/stores/filters";
 import { moveMarksInto, useMarkStore } from "@/stores/marks";
@@ -28,7 +28,7 @@ export async function beginSession(session: Session): Promise<void> {
   const { id, displayName } = session.user;
   const previous = useAccount.getState().user;
   if (previous && previous.id !== id) await signOutHere();
-  if (useDraft.getState().draft?.ownerId !== id) await discardDraft();
+  await discardDraftsExcept(id);
   const { signedOut } = useMarkStore.getState();
   if (signedOut && signedOut.accountId !== id) resetSearch();
   if (previous?.id !== id) moveMarksInto(id);

@@ -8,16 +8,22 @@ import { refreshAll } from "@/data/queryClient";
 import { useAccount } from "@/stores/account";
 import { tickNow } from "@/stores/clock";
 import { storeDeals, storeMissing } from "@/stores/deals";
+import { discardEdit, keepEdit, useDraft } from "@/stores/draft";
 import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
-import { changedContent, type DealFormValues } from "@/utils/dealForm";
+import { changedContent, type DealFormValues, type Submission } from "@/utils/dealForm";
 
 import { isSaved, mark } from "./marks";
 import { uploadPhoto } from "./postDeal";
 
-export async function editDeal(id: string, before: DealFormValues, after: DealFormValues): Promise<void> {
-  const photoKey = after.photoUri ? await uploadPhoto(after.photoUri) : undefined;
-  const body = { ...changedContent(before, after), photoKey };
-  storeDeals([(await call(dealsApi.edit, { path: { id }, body })).deal]);
+export async function editDeal(id: string, before: DealFormValues, submission: Submission): Promise<void> {
+  const { values, timeZone, signal } = submission;
+  const photoKey = values.photoUri ? await uploadPhoto(values.photoUri, signal) : undefined;
+  const tried = useDraft.getState().edits[id]?.tried ?? [];
+  keepEdit(id, { before, values, tried: [...tried, values] });
+  // An unanswered try may have got through, so what has been changed back since is sent too.
+  const changes = changedContent([before, ...tried], values, { timeZone, now: Date.now() });
+  storeDeals([(await call(dealsApi.edit, { path: { id }, body: { ...changes, photoKey }, signal })).deal]);
+  await discardEdit(id);
   void refreshAll();
   showToast({ message: "Changes saved." });
 }

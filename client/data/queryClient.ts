@@ -18,6 +18,7 @@ export type QueryKind =
   | "nearbyPins"
   | "leftOut"
   | "places"
+  | "timeZone"
   | "deal"
   | "stats"
   | "myDeals"

@@ -5,6 +5,8 @@ import { timing } from "@/config";
 
 export interface DevicePosition extends Point {
   at: number;
+  /** How far off it may be. Kilometres, when the user allows only an approximate location. */
+  accuracyMetres?: number | null;
 }
 
 export type LocationResult = DevicePosition | "denied" | "no-fix";
@@ -23,7 +25,7 @@ async function readPosition(exact: boolean): Promise<DevicePosition> {
   // On the web, expo-location accepts a position of any age unless `maximumAge` is passed through.
   const options = { accuracy: exact ? Location.Accuracy.High : Location.Accuracy.Balanced, maximumAge: 0 };
   const { coords, timestamp } = lastKnown ?? (await Location.getCurrentPositionAsync(options));
-  return { lat: coords.latitude, lng: coords.longitude, at: timestamp };
+  return { lat: coords.latitude, lng: coords.longitude, at: timestamp, accuracyMetres: coords.accuracy };
 }
 
 /** Always settles: the platform's own call can wait forever. */

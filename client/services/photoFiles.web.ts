@@ -1,15 +1,16 @@
 import { del, get, set } from "idb-keyval";
 
-const DRAFT_KEY = "draft-photo";
-
 const readBlob = async (uri: string) => (await fetch(uri)).blob();
 
-export const discardDraftPhoto = () => del(DRAFT_KEY);
+export const discardDraftPhoto = (name: string) => del(name);
 
-export const keepDraftPhoto = async (uri: string) => set(DRAFT_KEY, await readBlob(uri));
+export async function keepDraftPhoto(name: string, uri: string): Promise<string> {
+  await set(name, await readBlob(uri));
+  return uri;
+}
 
-export async function openDraftPhoto(): Promise<string | null> {
-  const photo = await get<Blob>(DRAFT_KEY);
+export async function openDraftPhoto(name: string): Promise<string | null> {
+  const photo = await get<Blob>(name);
   return photo ? URL.createObjectURL(photo) : null;
 }
 

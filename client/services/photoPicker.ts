@@ -1,42 +1,43 @@
-import { PHOTO_LIMITS } from "@student-deals/shared/rules/limits";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
+
+import { failWith, type PhotoProblem } from "./photoProblems";
 
 export type PhotoSource = "camera" | "library";
 
-const QUALITIES = [0.8, 0.6, 0.35];
-const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+/** By the picker's error codes, which it derives from the names of its native exception classes. */
+const PROBLEMS: Record<string, PhotoProblem> = {
+  ERR_MISSING_CAMERA_PERMISSION: "cameraOff",
+  // The camera is allowed by then, so what was refused is the storage that it needs up to Android 9.
+  ERR_USER_REJECTED_PERMISSIONS: "storageOff",
+  ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: "noCameraApp",
+  ERR_FAILED_TO_READ_FILE: "notFetched",
+  ERR_FAILED_TO_READ_IMAGE: "notFetched",
+  ERR_FAILED_TO_READ_IMAGE_DATA: "notFetched",
+  ERR_FAILED_TO_CREATE_FILE: "notSaved",
+  ERR_FAILED_TO_WRITE_FILE: "notSaved",
+  ERR_FAILED_TO_WRITE_IMAGE: "notSaved",
+};
 
-function unreadable(): never {
-  throw new Error(
-    "That photo's format can't be read here. Most browsers can't open iPhone HEIC photos: choose a JPEG or PNG, or a screenshot of it.",
-  );
+function problemOf(error: unknown, source: PhotoSource): PhotoProblem {
+  // A browser's picker fails only on a file whose type the system does not know, as HEIC on Windows.
+  if (Platform.OS === "web") return "unreadable";
+  return (error instanceof Error && "code" in error && PROBLEMS[String(error.code)]) || source;
 }
 
-/** Always re-encodes, so that the result is an upright JPEG whatever the camera wrote. */
-async function toUploadableJpeg(uri: string): Promise<string> {
-  const original = await ImageManipulator.manipulate(uri).renderAsync().catch(unreadable);
-  const longSide = original.width >= original.height ? "width" : "height";
-  const image =
-    original[longSide] > PHOTO_LIMITS.longSidePx
-      ? await ImageManipulator.manipulate(uri)
-          .resize({ [longSide]: PHOTO_LIMITS.longSidePx })
-          .renderAsync()
-      : original;
-  for (const compress of QUALITIES) {
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
-    if ((saved.base64 ?? "").length * BYTES_PER_BASE64_CHARACTER <= PHOTO_LIMITS.bytes) return saved.uri;
-  }
-  throw new Error("That photo is still over 2 MB after shrinking. Choose another.");
-}
-
-/** Null when the user backs out. Throws an error whose message is fit to show. */
+/** The picture's address, or null when the user backs out. Throws an error whose message is fit to show. */
 export async function pickPhoto(source: PhotoSource): Promise<string | null> {
-  if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    throw new Error("The camera is switched off for this app. Allow it in Settings, or choose a photo.");
-  }
+  if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
+    failWith("cameraOff");
   const launch = source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  // The picker itself refuses a file whose type the system does not know, as HEIC on Windows and Linux.
-  const picked = (await launch({ mediaTypes: "images" }).catch(unreadable)).assets?.[0];
-  return picked ? toUploadableJpeg(picked.uri) : null;
+  const { assets } = await launch({ mediaTypes: "images" }).catch((error: unknown) =>
+    failWith(problemOf(error, source)),
+  );
+  return assets?.[0]?.uri ?? null;
+}
+
+/** Android may close the app while the camera is open. This gives, once, the photo that was then taken. */
+export async function recoverPhoto(): Promise<string | null> {
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  return (result && "assets" in result && result.assets?.[0]?.uri) || null;
 }

@@ -2,7 +2,7 @@ import { localPush } from "@/services/localPush";
 
 import { closeAccount } from "./account";
 import { eraseDeals } from "./deals";
-import { discardDraft } from "./draft";
+import { discardDraftsExcept } from "./draft";
 import { resetSearch } from "./filters";
 import { eraseMarks } from "./marks";
 import { usePreferences } from "./preferences";
@@ -14,7 +14,7 @@ export async function eraseAccountData(): Promise<void> {
   resetSearch();
   closeAccount();
   usePreferences.setState({ noticeTimes: {}, afterSignIn: "/" });
-  await discardDraft();
+  await discardDraftsExcept(null);
 }
 
 /** A deleted account takes its settings with it. */

@@ -2,10 +2,19 @@ import { dealContent, type DealContent, newRestaurant } from "@student-deals/sha
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
+import { MAX_PRICE_CENTS, priceText, readAmount, readPrice } from "@student-deals/shared/rules/price";
 
 import { categoryStyles } from "@/config";
 
 import { problemWith } from "./problems";
+import {
+  ANY_TIME,
+  endProblem,
+  type LocalTime,
+  scheduleOf,
+  type ScheduleValues,
+  scheduleValuesOf,
+} from "./scheduleForm";
 
 export interface RestaurantChoice {
   name: string;
@@ -15,25 +24,45 @@ export interface RestaurantChoice {
   address: string;
 }
 
-// The photo is edited as a file on the device, and gets its key only when it is uploaded.
-const editable = dealContent.omit({ photoKey: true });
-const CONTENT_FIELDS = editable.keyof().options;
+// The photo is a file on the device until it is uploaded, and the price and schedule are held as they are typed.
+const plainContent = dealContent.omit({
+  photoKey: true,
+  priceCents: true,
+  hours: true,
+  moreHours: true,
+  expiresAt: true,
+});
+const PLAIN_FIELDS = plainContent.keyof().options;
 
-export type ContentField = (typeof CONTENT_FIELDS)[number];
-type Content = Required<Pick<DealContent, ContentField>>;
+type PlainField = (typeof PLAIN_FIELDS)[number];
+type Content = Required<Omit<DealContent, "photoKey">>;
 
 /** A field that is added to `dealContent` joins these, and then needs a blank value and an input to compile. */
-export interface DealFormValues extends Omit<Content, "title" | "description"> {
+export interface DealFormValues
+  extends Omit<Pick<Content, PlainField>, "title" | "description">, ScheduleValues {
   /** A photo on this device; null while editing keeps the posted one. */
   photoUri: string | null;
   restaurant: RestaurantChoice;
   /** Null until the poster types one. */
   title: string | null;
+  /** Null follows the title. Whatever the poster types here stays, also when that is nothing. */
+  price: string | null;
   description: string;
 }
 
-const pickContent = <Source extends Record<ContentField, unknown>>(source: Source) =>
-  Object.fromEntries(CONTENT_FIELDS.map((field) => [field, source[field]])) as Pick<Source, ContentField>;
+/** What a form hands over to be sent. */
+export interface Submission {
+  values: DealFormValues;
+  /** The restaurant's. */
+  timeZone: string;
+  /** Aborts when the poster taps Stop. */
+  signal: AbortSignal;
+  /** Puts a restaurant in the form, when the deal is about to go to another than the one typed. */
+  showRestaurant: (restaurant: RestaurantChoice) => void;
+}
+
+const pickPlain = <Source extends Record<PlainField, unknown>>(source: Source) =>
+  Object.fromEntries(PLAIN_FIELDS.map((field) => [field, source[field]])) as Pick<Source, PlainField>;
 
 export const NO_RESTAURANT: RestaurantChoice = { name: "", id: null, position: null, address: "" };
 
@@ -41,19 +70,25 @@ export const BLANK_DEAL: DealFormValues = {
   photoUri: null,
   restaurant: NO_RESTAURANT,
   category: "food",
-  title: null,
-  description: "",
-  expiresAt: null,
-  hours: null,
-  moreHours: [],
   alsoCategory: null,
-  priceCents: null,
+  title: null,
+  price: null,
+  description: "",
+  windows: [ANY_TIME],
+  end: null,
 };
 
-export const formValuesOf = (deal: Deal): DealFormValues => ({
-  ...pickContent(deal),
+const amountText = (cents: number | null) => (cents === null ? "" : priceText(cents));
+
+/** Only a typed title counts: the prefilled one would read a restaurant's name, such as $5 Pizza. */
+export const priceInTitle = (title: string | null) => amountText(readPrice(title ?? ""));
+
+export const formValuesOf = (deal: Deal, now: number): DealFormValues => ({
+  ...pickPlain(deal),
+  ...scheduleValuesOf(deal, { timeZone: deal.restaurant.timeZone, now }),
   photoUri: null,
   restaurant: { ...NO_RESTAURANT, id: deal.restaurant.id, name: deal.restaurant.name },
+  price: deal.priceCents === readPrice(deal.title) ? null : amountText(deal.priceCents),
   description: deal.description ?? "",
 });
 
@@ -64,18 +99,28 @@ export function titleOf({ title, category, restaurant }: DealFormValues): string
   return prefilled.slice(0, TEXT_LIMITS.title.max).replace(/[\ud800-\udbff]$/, "");
 }
 
-export const contentOf = (values: DealFormValues): Content => ({
-  ...pickContent(values),
+export const contentOf = (values: DealFormValues, local: LocalTime): Content => ({
+  ...pickPlain(values),
+  ...scheduleOf(values, local),
   title: titleOf(values),
+  priceCents: readAmount(values.price ?? priceInTitle(values.title)),
 });
 
-/** Only what differs, so that an edit leaves alone whatever another device has changed meanwhile. */
-export function changedContent(before: DealFormValues, after: DealFormValues): Partial<Content> {
-  const [old, changed] = [contentOf(before), contentOf(after)];
-  const fields = CONTENT_FIELDS.filter(
-    (field) => JSON.stringify(changed[field]) !== JSON.stringify(old[field]),
+/** Only what differs from any of `earlier`, so that an edit leaves alone whatever another device has changed meanwhile. */
+export function changedContent(
+  earlier: DealFormValues[],
+  after: DealFormValues,
+  local: LocalTime,
+): Partial<Content> {
+  const content = contentOf(after, local);
+  const olds = earlier.map((values) => contentOf(values, local));
+  const differs = (field: keyof Content) =>
+    olds.some((old) => JSON.stringify(content[field]) !== JSON.stringify(old[field]));
+  const fields = (Object.keys(content) as (keyof Content)[]).filter(
+    // Without the price, the server would read it from the new title.
+    (field) => differs(field) || (field === "priceCents" && differs("title")),
   );
-  return Object.fromEntries(fields.map((field) => [field, changed[field]]));
+  return Object.fromEntries(fields.map((field) => [field, content[field]]));
 }
 
 export function restaurantProblems({ name, position, address }: RestaurantChoice) {
@@ -89,19 +134,23 @@ export function restaurantProblems({ name, position, address }: RestaurantChoice
 export const restaurantProblem = (choice: RestaurantChoice) =>
   choice.id ? undefined : Object.values(restaurantProblems(choice)).find(Boolean);
 
-/** What is wrong, by field. `posted` is the deal being edited. */
-export function dealProblems(values: DealFormValues, posted?: Deal) {
-  const content = contentOf(values);
-  const endsInThePast =
-    values.expiresAt !== null &&
-    values.expiresAt !== posted?.expiresAt &&
-    Date.parse(values.expiresAt) <= Date.now();
+function priceProblem(price: string | null) {
+  if (!price?.trim()) return undefined;
+  const cents = readAmount(price);
+  if (cents === null) return "Give what you pay, such as 4.50, or 0 for free. Leave it empty for a discount.";
+  return cents > MAX_PRICE_CENTS ? `The price can be at most ${priceText(MAX_PRICE_CENTS)}.` : undefined;
+}
+
+/** What is wrong, by field. `before` is what an edit started from. */
+export function dealProblems(values: DealFormValues, local: LocalTime, before?: DealFormValues) {
+  const content = contentOf(values, local);
   return {
-    photoUri: values.photoUri || posted ? undefined : "Add a photo of the deal.",
+    photoUri: values.photoUri || before ? undefined : "Add a photo of the deal.",
     restaurant: restaurantProblem(values.restaurant),
     ...Object.fromEntries(
-      CONTENT_FIELDS.map((field) => [field, problemWith(editable.shape[field], content[field])]),
+      PLAIN_FIELDS.map((field) => [field, problemWith(plainContent.shape[field], content[field])]),
     ),
-    ...(endsInThePast && { expiresAt: "Choose an end that is still to come." }),
+    price: priceProblem(values.price),
+    end: endProblem(values, local, before),
   };
 }

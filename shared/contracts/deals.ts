@@ -88,6 +88,14 @@ export const dealsApi = {
     response: z.object({ deal, pointsAwarded: count, points: count }),
     status: 201,
   }),
+  settlePost: endpoint({
+    method: "post",
+    path: "/deals/settle",
+    summary: "The deal that an unanswered post made; if it made none, its key can no longer make one",
+    body: z.object({ idempotencyKey: z.string("Give the post's key.").min(1, "Give the post's key.") }),
+    response: z.object({ deal: deal.nullable() }),
+    status: 200,
+  }),
   edit: endpoint({
     method: "patch",
     path: "/deals/:id",

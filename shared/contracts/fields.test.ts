@@ -32,12 +32,23 @@ test.each([
   [null, null],
 ])("the menu link %j is %j", (input, link) => expect(menuLink.parse(input)).toBe(link));
 
-test.each(["javascript:alert(1)", "data:text/html,hi", "ftp://tacospot.com", "menu"])(
-  "%s is no menu link",
-  (input) => {
-    expect(messageFor(menuLink, input)).toMatch(/web address/);
-  },
+test.each([
+  "javascript:alert(1)",
+  "data:text/html,hi",
+  "ftp://tacospot.com",
+  "mailto:joe@tacospot.com",
+  "menu",
+])("%s is no menu link", (input) => {
+  expect(messageFor(menuLink, input)).toMatch(/web address/);
+});
+
+test.each(["joe@tacospot.com", "Joe.Smith@gmail.com ", "https://joe@tacospot.com/menu"])(
+  "%s is an email address",
+  (input) => expect(messageFor(menuLink, input)).toMatch(/not an email address/),
 );
+
+test("an @ after the host is part of a link", () =>
+  expect(menuLink.parse("tiktok.com/@tacospot")).toBe("https://tiktok.com/@tacospot"));
 
 test("hours keep each day once, in order", () => {
   expect(hours.parse({ days: [5, 1, 5], from: "22:00", to: "02:00" }).days).toEqual([1, 5]);

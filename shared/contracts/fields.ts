@@ -65,6 +65,9 @@ export const email = z
 
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
 
+// "joe@tacospot.com" would read as a user's name and a host.
+const HAS_USER = /^https?:\/\/[^/]*@/;
+
 /** A link as people type it: "tacospot.com/menu" gets its https://. Blank means none. */
 export const webLink = (label: string) =>
   lineOfText(label, TEXT_LIMITS.link)
@@ -77,6 +80,7 @@ export const webLink = (label: string) =>
           normalize: true,
           error: `${label} must be a web address (http or https).`,
         })
+        .refine((link) => !HAS_USER.test(link), `${label} must be a web address, not an email address.`)
         .nullable(),
     )
     .nullable();

@@ -137,6 +137,14 @@ export const findingApi = {
     response: z.object({ restaurant, deals: z.array(listedDeal), nextCursor }),
     status: 200,
   }),
+  timeZone: endpoint({
+    method: "get",
+    path: "/time-zone",
+    summary: "The time zone that a new restaurant at this position would have",
+    query: z.object({ lat: queryLatitude, lng: queryLongitude }),
+    response: z.object({ timeZone: z.string() }),
+    status: 200,
+  }),
   places: endpoint({
     method: "get",
     path: "/places",

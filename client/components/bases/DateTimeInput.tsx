@@ -6,34 +6,34 @@ import { Button } from "./Button";
 
 export interface DateTimeInputProps {
   label: string;
-  mode: "time" | "datetime";
-  value: Date;
-  onChange: (value: Date) => void;
+  mode: "date" | "time";
+  /** As YYYY-MM-DD or HH:MM, in no time zone. */
+  value: string;
+  onChange: (value: string) => void;
 }
 
+const FORMATS = {
+  date: { value: "YYYY-MM-DD", shown: "MMM D, YYYY" },
+  time: { value: "HH:mm", shown: "h:mm A" },
+};
+// The pickers need a whole date. Any without a daylight-saving change will do.
+const PLAIN_DAY = "2001-01-15";
+
 export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps) {
-  if (Platform.OS === "ios") {
-    return (
-      <DateTimePicker
-        accessibilityLabel={label}
-        mode={mode}
-        value={value}
-        onValueChange={(_, date) => onChange(date)}
-      />
-    );
-  }
-  // Android has no picker for both, so the date is followed by the time.
-  const pickTime = (day: Date) =>
-    DateTimePickerAndroid.open({ mode: "time", value: day, onValueChange: (_, date) => onChange(date) });
-  const pickDay = () =>
-    DateTimePickerAndroid.open({ mode: "date", value, onValueChange: (_, day) => pickTime(day) });
-  const shown = dayjs(value).format(mode === "time" ? "h:mm A" : "MMM D, YYYY, h:mm A");
+  const moment = dayjs(mode === "time" ? `${PLAIN_DAY}T${value}` : `${value}T12:00`);
+  const picker = {
+    mode,
+    value: moment.toDate(),
+    onValueChange: (_: unknown, date: Date) => onChange(dayjs(date).format(FORMATS[mode].value)),
+  };
+  if (Platform.OS === "ios") return <DateTimePicker accessibilityLabel={label} {...picker} />;
+  const shown = moment.format(FORMATS[mode].shown);
   return (
     <Button
       variant="outline"
       label={shown}
       aria-label={`${label}: ${shown}`}
-      onPress={mode === "time" ? () => pickTime(value) : pickDay}
+      onPress={() => DateTimePickerAndroid.open(picker)}
     />
   );
 }

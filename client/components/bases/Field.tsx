@@ -7,6 +7,7 @@ import { palette } from "@/config";
 
 import { AppText } from "./AppText";
 import { useFieldRef } from "./FormColumn";
+import { Touchable, type TouchableProps } from "./Touchable";
 
 const COUNTER_FROM = 0.8;
 const ANY_LINE = lineOfText("Text", { max: Infinity });
@@ -43,7 +44,19 @@ export function Field({ label, error, aside, children }: FieldProps) {
   );
 }
 
+/** A small action for a field's `aside`. Its touch target overhangs, so that the label's row stays low. */
+export function FieldAction({ label, ...props }: { label: string } & Omit<TouchableProps, "children">) {
+  return (
+    <Touchable aria-label={label} {...props} className="-mb-1.5 -mt-4 shrink justify-end pb-1.5">
+      <AppText variant="label" className="text-right text-action">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 interface TextFieldProps extends TextInputProps {
+  aside?: ReactNode;
   label: string;
   value: string;
   error?: string | undefined;
@@ -53,7 +66,7 @@ interface TextFieldProps extends TextInputProps {
   beside?: ReactNode;
 }
 
-export function TextField({ label, error, limit, beside, ...input }: TextFieldProps) {
+export function TextField({ label, error, limit, aside, beside, ...input }: TextFieldProps) {
   const length = countedLength(input.value, input.multiline);
   const counter = limit !== undefined && length >= limit * COUNTER_FROM && (
     <AppText
@@ -62,7 +75,7 @@ export function TextField({ label, error, limit, beside, ...input }: TextFieldPr
     >{`${length}/${limit}`}</AppText>
   );
   return (
-    <Field label={label} error={error} aside={counter}>
+    <Field label={label} error={error} aside={counter || aside}>
       <View className="flex-row gap-2">
         <TextInput
           aria-label={label}

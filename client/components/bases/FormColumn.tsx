@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useRef, useState } from "react";
-import { type ScrollView, View } from "react-native";
+import { Keyboard, type ScrollView, View } from "react-native";
 
 import { focusInside } from "../keyboard/focus";
 import { ScrollColumn } from "./ScrollColumn";
@@ -23,6 +23,25 @@ const placeIn = (form: View, field: View) =>
   new Promise<{ field: View; top: number }>((resolve) =>
     field.measureLayout(form, (_, top) => resolve({ field, top })),
   );
+
+/** Fields that take no input while they are locked, so that what they show is what is being sent. */
+export function LockedFields({ isLocked, children }: { isLocked: boolean; children: ReactNode }) {
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+  return (
+    <View
+      aria-hidden={isLocked}
+      pointerEvents={isLocked ? "none" : "auto"}
+      // For the web's keyboard. React Native's types lack the attribute.
+      {...{ inert: isLocked }}
+      className="gap-4"
+      style={{ opacity: isLocked ? 0.5 : 1 }}
+    >
+      {children}
+    </View>
+  );
+}
 
 /** A form's scrolling content. After each failed submit, it scrolls to the first invalid field. */
 export function FormColumn({ failedSubmits, children }: { failedSubmits: number; children: ReactNode }) {

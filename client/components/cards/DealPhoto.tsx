@@ -11,13 +11,11 @@ import { AppIcon } from "../bases/AppIcon";
 interface DealPhotoProps {
   deal: ListedDeal;
   size?: "thumb";
-  /** Shows all of the photo instead of filling the frame. */
-  isUncropped?: boolean;
   className: string;
 }
 
 /** The category's icon stands behind the photo, for while it loads and for when there is none. */
-export function DealPhoto({ deal, size, isUncropped = false, className }: DealPhotoProps) {
+export function DealPhoto({ deal, size, className }: DealPhotoProps) {
   const { icon, color } = categoryStyles[deal.category];
   const source = photoSource(deal, size);
   return (
@@ -31,7 +29,7 @@ export function DealPhoto({ deal, size, isUncropped = false, className }: DealPh
           source={source}
           recyclingKey={deal.photoKey}
           accessibilityLabel={`Photo of ${deal.title}`}
-          contentFit={isUncropped ? "contain" : "cover"}
+          contentFit="cover"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -12,7 +12,7 @@ import { Button } from "../bases/Button";
 import { Field } from "../bases/Field";
 import { DealCard } from "../cards/DealCard";
 
-const MAX_DEALS = 5;
+const MAX_DEALS = 3;
 
 interface ChosenRestaurantProps {
   id: string;

@@ -1,89 +1,102 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
-import { DEAL_CATEGORIES } from "@student-deals/shared/rules/categories";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 import { revalidateLogic, useForm, useSelector } from "@tanstack/react-form";
-import { useMutation } from "@tanstack/react-query";
 import { Fragment, type ReactNode, useState } from "react";
 
-import { categoryStyles } from "@/config";
+import { useTimeZone } from "@/hooks/deals/useTimeZone";
 import { useNow } from "@/hooks/device/useNow";
-import { useUnreachable } from "@/stores/connection";
-import {
-  type ContentField,
-  type DealFormValues,
-  dealProblems,
-  NO_RESTAURANT,
-  titleOf,
-} from "@/utils/dealForm";
+import { useStoppableTask } from "@/hooks/ui/useStoppableTask";
+import { type DealFormValues, dealProblems, type Submission, titleOf } from "@/utils/dealForm";
 import { asFormErrors, firstProblem } from "@/utils/problems";
+import { endProblem } from "@/utils/scheduleForm";
 
 import { Button } from "../bases/Button";
-import { Callout, FailureNote } from "../bases/Callout";
-import { ChipChoice } from "../bases/Chip";
-import { Field, TextField } from "../bases/Field";
-import { FormColumn } from "../bases/FormColumn";
+import { TextField } from "../bases/Field";
+import { FormColumn, LockedFields } from "../bases/FormColumn";
 import { ExpiryPicker } from "../selectors/ExpiryPicker";
 import { HoursPicker } from "../selectors/HoursPicker";
-import { ChosenRestaurant } from "./ChosenRestaurant";
+import { CategoryFields } from "./CategoryFields";
 import { PhotoWell } from "./PhotoWell";
-import { RestaurantFields } from "./RestaurantFields";
+import { PriceField } from "./PriceField";
+import { RestaurantChooser } from "./RestaurantChooser";
+import { type DiscardAction, SubmitButtons } from "./SubmitButtons";
 
-const CATEGORY_OPTIONS = DEAL_CATEGORIES.map((value) => ({ value, ...categoryStyles[value] }));
+/** Every value needs an input. These three have theirs elsewhere. */
+type Inputs = Record<Exclude<keyof DealFormValues, "photoUri" | "restaurant" | "alsoCategory">, ReactNode>;
 
 interface DealFormProps {
   initial: DealFormValues;
-  /** The deal being edited; its restaurant cannot change. */
-  posted?: Deal;
+  /** The deal being edited, and the values that the edit started from. Its restaurant cannot change. */
+  editing?: { deal: Deal; before: DealFormValues };
   isRestaurantFixed?: boolean;
+  /** Shown above the fields. */
+  notice?: ReactNode;
   submitLabel: string;
+  discard?: DiscardAction;
   onChange: (values: DealFormValues) => void;
-  onPhoto?: (uri: string) => Promise<void>;
-  onSubmit: (values: DealFormValues) => Promise<void>;
-  children?: ReactNode;
+  /** Keeps a picked photo, and gives the address of the kept copy. */
+  keepPhoto: (uri: string) => Promise<string>;
+  onSubmit: (submission: Submission) => Promise<void>;
 }
 
 export function DealForm({
   initial,
-  posted,
+  editing,
   isRestaurantFixed,
+  notice,
   submitLabel,
-  children,
+  discard,
   ...events
 }: DealFormProps) {
-  const isOffline = useUnreachable();
   const now = useNow();
-  const [isExpanded, setExpanded] = useState(
-    Boolean(initial.description || initial.expiresAt || initial.hours),
-  );
+  const [isExpanded, setExpanded] = useState(Boolean(initial.description || initial.end));
   const [failedSubmits, setFailedSubmits] = useState(0);
-  const sending = useMutation({ mutationFn: events.onSubmit });
+  const [restaurant, setRestaurant] = useState(initial.restaurant);
+  const { timeZone, confirmTimeZone } = useTimeZone(restaurant, editing?.deal.restaurant.timeZone);
+  const task = useStoppableTask();
   const form = useForm({
     defaultValues: initial,
     canSubmitWhenInvalid: true,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: ({ value }) => asFormErrors(dealProblems(value, posted)) },
-    listeners: { onChange: ({ formApi }) => events.onChange(formApi.state.values) },
-    onSubmit: ({ value }) => sending.mutate(value),
+    validators: {
+      onDynamic: ({ value }) =>
+        asFormErrors(dealProblems(value, { timeZone, now: Date.now() }, editing?.before)),
+    },
+    listeners: {
+      onChange: ({ formApi: { state } }) => {
+        setRestaurant(state.values.restaurant);
+        events.onChange(state.values);
+      },
+    },
+    onSubmit: ({ value, formApi }) =>
+      task.start(async (signal) =>
+        events.onSubmit({
+          values: value,
+          timeZone: value.end ? await confirmTimeZone() : timeZone,
+          signal,
+          showRestaurant: (chosen) => formApi.setFieldValue("restaurant", chosen),
+        }),
+      ),
     onSubmitInvalid: () => setFailedSubmits((count) => count + 1),
   });
-  const shownTitle = useSelector(form.store, ({ values }) => titleOf(values));
+  const values = useSelector(form.store, (state) => state.values);
   const hasProblems = useSelector(form.store, ({ isValid }) => !isValid);
+  const local = { timeZone, now };
 
-  const inputs: Record<ContentField, ReactNode> = {
-    priceCents: null,
-    alsoCategory: null,
-    moreHours: null,
+  const { category, title, price, windows, ...optional }: Inputs = {
     category: (
       <form.Field name="category">
-        {(field) => (
-          <Field label="Category">
-            <ChipChoice
-              label="Category"
-              options={CATEGORY_OPTIONS}
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          </Field>
+        {(first) => (
+          <form.Field name="alsoCategory">
+            {(second) => (
+              <CategoryFields
+                first={first.state.value}
+                second={second.state.value}
+                onChangeFirst={first.handleChange}
+                onChangeSecond={second.handleChange}
+              />
+            )}
+          </form.Field>
         )}
       </form.Field>
     ),
@@ -93,11 +106,44 @@ export function DealForm({
           <TextField
             label="Title"
             placeholder="$2 tacos with student ID"
-            value={shownTitle}
+            value={titleOf(values)}
             limit={TEXT_LIMITS.title.max}
             error={firstProblem(field)}
             selectTextOnFocus={field.state.value === null}
             onChangeText={field.handleChange}
+          />
+        )}
+      </form.Field>
+    ),
+    price: (
+      <form.Field name="price">
+        {(field) => (
+          <PriceField
+            price={field.state.value}
+            title={values.title}
+            error={firstProblem(field)}
+            onChange={field.handleChange}
+          />
+        )}
+      </form.Field>
+    ),
+    windows: (
+      <form.Field name="windows">
+        {(field) => (
+          <HoursPicker windows={field.state.value} isExpanded={isExpanded} onChange={field.handleChange} />
+        )}
+      </form.Field>
+    ),
+    end: (
+      <form.Field name="end">
+        {(field) => (
+          <ExpiryPicker
+            end={field.state.value}
+            windows={values.windows}
+            local={local}
+            // Told at once, since two choices that are each fine can clash.
+            error={endProblem(values, local, editing?.before) ?? firstProblem(field)}
+            onChange={field.handleChange}
           />
         )}
       </form.Field>
@@ -116,99 +162,57 @@ export function DealForm({
         )}
       </form.Field>
     ),
-    hours: (
-      <form.Field name="hours">
-        {(field) => (
-          <HoursPicker value={field.state.value} error={firstProblem(field)} onChange={field.handleChange} />
-        )}
-      </form.Field>
-    ),
-    expiresAt: (
-      <form.Field name="expiresAt">
-        {(field) => (
-          <ExpiryPicker
-            value={field.state.value}
-            now={now}
-            error={firstProblem(field)}
-            onChange={field.handleChange}
-          />
-        )}
-      </form.Field>
-    ),
   };
-  const { category, title, ...optional } = inputs;
 
   return (
     <FormColumn failedSubmits={failedSubmits}>
-      <form.Field name="photoUri">
-        {(field) => (
-          <PhotoWell
-            uri={field.state.value}
-            posted={posted}
-            error={firstProblem(field)}
-            onPick={async (uri) => {
-              await events.onPhoto?.(uri);
-              field.handleChange(uri);
-            }}
+      {notice}
+      <LockedFields isLocked={task.isRunning}>
+        <form.Field name="photoUri">
+          {(field) => (
+            <PhotoWell
+              uri={field.state.value}
+              posted={editing?.deal}
+              error={firstProblem(field)}
+              onPick={async (uri) => field.handleChange(await events.keepPhoto(uri))}
+            />
+          )}
+        </form.Field>
+        {!editing && (
+          <form.Field name="restaurant">
+            {({ state: { value, meta }, handleChange }) => (
+              <RestaurantChooser
+                value={value}
+                isFixed={isRestaurantFixed}
+                showsProblems={!meta.isValid}
+                onChange={handleChange}
+              />
+            )}
+          </form.Field>
+        )}
+        {category}
+        {title}
+        {price}
+        {windows}
+        {isExpanded ? (
+          Object.entries(optional).map(([name, input]) => <Fragment key={name}>{input}</Fragment>)
+        ) : (
+          <Button
+            variant="text"
+            icon="add"
+            label="Add description, hours or end date"
+            onPress={() => setExpanded(true)}
+            className="-my-2 justify-start px-0"
           />
         )}
-      </form.Field>
-      {!posted && (
-        <form.Field name="restaurant">
-          {({ state: { value, meta }, handleChange }) =>
-            value.id ? (
-              <ChosenRestaurant
-                id={value.id}
-                name={value.name}
-                onChange={
-                  isRestaurantFixed ? undefined : () => handleChange({ ...NO_RESTAURANT, name: value.name })
-                }
-              />
-            ) : (
-              <RestaurantFields
-                value={value}
-                showsProblems={!meta.isValid}
-                addressLabel="Address (optional)"
-                onChange={handleChange}
-                onPickExisting={({ restaurantId, name }) =>
-                  handleChange({ ...NO_RESTAURANT, id: restaurantId, name })
-                }
-              />
-            )
-          }
-        </form.Field>
-      )}
-      {category}
-      {title}
-      {isExpanded ? (
-        Object.entries(optional).map(([name, input]) => <Fragment key={name}>{input}</Fragment>)
-      ) : (
-        <Button
-          variant="text"
-          icon="add"
-          label="Add description, hours or end date"
-          onPress={() => setExpanded(true)}
-          className="justify-start px-0"
-        />
-      )}
-      {hasProblems && (
-        <Callout tone="warning" icon="arrow-up-outline" text="Something above needs fixing first." />
-      )}
-      <FailureNote error={sending.error} />
-      {isOffline && (
-        <Callout
-          tone="quiet"
-          icon="cloud-offline-outline"
-          text="You're offline. What you've entered is kept until you reconnect."
-        />
-      )}
-      <Button
+      </LockedFields>
+      <SubmitButtons
         label={submitLabel}
-        busy={sending.isPending}
-        disabled={isOffline}
-        onPress={() => form.handleSubmit()}
+        hasProblems={hasProblems}
+        task={task}
+        discard={discard}
+        onSubmit={() => form.handleSubmit()}
       />
-      {children}
     </FormColumn>
   );
 }

@@ -1,14 +1,18 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
-import { type PhotoSource, pickPhoto } from "@/services/photoPicker";
+import { toUploadableJpeg } from "@/services/photoEncoding";
+import { type PhotoSource, pickPhoto, recoverPhoto } from "@/services/photoPicker";
+import { failWith } from "@/services/photoProblems";
 
 import { AppIcon } from "../bases/AppIcon";
 import { Button } from "../bases/Button";
+import { Callout } from "../bases/Callout";
 import { Field } from "../bases/Field";
 import { DealPhoto } from "../cards/DealPhoto";
 
@@ -17,22 +21,35 @@ const SOURCES = [
   { source: "library", label: "Library", icon: "images-outline" },
 ] as const;
 
+/** Under way from the pick until the photo shows. The form cannot be sent meanwhile. */
+export const PREPARING_PHOTO = ["preparingPhoto"];
+
 interface PhotoWellProps {
   uri: string | null;
   /** Its photo shows until another is chosen. */
   posted?: Deal;
   error: string | undefined;
-  onPick: (uri: string) => Promise<void> | void;
+  onPick: (uri: string) => Promise<void>;
 }
 
 export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
+  const preparing = useMutation({
+    mutationKey: PREPARING_PHOTO,
+    mutationFn: async (picked: string) => {
+      const photo = await toUploadableJpeg(picked);
+      await onPick(photo.uri).catch(() => failWith("notSaved"));
+      return photo;
+    },
+  });
+  const prepare = preparing.mutate;
   const picking = useMutation({
     mutationFn: async (source: PhotoSource) => {
       const picked = await pickPhoto(source);
-      if (picked) await onPick(picked);
+      if (picked) prepare(picked);
     },
   });
-  const problem = picking.error?.message ?? error;
+  useEffect(() => void recoverPhoto().then((taken) => taken && prepare(taken)), [prepare]);
+  const problem = (picking.error ?? preparing.error)?.message ?? error;
   return (
     <Field label="Photo" error={problem}>
       <View
@@ -61,12 +78,20 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
               key={source}
               variant="outline"
               {...appearance}
-              busy={picking.isPending && picking.variables === source}
+              busy={(picking.isPending || preparing.isPending) && picking.variables === source}
+              disabled={preparing.isPending && picking.variables !== source}
               onPress={() => picking.mutate(source)}
             />
           ))}
         </View>
       </View>
+      {preparing.data?.isTooLong && (
+        <Callout
+          tone="warning"
+          icon="crop-outline"
+          text="This picture is so long that its text will blur. Crop it to the deal, and choose it again."
+        />
+      )}
     </Field>
   );
 }

@@ -4,6 +4,7 @@ import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
+import { useNearestRestaurants } from "@/hooks/finding/useNearestRestaurants";
 import { usePlaces } from "@/hooks/finding/usePlaces";
 import { useCentre } from "@/stores/searchLocation";
 import { type RestaurantChoice, restaurantProblems } from "@/utils/dealForm";
@@ -35,10 +36,18 @@ export function RestaurantFields({
   onPickExisting,
 }: RestaurantFieldsProps) {
   const centre = useCentre();
-  const [pinStart, setPinStart] = useState<{ at: Point | null }>();
+  const [pinStart, setPinStart] = useState<{ at: Point | null; isApproximate?: boolean }>();
   // A browser's Back button can leave this screen while the pin is being placed.
   const isFocused = useIsFocused();
-  const { places } = usePlaces(value.position ? "" : value.name);
+  const [pickedName, setPickedName] = useState<string>();
+  const isBlank = value.name.trim() === "";
+  const nearest = useNearestRestaurants(isBlank ? (value.position ?? centre) : null);
+  // A town is only a start for placing the pin.
+  const { places } = usePlaces(
+    value.name === pickedName ? "" : value.name,
+    value.position ? ["restaurant"] : undefined,
+  );
+  const suggestions = isBlank ? nearest : places.slice(0, MAX_SUGGESTIONS);
   const problems = showsProblems ? restaurantProblems(value) : undefined;
   const change = (changes: Partial<RestaurantChoice>) => onChange((current) => ({ ...current, ...changes }));
 
@@ -47,10 +56,20 @@ export function RestaurantFields({
       ? [place.address, distanceText(centre, place)?.miles].filter(Boolean).join(" · ")
       : "Place a pin there";
 
+  function pick(place: Place) {
+    if (!place.restaurantId) {
+      setPinStart({ at: place });
+      return;
+    }
+    setPickedName(place.name);
+    onPickExisting(place);
+  }
+
   return (
     <>
       <TextField
         label="Restaurant name"
+        placeholder={nearest.length > 0 ? "Type a name, or pick one nearby" : undefined}
         value={value.name}
         limit={TEXT_LIMITS.restaurantName.max}
         error={problems?.name}
@@ -58,21 +77,18 @@ export function RestaurantFields({
         autoCorrect={false}
         onChangeText={(name) => change({ name })}
       />
-      {places.length > 0 && (
+      {suggestions.length > 0 && (
         <Card className="-mt-2">
-          <PlaceRows
-            places={places.slice(0, MAX_SUGGESTIONS)}
-            detailOf={detailOf}
-            onPick={(place) => (place.restaurantId ? onPickExisting(place) : setPinStart({ at: place }))}
-          />
+          <PlaceRows places={suggestions} detailOf={detailOf} onPick={pick} />
         </Card>
       )}
-      {value.name.trim() !== "" && (
+      {(!isBlank || value.position) && (
         <>
           <PositionPicker
             position={value.position}
             error={problems?.position}
             onChange={(position) => change({ position })}
+            onApproximate={(at) => setPinStart({ at, isApproximate: true })}
             onPlacePin={() => setPinStart({ at: value.position ?? centre })}
           />
           <TextField
@@ -88,6 +104,7 @@ export function RestaurantFields({
       {pinStart && isFocused && (
         <PinPlacer
           start={pinStart.at}
+          isApproximate={pinStart.isApproximate}
           onCancel={() => setPinStart(undefined)}
           onPlace={(position) => {
             change({ position });

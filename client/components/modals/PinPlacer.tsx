@@ -28,12 +28,14 @@ function MapWithNearbyPins({ camera, ...canvas }: Omit<CanvasProps, "markers"> &
 
 interface PinPlacerProps {
   start: Point | null;
+  /** The start is the device's position, but too rough to use as it is. */
+  isApproximate?: boolean;
   onPlace: (position: Point) => void;
   onCancel: () => void;
 }
 
 /** The pin stays in the middle and the map moves under it. */
-export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
+export function PinPlacer({ start, isApproximate, onPlace, onCancel }: PinPlacerProps) {
   const { camera, destination, moveTo, target, zoomBy, follow, settle } = useMovingCamera(() =>
     start ? { lat: start.lat, lng: start.lng, zoom: STREET_ZOOM } : WHOLE_COUNTRY,
   );
@@ -45,6 +47,7 @@ export function PinPlacer({ start, onPlace, onCancel }: PinPlacerProps) {
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Place the pin" onRequestClose={onCancel}>
       <View className="bg-brand" style={{ paddingTop: top }}>
         <AppText variant="strong" level={2} className="p-4 text-center text-card">
+          {isApproximate && "Your location is only approximate. "}
           Move the map until the pin is on the restaurant
         </AppText>
       </View>

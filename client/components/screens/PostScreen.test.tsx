@@ -1,64 +1,61 @@
-import { writeFileSync } from "node:fs";
-import { fileURLToPath } from "node:url";
-
-import * as ImagePicker from "expo-image-picker";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { File, Paths } from "expo-file-system";
 import * as Location from "expo-location";
 import { screen } from "expo-router/testing-library";
-import sharp from "sharp";
 
-import { openDraftPhoto } from "@/services/photoFiles";
 import { openApp, press, restartApp, type, unlabelledControls } from "@/testing/app";
-import { eraseFiles, newCacheFile } from "@/testing/phone/files";
+import { eraseFiles } from "@/testing/phone/files";
 import { network } from "@/testing/phone/network";
+import { choosePhoto, keptPhoto, picture } from "@/testing/phone/photos";
 import { seed } from "@/testing/server/seed";
-
-const picker = jest.mocked(ImagePicker);
-const picture = (width: number, height: number) =>
-  sharp({ create: { width, height, channels: 3, background: "orange" } });
-
-async function picked(image: sharp.Sharp) {
-  const uri = newCacheFile("photo");
-  writeFileSync(fileURLToPath(uri), await image.toBuffer());
-  return { assets: [{ uri }] };
-}
-
-const keptPhoto = async () => sharp(fileURLToPath(await openDraftPhoto())).metadata();
+import { wallClockAt } from "@/utils/scheduleForm";
 
 let near;
+let session;
 beforeEach(async () => {
-  near = await seed.campus();
-  await openApp("/post", { near, session: await seed.session() });
+  [near, session] = [await seed.campus(), await seed.session()];
+  await openApp("/post", { near, session });
 });
 
-test("a photo is always re-encoded as a JPEG, and shrunk only when it is large", async () => {
-  picker.launchImageLibraryAsync.mockResolvedValue(await picked(picture(300, 200).png()));
-  await press("Library");
-  expect(await keptPhoto()).toMatchObject({ format: "jpeg", width: 300, height: 200 });
+async function imAtTheRestaurant(accuracy = 10) {
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ status: "granted" });
+  const coords = { latitude: near.lat, longitude: near.lng, accuracy };
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords, timestamp: Date.now() });
+  await press("I'm at the restaurant");
+}
 
-  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  picker.launchCameraAsync.mockResolvedValue(
-    await picked(picture(2000, 1500).withMetadata({ orientation: 6 }).jpeg()),
-  );
-  await press("Camera");
-  expect(await keptPhoto()).toMatchObject({ format: "jpeg", width: 1200, height: 1600 });
+const price = () => screen.getByLabelText("Price (optional)");
+
+test("the price follows the title until it is corrected or cleared", async () => {
+  await type("Title", "$2 tacos");
+  expect(price()).toHaveDisplayValue("$2");
+  await type("Price (optional)", "2.50");
+  await type("Title", "$3 tacos");
+  expect(price()).toHaveDisplayValue("2.50");
+  await press(/^Title says \$3/);
+  await type("Title", "75¢ wings");
+  expect(price()).toHaveDisplayValue("75¢");
+  await press("Clear the price");
+  await type("Title", "80¢ wings");
+  expect(price()).toHaveDisplayValue("");
 });
 
-test("a refused camera says what to do", async () => {
-  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  await press("Camera");
-  expect(screen.getByText(/^The camera is switched off/)).toBeOnTheScreen();
-  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+test("an approximate location opens the pin placer, and sets no position by itself", async () => {
+  await type("Restaurant name", "Dumpling Den");
+  await imAtTheRestaurant(2000);
+  expect(screen.getByText(/^Your location is only approximate/)).toBeOnTheScreen();
+  await press("Cancel");
+  expect(screen.queryByText(/^Position set/)).toBeNull();
+
+  await imAtTheRestaurant(2000);
+  await press("Use this spot");
+  expect(screen.getByText(/^Position set/)).toBeOnTheScreen();
 });
 
 test("a draft and its photo outlast a failed post, a restart and an emptied cache", async () => {
-  picker.launchImageLibraryAsync.mockResolvedValue(await picked(picture(300, 200).png()));
-  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ status: "granted" });
-  jest
-    .mocked(Location.getCurrentPositionAsync)
-    .mockResolvedValue({ coords: { latitude: near.lat, longitude: near.lng }, timestamp: Date.now() });
-  await press("Library");
+  await choosePhoto();
   await type("Restaurant name", "Dumpling Den");
-  await press("I'm at the restaurant");
+  await imAtTheRestaurant();
   expect(Location.getLastKnownPositionAsync).not.toHaveBeenCalled();
   expect(unlabelledControls()).toEqual([]);
   network.isUp = false;
@@ -71,5 +68,36 @@ test("a draft and its photo outlast a failed post, a restart and an emptied cach
   await press("Post deal");
   expect(screen.getByRole("heading", { name: "Food deal at Dumpling Den" })).toBeOnTheScreen();
   expect(screen.getByText("+25")).toBeOnTheScreen();
-  expect(await openDraftPhoto()).toBeNull();
+  expect(await keptPhoto()).toBeNull();
+});
+
+test("the cache can be emptied while the form is open", async () => {
+  await choosePhoto();
+  await type("Restaurant name", "Dumpling Den");
+  await imAtTheRestaurant();
+  eraseFiles("cache");
+  await press("Post deal");
+  expect(screen.getByRole("heading", { name: "Food deal at Dumpling Den" })).toBeOnTheScreen();
+});
+
+test("a draft of the first release opens whole", async () => {
+  const expiresAt = new Date(2099, 0, 5, 1, 30).toISOString();
+  const content = { category: "coffee", title: "$1 drip", description: "Bring a mug." };
+  const hours = { days: [1, 3], from: "07:30", to: "10:00" };
+  const restaurant = { name: "Bean Bar", id: null, position: near, address: "1 Main St" };
+  const values = { ...content, hours, expiresAt, restaurant, photoUri: "file:///gone.jpg" };
+  const draft = { ownerId: session.user.id, values, idempotencyKey: "unanswered", photoKey: null };
+  await AsyncStorage.setItem("draft", JSON.stringify({ state: { draft }, version: 1 }));
+  new File(Paths.document, "draft-photo.jpg").write(await picture().jpeg().toBuffer());
+
+  await restartApp("/post");
+  await press("Post deal");
+  const [deal] = (await seed.read("/me/deals", session.token)).deals;
+  expect(deal).toMatchObject({
+    ...content,
+    hours,
+    priceCents: 100,
+    restaurant: { name: "Bean Bar", address: "1 Main St" },
+  });
+  expect(wallClockAt(Date.parse(deal.expiresAt), deal.restaurant.timeZone)).toBe("2099-01-05T01:30");
 });

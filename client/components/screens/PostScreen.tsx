@@ -1,22 +1,33 @@
 import type { User } from "@student-deals/shared/contracts/shapes";
+import { DAILY_LIMITS } from "@student-deals/shared/rules/limits";
 import { POINTS } from "@student-deals/shared/rules/points";
 import { useMemo, useState } from "react";
 
-import { postDeal } from "@/actions/postDeal";
+import { abandonDraft, postDeal } from "@/actions/postDeal";
+import { useMyStats } from "@/hooks/account/useProfile";
 import { useDraftValues } from "@/hooks/deals/useDraftValues";
+import { useNow } from "@/hooks/device/useNow";
 import { useRestaurantDeals } from "@/hooks/finding/useRestaurantDeals";
 import { openDeal } from "@/services/navigation";
 import { keepDraftPhoto } from "@/services/photoFiles";
-import { discardDraft, keepDraft, updateDraft, useDraft } from "@/stores/draft";
+import { keepDraft, photoName, updateDraft, useDraft } from "@/stores/draft";
 import { NO_FILTERS } from "@/stores/filters";
-import { confirmFirst } from "@/stores/overlays";
-import { NO_RESTAURANT, type RestaurantChoice } from "@/utils/dealForm";
+import { BLANK_DEAL, NO_RESTAURANT, type RestaurantChoice } from "@/utils/dealForm";
+import { dateTimeText } from "@/utils/timeText";
 
-import { Button } from "../bases/Button";
+import { Callout } from "../bases/Callout";
 import { EmptyView, LoadingView } from "../bases/EmptyView";
 import { DealForm } from "../forms/DealForm";
 import { Page } from "../layout/Page";
 import { MembersOnly } from "./MembersOnly";
+
+function NoPostsLeft() {
+  const nextAt = useMyStats().data?.posts.nextAt;
+  const now = useNow();
+  if (!nextAt || Date.parse(nextAt) <= now) return null;
+  const text = `You've used your ${DAILY_LIMITS.posts} posts for today. You can post again ${dateTimeText(nextAt, now)}. A draft is kept until then.`;
+  return <Callout tone="warning" icon="time-outline" text={text} />;
+}
 
 interface DraftFormProps {
   user: User;
@@ -28,33 +39,35 @@ function DraftForm({
   onFinished,
   ownRestaurant,
 }: DraftFormProps & { ownRestaurant?: RestaurantChoice }) {
-  const values = useDraftValues();
+  const kept = useDraftValues();
   const hasDraft = useDraft(({ draft }) => draft !== null);
-  if (!values) return <LoadingView />;
+  if (kept === undefined) return <LoadingView />;
+  const values = kept ?? BLANK_DEAL;
 
-  async function discard() {
-    if (!(await confirmFirst("Discard this draft?", "Its photo and text will be lost.", "Discard"))) return;
-    await discardDraft();
-    onFinished();
+  async function discard(signal: AbortSignal) {
+    if (await abandonDraft(signal)) onFinished();
   }
 
   return (
     <DealForm
       initial={{ ...values, restaurant: ownRestaurant ?? values.restaurant }}
       isRestaurantFixed={ownRestaurant !== undefined}
+      notice={<NoPostsLeft />}
       submitLabel="Post deal"
+      discard={hasDraft ? { label: "Discard draft", run: discard } : undefined}
       onChange={(changed) => keepDraft(user.id, changed)}
-      onPhoto={async (uri) => {
-        await keepDraftPhoto(uri);
+      keepPhoto={async (uri) => {
+        const copy = await keepDraftPhoto(photoName(), uri);
         updateDraft({ photoKey: null });
+        return copy;
       }}
-      onSubmit={async (final) => {
-        openDeal({ id: await postDeal(user, final) });
+      onSubmit={async (submission) => {
+        const id = await postDeal(user, submission);
+        if (!id) return;
+        openDeal({ id });
         onFinished();
       }}
-    >
-      {hasDraft && <Button variant="text" label="Discard draft" onPress={discard} />}
-    </DealForm>
+    />
   );
 }
 

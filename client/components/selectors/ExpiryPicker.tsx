@@ -1,35 +1,85 @@
+import { type Hours, toWallMinutes } from "@student-deals/shared/rules/hours";
+import { dateOfNight } from "@student-deals/shared/rules/schedule";
+import { clockText } from "@student-deals/shared/rules/scheduleText";
 import dayjs from "dayjs";
 
-import { ChipChoice } from "../bases/Chip";
-import { DateTimeInput } from "../bases/DateTimeInput";
-import { Field } from "../bases/Field";
+import { type End, endTime, exactEnd, type LocalTime, wallClockAt } from "@/utils/scheduleForm";
 
-interface ExpiryPickerProps {
-  value: string | null;
-  error: string | undefined;
-  now: number;
-  onChange: (expiresAt: string | null) => void;
+import { AppText } from "../bases/AppText";
+import { ChipChoice } from "../bases/Chip";
+import { Field, FieldAction } from "../bases/Field";
+import { TimeFields } from "./TimeFields";
+
+const KINDS = [
+  { value: "never", label: "No end" },
+  { value: "tonight", label: "Tonight" },
+  { value: "date", label: "Pick a date" },
+] as const;
+
+/** "Ends Sun, Jan 10 at midnight", which is that day's end, or "Ends Mon, Jan 11 at 2 AM". */
+function endText(ms: number, timeZone: string): string {
+  const day = dayjs(wallClockAt(ms - 1, timeZone).slice(0, 10)).format("ddd, MMM D");
+  return `Ends ${day} at ${clockText(toWallMinutes(ms, timeZone))}, by the restaurant's clock.`;
 }
 
-export function ExpiryPicker({ value, error, now, onChange }: ExpiryPickerProps) {
-  const endOfDay = (daysAhead: number) =>
-    dayjs(now).add(daysAhead, "day").endOf("day").startOf("minute").toISOString();
-  const options = [
-    { label: "No end", value: null },
-    { label: "Tonight", value: endOfDay(0) },
-    { label: "In a week", value: endOfDay(7) },
-    { label: "In 30 days", value: endOfDay(30) },
-  ];
+interface ExpiryPickerProps {
+  end: End | null;
+  windows: Hours[];
+  local: LocalTime;
+  error: string | undefined;
+  onChange: (end: End | null) => void;
+}
+
+export function ExpiryPicker({ end, windows, local, error, onChange }: ExpiryPickerProps) {
+  const today = dateOfNight(local.now, local.timeZone);
+  const hasPassed = end !== null && endTime(end, windows, local) <= local.now;
+  const kind = end === null ? "never" : end.lastDay === today ? "tonight" : "date";
+  const ends = {
+    never: null,
+    tonight: { lastDay: today, time: null },
+    date:
+      kind === "date" && !hasPassed
+        ? end
+        : { lastDay: dayjs(today).add(1, "week").format("YYYY-MM-DD"), time: null },
+  };
+  const aside =
+    end &&
+    (end.time === null ? (
+      <FieldAction
+        label="Set a time"
+        onPress={() => onChange(exactEnd(endTime(end, windows, local), local.timeZone))}
+      />
+    ) : (
+      <FieldAction label="Remove the time" onPress={() => onChange({ ...end, time: null })} />
+    ));
   return (
-    <Field label="Ends" error={error}>
-      <ChipChoice label="Ends" options={options} value={value} onChange={onChange} />
-      {value !== null && (
-        <DateTimeInput
-          label="End date and time"
-          mode="datetime"
-          value={new Date(value)}
-          onChange={(date) => onChange(date.toISOString())}
-        />
+    <Field label="Ends" error={error} aside={aside}>
+      <ChipChoice<keyof typeof ends>
+        label="Ends"
+        options={[...KINDS]}
+        value={hasPassed ? undefined : kind}
+        onChange={(chosen) => onChange(ends[chosen])}
+      />
+      {end && (
+        <>
+          <TimeFields
+            inputs={[
+              {
+                label: "Last day",
+                mode: "date",
+                value: end.lastDay,
+                onChange: (lastDay) => onChange({ ...end, lastDay }),
+              },
+              end.time !== null && {
+                label: "End time",
+                mode: "time",
+                value: end.time,
+                onChange: (time) => onChange({ ...end, time }),
+              },
+            ]}
+          />
+          <AppText variant="note">{endText(endTime(end, windows, local), local.timeZone)}</AppText>
+        </>
       )}
     </Field>
   );

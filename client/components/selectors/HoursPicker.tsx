@@ -1,83 +1,147 @@
-import { type Hours, WEEKDAYS } from "@student-deals/shared/rules/hours";
-import dayjs from "dayjs";
+import {
+  ALL_DAY,
+  EVERY_DAY,
+  type Hours,
+  isAllDay,
+  UNTIL_CLOSE,
+  WEEKDAYS,
+} from "@student-deals/shared/rules/hours";
+import { MAX_MORE_HOURS } from "@student-deals/shared/rules/schedule";
+import { DAY_NAMES, scheduleText } from "@student-deals/shared/rules/scheduleText";
 import { View } from "react-native";
 
-import { useIsCompact } from "@/hooks/ui/useIsCompact";
-import { DAY_NAMES, scheduleText } from "@/utils/hoursText";
+import { isAnyTime, withDays } from "@/utils/scheduleForm";
 
 import { AppText } from "../bases/AppText";
+import { Button } from "../bases/Button";
 import { Chip, ChipChoice } from "../bases/Chip";
-import { DateTimeInput } from "../bases/DateTimeInput";
-import { Field } from "../bases/Field";
+import { Field, FieldAction } from "../bases/Field";
+import { TimeFields } from "./TimeFields";
 
-const FIRST_HOURS: Hours = { days: [1, 2, 3, 4, 5], from: "17:00", to: "20:00" };
-const ENDS = [
-  ["from", "From"],
-  ["to", "Until"],
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+const EVENING = { from: "17:00", to: "20:00" };
+const LATE_NIGHT = { from: "21:00", ...UNTIL_CLOSE };
+
+const SPANS = [
+  { value: "allDay", label: "All day" },
+  { value: "between", label: "Set hours" },
+  { value: "untilClose", label: "Until close" },
 ] as const;
-// The time pickers need a date. Any without a daylight-saving change will do.
-const PLAIN_DAY = "2001-01-15";
 
-interface HoursPickerProps {
-  value: Hours | null;
-  error: string | undefined;
-  onChange: (hours: Hours | null) => void;
+type Span = (typeof SPANS)[number]["value"];
+
+const spanOf = (window: Hours): Span =>
+  window.untilClose ? "untilClose" : isAllDay(window) ? "allDay" : "between";
+
+function withSpan(window: Hours, span: Span): Hours {
+  const { days, from, to } = window;
+  if (span === "allDay") return { days, ...ALL_DAY };
+  if (isAllDay(window)) return { days, ...(span === "between" ? EVENING : LATE_NIGHT) };
+  return { days, from, ...(span === "between" ? { to } : UNTIL_CLOSE) };
 }
 
-export function HoursPicker({ value, error, onChange }: HoursPickerProps) {
-  const isCompact = useIsCompact();
-  const options = [
-    { label: "Any time", value: false },
-    { label: "Set days and hours", value: true },
-  ];
+interface WindowPickerProps {
+  label: string;
+  window: Hours;
+  showsTimes: boolean;
+  onChange: (window: Hours) => void;
+  onRemove?: () => void;
+}
+
+function WindowPicker({ label, window, showsTimes, onChange, onRemove }: WindowPickerProps) {
+  const { days } = window;
+  const span = spanOf(window);
+  const toggle = (day: number) =>
+    onChange({ ...window, days: EVERY_DAY.filter((other) => days.includes(other) !== (other === day)) });
+  const aside = (
+    <View className="shrink flex-row gap-4">
+      <FieldAction label="Choose Mon–Fri" onPress={() => onChange({ ...window, days: MONDAY_TO_FRIDAY })} />
+      {onRemove && <FieldAction label="Remove" onPress={onRemove} />}
+    </View>
+  );
   return (
-    <Field label="Runs" error={error}>
-      <ChipChoice
-        label="Runs"
-        options={options}
-        value={value !== null}
-        onChange={(isSet) => onChange(isSet ? (value ?? FIRST_HOURS) : null)}
-      />
-      {value && (
-        <>
-          <View className="flex-row flex-wrap gap-x-1">
-            {WEEKDAYS.map((name, day) => (
-              <Chip
-                key={name}
-                role="checkbox"
-                label={name.slice(0, 2)}
-                aria-label={DAY_NAMES[day]}
-                chosen={value.days.includes(day)}
-                onPress={() =>
-                  onChange({
-                    ...value,
-                    days: [...WEEKDAYS.keys()].filter(
-                      (other) => value.days.includes(other) !== (other === day),
-                    ),
-                  })
-                }
-              />
-            ))}
-          </View>
-          <View className="flex-row flex-wrap gap-2">
-            {ENDS.map(([end, label]) => (
-              <View key={end} className={isCompact ? "w-full" : "flex-1"}>
-                <Field label={label}>
-                  <DateTimeInput
-                    label={label}
-                    mode="time"
-                    value={dayjs(`${PLAIN_DAY}T${value[end]}`).toDate()}
-                    onChange={(time) => onChange({ ...value, [end]: dayjs(time).format("HH:mm") })}
-                  />
-                </Field>
-              </View>
-            ))}
-          </View>
-          {value.days.length > 0 && (
-            <AppText variant="note">{`${scheduleText(value)}, in the restaurant's time zone.`}</AppText>
-          )}
-        </>
+    <View role="group" aria-label={label}>
+      <Field label={label} aside={aside}>
+        <View className="flex-row flex-wrap gap-x-1">
+          {WEEKDAYS.map((name, day) => (
+            <Chip
+              key={name}
+              role="checkbox"
+              label={name.slice(0, 2)}
+              aria-label={DAY_NAMES[day]}
+              chosen={days.includes(day)}
+              onPress={() => toggle(day)}
+            />
+          ))}
+        </View>
+        {showsTimes && (
+          <ChipChoice
+            label="Hours"
+            options={[...SPANS]}
+            value={span}
+            onChange={(chosen) => onChange(withSpan(window, chosen))}
+          />
+        )}
+        {span !== "allDay" && (
+          <TimeFields
+            inputs={[
+              {
+                label: "From",
+                mode: "time",
+                value: window.from,
+                onChange: (from) => onChange({ ...window, from }),
+              },
+              span === "between" && {
+                label: "Until",
+                mode: "time",
+                value: window.to,
+                onChange: (to) => onChange({ ...window, to }),
+              },
+            ]}
+          />
+        )}
+        <AppText variant="note">{scheduleText(withDays(window))}</AppText>
+      </Field>
+    </View>
+  );
+}
+
+interface HoursPickerProps {
+  windows: Hours[];
+  /** Otherwise only the days show, until one is chosen. */
+  isExpanded: boolean;
+  onChange: (windows: Hours[]) => void;
+}
+
+export function HoursPicker({ windows, isExpanded, onChange }: HoursPickerProps) {
+  const isSet = !isAnyTime(windows);
+  function addWindow() {
+    const last = windows.at(-1);
+    // The usual second window is late on the same days, unless those are already covered.
+    const days = last && !isAllDay(last) ? last.days : [];
+    onChange([...windows, { days, ...LATE_NIGHT }]);
+  }
+  return (
+    <>
+      {windows.map((window, index) => (
+        <WindowPicker
+          key={index}
+          label={index === 0 ? "Runs" : `Also runs${index > 1 ? ` (${index})` : ""}`}
+          window={window}
+          showsTimes={isExpanded || isSet}
+          onChange={(changed) => onChange(windows.map((other, at) => (at === index ? changed : other)))}
+          onRemove={windows.length > 1 ? () => onChange(windows.filter((_, at) => at !== index)) : undefined}
+        />
+      ))}
+      {isSet && windows.length <= MAX_MORE_HOURS && (
+        <Button
+          variant="text"
+          icon="add"
+          label="Add other hours"
+          onPress={addWindow}
+          className="-my-2 justify-start px-0"
+        />
       )}
-    </Field>
+    </>
   );
 }

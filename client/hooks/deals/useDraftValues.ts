@@ -1,17 +1,20 @@
 import { useEffect, useState } from "react";
 
 import { openDraftPhoto } from "@/services/photoFiles";
-import { useDraft } from "@/stores/draft";
+import { photoName, useDraft } from "@/stores/draft";
 import { BLANK_DEAL, type DealFormValues } from "@/utils/dealForm";
 
-/** The draft that was left unposted, or a blank one. Undefined while its photo is being read. */
-export function useDraftValues(): DealFormValues | undefined {
-  const [values, setValues] = useState<DealFormValues>();
+/** What was left unsent of a new deal, or of an edit: null if nothing was, undefined while its photo is being read. */
+export function useDraftValues(dealId?: string): DealFormValues | null | undefined {
+  const [values, setValues] = useState<DealFormValues | null>();
   useEffect(() => {
-    const kept = useDraft.getState().draft?.values;
-    const photo = kept?.photoUri ? openDraftPhoto().catch(() => null) : Promise.resolve(null);
+    const { draft, edits } = useDraft.getState();
+    const kept = (dealId ? edits[dealId] : draft)?.values;
+    const photo = kept?.photoUri
+      ? openDraftPhoto(photoName(dealId)).catch(() => null)
+      : Promise.resolve(null);
     // A draft from an earlier version may lack newer fields.
-    void photo.then((photoUri) => setValues({ ...BLANK_DEAL, ...kept, photoUri }));
-  }, []);
+    void photo.then((photoUri) => setValues(kept ? { ...BLANK_DEAL, ...kept, photoUri } : null));
+  }, [dealId]);
   return values;
 }

@@ -4,7 +4,7 @@ import { readPhotoBody } from "../middlewares/bodies";
 import { readDeal } from "../models/deals";
 import { parseId } from "../models/ids";
 import { checkPhotoAccess, uploadPhoto } from "../models/photos";
-import { deleteDeal, editDeal, endDeal, postDeal } from "../models/posting";
+import { deleteDeal, editDeal, endDeal, postDeal, settlePost } from "../models/posting";
 import type { Viewer } from "../models/visibility";
 import { castVote } from "../models/votes";
 import { photoFileName } from "../services/photos/photoStore";
@@ -17,6 +17,9 @@ export const read: Controller<Api["read"], Viewer> = ({ context, caller, path })
 
 export const post: Controller<Api["post"]> = ({ context, caller, body, request }) =>
   postDeal(context, caller, body, request.get("Idempotency-Key"));
+
+export const settle: Controller<Api["settlePost"]> = ({ context, caller, body }) =>
+  settlePost(context, caller, body.idempotencyKey);
 
 export const edit: Controller<Api["edit"]> = ({ context, caller, path, body }) =>
   editDeal(context, caller, parseId("deal", path.id), body);

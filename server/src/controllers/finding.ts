@@ -9,6 +9,7 @@ import { listRestaurantDeals, listSections } from "../models/finding/sections";
 import { parseId, validIds } from "../models/ids";
 import { withLandmarks } from "../models/maps/landmarks";
 import type { Viewer } from "../models/visibility";
+import { timeZoneAt } from "../services/geography/timeZones";
 import { searchTowns, townAround } from "../services/geography/townSearch";
 import type { Controller } from "./types";
 
@@ -35,6 +36,8 @@ export const area: Controller<Api["area"], Viewer> = ({ context, query }) => lis
 
 export const atRestaurant: Controller<Api["atRestaurant"], Viewer> = ({ context, caller, path, query }) =>
   listRestaurantDeals(context, caller, parseId("restaurant", path.id), query);
+
+export const timeZone: Controller<Api["timeZone"]> = ({ query }) => ({ timeZone: timeZoneAt(query) });
 
 export const places: Controller<Api["places"], Viewer> = async ({
   context,

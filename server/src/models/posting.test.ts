@@ -83,6 +83,24 @@ describe("posting", () => {
     expect(await scout.read("/me/stats")).toMatchObject({ dealsPosted: 1, posts: { left: 9 } });
   });
 
+  test("settling a key gives its deal as it is now, and stops a post that is still on its way", async () => {
+    const send = async (key) => scout.post("/deals", await scout.draft()).set("Idempotency-Key", key);
+    const settle = async (idempotencyKey, as = scout) =>
+      (await as.post("/deals/settle", { idempotencyKey }).expect(200)).body.deal;
+    const { deal } = (await send("arrived")).body;
+    await edit(deal, { title: "Edited" }).expect(200);
+    expect(await settle("arrived")).toMatchObject({ id: deal.id, title: "Edited" });
+    expect(await settle("arrived", await server.signIn())).toBeNull();
+    await scout.delete(`/deals/${deal.id}`).expect(204);
+    expect(await settle("arrived")).toBeNull();
+
+    expect([await settle("late"), await settle("late")]).toEqual([null, null]);
+    expect(await send("late")).toMatchObject({ status: 409, body: { error: { code: "key_closed" } } });
+    const [racing, settled] = await Promise.all([send("racing"), settle("racing")]);
+    expect(racing.status).toBe(settled ? 201 : 409);
+    expect(await listed()).toHaveLength(settled ? 1 : 0);
+  });
+
   test("30 simultaneous posts give exactly 10 deals and 250 points, and deleting gives none back", async () => {
     const drafts = await Promise.all(Array.from({ length: 30 }, () => scout.draft()));
     const answers = await Promise.all(drafts.map((draft) => scout.post("/deals", draft)));

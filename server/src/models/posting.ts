@@ -16,7 +16,7 @@ import { changeDeal, statusOf } from "./dealState";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { relist } from "./finding/listings";
 import { findOrAddRestaurant } from "./findOrAddRestaurants";
-import { withIdempotencyKey } from "./idempotency";
+import { closeIdempotencyKey, withIdempotencyKey } from "./idempotency";
 import { parseId } from "./ids";
 import { logAction } from "./moderationLog";
 import { claimUpload } from "./photos";
@@ -79,6 +79,17 @@ export function postDeal(context: Context, user: User, draft: NewDeal, idempoten
       return { deal: await showWrittenDeal(tx, dealId, user, now), pointsAwarded: POINTS.post, points };
     }),
   );
+}
+
+/** The deal that a post with this key made, as it is now. Null if there was none, or it has been deleted. */
+export function settlePost(context: Context, user: User, idempotencyKey: string) {
+  return writeAs(context, user, async (tx, now) => {
+    const attempt = { userId: user.id, action: "post", idempotencyKey, now };
+    const answer = await closeIdempotencyKey<{ deal: { id: string } }>(tx, attempt);
+    const dealId = answer && Number(answer.deal.id);
+    const exists = dealId !== null && (await tx.$count(deals, eq(deals.id, dealId))) > 0;
+    return { deal: exists ? await showWrittenDeal(tx, dealId, user, now) : null };
+  });
 }
 
 function checkIsPoster(user: User, deal: DealRow) {

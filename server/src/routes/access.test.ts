@@ -24,6 +24,8 @@ const TABLE = {
     (as, { deal }) => as.get(`/restaurants/${deal.restaurant.id}/deals`),
   ],
   "get /places": [open(200), (as) => as.get("/places?q=place")],
+  "get /time-zone": [members(200), (as) => as.get(`/time-zone?lat=${CAMPUS.lat}&lng=${CAMPUS.lng}`)],
+  "post /deals/settle": [members(200), (as) => as.post("/deals/settle", { idempotencyKey: "unused" })],
   "get /deals/:id": [open(200), (as, { deal }) => as.get(`/deals/${deal.id}`)],
   "post /deals": [
     unsuspended(201),

@@ -33,9 +33,11 @@ export function apiRoutes(context: Context): Router {
   mount(findingApi.area, anyone, finding.area);
   mount(findingApi.atRestaurant, anyone, finding.atRestaurant);
   mount(findingApi.places, anyone, finding.places);
+  mount(findingApi.timeZone, signedIn, finding.timeZone);
 
   mount(dealsApi.read, anyone, deals.read);
   mount(dealsApi.post, inGoodStanding, deals.post);
+  mount(dealsApi.settlePost, signedIn, deals.settle, limitByAddress(context, "uploads"));
   mount(dealsApi.edit, inGoodStanding, deals.edit);
   mount(dealsApi.end, inGoodStanding, deals.end);
   mount(dealsApi.delete, signedIn, deals.remove);

@@ -24,10 +24,10 @@ import { Button } from "../../bases/Button";
 import { ScrollColumn } from "../../bases/ScrollColumn";
 import { ActionTile } from "../../buttons/ActionTile";
 import { DealFacts } from "../../cards/DealFacts";
-import { HeroPhoto } from "../../cards/HeroPhoto";
 import { RestaurantHeading } from "../../cards/RestaurantHeading";
 import type { ShownDeal } from "./DealFromRoute";
 import { DealOptions } from "./DealOptions";
+import { HeroPhoto } from "./HeroPhoto";
 import { VoteBar } from "./VoteBar";
 import { VoteStatus } from "./VoteStatus";
 

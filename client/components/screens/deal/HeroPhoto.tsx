@@ -1,0 +1,39 @@
+import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { palette } from "@/config";
+import { photoSource } from "@/data/photoSource";
+
+import { AppIcon } from "../../bases/AppIcon";
+import { Touchable } from "../../bases/Touchable";
+import { DealPhoto } from "../../cards/DealPhoto";
+import { PhotoViewer } from "../../modals/PhotoViewer";
+
+/** A deal's photo is often of a sign or a menu, so a tap opens it large enough to read. */
+export function HeroPhoto({ deal }: { deal: ListedDeal }) {
+  const [isOpen, setOpen] = useState(false);
+  // A browser's Back button can leave this screen while the photo is open.
+  const isFocused = useIsFocused();
+  const source = photoSource(deal);
+  const cropped = <DealPhoto deal={deal} className="aspect-[16/10] max-h-80 w-full" />;
+  if (!source) return <View className="-mx-4">{cropped}</View>;
+  return (
+    <>
+      <Touchable
+        aria-label="Show the whole photo"
+        onPress={() => setOpen(true)}
+        className="focus-inside -mx-4"
+      >
+        {cropped}
+        <View className="absolute bottom-2 right-2 rounded-full bg-black/50 p-1.5">
+          <AppIcon name="expand-outline" size={16} color={palette.card} />
+        </View>
+      </Touchable>
+      {isOpen && isFocused && (
+        <PhotoViewer source={source} label={`Photo of ${deal.title}`} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
