@@ -33,7 +33,8 @@ const GUEST: ScreenVisit[] = [
   ["when", tap("When"), "Any time"],
   ["price", inTurn(tap("Price"), tap("Apply")), /^Type an amount/],
   ["places on one spot", inTurn(choose("Any price"), tap(/^Cluster/)), "2 places here"],
-  ["pin card", inTurn(tap("Close"), tap(/^Taco Spot, /)), "Two tacos"],
+  ["places off the screen", inTurn(tap("Close"), tap("Zoom in"), tap(/off screen$/)), /off the screen$/],
+  ["pin card", tap(/^Taco Spot, /), "Two tacos"],
   ["list", tab("List"), "Two tacos"],
   ["deal menu", tap("Options for Two tacos"), "Hide this deal"],
   ["deal", inTurn(answer("Save to Stash"), open("Two tacos")), "Directions"],
@@ -125,7 +126,7 @@ function controlsOffScreen() {
       return (
         (left < -1 || right > innerWidth + 1) &&
         control.checkVisibility({ visibilityProperty: true }) &&
-        !control.matches(".leaflet-marker-icon") &&
+        !control.closest(".leaflet-marker-icon") &&
         !scrollsSideways(control.parentElement)
       );
     })
@@ -174,7 +175,7 @@ test.each(ROLES)(
       await campus.server.signIn()
     ).report(await campus.postDeal("Soup", { at: "Soup Stop", north: -2 }));
     const hours = { days: [0, 1, 2, 3, 4, 5, 6], from: "00:00", to: "00:00" };
-    await campus.voteGone(await campus.postDeal("Two tacos", { north: 2, hours }), 2);
+    await campus.voteGone(await campus.postDeal("Two tacos", { north: 2, hours, priceCents: 300 }), 2);
     const phone = await campus.openPhone("about:blank", { as: account, isNew: !account });
 
     const found: string[] = [];

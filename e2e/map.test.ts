@@ -180,7 +180,6 @@ test("a downtown opens on offers that overlap nothing, and leaves the screen to 
   const offScreen = phone.button(/^\d+ places off screen$/);
   await expect(offScreen).toBeVisible();
   const boxes = await phone.markers
-    .locator("> div")
     .or(phone.button(/^(Zoom in|Zoom out|Near me)$/).or(offScreen))
     .evaluateAll((all) => all.map((element) => element.getBoundingClientRect().toJSON() as DOMRect));
   // Leaflet rounds positions to whole pixels.

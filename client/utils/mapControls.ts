@@ -17,7 +17,7 @@ export const CONTROL_SIZES = {
   searchArea: { width: 236, height: 48 },
   offScreen: { width: 208, height: 44 },
   /** The tiles' credit on the web, and Apple's or Google's on a phone. */
-  credit: { width: 190, height: 26 },
+  credit: { width: 240, height: 26 },
 } as const;
 
 export function controlRects(map: Size, shown: { searchArea?: boolean; offScreen?: boolean }): Rect[] {

@@ -7,9 +7,9 @@ import { pluralize } from "./countText";
 
 export const lowestPriceText = (cents: number) => (cents === 0 ? "Some free" : `From ${priceText(cents)}`);
 
-/** Fits under a cluster's count: "Free", "$1.50+", "$12+". */
+/** Fits under a cluster's count: "$0+", "$1.50+", "$12+". */
 export const priceTagText = (cents: number) =>
-  cents === 0 ? "Free" : `${priceText(cents < 1000 ? cents : cents - (cents % 100))}+`;
+  cents === 0 ? "$0+" : `${priceText(cents < 1000 ? cents : cents - (cents % 100))}+`;
 
 /** The two lines of a marker's label. A large cluster without a price has nothing to add to its count. */
 export function labelText(cluster: Cluster, zoom: number): { title: string; detail: string } | undefined {
@@ -23,14 +23,14 @@ export function labelText(cluster: Cluster, zoom: number): { title: string; deta
 }
 
 /** What a screen reader says of a marker. It has all that the label shows, and says why a pin is quiet. */
-export function spokenText(cluster: Cluster, title?: string): string {
+export function spokenText(cluster: Cluster, label?: { title: string; detail: string }): string {
   const { best, places, count, lowestPriceCents } = cluster;
   const pin = places === 1 ? best : undefined;
   const deals = pluralize(count, "deal");
   const what = pin ? `${pin.name}, ${categoryStyles[pin.category].label}, ${deals}` : `Cluster of ${deals}`;
   const facts = pin
     ? [pin.offer, !pin.isOnNow && "not on now", pin.isStale && "unconfirmed for over a month"]
-    : [title, lowestPriceCents !== null && lowestPriceText(lowestPriceCents)];
+    : [label?.title, label?.detail, lowestPriceCents !== null && lowestPriceText(lowestPriceCents)];
   return [what, [...new Set(facts)].filter(Boolean).join(", ")].filter(Boolean).join(": ");
 }
 

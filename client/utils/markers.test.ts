@@ -109,7 +109,7 @@ describe("three places on one corner", () => {
   test("name the cheapest offer that is on now, and their lowest price", () => {
     const [marker] = markersAt(index, 16);
     expect(marker.label).toMatchObject({ title: "$2 tacos", detail: "From $1" });
-    expect(spokenText(marker, marker.label.title)).toBe("Cluster of 3 deals: $2 tacos, From $1");
+    expect(spokenText(marker, marker.label)).toBe("Cluster of 3 deals: $2 tacos, From $1");
     expect(tapOutcome(marker, 16).pins.map(({ offer }) => offer)).toEqual([
       "$2 tacos",
       "$6 burgers",

@@ -47,10 +47,10 @@ export const DealCard = memo(function DealCard({
   const headline = headlineOf(deal.title, deal.priceCents);
   const distance = distanceText(centre ?? null, deal.restaurant);
   const isCompact = useIsCompact();
+  const photoWidth = isCompact ? "w-32" : "w-[76px]";
   // In the order shown, so that voice control matches what is read off the card.
   const spoken = [
     deal.title,
-    headline,
     centre !== undefined && deal.restaurant.name,
     distance?.miles,
     categoriesText(deal),
@@ -58,6 +58,7 @@ export const DealCard = memo(function DealCard({
     statusText(deal, now).text,
     dealHoursText(deal, now, day),
     deal.official && "Official",
+    headline,
     centre === undefined && `at ${deal.restaurant.name}`,
   ];
   return (
@@ -69,20 +70,18 @@ export const DealCard = memo(function DealCard({
         role="link"
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => onOpen(deal)}
-        className={isCompact ? "gap-2 p-2" : "flex-row gap-2.5 p-1.5"}
+        className={isCompact ? "gap-2 p-1.5" : "flex-row gap-2.5 p-1.5"}
       >
-        <View className={isCompact ? "w-32" : "w-[76px]"}>
-          <DealPhoto
-            deal={deal}
-            size="thumb"
-            className={twMerge(
-              "min-h-[72px] grow rounded-lg",
-              isQuiet && "opacity-60",
-              isOver && "opacity-40",
-            )}
-          />
-          {headline && <PriceTag text={headline} isQuiet={isQuiet} className="absolute left-0 top-0" />}
-        </View>
+        <DealPhoto
+          deal={deal}
+          size="thumb"
+          className={twMerge(
+            "min-h-[72px] rounded-lg",
+            photoWidth,
+            isQuiet && "opacity-60",
+            isOver && "opacity-40",
+          )}
+        />
         <View className={twMerge("justify-center gap-0.5", !isCompact && "flex-1")}>
           <AppText
             variant="strong"
@@ -107,6 +106,11 @@ export const DealCard = memo(function DealCard({
           <CategoryLine deal={deal} now={now} />
           <DealPills deal={deal} now={now} day={day} />
         </View>
+        {headline && (
+          <View className={twMerge("absolute left-1.5 top-1.5", photoWidth)}>
+            <PriceTag text={headline} isQuiet={isQuiet} />
+          </View>
+        )}
       </Touchable>
       {onMenu && (
         <IconButton

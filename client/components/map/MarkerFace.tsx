@@ -12,7 +12,7 @@ import { AppIcon } from "../bases/AppIcon";
 const DISC_POINTS = 32;
 const PILL_INSET = 3;
 
-export const markerLabel = (marker: MapMarker) => spokenText(marker, marker.label?.title);
+export const markerLabel = (marker: MapMarker) => spokenText(marker, marker.label);
 
 /** All that decides how a marker looks, so that it is drawn again only when this changes. */
 export const faceOf = ({ best, places, count, lowestPriceCents, label }: MapMarker, isSelected: boolean) => ({

@@ -41,7 +41,7 @@ export function LeafletMarker({
     return createMarker([lat, lng], {
       icon: divIcon({ html, className: "", iconSize: [MARKER_POINTS, MARKER_POINTS] }),
       interactive,
-      keyboard: interactive,
+      keyboard: false,
       autoPanOnFocus: false,
       zIndexOffset: interactive ? 0 : -9999,
     });
@@ -57,19 +57,19 @@ export function LeafletMarker({
     return () => void added.remove();
   }, [map]);
   useLayoutEffect(() => void marker.current?.setLatLng([lat, lng]), [lat, lng]);
-  useLayoutEffect(() => {
-    if (label) marker.current?.getElement()?.setAttribute("aria-label", label);
-  }, [map, label]);
 
   return (
     <div hidden>
       <div
         ref={face}
-        aria-hidden
         className="absolute left-1/2 top-0 w-max -translate-x-1/2"
         style={{ marginLeft: shift }}
       >
-        {children}
+        <div aria-hidden>{children}</div>
+        {/* Leaflet's own element is only as large as the disc. Clicks and keys bubble up to it. */}
+        {label && (
+          <div role="button" tabIndex={0} aria-label={label} className="absolute inset-0 rounded-full" />
+        )}
       </div>
     </div>
   );
