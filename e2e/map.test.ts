@@ -20,6 +20,7 @@ test("a cluster zooms in, a pin opens its card, and a cluster that cannot split 
   await phone.tap(/^Stall 4, /);
   await phone.seesRows("# Stall 4", "Special 4");
   await phone.tap("Close");
+  await expect(phone.button("Search this area")).toBeHidden();
 
   await phone.tap(/^Cluster of 3 deals/);
   await phone.seesMarkers("Taco Spot, Dessert, 2 deals", "Bean Bar, Coffee, 1 deal");

@@ -45,10 +45,16 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
     timing.panSettleMs,
   );
 
+  const isOffCentre = [centre, home].every((point) => pointsApart(camera, point) > OFF_CENTRE_POINTS);
   return {
     ...moving,
     ...settled,
-    isOffCentre: [centre, home].every((point) => pointsApart(camera, point) > OFF_CENTRE_POINTS),
+    isOffCentre,
+    /** For making room for a sheet, which is no reason to offer another search. */
+    nudgeTo: (to: Camera) => {
+      if (!isOffCentre) setHome(to);
+      moveTo(to);
+    },
     settle: (at: Camera) => {
       const hasMoved = moving.settle(at);
       if (!hasMoved) return;

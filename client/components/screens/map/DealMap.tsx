@@ -47,7 +47,7 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
 
   const clearOfSheet = (size.height * SHEET_SHARE) / 2;
   const showAboveSheet = ({ lat, lng }: Point, zoom = target().zoom) =>
-    moveTo(cameraMovedBy({ lat, lng, zoom }, 0, clearOfSheet));
+    view.nudgeTo(cameraMovedBy({ lat, lng, zoom }, 0, clearOfSheet));
 
   function pressMarker(marker: MapMarker) {
     Keyboard.dismiss();
