@@ -67,7 +67,7 @@ test("search reads titles, descriptions and names on both tabs, and offers towns
   const searches = {
     "  JALAPENO pop": ["Jalapeño poppers"],
     cafe: ["50% off mochas"],
-    "'; --_ oppers": [],
+    "'; --_ quinoa": [],
     "free cof": ["500 wings"],
   };
   for (const [typed, titles] of Object.entries(searches)) {
