@@ -5,10 +5,10 @@ import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { call } from "@/api/call";
-import { isInArea, storeDeals, storeMissing, useDealStore } from "@/stores/deals";
+import { isInArea, storeDeals, useDealStore } from "@/stores/deals";
 import { currentMarks } from "@/stores/marks";
 import { type Box, isInBox } from "@/utils/camera";
-import { pinsOf } from "@/utils/dealGroups";
+import { groupByRestaurant } from "@/utils/dealGroups";
 import { without } from "@/utils/marks";
 import { isLive, searchDeals, visibilityOf } from "@/utils/visibility";
 
@@ -19,8 +19,7 @@ export async function lookUpDeals(ids: string[], signal?: AbortSignal): Promise<
   for (let start = 0; start < ids.length; start += PAGE_SIZES.lookup) {
     const asked = ids.slice(start, start + PAGE_SIZES.lookup);
     const { deals } = await call(findingApi.lookup, { query: { ids: asked, withHidden: true }, signal });
-    storeDeals(deals);
-    storeMissing(without(asked, idsOf(deals)));
+    storeDeals(deals, without(asked, idsOf(deals)));
   }
   return null;
 }
@@ -41,11 +40,11 @@ export async function copyArea(centre: Point, signal: AbortSignal): Promise<null
 /** Whether the server's pins tell of a change that the area's copy lacks. */
 export function isAreaBehind(pins: Pin[], filters: AreaFilters, box: Box): boolean {
   const { deals, area } = useDealStore.getState();
-  const comparable = (all: Pin[]) =>
-    Object.fromEntries(
-      all.filter((pin) => isInArea(pin, area) && isInBox(pin, box)).map((pin) => [pin.restaurantId, pin]),
-    );
-  const now = Date.now();
-  const own = comparable(pinsOf(searchDeals(deals, filters, visibilityOf(currentMarks(), now)), now));
-  return replaceEqualDeep(own, comparable(pins)) !== own;
+  const isCompared = (point: Point) => isInArea(point, area) && isInBox(point, box);
+  const matches = searchDeals(deals, filters, visibilityOf(currentMarks(), Date.now()));
+  const counts = new Map(pins.filter(isCompared).map(({ restaurantId, count }) => [restaurantId, count]));
+  const own = groupByRestaurant(matches.filter(({ restaurant }) => isCompared(restaurant)));
+  return (
+    own.length !== counts.size || own.some((group) => group.deals.length !== counts.get(group.restaurant.id))
+  );
 }

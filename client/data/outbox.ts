@@ -4,10 +4,13 @@ import { marksApi } from "@student-deals/shared/contracts/marks";
 import { call } from "@/api/call";
 import { isClientError } from "@/api/errors";
 import { updateViewer, useAccount } from "@/stores/account";
-import { settleEntry, storeAccountMarks, useMarkStore } from "@/stores/marks";
+import { useDealStore } from "@/stores/deals";
+import { currentMarks, idsToKeep, settleEntry, storeAccountMarks, useMarkStore } from "@/stores/marks";
 import { showFailure } from "@/stores/overlays";
+import { usePreferences } from "@/stores/preferences";
 import { changesAdding, type OutboxEntry } from "@/utils/marks";
 
+import { lookUpDeals } from "./deals";
 import { refresh } from "./queryClient";
 
 function send(entry: OutboxEntry): Promise<unknown> {
@@ -74,13 +77,17 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
 
 export const sendMarks = () => inTurn(emptyOutbox);
 
-/** Sends what is waiting, then brings the account and its marks up to date. */
-export const syncAccount = (signal: AbortSignal) =>
-  inTurn(async () => {
+/** Sends what is waiting, brings the account and its marks up to date, and fetches the marked deals. */
+export async function syncAccount(signal: AbortSignal): Promise<null> {
+  await inTurn(async () => {
     if (!signal.aborted) await emptyOutbox();
-    if (!useAccount.getState().token) return null;
+    if (!useAccount.getState().token) return;
     const { user, ...marks } = await call(accountApi.sync, { signal });
     updateViewer(user);
     storeAccountMarks(marks);
-    return user.id;
   });
+  const { deals, missing } = useDealStore.getState();
+  const lacking = idsToKeep(currentMarks()).filter((id) => !deals.has(id) && !missing.has(id));
+  const watched = usePreferences.getState().noticesOn ? currentMarks().save : [];
+  return lookUpDeals([...new Set([...watched, ...lacking])], signal);
+}

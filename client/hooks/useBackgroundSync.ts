@@ -15,7 +15,6 @@ import { keepDealsStored } from "@/stores/dealStorage";
 import { useOnForeground } from "./device/useForeground";
 import { useReconnect } from "./device/useReconnect";
 import { useDemoCentre } from "./finding/useDemoCentre";
-import { useKeptDeals } from "./marks/useKeptDeals";
 import { useAccountSync } from "./marks/useMarks";
 import { useSavedDealNotices } from "./marks/useSavedDealNotices";
 
@@ -32,7 +31,6 @@ const followAccount = () =>
 export function useBackgroundSync(): void {
   useDemoCentre();
   useAccountSync();
-  useKeptDeals();
   useSavedDealNotices();
 
   useOnForeground(() => {

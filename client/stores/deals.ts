@@ -26,29 +26,26 @@ export const isInArea = (point: Point, area: CopiedArea | null) =>
   area !== null && milesBetween(area, point) < (area.miles ?? Infinity);
 
 /** An unchanged deal keeps its object, so an answer that brings no news renders and writes nothing. */
-export function storeDeals(fresh: Deal[]): void {
-  const { deals, missing } = useDealStore.getState();
-  const changed = fresh.filter((deal) => replaceEqualDeep(deals.get(deal.id), deal) !== deals.get(deal.id));
-  if (changed.length === 0) return;
-  const next = { deals: new Map(deals), missing: new Map(missing) };
+export function storeDeals(fresh: Deal[], missingIds: string[] = []): void {
+  const before = useDealStore.getState();
+  const changed = fresh.filter(
+    (deal) => replaceEqualDeep(before.deals.get(deal.id), deal) !== before.deals.get(deal.id),
+  );
+  const lost = missingIds.filter((id) => !before.missing.has(id));
+  if (changed.length + lost.length === 0) return;
+  const [deals, missing] = [new Map(before.deals), new Map(before.missing)];
   for (const deal of changed) {
-    next.deals.set(deal.id, deal);
-    next.missing.delete(deal.id);
+    deals.set(deal.id, deal);
+    missing.delete(deal.id);
   }
-  useDealStore.setState(next);
+  for (const id of lost) {
+    missing.set(id, deals.get(id)?.title ?? null);
+    deals.delete(id);
+  }
+  useDealStore.setState({ deals, missing });
 }
 
-export function storeMissing(ids: string[]): void {
-  const { deals, missing } = useDealStore.getState();
-  const added = ids.filter((id) => !missing.has(id));
-  if (added.length === 0) return;
-  const next = { deals: new Map(deals), missing: new Map(missing) };
-  for (const id of added) {
-    next.missing.set(id, deals.get(id)?.title ?? null);
-    next.deals.delete(id);
-  }
-  useDealStore.setState(next);
-}
+export const storeMissing = (ids: string[]) => storeDeals([], ids);
 
 /** Reads deals that an earlier version stored. The contract has a default for each field added since. */
 export const upgradeDeals = (stored: unknown[]) =>

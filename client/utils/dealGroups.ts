@@ -28,8 +28,14 @@ export const groupByRestaurant = (deals: Deal[]) => byRestaurant(deals).map(toGr
 export const sectionsOf = (deals: Deal[], order: SectionOrder, centre: Point) =>
   toSections(deals, order, centre).map(toGroup);
 
-export const pinsOf = (deals: Deal[], now: number): Pin[] =>
-  byRestaurant(deals).map((here) => toPin(here, now));
+/** Wording an offer is slow, so a pin of the server's is kept where its count agrees. */
+export function pinsOf(deals: Deal[], now: number, serverPins: Pin[] = []): Pin[] {
+  const known = new Map(serverPins.map((pin) => [pin.restaurantId, pin]));
+  return byRestaurant(deals).map((here) => {
+    const pin = known.get(here[0].restaurant.id);
+    return pin?.count === here.length ? pin : toPin(here, now);
+  });
+}
 
 /** For the Stash: on now, later today, another day, and last what is over. Otherwise the order is kept. */
 export function todayFirst<Row extends { deal?: Deal }>(rows: Row[], now: number): Row[] {

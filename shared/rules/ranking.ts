@@ -54,6 +54,15 @@ export function toSections<Deal extends RankedDeal>(deals: Deal[], order: Sectio
     .map(({ section }) => section);
 }
 
+// A device makes its pins again at every tick of its clock, and wording an offer is the slow part.
+const offers = new WeakMap<RankedDeal, string>();
+
+function offerOf(deal: RankedDeal): string {
+  const offer = offers.get(deal) ?? offerText(deal.title, deal.priceCents);
+  offers.set(deal, offer);
+  return offer;
+}
+
 /** On now first, then cheapest. */
 export function bestFirst<Deal extends RankedDeal>(deals: Deal[], nowMs: number): Deal[] {
   const onNow = new Set(deals.filter((deal) => isOnNow(deal, deal.restaurant.timeZone, nowMs)));
@@ -72,7 +81,7 @@ export function toPin(deals: DealsOfRestaurant<RankedDeal>, nowMs: number) {
     lng,
     count: deals.length,
     lowestPriceCents: cheapest.priceCents,
-    offer: offerText(best.title, best.priceCents),
+    offer: offerOf(best),
     priceCents: best.priceCents,
     category: best.category,
     alsoCategory: best.alsoCategory,

@@ -7,8 +7,8 @@ import { isAreaBehind } from "@/data/deals";
 import { ofKinds, queryClient } from "@/data/queryClient";
 import { useUnreachable } from "@/stores/connection";
 import { isInArea, useDealStore } from "@/stores/deals";
-import type { Box } from "@/utils/camera";
-import { pinsOf, withAskedCategory } from "@/utils/dealGroups";
+import { type Box, isInBox } from "@/utils/camera";
+import { pinsOf } from "@/utils/dealGroups";
 
 import { useNow } from "../device/useNow";
 import { useKey, useLiveQuery } from "../useLiveQuery";
@@ -33,23 +33,24 @@ export function usePins(filters: AreaFilters, bbox: Box) {
     queryFn: ({ signal }) => fetchPins(filters, bbox, signal),
     placeholderData: keepPreviousData,
   });
-  const hasCopyFailed = useAreaCopy(data !== undefined).isError;
-  const area = useDealStore((state) => (hasCopyFailed ? null : state.area));
+  const isCopyCurrent = useAreaCopy(data !== undefined).isSuccess;
+  const area = useDealStore((state) => (isCopyCurrent ? state.area : null));
   const matches = useMatchingDeals(filters);
   const now = useNow();
-  const isOffline = useUnreachable();
+  const isCopied = useDealStore((state) => isInArea(filters, state.area));
+  // With no copy to go by, the last answer is still the best there is.
+  const answer = useUnreachable() && isCopied ? undefined : data;
 
   const current = useMemo((): (Pin | Area)[] => {
-    if (!isOffline && data?.areas.length) return data.areas;
-    const own = pinsOf(matches, now);
-    const pins =
-      isOffline || !data
-        ? own
-        : [...own.filter((pin) => isInArea(pin, area)), ...data.pins.filter((pin) => !isInArea(pin, area))];
-    return pins
-      .map((pin) => withAskedCategory(pin, filters))
-      .sort((a, b) => (a.restaurantId < b.restaurantId ? -1 : 1));
-  }, [matches, data, area, isOffline, now, filters]);
+    if (answer?.areas.length) return answer.areas;
+    const inCopy = matches.filter(
+      ({ restaurant }) => !answer || (isInArea(restaurant, area) && isInBox(restaurant, bbox)),
+    );
+    const beyond = answer?.pins.filter((pin) => !isInArea(pin, area)) ?? [];
+    return [...pinsOf(inCopy, now, answer?.pins), ...beyond].sort((a, b) =>
+      a.restaurantId < b.restaurantId ? -1 : 1,
+    );
+  }, [matches, answer, area, bbox, now]);
 
   const points = useStableValue(current);
   const isCurrent = data !== undefined && !isPlaceholderData;
