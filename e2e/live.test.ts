@@ -58,6 +58,7 @@ test("a deal that comes on at midnight joins an open On now list", async () => {
   await campus.setTime("2030-01-08T04:58:00Z");
   await campus.postDeal("Taco Tuesday", { hours: { days: [2], from: "00:00", to: "02:00" } });
   const phone = await campus.openPhone("/list", { skipsTime: true });
+  await phone.seesDeals("Taco Tuesday");
   await phone.search.fill("on now");
   await phone.seesDeals();
   await campus.skip(phone, 2 * MINUTE_MS);
