@@ -1,5 +1,6 @@
-// Keeps the device's deals in step with the server.
 import { type AreaFilters, findingApi, type Pin } from "@student-deals/shared/contracts/finding";
+import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { matchesFilters } from "@student-deals/shared/rules/filters";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { replaceEqualDeep } from "@tanstack/react-query";
@@ -24,6 +25,16 @@ export async function lookUpDeals(ids: string[], signal?: AbortSignal): Promise<
   return null;
 }
 
+const DEALS_PER_SLICE = 20;
+const SLICE_GAP_MS = 30;
+
+/** The search rule reads each deal's words once. Doing that ahead, in slices, spares the first search a long stall. */
+function prepareSearch(deals: Deal[]): void {
+  for (const deal of deals.slice(0, DEALS_PER_SLICE)) matchesFilters(deal, { q: "tacos" }, 0);
+  if (deals.length > DEALS_PER_SLICE)
+    setTimeout(() => prepareSearch(deals.slice(DEALS_PER_SLICE)), SLICE_GAP_MS);
+}
+
 /** Copies the live deals nearest to a point, and asks what became of those that have left them. */
 export async function copyArea(centre: Point, signal: AbortSignal): Promise<null> {
   const { deals, completeWithinMiles } = await call(findingApi.area, { query: centre, signal });
@@ -34,6 +45,7 @@ export async function copyArea(centre: Point, signal: AbortSignal): Promise<null
   );
   await lookUpDeals(without(idsOf(thoughtLive), idsOf(deals)), signal);
   useDealStore.setState((state) => (replaceEqualDeep(state.area, area) === state.area ? state : { area }));
+  prepareSearch([...useDealStore.getState().deals.values()]);
   return null;
 }
 

@@ -1,4 +1,3 @@
-// Random runs of the app's data hooks against the real server, compared with a model that knows nothing of caches.
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
@@ -6,6 +5,7 @@ import { act, renderRouter } from "expo-router/testing-library";
 import { createElement, useEffect } from "react";
 
 import { mark } from "@/actions/marks";
+import { timing } from "@/config";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { usePins } from "@/hooks/finding/usePins";
 import { useSections } from "@/hooks/finding/useSections";
@@ -22,7 +22,7 @@ import { dealAt, seed } from "@/testing/server/seed";
 
 import { queryClient } from "./queryClient";
 
-const RUNS = Number(process.env.MODEL_RUNS ?? 4);
+const RUNS = 4;
 const STEPS = 30;
 const DISHES = ["Soup", "Tacos"];
 const SCREENS = ["/", "/list", "/stash"];
@@ -192,6 +192,12 @@ test.each(runs.map((steps, index) => [index, steps]))(
       } else if (action === "toggleNetwork") {
         // Seeing every screen first makes it known what the device has heard.
         if (network.isUp) await check();
+        // No screen shows hidden or blocked deals, so their changes come with the area's next renewal.
+        if (network.isUp && server.marks.hide.length + server.marks.block.length > 0) {
+          await goTo("/");
+          await settle(timing.areaRefreshMs);
+          await waitForPoll();
+        }
         network.isUp = !network.isUp;
         await settle(3000);
         await check();

@@ -39,7 +39,7 @@ export function useBackgroundSync(): void {
     void refreshStalePosition();
   });
   // Throttled, since one route that keeps failing would otherwise make every success a reconnection.
-  useReconnect(useThrottledCallback(poll, timing.reconnectMs));
+  useReconnect(useThrottledCallback(() => void poll(), timing.reconnectMs));
 
   // A screen asks again for its own data when it comes into view, and the account is on every screen.
   const pathname = usePathname();

@@ -12,7 +12,7 @@ import { useKey, useLiveQuery } from "../useLiveQuery";
 const START_DELAY_MS = 400;
 
 /** Keeps the deals around the search centre on the device, whatever the filters are. */
-export function useAreaCopy(isWanted: boolean, staleTime: number = timing.areaRefreshMs) {
+export function useAreaCopy(isWanted: boolean, staleTime = timing.areaRefreshMs) {
   const exact = useCentre();
   const centre = exact && roundPoint(exact);
   const [enabled] = useDebounce(isWanted, START_DELAY_MS);

@@ -8,15 +8,18 @@ import { ofKinds, queryClient } from "@/data/queryClient";
 import { useUnreachable } from "@/stores/connection";
 import { isInArea, useDealStore } from "@/stores/deals";
 import { type Box, isInBox } from "@/utils/camera";
-import { pinsOf } from "@/utils/dealGroups";
+import { pinsOf, withAskedCategory } from "@/utils/dealGroups";
 
 import { useNow } from "../device/useNow";
+import { useBriefly } from "../ui/useBriefly";
 import { useKey, useLiveQuery } from "../useLiveQuery";
 import { useStableValue } from "../useStableValue";
 import { useAreaCopy } from "./useAreaCopy";
 import { useMatchingDeals, useSections } from "./useSections";
 
 const NO_PINS: Pin[] = [];
+/** A quick answer beats making hundreds of pins on the device, which would only hold it up. */
+const ANSWER_WAIT_MS = 150;
 
 async function fetchPins(filters: AreaFilters, bbox: Box, signal: AbortSignal) {
   const answer = await call(findingApi.pins, { query: { ...filters, bbox }, signal });
@@ -33,38 +36,40 @@ export function usePins(filters: AreaFilters, bbox: Box) {
     queryFn: ({ signal }) => fetchPins(filters, bbox, signal),
     placeholderData: keepPreviousData,
   });
+  const isAnswered = data !== undefined && !isPlaceholderData;
   const isCopyCurrent = useAreaCopy(data !== undefined).isSuccess;
-  const area = useDealStore((state) => (isCopyCurrent ? state.area : null));
+  const isCopied = useDealStore((state) => isInArea(filters, state.area));
+  const isCopyOnly = useUnreachable() && isCopied;
+  const answer = isCopyOnly ? undefined : data;
+  const isWaiting = useBriefly(!isAnswered && !isCopyOnly, ANSWER_WAIT_MS);
+  const area = useDealStore((state) => (isCopyCurrent && !isWaiting ? state.area : null));
   const matches = useMatchingDeals(filters);
   const now = useNow();
-  const isCopied = useDealStore((state) => isInArea(filters, state.area));
-  // With no copy to go by, the last answer is still the best there is.
-  const answer = useUnreachable() && isCopied ? undefined : data;
 
   const current = useMemo((): (Pin | Area)[] => {
     if (answer?.areas.length) return answer.areas;
-    const inCopy = matches.filter(
-      ({ restaurant }) => !answer || (isInArea(restaurant, area) && isInBox(restaurant, bbox)),
+    const inCopy = matches.filter(({ restaurant }) =>
+      answer ? isInArea(restaurant, area) && isInBox(restaurant, bbox) : !isWaiting,
     );
     const beyond = answer?.pins.filter((pin) => !isInArea(pin, area)) ?? [];
-    return [...pinsOf(inCopy, now, answer?.pins), ...beyond].sort((a, b) =>
-      a.restaurantId < b.restaurantId ? -1 : 1,
-    );
-  }, [matches, answer, area, bbox, now]);
+    return [...pinsOf(inCopy, now, answer?.pins), ...beyond]
+      .map((pin) => withAskedCategory(pin, filters))
+      .sort((a, b) => (a.restaurantId < b.restaurantId ? -1 : 1));
+  }, [matches, answer, area, bbox, now, isWaiting, filters]);
 
   const points = useStableValue(current);
-  const isCurrent = data !== undefined && !isPlaceholderData;
+  const isCurrent = isAnswered || isCopyOnly;
   // An empty view may still have deals outside it, which the list's first page tells.
   const { groups } = useSections(filters, isCurrent && points.length === 0);
   const elsewhere = useMemo(
-    () => (points.length === 0 ? pinsOf(matches, now) : NO_PINS),
-    [points, matches, now],
+    () => (isCurrent && points.length === 0 ? pinsOf(matches, now) : NO_PINS),
+    [isCurrent, points, matches, now],
   );
   return {
     points,
     /** While there are no points, the matches that the device knows of outside the view. */
     elsewhere,
-    /** False until the server has answered for this view. */
+    /** False while the server's answer for this view is awaited. */
     isCurrent,
     hasNoDeals: groups?.length === 0,
     error,
