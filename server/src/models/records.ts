@@ -73,15 +73,13 @@ const DEAL_COLUMNS = toFixedText(
   }),
 );
 
-/** A `ListedDealRecord`, as a table of one row. For a long answer, columns cost PostgreSQL far less than JSON. */
-export const listedDealRow = (dealId: SQL, columns = DEAL_COLUMNS) =>
-  subqueryFence(
-    sql`select ${columns} from deals d join users p on p.id = d.poster_id where d.id = ${dealId}`,
-  );
+/** The `ListedDealRecord` of one deal `d`, as a table. For a long answer, columns cost PostgreSQL far less than JSON. */
+export const listedDealRow = (isPicked: SQL, columns = DEAL_COLUMNS) =>
+  subqueryFence(sql`select ${columns} from deals d join users p on p.id = d.poster_id where ${isPicked}`);
 
 /** The same, as one JSON value. */
 export const listedDealRecord = (dealId: SQL, columns?: SQL) =>
-  sql`(select to_json(record) from ${listedDealRow(dealId, columns)} record)`;
+  sql`(select to_json(record) from ${listedDealRow(sql`d.id = ${dealId}`, columns)} record)`;
 
 /** A `DealRecord`, as one JSON value. */
 export const dealRecord = (dealId: SQL) =>

@@ -40,12 +40,14 @@ export async function listSections(
     select page.*, cardinality(deal_ids) as deal_count, deal_id, nth from (${page}) page, lateral ${dealIds} matched,
       unnest(deal_ids[:${inlineNumber(PAGE_SIZES.dealsPerSection)}]) with ordinality listed(deal_id, nth)
     where position <= ${inlineNumber(PAGE_SIZES.sections)} or nth = 1 order by position, nth`);
+  // By restaurant too, as that index has a section's deals on one page, where the primary key has each on another.
+  const isShown = sql`(d.restaurant_id, d.id) = (shown.restaurant_id, shown.deal_id)`;
   const found = await queryRows<SectionRow>(
     db,
     sql`select deal.*, case when nth = 1 then json_build_object(
           'rank', rank, 'tiebreak', tiebreak, 'dealCount', deal_count,
           'restaurant', ${restaurantRecord(sql`shown.restaurant_id`)}) end as heading
-      from ${shown} shown, lateral ${listedDealRow(sql`shown.deal_id`)} deal order by position, nth`,
+      from ${shown} shown, lateral ${listedDealRow(isShown)} deal order by position, nth`,
   );
 
   const sections: (SortKey & Section)[] = [];
