@@ -29,6 +29,7 @@ const NOISE = new RegExp(
     raw`\([^)]*\)?`,
     raw`\b(\w+) ${DAY} (?=\1)|\bof the \w+|\b(?:build|make) your own\b|\ba (?:pound|piece)\b`,
     raw`\b(?:${TIME}|open) ?(?:[-–—]|to) ?(?:${TIME}|close)|\b\d\d?(?::\d\d)? ?[ap]m\b`,
+    raw`\/(?:lb|oz)\b|\bfor (?:all )?(?:students|members)\b`,
     raw`\b\d+[ -]?(?:oz\b\.?|ounces?\b|inch\b|["”])`,
     raw`\b${DAY}\b(?:[-–]${DAY}\b)?`,
     raw`\b(?:all[ -](?:day|night)(?: long)?|happy hour|hh|late[ -]night|(?<!date )nights?|every|(?:select(?:ed)?|featured|rotating|assorted|various))\b`,
@@ -140,7 +141,9 @@ export function offerText(title: string, priceCents: number | null): string {
   const subjects = shortForms(phrase)
     .filter(Boolean)
     .map((form) => inPlainCase(form, title));
-  const lead = priceCents !== null ? priceText(priceCents) : main?.kind === "bonus" ? "Free" : main?.label;
+  const byWeight = /^\/(?:lb|oz)\b/i.exec(title.slice(main?.end))?.[0].toLowerCase() ?? "";
+  const lead =
+    priceCents !== null ? priceText(priceCents) + byWeight : main?.kind === "bonus" ? "Free" : main?.label;
 
   // A price that the poster cleared is not repeated.
   if (!lead)

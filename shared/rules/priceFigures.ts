@@ -111,6 +111,7 @@ const DISCOUNTS: [RegExp, (match: RegExpExecArray) => string][] = [
     () => "BOGO",
   ],
   [/\b(?:(?:2|two)[ -]?for[ -]?(?:the price of )?(?:1|one)|2-4-1|2x1)s?\b(?![.\d])/gi, () => "2 for 1"],
+  [/\b(?:2|two) (?=(?:\w+ ){1,3}for the price of (?:1|one)\b)/gi, () => "2 for 1"],
   [pattern(raw`${HALF}[ -]?(?:off|priced?)\b`, "g"), () => "½ off"],
   [
     /\b(\d+)(?: ?[-–] ?\d+|%[-–]\d+)? ?(?:%|percent)[ -]?(?:off|(?:\w+ )?discount)\b/gi,

@@ -109,6 +109,8 @@ test.each([
   ["cake", "Crab cakes"],
   ["fries", "Fried okra, Mon-Fri"],
   ["half off", "1/2 lb burger, $2 off"],
+  ["half off wings", "$2 off wings"],
+  ["dessert", "Eggs with bacon crumbles"],
   ["bogo", "2 for $1 wings"],
   ["bogo", "2 for 10"],
   ["free", "Gluten-free crust"],

@@ -71,7 +71,11 @@ export function needsOf(words: string): Need[] {
     const isLast = at === mentions.length - 1;
     if (!mention.concept && mention.words.every(isLast && at > 0 ? isUnfinishedAside : isIgnored)) return [];
     const need = needOf(mention, isLast);
-    const pairs = [...startsOfPair(mentions[at - 1], mention), ...startsOfPair(mention, mentions[at + 1])];
+    // A pair holds only one word of a phrase, and "off wine" is no answer to "half off".
+    const pairs =
+      mention.words.length > 1
+        ? []
+        : [...startsOfPair(mentions[at - 1], mention), ...startsOfPair(mention, mentions[at + 1])];
     return {
       ...need,
       terms: [...new Set(need.terms.map(clipped))],
