@@ -64,7 +64,7 @@ test("on the embedded database, it asks for the server to be stopped", async () 
 });
 
 test("help, misuse and bad files say what is what, and touch no data", async () => {
-  const storage = await newStorage();
+  const storage = { DATA_DIR: await newFolder() };
   const cases = [
     [["--help"], 0, "student-deals import-map FILE"],
     [["import-map", "--help"], 0, "30 MB"],

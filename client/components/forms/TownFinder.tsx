@@ -32,7 +32,7 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
     <View className="gap-2">
       <TextField
         label="City or ZIP code"
-        placeholder={hasLandmarks ? "Or a campus, hall or street address" : "Ann Arbor MI, or 47907"}
+        placeholder={hasLandmarks ? "Or a campus, hall or address" : "Ann Arbor MI, or 47907"}
         value={typed}
         error={error?.message ?? notFound}
         autoCorrect={false}

@@ -6,6 +6,8 @@ import { useEffect } from "react";
 import { serverUrl } from "@/services/serverUrl";
 import { MAX_ZOOM } from "@/utils/camera";
 
+import { AppText } from "../../bases/AppText";
+
 /** Where our own tiles have streets. */
 const streetAreas = (settings?: AppSettings) => (settings?.mapTileUrl ? [] : (settings?.streetAreas ?? []));
 
@@ -36,9 +38,11 @@ export function Basemap({ map, settings }: { map: LeafletMap; settings: AppSetti
       href="https://www.openstreetmap.org/copyright"
       target="_blank"
       rel="noreferrer"
-      className="absolute bottom-0 left-0 rounded-tr-md bg-card/80 px-1.5 py-1 font-sans text-[11px] leading-4 text-ink no-underline"
+      className="absolute bottom-0 left-0 rounded-tr-md bg-card/80 px-1.5 py-1 flex no-underline"
     >
-      © OpenStreetMap contributors
+      <AppText variant="tiny" limitScaling className="font-normal">
+        © OpenStreetMap contributors
+      </AppText>
     </a>
   );
 }

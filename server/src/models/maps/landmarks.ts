@@ -96,6 +96,15 @@ async function findMatches(db: Db, text: string, wordEnd: ":*" | "", near?: Poin
   return asAsked.length > 0 ? asAsked : matches.slice(0, 1);
 }
 
+/** For an address with no known number near it. */
+async function findItsStreet(db: Db, text: string, near?: Point): Promise<Match[]> {
+  const { address, locality } = readLandmarkQuery(text);
+  const matches = address ? await findMatches(db, `${address.street}, ${locality}`, ":*", near) : [];
+  return matches
+    .filter(({ kind }) => kind === "street")
+    .map((street) => ({ ...street, isNamed: false, isWhole: false }));
+}
+
 const toPlace = ({ kind, name, locality, lat, lng, isWhole, hasNumber }: Match): Place => ({
   kind: "landmark",
   name,
@@ -124,7 +133,10 @@ export async function withLandmarks(
   text: string,
   { near, strict }: TownSearchOptions,
 ) {
-  const matches = (await findMatches(db, text, ":*", near)).filter(strict ? clearlyNamedBy(text) : Boolean);
+  const found = await findMatches(db, text, ":*", near);
+  const matches = (found.length > 0 ? found : await findItsStreet(db, text, near)).filter(
+    strict ? clearlyNamedBy(text) : Boolean,
+  );
   const first = matches.filter((match) => isSure(match) || match.kind === "address");
   const lead = towns[0]?.partial ? 0 : 1;
   return [

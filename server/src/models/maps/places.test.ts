@@ -127,6 +127,7 @@ describe("landmarks", () => {
     file.area(square(0.05, 0.1, 0.01), { building: "yes", name: "Davis Hall" });
     file.area(square(0.2, -0.1, 0.01), { building: "yes", name: "Davis Motors" });
     file.area(square(-0.05, 0.1, 0.01), { building: "yes", name: "Bacon Hall" });
+    file.area(square(0.2, 0.2, 0.01), { building: "dormitory", name: "Unit 1" });
     file.node(at(-0.2, -0.2), { amenity: "college", name: "Acme Barber College" });
     addHouse(file, "210;212", "College Avenue", at(0.1, -0.01));
     addHouse(file, "40", "North Fourth Street", at(-0.1, 0.01));
@@ -149,6 +150,7 @@ describe("landmarks", () => {
     ["davis hall", "Davis Hall"],
     ["Davis Hall, UMHV", "Davis Hall"],
     ["davis hall ann arbor", "Davis Hall"],
+    ["unit 1", "Unit 1"],
     ["college ave", "College Avenue"],
     ["212 College Ave.", "212 College Avenue"],
     ["210 college avenue, Suite 4, Ann Arbor, Michigan 48104", "210 College Avenue"],
@@ -161,12 +163,13 @@ describe("landmarks", () => {
   test.each([
     ["univ of mich", UNIVERSITY],
     ["u of m", UNIVERSITY],
+    ["900 College Ave", "College Avenue"],
     ["230 College Ave", "212 College Avenue"],
   ])("%s suggests %s", async (q, name) => {
     expect(await find(q, { kind: "landmark" })).toMatchObject([{ name, partial: true }]);
   });
 
-  test.each(["Ann Arbor", "Davis Motors", "210", "900 College Ave", "210 College Ave, Lansing", "'&!:*"])(
+  test.each(["Ann Arbor", "Davis Motors", "210", "210 College Ave, Lansing", "'&!:*"])(
     "%s is none",
     async (q) => expect(await find(q, { kind: "landmark" })).toEqual([]),
   );

@@ -29,7 +29,8 @@ const POSTAL_TAIL = /(?<=\p{L}[\s,.]*)(?:\s\d{5}(?:-\d{4})?)?(?:[\s,]+(?:usa?|un
 
 /** Splits what was typed into a name and the campus or town after its comma. A unit, state and ZIP code go. */
 export function readLandmarkQuery(text: string) {
-  const parts = text.replace(UNIT, "").replace(POSTAL_TAIL, "").split(",");
+  // Only from an address, as a hall may be called Unit 1.
+  const parts = (/^\s*\d/.test(text) ? text.replace(UNIT, "") : text).replace(POSTAL_TAIL, "").split(",");
   const [name = "", locality = ""] = parts.map((part) => part.trim()).filter(Boolean);
   const [, number, street] = /^(\d{1,8})[a-z]?(?:-\d+)?\s+(.*\p{L}.*)/iu.exec(name) ?? [];
   return { name, locality, address: street ? { number: Number(number), street } : null };
