@@ -1,20 +1,19 @@
-import { CAMPUS_LIST } from "@student-deals/shared/rules/campusList";
 import { fromWallMinutes } from "@student-deals/shared/rules/hours";
 import { comesBeforeEnd, endOfNight, type Schedule, toSchedule } from "@student-deals/shared/rules/schedule";
 import { MINUTE_MS } from "@student-deals/shared/rules/time";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { deals, restaurants, type SheetContent, users } from "../../db/schema";
-import { inBatches, intArrayParam, lockName } from "../../db/sql";
+import { deals, restaurants, type SheetContent } from "../../db/schema";
+import { intArrayParam, lockName } from "../../db/sql";
 import type { Db } from "../../db/types";
 import type { LastDay } from "../../services/dealSheet/dates";
 import type { Problem } from "../../services/dealSheet/problems";
 import { problemIn, type SheetRow } from "../../services/dealSheet/row";
-import { relist } from "../finding/listings";
 import { write } from "../transactions";
 import { type LocatedRow, locateRows } from "./locate";
 import { decideOutcomes, type Outcome } from "./outcomes";
+import { saveRows } from "./saveRows";
 
 export interface ImportedRow extends LocatedRow {
   content: SheetContent;
@@ -79,47 +78,6 @@ async function plan(tx: Db, sheetRows: SheetRow[], now: Date): Promise<ImportRes
   return { rows, problems: [...problems, ...rows.flatMap((row) => endProblems(row, now))] };
 }
 
-const withDate = <Content extends Partial<SheetContent>>({ expiresAt, ...content }: Content) => ({
-  ...content,
-  expiresAt: typeof expiresAt === "string" ? new Date(expiresAt) : expiresAt,
-});
-
-async function apply(tx: Db, rows: ImportedRow[], now: Date) {
-  // Its email is no address, so nobody can sign in as it.
-  await tx
-    .insert(users)
-    .values({ ...CAMPUS_LIST, email: CAMPUS_LIST.id, role: "student", createdAt: now })
-    .onConflictDoNothing();
-
-  const changedIds: number[] = [];
-  for (const { outcome, content, sheetPlace } of rows) {
-    if (outcome.kind !== "updated") continue;
-    await tx
-      .update(deals)
-      .set({ ...withDate(outcome.changes), sheetPlace, sheetContent: content, editedAt: now })
-      .where(eq(deals.id, outcome.dealId));
-    changedIds.push(outcome.dealId);
-  }
-
-  // Lists put the latest id first, and so keep the sheet's order.
-  const added = rows.filter(({ outcome }) => outcome.kind === "added").reverse();
-  const common = { posterId: CAMPUS_LIST.id, official: false, lastConfirmedAt: now, createdAt: now };
-  const values = added.map(({ content, restaurantId, sheetPlace }) => ({
-    ...withDate(content),
-    ...common,
-    sheetContent: content,
-    restaurantId,
-    sheetPlace,
-  }));
-  await inBatches(values, async (batch) => {
-    const inserted = await tx.insert(deals).values(batch).returning({ id: deals.id });
-    changedIds.push(...inserted.map(({ id }) => id));
-  });
-  await relist(tx, changedIds);
-  // The embedded database would otherwise plan for empty tables until its next sweep.
-  await tx.execute(sql`analyze deals, listings, restaurants`);
-}
-
 /** All rows go in, or none. A trial gives the same result and changes nothing. */
 export async function importDeals(store: Pick<Context, "db" | "clock">, rows: SheetRow[], isTrial: boolean) {
   try {
@@ -127,7 +85,7 @@ export async function importDeals(store: Pick<Context, "db" | "clock">, rows: Sh
       await lockName(tx, "chore", "import-deals");
       const result = await plan(tx, rows, now);
       if (isTrial || result.problems.length > 0) throw new Undone(result);
-      await apply(tx, result.rows, now);
+      await saveRows(tx, result.rows, now);
       return result;
     });
   } catch (error) {
