@@ -1,3 +1,6 @@
+import { join } from "node:path";
+
+import { importDeals } from "../server/src/commands/importDeals";
 import { setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
 import { failCalls } from "./support/network";
@@ -179,4 +182,21 @@ test("hours are read in the restaurant's time zone, On now filters both tabs, an
   await phone.seesDeals("Always on", "Happy hour");
   await campus.setTime("2030-01-08T00:00:00Z");
   await expect(phone.card("Happy hour")).toBeHidden();
+});
+
+test("a deal from the campus's list says so, links to its source, and is unconfirmed until a vote", async () => {
+  const log = jest.spyOn(console, "log").mockImplementation();
+  await importDeals.run({
+    file: join(__dirname, "../docs/deals-template.csv"),
+    flags: new Set(),
+    withDatabase: (work) => work(campus.server.context),
+  });
+  log.mockRestore();
+  const phone = await campus.openPhone("/list", { as: await campus.server.signIn() });
+  await phone.openDeal("$3 drafts, half-price wings");
+  await expect(phone.text("From the campus's list")).toBeVisible();
+  await expect(phone.page.getByRole("link", { name: "Source: example.com" })).toBeVisible();
+  await expect(phone.text("Not confirmed yet")).toBeVisible();
+  await phone.tap("Still here");
+  await expect(phone.text("Last confirmed just now")).toBeVisible();
 });

@@ -22,6 +22,6 @@ export async function openDirections({ name, lat, lng }: Restaurant): Promise<vo
   else await openURL(`geo:0,0?q=${labelled}`).catch(() => openURL(google));
 }
 
-export async function openMenu(menuUrl: string): Promise<void> {
-  await openBrowserAsync(menuUrl);
+export async function openWebPage(url: string): Promise<void> {
+  await openBrowserAsync(url);
 }

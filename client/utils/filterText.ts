@@ -1,11 +1,11 @@
 import { type DealFilters, type FilterName, mapFilters } from "@student-deals/shared/rules/filters";
 import type { Radius } from "@student-deals/shared/rules/geo";
 import { priceText } from "@student-deals/shared/rules/price";
+import { DAY_NAMES } from "@student-deals/shared/rules/scheduleText";
 
 import { categoryStyles } from "@/config";
 
 import { pluralize } from "./countText";
-import { DAY_NAMES } from "./hoursText";
 
 export const dayText = (day: number | "today") => (day === "today" ? "Today" : (DAY_NAMES[day] ?? ""));
 

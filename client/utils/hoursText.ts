@@ -1,5 +1,4 @@
 import {
-  ALL_DAY,
   type Hours,
   isAllDay,
   MINUTES_PER_DAY,
@@ -15,40 +14,8 @@ import {
   type Schedule,
   windowsOf,
 } from "@student-deals/shared/rules/schedule";
+import { clockText, DAY_NAMES, scheduleText } from "@student-deals/shared/rules/scheduleText";
 import { DAY_MS } from "@student-deals/shared/rules/time";
-
-export const DAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
-const NAMED_DAY_SETS: Record<string, string> = { "0123456": "Daily", "12345": "Weekdays", "06": "Weekends" };
-
-function clockText(minute: number): string {
-  const ofDay = minute % MINUTES_PER_DAY;
-  if (ofDay === 0) return "midnight";
-  const hour = Math.floor(ofDay / 60);
-  const minutes = ofDay % 60 ? `:${String(ofDay % 60).padStart(2, "0")}` : "";
-  return `${hour % 12 || 12}${minutes} ${hour < 12 ? "AM" : "PM"}`;
-}
-
-function daysText(days: number[]): string {
-  const [first = 0] = days;
-  const last = days.at(-1) ?? first;
-  if (days.length === 1) return `${DAY_NAMES[first]}s`;
-  const isRun = days.length > 2 && last - first === days.length - 1;
-  return (
-    NAMED_DAY_SETS[days.join("")] ??
-    (isRun ? `${WEEKDAYS[first]}–${WEEKDAYS[last]}` : days.map((day) => WEEKDAYS[day]).join(", "))
-  );
-}
-
-/** "Tuesdays 5–8 PM", "Weekdays 11 AM–2 PM", "Fri, Sat 10 PM until close". */
-export function scheduleText({ days, from, to, untilClose }: Hours): string {
-  if (isAllDay({ from, to })) return `${daysText(days)}, all day`;
-  const [start, end] = [clockText(minuteOfDay(from)), clockText(minuteOfDay(to))];
-  if (untilClose) return `${daysText(days)} ${start} until close`;
-  // From midnight into the day means from opening time.
-  if (from === ALL_DAY.from && to > "06:00") return `${daysText(days)} until ${end}`;
-  const sharesHalfOfDay = from < to && start.slice(-2) === end.slice(-2);
-  return `${daysText(days)} ${sharesHalfOfDay ? start.slice(0, -3) : start}–${end}`;
-}
 
 function onNowText({ inMinutes, minute, untilClose }: OnUntil, isAllDayToday: boolean): string {
   if (inMinutes > MINUTES_PER_DAY) return "On now";

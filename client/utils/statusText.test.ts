@@ -1,3 +1,4 @@
+import { CAMPUS_LIST } from "@student-deals/shared/rules/campusList";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 
 import { aDeal, ago, NOW } from "@/testing/fixtures";
@@ -9,6 +10,8 @@ const confirmed = { createdAt: ago(20 * DAY_MS), lastConfirmedAt: ago(2 * HOUR_M
 test.each([
   ["New", { createdAt: ago(2 * DAY_MS - 1) }],
   ["Unconfirmed for 2 days", { createdAt: ago(2 * DAY_MS) }],
+  ["Unconfirmed", { createdAt: ago(HOUR_MS), poster: CAMPUS_LIST }],
+  ["Confirmed 2 h ago", { ...confirmed, poster: CAMPUS_LIST }],
   ["Confirmed 2 h ago", confirmed],
   ["Unconfirmed for 2 weeks", { ...confirmed, lastConfirmedAt: ago(14 * DAY_MS) }],
   ["Edited since last confirmed", { ...confirmed, editedAt: ago(HOUR_MS) }],

@@ -4,7 +4,9 @@ import {
   CONFIRMATION_HOLDS_MS,
   GONE_VOTES_TO_REMOVE,
   isStale,
+  isUnseen,
   statusAt,
+  wasConfirmed,
 } from "@student-deals/shared/rules/status";
 import { DAY_MS, HOUR_MS } from "@student-deals/shared/rules/time";
 
@@ -20,9 +22,6 @@ export const EDITED_TEXT = "Edited since last confirmed";
 /** Not on now, or long unconfirmed. */
 export const isQuietDeal = (deal: Deal, now: number) =>
   statusAt(deal, now) !== "active" || !isOnNow(deal, deal.restaurant.timeZone, now) || isStale(deal, now);
-
-export const wasConfirmed = (deal: ListedDeal) =>
-  Date.parse(deal.lastConfirmedAt) > Date.parse(deal.createdAt);
 
 export const editedSinceConfirmed = (deal: ListedDeal) =>
   wasConfirmed(deal) &&
@@ -46,6 +45,7 @@ export function statusText(deal: ListedDeal, now: number): { text: string; tone:
   if (wasConfirmed(deal) && unconfirmedFor < CONFIRMATION_HOLDS_MS) {
     return { text: `Confirmed ${ageText(deal.lastConfirmedAt, now)}`, tone: "good" };
   }
+  if (isUnseen(deal)) return { text: "Unconfirmed", tone: "quiet" };
   if (unconfirmedFor < NEW_FOR_MS) return { text: "New", tone: "new" };
   return { text: `Unconfirmed for ${durationText(unconfirmedFor)}`, tone: "quiet" };
 }

@@ -1,15 +1,18 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { isImported } from "@student-deals/shared/rules/campusList";
 import { LEVELS } from "@student-deals/shared/rules/points";
 import { windowsOf } from "@student-deals/shared/rules/schedule";
+import { scheduleText } from "@student-deals/shared/rules/scheduleText";
+import { wasConfirmed } from "@student-deals/shared/rules/status";
 import { View } from "react-native";
 
 import { levelIcons, palette } from "@/config";
-import { scheduleText } from "@/utils/hoursText";
-import { EDITED_TEXT, editedSinceConfirmed, wasConfirmed } from "@/utils/statusText";
+import { EDITED_TEXT, editedSinceConfirmed } from "@/utils/statusText";
 import { ageText, dateTimeText } from "@/utils/timeText";
 
 import { AppIcon, type IconName } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Button } from "../bases/Button";
 import { Card } from "../bases/Card";
 import { Pill } from "../bases/Pill";
 
@@ -25,8 +28,16 @@ function Fact({ icon, text, children }: { icon: IconName; text: string; children
   );
 }
 
-export function DealFacts({ deal, now }: { deal: Deal; now: number }) {
-  const { expiresAt, poster } = deal;
+const siteOf = (url: string) => new URL(url).hostname.replace(/^www\./, "");
+
+interface DealFactsProps {
+  deal: Deal;
+  now: number;
+  onOpenSource: (url: string) => void;
+}
+
+export function DealFacts({ deal, now, onOpenSource }: DealFactsProps) {
+  const { expiresAt, poster, sourceUrl } = deal;
   const windows = windowsOf(deal);
   const level = LEVELS.find(({ id }) => id === poster.level) ?? LEVELS[0];
   return (
@@ -47,12 +58,23 @@ export function DealFacts({ deal, now }: { deal: Deal; now: number }) {
           text={`${Date.parse(expiresAt) > now ? "Ends" : "Ended"} ${dateTimeText(expiresAt, now)}`}
         />
       )}
-      {deal.official ? (
+      {isImported(deal) ? (
+        <Fact icon="school-outline" text="From the campus's list" />
+      ) : deal.official ? (
         <Fact icon="storefront-outline" text={`Posted by ${deal.restaurant.name}`} />
       ) : (
         <Fact icon="person-outline" text={`Posted by ${poster.displayName}`}>
           <Pill tone="points" icon={levelIcons[level.id]} text={level.name} />
         </Fact>
+      )}
+      {sourceUrl && (
+        <Button
+          variant="outline"
+          role="link"
+          icon="open-outline"
+          label={`Source: ${siteOf(sourceUrl)}`}
+          onPress={() => onOpenSource(sourceUrl)}
+        />
       )}
     </Card>
   );

@@ -14,16 +14,23 @@ interface DealPhotoProps {
   className: string;
 }
 
-/** The category's icon stands behind the photo, for while it loads and for when there is none. */
+const TINT_ALPHA = "1F";
+
+/** The category's picture stands behind the photo, for while it loads and for when there is none. */
 export function DealPhoto({ deal, size, className }: DealPhotoProps) {
   const { icon, color } = categoryStyles[deal.category];
   const source = photoSource(deal, size);
   return (
     <View
       aria-hidden={size === "thumb"}
-      className={twMerge("items-center justify-center overflow-hidden bg-page", className)}
+      className={twMerge(
+        "items-center justify-center overflow-hidden",
+        size === "thumb" && "pt-6",
+        className,
+      )}
+      style={{ backgroundColor: color + TINT_ALPHA }}
     >
-      <AppIcon name={icon} size={28} color={color} />
+      <AppIcon name={icon} size={size === "thumb" ? 32 : 64} color={color} />
       {source && (
         <Image
           source={source}

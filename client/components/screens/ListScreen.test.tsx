@@ -1,4 +1,5 @@
 import { ALL_DAY, minuteOfWeek, MINUTES_PER_DAY } from "@student-deals/shared/rules/hours";
+import { DAY_NAMES } from "@student-deals/shared/rules/scheduleText";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import {
@@ -16,7 +17,6 @@ import {
 } from "@/testing/app";
 import { network, requestsTo } from "@/testing/phone/network";
 import { dealAt, seed } from "@/testing/server/seed";
-import { DAY_NAMES } from "@/utils/hoursText";
 
 const titles = () =>
   screen

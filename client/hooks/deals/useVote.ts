@@ -6,6 +6,7 @@ import {
 } from "@student-deals/shared/contracts/deals";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { isOnNow, windowsOf } from "@student-deals/shared/rules/schedule";
+import { scheduleText } from "@student-deals/shared/rules/scheduleText";
 import { GONE_VOTES_TO_REMOVE } from "@student-deals/shared/rules/status";
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
@@ -17,7 +18,6 @@ import { queryClient, refreshAll } from "@/data/queryClient";
 import { updateViewer, useViewer } from "@/stores/account";
 import { storeDeals } from "@/stores/deals";
 import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
-import { scheduleText } from "@/utils/hoursText";
 import { dateTimeText } from "@/utils/timeText";
 
 import { useKey } from "../useLiveQuery";

@@ -8,7 +8,7 @@ import { useVote } from "@/hooks/deals/useVote";
 import { useNow } from "@/hooks/device/useNow";
 import { useIsSaved } from "@/hooks/marks/useMarks";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
-import { openMenu } from "@/services/links";
+import { openWebPage } from "@/services/links";
 import { useViewer } from "@/stores/account";
 import { useUnreachable } from "@/stores/connection";
 import { showFailure } from "@/stores/overlays";
@@ -85,7 +85,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
               <ActionTile
                 icon="reader-outline"
                 label="Menu"
-                onPress={() => openMenu(menuUrl).catch(showFailure)}
+                onPress={() => openWebPage(menuUrl).catch(showFailure)}
               />
             )}
             <ActionTile
@@ -99,7 +99,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
         </View>
         {!isBrief && description}
         {isCompact && voteStatus}
-        <DealFacts deal={deal} now={now} />
+        <DealFacts deal={deal} now={now} onOpenSource={(url) => void openWebPage(url).catch(showFailure)} />
         <DealOptions deal={deal} />
       </ScrollColumn>
       <VoteBar viewer={viewer} disabled={blockedReason !== null} sending={sending} onVote={vote}>

@@ -17,8 +17,7 @@ export function HeroPhoto({ deal }: { deal: ListedDeal }) {
   // A browser's Back button can leave this screen while the photo is open.
   const isFocused = useIsFocused();
   const source = photoSource(deal);
-  const cropped = <DealPhoto deal={deal} className="aspect-[16/10] max-h-80 w-full" />;
-  if (!source) return <View className="-mx-4">{cropped}</View>;
+  if (!source) return <DealPhoto deal={deal} className="-mx-4 h-32" />;
   return (
     <>
       <Touchable
@@ -26,7 +25,7 @@ export function HeroPhoto({ deal }: { deal: ListedDeal }) {
         onPress={() => setOpen(true)}
         className="focus-inside -mx-4"
       >
-        {cropped}
+        <DealPhoto deal={deal} className="aspect-[16/10] max-h-80 w-full" />
         <View className="absolute bottom-2 right-2 rounded-full bg-black/50 p-1.5">
           <AppIcon name="expand-outline" size={16} color={palette.card} />
         </View>
