@@ -1,10 +1,11 @@
 import { ALL_DAY, UNTIL_CLOSE } from "@student-deals/shared/rules/hours";
 import { isOnNow } from "@student-deals/shared/rules/schedule";
+import { scheduleText } from "@student-deals/shared/rules/scheduleText";
 import { HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 
 import { fc, NOW } from "@/testing/fixtures";
 
-import { hoursText, scheduleText } from "./hoursText";
+import { hoursText } from "./hoursText";
 
 const ZONE = "America/Detroit";
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
