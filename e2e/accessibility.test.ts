@@ -1,6 +1,6 @@
 import axe from "axe-core";
 
-import { type Account, setUpCampus } from "./support/campus";
+import { type Account, fromCampus, setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
 import type { Phone } from "./support/phone";
 
@@ -83,7 +83,11 @@ const SCOUT: ScreenVisit[] = [
   ["profile", inTurn(cancel, tab("Profile")), /left today/],
   ["delete question", tap("Delete Mine"), "Delete this deal?"],
   ["edit", inTurn(cancel, tap("Edit Mine")), "Save changes"],
-  ["points", inTurn(back, tap("Points history")), "+25"],
+  ["correct restaurant", inTurn(back, open("Mine"), tap(/^Correct restaurant/)), "Move the pin"],
+  ["updates", inTurn(back, back, tap("Updates")), /^Your deal was removed/],
+  ["removed deal", ({ text }) => text("Voted out").click(), "Ask for a review"],
+  ["appeal", tap("Ask for a review"), "Send request"],
+  ["points", inTurn(back, back, back, tap("Points history")), "+25"],
   ["hidden deals", inTurn(back, tap("Settings"), tap("Hidden deals")), "Unhide"],
   ["blocked users", inTurn(back, tap("Blocked users")), "Unblock"],
   ["delete account", inTurn(back, tap("Delete account")), "Delete my account"],
@@ -105,6 +109,10 @@ const MODERATOR: ScreenVisit[] = [
   ["reports", visit("/moderation"), "Dismiss"],
   ["removed deals", inTurn(tap("Suspend poster"), tap("Remove deal"), choose("Removed")), "Restore"],
   ["suspended users", choose("Suspended"), "Unsuspend"],
+  ["claims", choose("Claims"), "Release"],
+  ["log", choose("Log"), /^Suspended ./],
+  ["restaurants", inTurn(choose("Restaurants"), type("Restaurant to correct or merge", "taco")), "Taco Spot"],
+  ["merge", inTurn(tap(/^Taco Spot/), type("Merge it into", "salad")), "Salad Bar"],
 ];
 
 async function violations({ page }: Phone) {
@@ -166,11 +174,14 @@ test.each(ROLES)(
   async ({ stops, signIn }) => {
     const account = await signIn?.();
     if (account) {
-      await account.postDeal({ title: "Mine", ...(account.user.restaurantId && { restaurant: null }) });
+      const place = account.user.restaurantId && { restaurant: null };
+      await campus.voteGone(await account.postDeal({ title: "Voted out", ...place }), 3);
+      await (await campus.server.signIn()).vote(await account.postDeal({ title: "Mine", ...place }), "still");
       // One vote short of a level.
       await campus.server.query(`update users set points = 95`);
     }
-    await campus.postDeal("Salad", { at: "Salad Bar", north: -2 });
+    await campus.server.signInOwner({ name: "Claimed Diner", ...fromCampus(40) });
+    await campus.voteGone(await campus.postDeal("Salad", { at: "Salad Bar", north: -2 }), 1);
     await (
       await campus.server.signIn()
     ).report(await campus.postDeal("Soup", { at: "Soup Stop", north: -2 }));

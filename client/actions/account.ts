@@ -25,7 +25,7 @@ export function goSignIn(afterSignIn: string): void {
 }
 
 export async function beginSession(session: Session): Promise<void> {
-  const { id, displayName } = session.user;
+  const { id, role, displayName, email } = session.user;
   const previous = useAccount.getState().user;
   if (previous && previous.id !== id) await signOutHere();
   await discardDraftsExcept(id);
@@ -33,12 +33,12 @@ export async function beginSession(session: Session): Promise<void> {
   if (signedOut && signedOut.accountId !== id) resetSearch();
   if (previous?.id !== id) moveMarksInto(id);
   openAccount(session);
-  showToast({ message: `Signed in as ${displayName}.` });
+  showToast({ message: `Signed in as ${role === "restaurant" ? email : displayName}.` });
 }
 
 /** The server lets only the first device to notice a level celebrate it. */
 export async function celebrateLevel(): Promise<void> {
-  if (AppState.currentState === "background") return;
+  if (AppState.currentState === "background" || useAccount.getState().user?.role === "restaurant") return;
   const answer = await call(accountApi.celebrate).catch(() => undefined);
   const { user } = useAccount.getState();
   if (answer?.isFirst && user) celebrate(levelFor(user.points));

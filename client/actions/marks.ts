@@ -88,13 +88,16 @@ export function toggleSaved({ id }: { id: string }): void {
 /** The menu of a deal's card. */
 export async function openDealMenu(deal: Deal): Promise<void> {
   const isOwn = deal.poster.id === viewerId();
+  const forOthers = [
+    { answer: "hide", label: "Hide this deal" },
+    { answer: "block", label: `Block ${deal.poster.displayName}` },
+  ] as const;
   const answer = await ask({
     title: deal.title,
     message: deal.restaurant.name,
     choices: [
       { answer: "save", label: isSaved(deal.id) ? "Remove from Stash" : "Save to Stash" },
-      { answer: "hide", label: "Hide this deal" },
-      ...(isOwn ? [] : [{ answer: "block" as const, label: `Block ${deal.poster.displayName}` }]),
+      ...(isOwn ? [] : forOthers),
     ],
   });
   if (answer === "save") toggleSaved(deal);

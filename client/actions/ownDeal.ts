@@ -28,8 +28,12 @@ export async function editDeal(id: string, before: DealFormValues, submission: S
   showToast({ message: "Changes saved." });
 }
 
-export async function endDeal({ id }: Deal): Promise<void> {
-  const message = `It leaves the map and the list. You keep its ${POINTS.post} points, and a later end date brings it back.`;
+/** For its poster, or the restaurant's confirmed owner. */
+export async function endDeal({ id, poster }: Deal): Promise<void> {
+  const message =
+    poster.id === useAccount.getState().user?.id
+      ? `It leaves the map and the list. You keep its ${POINTS.post} points, and a later end date brings it back.`
+      : "It leaves the map and the list, and its poster is told. Only a moderator can bring it back.";
   if (!(await confirmFirst("End this deal?", message, "End deal"))) return;
   try {
     storeDeals([(await call(dealsApi.end, { path: { id } })).deal]);

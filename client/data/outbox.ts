@@ -3,7 +3,7 @@ import { marksApi } from "@student-deals/shared/contracts/marks";
 
 import { call } from "@/api/call";
 import { isClientError } from "@/api/errors";
-import { updateViewer, useAccount } from "@/stores/account";
+import { noteNewUpdates, updateViewer, useAccount } from "@/stores/account";
 import { useDealStore } from "@/stores/deals";
 import { currentMarks, idsToKeep, settleEntry, storeAccountMarks, useMarkStore } from "@/stores/marks";
 import { showFailure } from "@/stores/overlays";
@@ -82,8 +82,9 @@ export async function syncAccount(signal: AbortSignal): Promise<null> {
   await inTurn(async () => {
     if (!signal.aborted) await emptyOutbox();
     if (!useAccount.getState().token) return;
-    const { user, ...marks } = await call(accountApi.sync, { signal });
+    const { user, newUpdates, ...marks } = await call(accountApi.sync, { signal });
     updateViewer(user);
+    noteNewUpdates(user.id, newUpdates);
     storeAccountMarks(marks);
   });
   const { deals, missing } = useDealStore.getState();

@@ -23,6 +23,12 @@ export type QueryKind =
   | "stats"
   | "myDeals"
   | "points"
+  | "updates"
+  | "toCheck"
+  | "topScouts"
+  | "claim"
+  | "claims"
+  | "log"
   | "reports"
   | "removedDeals"
   | "suspended";
@@ -48,7 +54,7 @@ export const ofKinds = (...kinds: QueryKind[]) => ({
 });
 
 // Deals have a store of their own. These few small answers are all else that an offline start needs.
-const PERSISTED: QueryKind[] = ["appSettings", "stats"];
+const PERSISTED: QueryKind[] = ["appSettings", "stats", "claim"];
 for (const kind of PERSISTED) queryClient.setQueryDefaults([kind], { gcTime: timing.cacheLifetimeMs });
 queryClient.setQueryDefaults(["places"], { staleTime: Infinity });
 

@@ -6,6 +6,8 @@ export const openDeal = ({ id }: { id: string }) => router.push(`/deal/${id}`);
 export const openRestaurant = (id: string, deals: "all" | "filtered") =>
   router.push(`/restaurant/${id}${deals === "filtered" ? "?filtered=1" : ""}`);
 
+export const openCorrection = (restaurantId: string) => router.push(`/restaurant/${restaurantId}/edit`);
+
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");

@@ -12,13 +12,17 @@ interface Account {
   user: User | null;
   /** The threshold of the best level that this device has seen, by which it notices a new one. */
   bestLevelFrom: number;
+  /** How many updates on their deals and votes the user has yet to see. */
+  newUpdates: number;
 }
 
-const GUEST: Account = { token: null, user: null, bestLevelFrom: 0 };
+const GUEST: Account = { token: null, user: null, bestLevelFrom: 0, newUpdates: 0 };
 
 export const useAccount = persistedStore("account", GUEST, { storage: secretStorage });
 
 export const useViewer = () => useAccount(({ user }) => user);
+
+export const useNewUpdates = () => useAccount(({ newUpdates }) => newUpdates);
 
 export function openAccount({ token, user }: Session): void {
   useAccount.setState({ token, user, bestLevelFrom: levelFor(user.points).from });
@@ -38,4 +42,9 @@ export function updateViewer(changes: Partial<User> & Pick<User, "id">): void {
     user: updated,
     bestLevelFrom: Math.max(bestLevelFrom, levelFor(updated.points).from),
   });
+}
+
+export function noteNewUpdates(userId: string, newUpdates: number): void {
+  const account = useAccount.getState();
+  if (account.user?.id === userId && account.newUpdates !== newUpdates) useAccount.setState({ newUpdates });
 }

@@ -50,7 +50,7 @@ export function statusText(deal: ListedDeal, now: number): { text: string; tone:
   return { text: `Unconfirmed for ${durationText(unconfirmedFor)}`, tone: "quiet" };
 }
 
-const END_TEXTS = {
+export const END_TEXTS = {
   votes: `${GONE_VOTES_TO_REMOVE} people voted it gone`,
   moderator: "a moderator removed it",
   restaurant: "the restaurant ended it",

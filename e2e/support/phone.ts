@@ -8,7 +8,9 @@ type Name = string | RegExp;
 export function phoneShowing(page: Page) {
   const role = (kind: Parameters<Page["getByRole"]>[0]) => (name: Name) =>
     page.getByRole(kind, { name, exact: true });
-  const [button, tab, radio, chip] = [role("button"), role("tab"), role("radio"), role("checkbox")];
+  const [button, radio, chip] = [role("button"), role("radio"), role("checkbox")];
+  // Profile's label also tells of new updates.
+  const tab = (name: string) => role("tab")(new RegExp(`^${name}`));
   const text = (words: Name) => page.getByText(words, { exact: true }).filter({ visible: true });
   const field = (label: Name) => page.getByLabel(label, { exact: true }).filter({ visible: true });
   const dialog = page.getByRole("dialog");

@@ -12,9 +12,10 @@ import { AppText } from "../bases/AppText";
 import { Touchable } from "../bases/Touchable";
 
 export function PointsPill() {
-  const points = useViewer()?.points;
+  const { points, role } = useViewer() ?? {};
   const isGuest = points === undefined;
   const isCompact = useIsCompact();
+  if (role === "restaurant") return null;
   return (
     <Touchable
       aria-label={isGuest ? "Earn points" : `${numberText(points)} points`}

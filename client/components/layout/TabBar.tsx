@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { View } from "react-native";
 
 import { palette } from "@/config";
+import { useNewUpdates } from "@/stores/account";
 import { useUnreachable } from "@/stores/connection";
 
 import { AppIcon } from "../bases/AppIcon";
@@ -18,17 +19,19 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isOffline = useUnreachable();
+  const hasNewUpdates = useNewUpdates() > 0;
   return (
     <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-column flex-row self-center">
         {TABS.map(({ name, label, icon, size }) => {
           const isOpen = state.routes[state.index]?.name === name;
+          const hasDot = name === "profile" && hasNewUpdates;
           const color = isOpen ? palette.accent : palette.muted;
           return (
             <Touchable
               key={name}
               role="tab"
-              aria-label={label}
+              aria-label={hasDot ? `${label}, new updates` : label}
               aria-selected={isOpen}
               disabled={name === "post" && isOffline}
               onPress={() => navigation.navigate(name)}
@@ -36,6 +39,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <View className="h-8 justify-center">
                 <AppIcon name={icon} size={size} color={color} />
+                {hasDot && (
+                  <View className="absolute -right-1 top-0.5 size-3 rounded-full border-2 border-card bg-danger" />
+                )}
               </View>
               <AppText variant="tiny" limitScaling style={{ color }}>
                 {label}

@@ -92,6 +92,14 @@ function Posting({ user }: { user: User }) {
         message="You can browse and save deals, but not post or vote."
       />
     );
+  if (user.role === "restaurant" && !user.restaurantId)
+    return (
+      <EmptyView
+        icon="storefront-outline"
+        title="This account holds no restaurant"
+        message="You can post once a moderator confirms your claim. Profile shows how it stands."
+      />
+    );
   return user.restaurantId ? (
     <OwnerForm key={finished} {...form} restaurantId={user.restaurantId} />
   ) : (

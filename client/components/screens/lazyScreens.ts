@@ -1,14 +1,17 @@
 // The screens that the first map does not need. On the web they are one download of their own.
+export { AppealScreen } from "./deal/AppealScreen";
 export { DealScreen } from "./deal/DealScreen";
 export { EditScreen } from "./deal/EditScreen";
 export { ReportScreen } from "./deal/ReportScreen";
 export { ListScreen } from "./ListScreen";
+export { CorrectRestaurantScreen } from "./moderation/CorrectRestaurantScreen";
 export { ModerationScreen } from "./moderation/ModerationScreen";
 export { NotFoundScreen } from "./NotFoundScreen";
 export { PlaceScreen } from "./PlaceScreen";
 export { PostScreen } from "./PostScreen";
 export { PointsScreen } from "./profile/PointsScreen";
 export { ProfileScreen } from "./profile/ProfileScreen";
+export { UpdatesScreen } from "./profile/UpdatesScreen";
 export { RestaurantScreen } from "./RestaurantScreen";
 export { AboutScreen } from "./settings/AboutScreen";
 export { BlockedScreen } from "./settings/BlockedScreen";

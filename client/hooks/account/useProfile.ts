@@ -1,4 +1,5 @@
 import { accountApi } from "@student-deals/shared/contracts/account";
+import { restaurantsApi } from "@student-deals/shared/contracts/restaurants";
 
 import { call } from "@/api/call";
 import { idsOf } from "@/data/deals";
@@ -12,6 +13,12 @@ import { usePages } from "../usePages";
 
 export const useMyStats = () =>
   useLiveQuery({ queryKey: useKey("stats"), queryFn: ({ signal }) => call(accountApi.stats, { signal }) });
+
+export const useMyClaim = () =>
+  useLiveQuery({
+    queryKey: useKey("claim"),
+    queryFn: ({ signal }) => call(restaurantsApi.ownClaim, { signal }),
+  });
 
 /** The user's own deals in any status, newest first. */
 export function useMyDeals(userId: string) {

@@ -65,7 +65,7 @@ export function useVote(deal: Deal) {
       storeDeals([{ ...deal, goneCount, status, lastConfirmedAt, endedBy: isRemoved ? "votes" : null }]);
       queryClient.setQueryData<DealViewer>(
         viewerKey,
-        (viewer) => viewer && { ...viewer, vote: kind, earnsAt },
+        (viewer) => viewer && { ...viewer, vote: kind, voteWasReset: false, earnsAt },
       );
       updateViewer({ id: user.id, points });
       const thanks = isRemoved ? "Removed for everyone." : "Vote counted.";

@@ -1,5 +1,5 @@
 import { findingApi, type Place } from "@student-deals/shared/contracts/finding";
-import { roundPoint } from "@student-deals/shared/rules/geo";
+import { type Point, roundPoint } from "@student-deals/shared/rules/geo";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useDebounce } from "use-debounce";
 
@@ -15,10 +15,15 @@ export const TOWN_KINDS: Place["kind"][] = ["landmark", "city", "zip"];
 const SHORTEST_QUERY = 2;
 
 /** Suggestions for what is being typed. Leave `strict` on where that may be food or a restaurant, not only a town. */
-export function usePlaces(typed: string, kind?: Place["kind"][], { strict = true } = {}) {
+export function usePlaces(
+  typed: string,
+  kind?: Place["kind"][],
+  { strict = true, near }: { strict?: boolean; near?: Point | null } = {},
+) {
   const text = cleanSearch(typed);
   const [q] = useDebounce(text, timing.typingSettleMs);
-  const centre = useCentre();
+  const searchCentre = useCentre();
+  const centre = near ?? searchCentre;
   const query = { q, kind, strict, ...(centre && roundPoint(centre)) };
   const isAsking = text.length >= SHORTEST_QUERY;
   const { data, error, isPlaceholderData, refetch } = useQuery({

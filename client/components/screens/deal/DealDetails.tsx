@@ -25,6 +25,7 @@ import { ScrollColumn } from "../../bases/ScrollColumn";
 import { ActionTile } from "../../buttons/ActionTile";
 import { DealFacts } from "../../cards/DealFacts";
 import { RestaurantHeading } from "../../cards/RestaurantHeading";
+import { AppealStatus } from "./AppealStatus";
 import type { ShownDeal } from "./DealFromRoute";
 import { DealOptions } from "./DealOptions";
 import { HeroPhoto } from "./HeroPhoto";
@@ -43,7 +44,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
   const { share, text } = useShareDeal(deal);
   const isSaved = useIsSaved(deal.id);
   const headline = headlineOf(deal.title, deal.priceCents);
-  const { menuUrl } = deal.restaurant;
+  const { menuUrl, ownerConfirmed } = deal.restaurant;
   const description = deal.description ? <AppText selectable>{deal.description}</AppText> : null;
   const isBrief = BRIEF_TEXT.test(deal.description ?? "");
   // Pinned with the buttons, large text would take half of the screen.
@@ -70,6 +71,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
           <CategoryLine deal={deal} now={now} />
           <DealPills deal={deal} now={now} />
         </View>
+        <AppealStatus deal={deal} viewer={viewer} />
         {isBrief && description}
         <RestaurantHeading restaurant={deal.restaurant} centre={useCentre()} />
         <View className="gap-2">
@@ -96,11 +98,14 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
             <ActionTile icon="share-outline" label="Share" onPress={share} />
             <ActionTile icon="chatbubble-outline" label="Text" onPress={text} />
           </View>
+          {menuUrl && !ownerConfirmed && (
+            <AppText variant="note">{`Menu leads to ${new URL(menuUrl).hostname}`}</AppText>
+          )}
         </View>
         {!isBrief && description}
         {isCompact && voteStatus}
         <DealFacts deal={deal} now={now} onOpenSource={(url) => void openWebPage(url).catch(showFailure)} />
-        <DealOptions deal={deal} />
+        <DealOptions deal={deal} viewer={viewer} />
       </ScrollColumn>
       <VoteBar viewer={viewer} disabled={blockedReason !== null} sending={sending} onVote={vote}>
         {!isCompact && voteStatus}

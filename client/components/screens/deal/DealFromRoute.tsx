@@ -23,7 +23,7 @@ export function DealFromRoute({ children }: { children: (detail: ShownDeal) => R
   const { id } = useLocalSearchParams<{ id: string }>();
   const { detail, isMissing, error, reload } = useDeal(id);
   const hideAlcohol = usePreferences((preferences) => preferences.hideAlcohol);
-  const userId = useViewer()?.id;
+  const user = useViewer();
   const toMap = <Button variant="outline" label="See deals nearby" onPress={() => returnTo("/")} />;
 
   if (isMissing) {
@@ -40,7 +40,9 @@ export function DealFromRoute({ children }: { children: (detail: ShownDeal) => R
   if (!detail) return <LoadingView error={error} onRetry={reload} />;
 
   const { deal, viewer } = detail;
-  if (hideAlcohol && isOnlyAlcohol(deal) && deal.poster.id !== userId) {
+  // They must be able to reach it, to edit or judge it.
+  if (deal.poster.id === user?.id || user?.role === "moderator") return children(detail);
+  if (hideAlcohol && isOnlyAlcohol(deal)) {
     return (
       <EmptyView icon="eye-off-outline" title="This deal is only alcohol" message="Hide alcohol is on.">
         <Button label="Open Settings" onPress={() => router.push("/settings")} />

@@ -50,9 +50,18 @@ function EditForm({ deal, unsaved }: { deal: Deal; unsaved: DealFormValues | nul
       initial={unsaved ?? before}
       editing={{ deal, before }}
       notice={
-        unsaved && (
-          <Callout tone="quiet" icon="create-outline" text="These changes from earlier aren't saved yet." />
-        )
+        <>
+          {deal.status === "removed" && (
+            <Callout
+              tone="warning"
+              icon="close-circle-outline"
+              text="This deal was removed, and stays gone if you edit it."
+            />
+          )}
+          {unsaved && (
+            <Callout tone="quiet" icon="create-outline" text="These changes from earlier aren't saved yet." />
+          )}
+        </>
       }
       submitLabel="Save changes"
       onChange={(values) => {
@@ -74,12 +83,12 @@ function ResumedEdit({ deal }: { deal: Deal }) {
 }
 
 export function EditScreen() {
-  const userId = useViewer()?.id;
+  const user = useViewer();
   return (
     <Page title="Edit deal" isWhite>
       <DealFromRoute>
         {({ deal }) =>
-          deal.poster.id === userId ? (
+          deal.poster.id === user?.id || user?.role === "moderator" ? (
             <ResumedEdit deal={deal} />
           ) : (
             <EmptyView icon="lock-closed-outline" title="Only its poster can edit a deal" />

@@ -4,7 +4,7 @@ import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 import { useState } from "react";
 
 import { blockPoster, hideDeal } from "@/actions/marks";
-import { useReportDeal } from "@/hooks/deals/useModeration";
+import { useReportDeal } from "@/hooks/deals/useComplaints";
 import { goBack } from "@/services/navigation";
 import { useUnreachable } from "@/stores/connection";
 import { ask } from "@/stores/overlays";

@@ -31,7 +31,7 @@ export function VoteBar({ viewer, disabled, sending, onVote, children }: VoteBar
               key={kind}
               label={label}
               variant={variant}
-              icon={viewer.vote === kind ? icon : `${icon}-outline`}
+              icon={viewer.vote === kind && !viewer.voteWasReset ? icon : `${icon}-outline`}
               busy={sending === kind}
               disabled={disabled}
               limitScaling

@@ -18,7 +18,7 @@ interface VoteStatusProps {
   now: number;
 }
 
-function ownVoteText({ viewer: { vote, earnsAt }, isGuest, now }: VoteStatusProps): string {
+function ownVoteText({ viewer: { vote, voteWasReset, earnsAt }, isGuest, now }: VoteStatusProps): string {
   if (isGuest) return `Sign in and vote to earn +${POINTS.vote}`;
   const ownVote = VOTES.find(({ kind }) => kind === vote);
   if (!ownVote) return `Been there? Vote to earn +${POINTS.vote}`;
@@ -26,6 +26,7 @@ function ownVoteText({ viewer: { vote, earnsAt }, isGuest, now }: VoteStatusProp
     earnsAt && Date.parse(earnsAt) > now
       ? `Pays again ${dateTimeText(earnsAt, now)}.`
       : `Voting again earns +${POINTS.vote}.`;
+  if (voteWasReset) return `Your Gone vote was reset, as the deal was confirmed or restored since. ${pay}`;
   return `You voted ${ownVote.label}, and can change it. ${pay}`;
 }
 

@@ -1,20 +1,38 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { openCorrection } from "@/services/navigation";
+
 import { ChipChoice } from "../../bases/Chip";
 import { EmptyView } from "../../bases/EmptyView";
+import { ScrollColumn } from "../../bases/ScrollColumn";
 import { Page } from "../../layout/Page";
 import { MembersOnly } from "../MembersOnly";
+import { ActionLog } from "./ActionLog";
+import { Claims } from "./Claims";
 import { ReportQueue } from "./ReportQueue";
+import { RestaurantFinder } from "./RestaurantFinder";
 import { RemovedDeals, SuspendedUsers } from "./Reversals";
 
-const LISTS = { Reports: <ReportQueue />, Removed: <RemovedDeals />, Suspended: <SuspendedUsers /> };
-const OPTIONS = (["Reports", "Removed", "Suspended"] as const).map((name) => ({ value: name, label: name }));
+const LISTS = {
+  Reports: <ReportQueue />,
+  Claims: <Claims />,
+  Restaurants: (
+    <ScrollColumn>
+      <RestaurantFinder label="Restaurant to correct or merge" onPick={({ id }) => openCorrection(id)} />
+    </ScrollColumn>
+  ),
+  Removed: <RemovedDeals />,
+  Suspended: <SuspendedUsers />,
+  Log: <ActionLog />,
+};
+type ListName = keyof typeof LISTS;
+const OPTIONS = (Object.keys(LISTS) as ListName[]).map((name) => ({ value: name, label: name }));
 
 export function ModerationScreen() {
-  const [shown, setShown] = useState<keyof typeof LISTS>("Reports");
+  const [shown, setShown] = useState<ListName>("Reports");
   return (
-    <Page title="Moderation">
+    <Page title="Moderation" isWhite={shown === "Restaurants"}>
       <MembersOnly to="moderate">
         {({ role }) =>
           role === "moderator" ? (

@@ -1,7 +1,7 @@
 import type { Deal, Person } from "@student-deals/shared/contracts/shapes";
 
-import { useDecide, useRemovedDeals, useSuspendedUsers } from "@/hooks/deals/useModeration";
 import { useNow } from "@/hooks/device/useNow";
+import { useRemovedDeals, useReversal, useSuspendedUsers } from "@/hooks/moderation/useModeration";
 import { openDeal } from "@/services/navigation";
 
 import { Button } from "../../bases/Button";
@@ -11,7 +11,7 @@ import { DealCard } from "../../cards/DealCard";
 import { PersonCard } from "../../cards/PersonCard";
 
 function RemovedDeal({ deal }: { deal: Deal }) {
-  const { mutate, isPending } = useDecide(deal.id);
+  const { mutate, isPending } = useReversal(deal.id);
   return (
     <DealCard deal={deal} now={useNow()} centre={null} onOpen={openDeal}>
       <Button
@@ -40,7 +40,7 @@ export function RemovedDeals() {
 }
 
 function SuspendedUser({ person }: { person: Person }) {
-  const { mutate, isPending } = useDecide(person.id);
+  const { mutate, isPending } = useReversal(person.id);
   return (
     <PersonCard person={person} action="Unsuspend" busy={isPending} onAction={() => mutate("unsuspend")} />
   );

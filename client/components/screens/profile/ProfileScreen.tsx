@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { goSignIn } from "@/actions/account";
 import { useViewer } from "@/stores/account";
+import { useCentre } from "@/stores/searchLocation";
 
 import { LevelMedal } from "../../badges/LevelMedal";
 import { AppText } from "../../bases/AppText";
@@ -12,9 +13,12 @@ import { MenuRow } from "../../bases/MenuRow";
 import { ScrollColumn } from "../../bases/ScrollColumn";
 import { LevelLadder } from "../../cards/LevelLadder";
 import { Page } from "../../layout/Page";
+import { OwnerProfile } from "./OwnerProfile";
 import { ScoutProfile } from "./ScoutProfile";
+import { TopScouts } from "./TopScouts";
 
 function GuestProfile() {
+  const centre = useCentre();
   return (
     <ScrollColumn>
       <Card className="items-center gap-2 p-4">
@@ -30,6 +34,7 @@ function GuestProfile() {
       <Card>
         <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
       </Card>
+      {centre && <TopScouts centre={centre} />}
       <LevelLadder points={null} />
     </ScrollColumn>
   );
@@ -37,9 +42,10 @@ function GuestProfile() {
 
 export function ProfileScreen() {
   const user = useViewer();
+  const Profile = user?.role === "restaurant" ? OwnerProfile : ScoutProfile;
   return (
     <Page title="Profile" isTab>
-      {user ? <ScoutProfile key={user.id} user={user} /> : <GuestProfile />}
+      {user ? <Profile key={user.id} user={user} /> : <GuestProfile />}
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useDeleteAccount } from "@/hooks/account/useSignOut";
+import { KEPT_SUSPENSION_TEXT } from "@/utils/privacyText";
 
 import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
@@ -21,6 +22,7 @@ export function DeleteAccountScreen() {
         {({ email }) => (
           <ScrollColumn>
             <AppText>{`This erases ${email} with its deals, photos, votes, points, Stash, hides and blocks. It can't be undone.`}</AppText>
+            <AppText variant="note">{KEPT_SUSPENSION_TEXT}</AppText>
             <TextField
               label={`Type ${CONFIRMATION} to confirm`}
               value={typed}

@@ -44,12 +44,14 @@ function AccountSettings({ user }: { user: User }) {
     <>
       <Card className="gap-4 p-4">
         <AppText variant="note">{`Signed in as ${user.email}`}</AppText>
-        <OneLineForm
-          label="Display name"
-          saved={user.displayName}
-          schema={displayName}
-          onSave={renameViewer}
-        />
+        {user.role !== "restaurant" && (
+          <OneLineForm
+            label="Display name"
+            saved={user.displayName}
+            schema={displayName}
+            onSave={renameViewer}
+          />
+        )}
         {user.restaurantId && <MenuLinkForm restaurantId={user.restaurantId} />}
       </Card>
       <Button variant="outline" label="Sign out" busy={signOut.isPending} onPress={() => signOut.mutate()} />

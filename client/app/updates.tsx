@@ -1,0 +1,3 @@
+import { lazyScreen } from "@/components/screens/lazyScreen";
+
+export default lazyScreen("UpdatesScreen");
