@@ -2,6 +2,7 @@ import { and, inArray, lte, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { fileDeletions } from "../db/schema";
+import { inBatches } from "../db/sql";
 import type { Db } from "../db/types";
 
 type Kind = typeof fileDeletions.$inferSelect.kind;
@@ -14,13 +15,11 @@ const NOT_REPORTED = sql`not exists (
 /** Notes files for `deleteDueFiles`, so that they go even if the server dies right after the commit. */
 export async function scheduleDeletion(tx: Db, kind: Kind, given: (string | null)[], dueAt: Date) {
   const names = given.filter((name) => name !== null);
-  for (let start = 0; start < names.length; start += BATCH) {
-    const rows = names.slice(start, start + BATCH).map((name) => ({ kind, name, dueAt }));
-    await tx.insert(fileDeletions).values(rows).onConflictDoNothing();
-  }
+  const rows = names.map((name) => ({ kind, name, dueAt }));
+  await inBatches(rows, (batch) => tx.insert(fileDeletions).values(batch).onConflictDoNothing());
 }
 
-/** Never throws: the action that discarded the files has succeeded, and the next sweep tries again. */
+/** Never throws: the action that gave up the files has succeeded, and the next sweep tries again. */
 export async function deleteDueFiles({ db, clock, photos, mailer, log }: Context) {
   try {
     for (;;) {
@@ -41,6 +40,6 @@ export async function deleteDueFiles({ db, clock, photos, mailer, log }: Context
       );
     }
   } catch (err) {
-    log.error({ err }, "could not delete discarded files");
+    log.error({ err }, "could not delete files that were due");
   }
 }

@@ -5,7 +5,7 @@ import { dealTerms } from "@student-deals/shared/rules/search/terms";
 import { eq, inArray, sql } from "drizzle-orm";
 
 import { deals, listings, restaurants } from "../../db/schema";
-import { intArrayParam } from "../../db/sql";
+import { inBatches, intArrayParam } from "../../db/sql";
 import type { Db } from "../../db/types";
 import { cellOf } from "./cells";
 import { toTsvector } from "./words";
@@ -44,12 +44,10 @@ export function listingOf(
   };
 }
 
-const BATCH_SIZE = 1000;
-
 /** Makes the deals' listings agree with the deals and their restaurants. */
-export async function relist(tx: Db, dealIds: number[]) {
-  for (let start = 0; start < dealIds.length; start += BATCH_SIZE) {
-    const ids = intArrayParam(dealIds.slice(start, start + BATCH_SIZE));
+export function relist(tx: Db, dealIds: number[]) {
+  return inBatches(dealIds, async (batch) => {
+    const ids = intArrayParam(batch);
     const listed = await tx
       .select({ deal: deals, restaurant: restaurants })
       .from(deals)
@@ -62,7 +60,7 @@ export async function relist(tx: Db, dealIds: number[]) {
     const returning = listed.flatMap(({ restaurant }) => (restaurant.suggested ? [] : restaurant.id));
     if (returning.length > 0)
       await tx.update(restaurants).set({ suggested: true }).where(inArray(restaurants.id, returning));
-  }
+  });
 }
 
 export async function relistAll(tx: Db) {
