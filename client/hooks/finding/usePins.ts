@@ -39,11 +39,12 @@ export function usePins(filters: AreaFilters, bbox: Box) {
   const isAnswered = data !== undefined && !isPlaceholderData;
   const isCopyCurrent = useAreaCopy(data !== undefined).isSuccess;
   const isCopied = useDealStore((state) => isInArea(filters, state.area));
-  const isCopyOnly = useUnreachable() && isCopied;
+  const matches = useMatchingDeals(filters);
+  // Offline with no deals to go by, the last answer is still the best there is.
+  const isCopyOnly = useUnreachable() && (isCopied || matches.length > 0);
   const answer = isCopyOnly ? undefined : data;
   const isWaiting = useBriefly(!isAnswered && !isCopyOnly, ANSWER_WAIT_MS);
   const area = useDealStore((state) => (isCopyCurrent && !isWaiting ? state.area : null));
-  const matches = useMatchingDeals(filters);
   const now = useNow();
 
   const current = useMemo((): (Pin | Area)[] => {
