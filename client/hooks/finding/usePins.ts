@@ -7,7 +7,7 @@ import { isAreaBehind } from "@/data/deals";
 import { ofKinds, queryClient } from "@/data/queryClient";
 import { useUnreachable } from "@/stores/connection";
 import { isInArea, useDealStore } from "@/stores/deals";
-import { type Box, isInBox } from "@/utils/camera";
+import type { Box } from "@/utils/camera";
 import { pinsOf, withAskedCategory } from "@/utils/dealGroups";
 
 import { useNow } from "../device/useNow";
@@ -18,7 +18,7 @@ import { useAreaCopy } from "./useAreaCopy";
 import { useMatchingDeals, useSections } from "./useSections";
 
 const NO_PINS: Pin[] = [];
-/** A quick answer beats making hundreds of pins on the device, which would only hold it up. */
+/** At the start, a quick answer beats making hundreds of pins on the device, which would only hold it up. */
 const ANSWER_WAIT_MS = 150;
 
 async function fetchPins(filters: AreaFilters, bbox: Box, signal: AbortSignal) {
@@ -43,20 +43,18 @@ export function usePins(filters: AreaFilters, bbox: Box) {
   // Offline with no deals to go by, the last answer is still the best there is.
   const isCopyOnly = useUnreachable() && (isCopied || matches.length > 0);
   const answer = isCopyOnly ? undefined : data;
-  const isWaiting = useBriefly(!isAnswered && !isCopyOnly, ANSWER_WAIT_MS);
-  const area = useDealStore((state) => (isCopyCurrent && !isWaiting ? state.area : null));
+  const isWaiting = useBriefly(!data && !isCopyOnly, ANSWER_WAIT_MS);
+  const area = useDealStore((state) => (isCopyCurrent ? state.area : null));
   const now = useNow();
 
   const current = useMemo((): (Pin | Area)[] => {
     if (answer?.areas.length) return answer.areas;
-    const inCopy = matches.filter(({ restaurant }) =>
-      answer ? isInArea(restaurant, area) && isInBox(restaurant, bbox) : !isWaiting,
-    );
+    const inCopy = matches.filter(({ restaurant }) => (answer ? isInArea(restaurant, area) : !isWaiting));
     const beyond = answer?.pins.filter((pin) => !isInArea(pin, area)) ?? [];
     return [...pinsOf(inCopy, now, answer?.pins), ...beyond]
       .map((pin) => withAskedCategory(pin, filters))
       .sort((a, b) => (a.restaurantId < b.restaurantId ? -1 : 1));
-  }, [matches, answer, area, bbox, now, isWaiting, filters]);
+  }, [matches, answer, area, now, isWaiting, filters]);
 
   const points = useStableValue(current);
   const isCurrent = isAnswered || isCopyOnly;
