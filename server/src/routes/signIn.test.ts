@@ -5,8 +5,10 @@ import { createServer } from "node:http";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
 
+import { createTransport } from "nodemailer";
 import { SMTPServer } from "smtp-server";
 
+import { smtpOptions } from "../services/mail/smtpOptions";
 import { CAMPUS } from "../testing/client";
 import { linkInMail } from "../testing/mail";
 import { startTestServer } from "../testing/testServer";
@@ -17,13 +19,20 @@ const inbox = [];
 const down = { smtp: false, google: false };
 
 const smtp = new SMTPServer({
-  disabledCommands: ["AUTH", "STARTTLS"],
+  onAuth: ({ username, password }, _session, done) =>
+    done(password === "p@ss word" ? null : new Error("Wrong password"), { user: username }),
   disableReverseLookup: true,
   onConnect: (_session, done) => done(down.smtp ? new Error("Closed for repairs") : null),
   onRcptTo: ({ address }, _session, done) =>
     done(address.startsWith("nobody") ? new Error(`No ${address} here`) : null),
-  async onData(stream, { envelope }, done) {
-    inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+  async onData(stream, { envelope, secure, user, hostNameAppearsAs }, done) {
+    inbox.push({
+      to: envelope.rcptTo.map(({ address }) => address),
+      secure,
+      user,
+      hostNameAppearsAs,
+      raw: await text(stream),
+    });
     done();
   },
 });
@@ -38,7 +47,8 @@ beforeAll(async () => {
   server = await startTestServer({
     googleKeysUrl: `http://127.0.0.1:${keyServer.address().port}`,
     env: {
-      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+      // The stand-in signs its own certificate.
+      SMTP_URL: `smtp://deals:p%40ss%20word@127.0.0.1:${smtp.server.address().port}?tls.rejectUnauthorized=false`,
       MAIL_FROM: "Deals <deals@school.example>",
       PUBLIC_URL: "https://deals.school.example",
       GOOGLE_CLIENT_IDS: "web-client, phone-client",
@@ -62,10 +72,26 @@ describe("SMTP", () => {
     expect(inbox).toMatchObject([
       { to: ["sam@school.example"], raw: expect.stringContaining("From: Deals <deals@school.example>") },
     ]);
+    expect(inbox[0]).toMatchObject({
+      secure: true,
+      user: "deals",
+      hostNameAppearsAs: "deals.school.example",
+    });
     const link = linkInMail(inbox[0].raw);
     expect(link.origin).toBe("https://deals.school.example");
     await server.guest.post("/auth/email-link/verify", { token: link.searchParams.get("token") }).expect(200);
     expect(existsSync(join(server.dataDir, "outbox"))).toBe(false);
+  });
+
+  test.each([
+    ["smtp://deals:secret@mail.school.example:587", true],
+    ["smtp://deals:secret@127.0.0.1.school.example", true],
+    ["smtp://deals:secret@localhost:1025", false],
+    ["smtp://deals:secret@[::1]:1025", false],
+    ["smtp://relay.school.example", false],
+    ["smtp://relay.school.example?requireTLS=true", true],
+  ])("a password leaves the machine only over TLS: %s", (url, requireTLS) => {
+    expect(createTransport(smtpOptions(url, null)).transporter.options.requireTLS ?? false).toBe(requireTLS);
   });
 
   test("an outage is a 503 that uses up none of the five links", async () => {
@@ -93,7 +119,7 @@ describe("Google", () => {
     };
     const signed = [
       { alg: "RS256", kid: "local" },
-      { ...valid, email: "Gia@School.example", email_verified: true, ...claims },
+      { ...valid, email: "Gia@School.example", email_verified: true, hd: "school.example", ...claims },
     ]
       .map((part) => Buffer.from(JSON.stringify(part)).toString("base64url"))
       .join(".");
@@ -117,9 +143,13 @@ describe("Google", () => {
     ["another issuer", () => idToken({ iss: "https://login.example" })],
     ["a past expiry", () => idToken({ exp: Math.floor(Date.now() / 1000) - 900 })],
     ["an unverified email", () => idToken({ email_verified: false })],
+    ["an address that Google does not host", () => idToken({ hd: undefined })],
     ["no email", () => idToken({ email: undefined })],
     ["no form at all", () => "nonsense"],
   ])("a token with %s is refused", (_fault, token) => signIn(token()).expect(401));
+
+  test("a Gmail address needs no organisation", () =>
+    signIn(idToken({ email: "gia@gmail.com", hd: undefined })).expect(200));
 
   test("keys that cannot be fetched are a 503", async () => {
     down.google = true;

@@ -8,7 +8,11 @@ import { RequestError } from "../errors";
 export type GoogleVerifier = (idToken: string) => Promise<string>;
 
 const ISSUERS = ["accounts.google.com", "https://accounts.google.com"];
-const verifiedClaims = z.object({ email, email_verified: z.literal(true) });
+// Google vouches for an address only while it hosts it: at Gmail, or in an organisation (`hd`). Any other was
+// verified once, perhaps by someone who has since lost it.
+const verifiedClaims = z
+  .object({ email, email_verified: z.literal(true), hd: z.string().optional() })
+  .refine(({ email: address, hd }) => hd || /@(gmail|googlemail)\.com$/.test(address));
 
 export function createGoogleVerifier(clientIds: string[], keysUrl?: string): GoogleVerifier {
   const client = new OAuth2Client({
@@ -36,7 +40,7 @@ export function createGoogleVerifier(clientIds: string[], keysUrl?: string): Goo
       throw new RequestError(
         401,
         "google_unverified",
-        "Google hasn't verified that email address. Use an email link.",
+        "Google can't confirm that this email address is yours. Use an email link.",
       );
     }
     return claims.data.email;
