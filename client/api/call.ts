@@ -5,6 +5,7 @@ import { countSlowCall, setUnreachable } from "@/stores/connection";
 
 import { ApiError, apiErrorFrom } from "./errors";
 import { http } from "./http";
+import { getUnlessUnchanged } from "./lastAnswers";
 
 export interface CallInput<E extends Endpoint> {
   path?: PathOf<E>;
@@ -46,20 +47,20 @@ export async function call<E extends Endpoint>(
 ): Promise<ResponseOf<E>> {
   const url = urlOf(endpoint, input);
   const isUpload = input.body instanceof FormData;
-  const stopWatching = endpoint.method === "get" ? watchForSlowness() : undefined;
-  const { data, status } = await http
-    .request<unknown>({
-      method: endpoint.method,
-      url,
-      data: input.body,
-      signal: input.signal,
-      timeout: isUpload ? timing.uploadTimeoutMs : timing.callTimeoutMs,
-      headers: {
-        "Idempotency-Key": input.idempotencyKey,
-        ...(isUpload && { "Content-Type": "multipart/form-data" }),
-      },
-    })
-    .finally(stopWatching);
+  const request = { signal: input.signal, timeout: isUpload ? timing.uploadTimeoutMs : timing.callTimeoutMs };
+  const { data, status } =
+    endpoint.method === "get"
+      ? await getUnlessUnchanged(url, request).finally(watchForSlowness())
+      : await http.request<unknown>({
+          ...request,
+          method: endpoint.method,
+          url,
+          data: input.body,
+          headers: {
+            "Idempotency-Key": input.idempotencyKey,
+            ...(isUpload && { "Content-Type": "multipart/form-data" }),
+          },
+        });
   const answer = endpoint.response?.safeParse(data);
   // A Wi-Fi login page answers with 200 too, so only an answer that fits proves that the server is there.
   const isReadable = status === endpoint.status && answer?.success !== false;

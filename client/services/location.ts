@@ -12,18 +12,23 @@ export interface DevicePosition extends Point {
 export type LocationResult = DevicePosition | "denied" | "no-fix";
 
 interface LocateOptions {
-  /** May show the system's permission question. */
+  /** May show the system's permission question, and Android's offer to turn location on. */
   ask: boolean;
   /** For placing a restaurant: a fresh, accurate fix instead of a quick one. */
   exact?: boolean;
 }
 
-async function readPosition(exact: boolean): Promise<DevicePosition> {
+async function readPosition({ ask, exact }: LocateOptions): Promise<DevicePosition> {
   const lastKnown = exact
     ? null
     : await Location.getLastKnownPositionAsync({ maxAge: timing.locationStaleMs });
-  // On the web, expo-location accepts a position of any age unless `maximumAge` is passed through.
-  const options = { accuracy: exact ? Location.Accuracy.High : Location.Accuracy.Balanced, maximumAge: 0 };
+  const options = {
+    accuracy: exact ? Location.Accuracy.High : Location.Accuracy.Balanced,
+    // On the web, expo-location accepts a position of any age unless this is passed through.
+    maximumAge: 0,
+    // Closing that offer resumes the app, which reads the position again.
+    mayShowUserSettingsDialog: ask,
+  };
   const { coords, timestamp } = lastKnown ?? (await Location.getCurrentPositionAsync(options));
   return { lat: coords.latitude, lng: coords.longitude, at: timestamp, accuracyMetres: coords.accuracy };
 }
@@ -41,7 +46,7 @@ export function locateDevice({ ask, exact = false }: LocateOptions): Promise<Loc
     (ask ? Location.requestForegroundPermissionsAsync() : Location.getForegroundPermissionsAsync())
       .then<LocationResult>(({ status }) => {
         giveUpIn(timing.locationTimeoutMs);
-        return status === Location.PermissionStatus.GRANTED ? readPosition(exact) : "denied";
+        return status === Location.PermissionStatus.GRANTED ? readPosition({ ask, exact }) : "denied";
       })
       .then(resolve, () => resolve("no-fix"));
   }).finally(() => clearTimeout(timer));

@@ -6,7 +6,6 @@ import type { Session } from "@student-deals/shared/contracts/account";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
-import { AppState } from "react-native";
 
 import { timing } from "@/config";
 import { queryClient } from "@/data/queryClient";
@@ -15,6 +14,7 @@ import { searchAround } from "@/stores/searchLocation";
 
 import { eraseFiles } from "./phone/files";
 import { keychain } from "./phone/keychain";
+import { resumeApp } from "./phone/lifeCycle";
 import { network } from "./phone/network";
 import { workUnderWay } from "./phone/work";
 
@@ -126,8 +126,7 @@ export async function type(label: string, text: string) {
 }
 
 export async function returnToApp() {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([name]) => name === "change");
-  act(() => listeners.forEach(([, listener]) => listener("active")));
+  act(resumeApp);
   await settle();
 }
 

@@ -7,6 +7,7 @@ import { run } from "../run";
 import { writePackedCopies } from "./packedCopies";
 import { writeServiceWorker } from "./serviceWorker";
 import { type BuildStep, DIST, WORK_DIR } from "./step";
+import { writeWebManifest } from "./webManifest";
 
 const output = join(DIST, "web");
 
@@ -24,6 +25,7 @@ export const web: BuildStep = {
       env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     });
     await writeServiceWorker(aside);
+    await writeWebManifest(aside);
     await writePackedCopies(aside);
     await mkdir(output, { recursive: true });
     await swap(aside, output);

@@ -2,6 +2,7 @@ import { resolve } from "node:path";
 
 import { email } from "@student-deals/shared/contracts/fields";
 import { listParameter } from "@student-deals/shared/contracts/parameters";
+import { DEFAULT_APP_ID } from "@student-deals/shared/rules/appLinks";
 import type { Point } from "@student-deals/shared/rules/geo";
 import * as z from "zod";
 
@@ -47,6 +48,26 @@ const variables = z.object({
     .url({ protocol: /^https?$/, abort: true, error: "must start with http:// or https://" })
     .regex(/^(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})/, "must hold {z}, {x} and {y}")
     .optional(),
+  CONTACT_EMAIL: email.optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, "must be the phone app's id, such as edu.example.deals")
+    .default(DEFAULT_APP_ID),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, "must be ten capital letters and digits")
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: listParameter(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(
+          /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+          "must be SHA-256 fingerprints: 32 pairs of hex digits, with colons",
+        ),
+    ),
+  ).default([]),
   IP_RATE_LIMITS: z.enum(["on", "off"], "must be on or off").default("on"),
   TRUST_PROXY: wholeNumber(10).default(0),
 });
@@ -76,6 +97,12 @@ export interface Settings {
   /** Empty when any address may sign up as a student. */
   studentEmailDomains: string[];
   mapTileUrl: string | null;
+  /** Where users can reach the operator. */
+  contactEmail: string | null;
+  /** These three name the phone app that may open this server's links. */
+  appId: string;
+  appleTeamId: string | null;
+  androidFingerprints: string[];
   ipRateLimits: boolean;
   /** How many proxies stand in front of the server. */
   trustProxy: number;
@@ -105,6 +132,10 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     moderatorEmails: data.MODERATOR_EMAILS,
     studentEmailDomains: data.STUDENT_EMAIL_DOMAINS,
     mapTileUrl: data.MAP_TILE_URL ?? null,
+    contactEmail: data.CONTACT_EMAIL ?? null,
+    appId: data.APP_ID,
+    appleTeamId: data.APPLE_TEAM_ID ?? null,
+    androidFingerprints: data.ANDROID_CERT_FINGERPRINTS,
     ipRateLimits: data.IP_RATE_LIMITS === "on",
     trustProxy: data.TRUST_PROXY,
     demoCampus: null,

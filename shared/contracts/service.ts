@@ -16,6 +16,8 @@ const appSettings = z.object({
   /** Where a new student's email address must be. Empty when any will do. */
   studentEmailDomains: z.array(z.string()).default([]),
   mapTileUrl: z.string().nullable(),
+  /** Where users can reach the operator. */
+  contactEmail: z.string().nullable().default(null),
   /** Set in demo mode: where the sample deals are. */
   demoCampus: campus.nullable(),
   /** The main campus of each imported map. */

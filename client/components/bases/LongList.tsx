@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from "react";
 import { View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -26,7 +26,7 @@ interface LongListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" |
   footer?: ReactNode;
   empty: ReactNode;
   onScrolledChange?: (isScrolled: boolean) => void;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 const TOP_POINTS = 24;
@@ -45,8 +45,11 @@ export function LongList<Item>({
   footer,
   empty,
   onScrolledChange,
+  ref,
   ...list
 }: LongListProps<Item>) {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
   const [isPulling, setPulling] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
   const { bottom } = useSafeAreaInsets();
@@ -63,6 +66,7 @@ export function LongList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={given ?? []}
       keyExtractor={keyOf}
       renderItem={({ item }) => <InColumn {...asListRow(keyOf(item))}>{renderRow(item)}</InColumn>}
@@ -73,6 +77,9 @@ export function LongList<Item>({
       maintainVisibleContentPosition={{ disabled: !isScrolled }}
       onScroll={({ nativeEvent }) => {
         const isPastTop = nativeEvent.contentOffset.y > TOP_POINTS;
+        // FlashList still remembers where a row was before the list rested at the top, and would jump by all that
+        // came in since. This skips that one correction.
+        if (isPastTop && !isScrolled) listRef.current?.prepareForLayoutAnimationRender();
         setScrolled(isPastTop);
         onScrolledChange?.(isPastTop);
       }}

@@ -19,6 +19,7 @@ import type { CanvasProps } from "./canvasProps";
 import { CentreDot, faceOf, MarkerFace, markerLabel } from "./MarkerFace";
 
 const MOVE_MS = 300;
+const ARRIVED_AFTER_MS = 600;
 const WIDEST_DEGREES = 300;
 // Long enough for the icon font to draw.
 const DRAWN_AFTER_MS = 500;
@@ -80,8 +81,15 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
   const [initialRegion] = useState(() => regionOf(destination, size));
   const [isReady, setReady] = useState(false);
   const travel = useEffectEvent(() => map.current?.animateToRegion(regionOf(destination, size), MOVE_MS));
+  // iOS makes a long move in one jump, and never reports its end.
+  const arrival = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const arrive = useEffectEvent(() => events.onSettle(cameraOf(regionOf(destination, size), size)));
   useEffect(() => {
-    if (isReady) travel();
+    if (!isReady) return;
+    const timer = setTimeout(arrive, ARRIVED_AFTER_MS);
+    arrival.current = timer;
+    travel();
+    return () => clearTimeout(timer);
   }, [destination, isReady]);
 
   return (
@@ -96,7 +104,10 @@ export function MapCanvas({ size, destination, markers, selectedKey, search, ...
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onRegionChange={(region) => events.onMove(cameraOf(region, size))}
-      onRegionChangeComplete={(region) => events.onSettle(cameraOf(region, size))}
+      onRegionChangeComplete={(region) => {
+        clearTimeout(arrival.current);
+        events.onSettle(cameraOf(region, size));
+      }}
       onPress={({ nativeEvent }) => nativeEvent.action !== "marker-press" && events.onBackgroundPress?.()}
     >
       {search && search.radius !== "all" && (

@@ -14,7 +14,7 @@ export const network = {
   isCaptive: false,
   /** The server does the work, and the phone never hears of it. */
   losesAnswers: false,
-  requests: [] as { method: string; url: string }[],
+  requests: [] as { method: string; url: string; status?: number }[],
 };
 
 export const requestsTo = (path: string) =>
@@ -67,11 +67,13 @@ export const nativeNetworking = {
   },
   sendRequest(method, _name, url, headers, data, _type, _incremental, _timeout, onCreated) {
     const id = ++lastId;
-    network.requests.push({ method, url });
+    const sent: (typeof network.requests)[number] = { method, url };
+    network.requests.push(sent);
     onCreated(id);
     void asNativeWork(
       send(method, url, { ...headers }, data).then(
         (answer) => {
+          sent.status = answer.status;
           events.emit("didReceiveNetworkResponse", [id, answer.status, answer.headers, url]);
           events.emit("didReceiveNetworkData", [id, answer.body]);
           events.emit("didCompleteNetworkResponse", [id, "", false]);

@@ -54,7 +54,7 @@ function seeding(server: TestServer) {
 export type Seeding = ReturnType<typeof seeding>;
 
 async function main() {
-  const server = await startTestServer({ clock: movableClock() });
+  const server = await startTestServer({ clock: movableClock(), env: { CONTACT_EMAIL: "help@example.edu" } });
   const steps = seeding(server);
   const desk = createServer(async (request, response) => {
     const { step, args } = await json(request);

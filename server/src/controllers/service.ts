@@ -15,12 +15,13 @@ export const health: Controller<Api["health"], Viewer> = async ({ context }) => 
 };
 
 export const settings: Controller<Api["settings"], Viewer> = async ({ context }) => {
-  const { googleClientIds, studentEmailDomains, mapTileUrl, demoCampus } = context.settings;
+  const { googleClientIds, studentEmailDomains, mapTileUrl, contactEmail, demoCampus } = context.settings;
   return {
     publicUrl: context.publicUrl,
     googleClientId: googleClientIds[0] ?? null,
     studentEmailDomains,
     mapTileUrl,
+    contactEmail,
     demoCampus,
     ...(await describeMaps(context.db)),
   };

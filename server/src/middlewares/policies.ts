@@ -33,6 +33,6 @@ export function browserPolicies({ settings, publicUrl }: Context): RequestHandle
       strictTransportSecurity: secure && { includeSubDomains: false },
     }),
     // There are no cookies, so another origin can do nothing without a token of its own.
-    cors({ exposedHeaders: ["Retry-After"], maxAge: 7200 }),
+    cors({ exposedHeaders: ["Retry-After", "ETag"], maxAge: 7200 }),
   ];
 }

@@ -3,6 +3,9 @@ import { extname } from "node:path";
 import { ENDPOINTS } from "@student-deals/shared/contracts/everyEndpoint";
 import express, { type RequestHandler } from "express";
 
+import type { Context } from "../context";
+import { webPage } from "./webPage";
+
 const HAS_CONTENT_HASH = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 const API_FOLDERS = ENDPOINTS.flatMap(({ path }) => /^\/\w+\//.exec(path) ?? []);
 const PACKED_TYPES: Partial<Record<string, string>> = {
@@ -34,7 +37,8 @@ function packedCopies(webDir: string): RequestHandler {
 }
 
 /** The web build's files, and its one page for every address that the app routes by itself. */
-export function webApp(webDir: string): RequestHandler[] {
+export function webApp(context: Context): RequestHandler[] {
+  const { webDir } = context;
   return [
     packedCopies(webDir),
     express.static(webDir, {
@@ -42,14 +46,16 @@ export function webApp(webDir: string): RequestHandler[] {
       setHeaders: (response, path) =>
         response.setHeader("Cache-Control", HAS_CONTENT_HASH.test(path) ? FOR_GOOD : "no-cache"),
     }),
-    (request, response, next) => {
+    async (request, response, next) => {
       // A browser asks for HTML by name. A caller that takes anything gets JSON where the API lives.
       const isUnderApi = API_FOLDERS.some((folder) => request.path.startsWith(folder));
       const isPage =
         ["GET", "HEAD"].includes(request.method) &&
         !extname(request.path) &&
+        !request.path.startsWith("/.well-known/") &&
         request.accepts(isUnderApi ? ["json", "html"] : ["html", "json"]) === "html";
-      if (isPage) response.sendFile("index.html", { root: webDir, headers: { "Cache-Control": "no-cache" } });
+      const page = isPage && (await webPage(context, request.path));
+      if (page) response.set("Cache-Control", "no-cache").send(page);
       else next();
     },
   ];

@@ -31,17 +31,18 @@ export function createMount(router: Router, context: Context) {
     ...limits: RequestHandler[]
   ) => {
     router[endpoint.method](endpoint.path, ...limits, compressQuickly, async (request, response) => {
-      const caller = guard(await identify(context, request));
+      const viewer = await identify(context, request);
+      const caller = guard(viewer);
       const query = endpoint.query && parse(endpoint.query, request.query);
       const body = endpoint.body && parse(endpoint.body, await readJsonBody(request, response));
+      // Any answer to a person may show their hides or blocks, and must not outlast their sign-out in a cache.
+      const mayBeStored = endpoint.method === "get" && !viewer.user && !viewer.deviceId;
       // Express adds the ETag, so a GET whose answer has not changed costs a 304.
-      response
-        .status(endpoint.status)
-        .set("Cache-Control", endpoint.method === "get" ? "private, no-cache" : "no-store");
+      response.status(endpoint.status).set("Cache-Control", mayBeStored ? "private, no-cache" : "no-store");
 
       const call = { context, caller, path: request.params, query, body, request, response };
       const reply = await controller(call as Call<E, Caller>);
-      if (endpoint.response) response.json(reply);
+      if (endpoint.response) response.vary("Authorization, X-Device-Id").json(reply);
       else if (endpoint.status === 204) response.end();
     });
   };

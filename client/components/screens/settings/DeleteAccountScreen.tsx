@@ -1,7 +1,7 @@
+import { KEPT_SUSPENSION_TEXT } from "@student-deals/shared/rules/aboutText";
 import { useState } from "react";
 
 import { useDeleteAccount } from "@/hooks/account/useSignOut";
-import { KEPT_SUSPENSION_TEXT } from "@/utils/privacyText";
 
 import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
