@@ -149,7 +149,7 @@ async function plant() {
     if (!comesBeforeEnd(content, timeZoneAt(restaurant), clock.now().getTime())) delete content.expiresAt;
     let { deal } = await postDeal(context, user, { ...content, photoKey, restaurant });
     const id = Number(deal.id);
-    restaurants.set(deal.restaurant.id, deal.restaurant);
+    if (fate !== "deleted") restaurants.set(deal.restaurant.id, deal.restaurant);
     if (fate === "removed") for (const voter of crowd.slice(0, 3)) await voter.vote(deal, "gone").expect(200);
     if (fate === "held") for (const reporter of crowd) await reporter.report(deal).expect(204);
     if (fate === "ended") await endDeal(context, user, id);
