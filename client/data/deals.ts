@@ -1,6 +1,4 @@
 import { type AreaFilters, findingApi, type Pin } from "@student-deals/shared/contracts/finding";
-import type { Deal } from "@student-deals/shared/contracts/shapes";
-import { matchesFilters } from "@student-deals/shared/rules/filters";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { replaceEqualDeep } from "@tanstack/react-query";
@@ -13,6 +11,8 @@ import { groupByRestaurant } from "@/utils/dealGroups";
 import { without } from "@/utils/marks";
 import { isLive, searchDeals, visibilityOf } from "@/utils/visibility";
 
+import { prepareSearch } from "./prepareSearch";
+
 export const idsOf = (deals: { id: string }[]) => deals.map(({ id }) => id);
 
 /** Learns the true state of these deals: changed, gone, or no longer there at all. */
@@ -23,16 +23,6 @@ export async function lookUpDeals(ids: string[], signal?: AbortSignal): Promise<
     storeDeals(deals, without(asked, idsOf(deals)));
   }
   return null;
-}
-
-const DEALS_PER_SLICE = 20;
-const SLICE_GAP_MS = 30;
-
-/** The search rule reads each deal's words once. Doing that ahead, in slices, spares the first search a long stall. */
-function prepareSearch(deals: Deal[]): void {
-  for (const deal of deals.slice(0, DEALS_PER_SLICE)) matchesFilters(deal, { q: "tacos" }, 0);
-  if (deals.length > DEALS_PER_SLICE)
-    setTimeout(() => prepareSearch(deals.slice(DEALS_PER_SLICE)), SLICE_GAP_MS);
 }
 
 /** Copies the live deals nearest to a point, and asks what became of those that have left them. */

@@ -8,7 +8,8 @@ import { ofKinds, queryClient } from "@/data/queryClient";
 import { useUnreachable } from "@/stores/connection";
 import { isInArea, useDealStore } from "@/stores/deals";
 import type { Box } from "@/utils/camera";
-import { pinsOf, withAskedCategory } from "@/utils/dealGroups";
+import { pinsOf } from "@/utils/dealGroups";
+import { withAskedCategory } from "@/utils/pinCategory";
 
 import { useNow } from "../device/useNow";
 import { useBriefly } from "../ui/useBriefly";

@@ -5,7 +5,7 @@ import { useMemo, useState } from "react";
 import { useDealStore } from "@/stores/deals";
 import { useMarkStore } from "@/stores/marks";
 import { usePreferences } from "@/stores/preferences";
-import { todayFirst } from "@/utils/dealGroups";
+import { todayFirst } from "@/utils/stashOrder";
 import { isHiddenOrBlocked, visibilityOf } from "@/utils/visibility";
 
 import { useLiveDeals } from "../deals/useLiveDeals";
