@@ -12,10 +12,12 @@ export function clockText(minute: number): string {
 }
 
 function daysText(days: number[]): string {
-  const [first = 0] = days;
-  const last = days.at(-1) ?? first;
+  const has = (day: number) => days.includes((day + WEEKDAYS.length) % WEEKDAYS.length);
+  // A run of days may pass the week's end, as Thu–Sun does.
+  const [first = 0, ...otherStarts] = days.filter((day) => !has(day - 1));
+  const last = days.find((day) => !has(day + 1)) ?? first;
   if (days.length === 1) return `${DAY_NAMES[first]}s`;
-  const isRun = days.length > 2 && last - first === days.length - 1;
+  const isRun = days.length > 2 && otherStarts.length === 0;
   return (
     NAMED_DAY_SETS[days.join("")] ??
     (isRun ? `${WEEKDAYS[first]}–${WEEKDAYS[last]}` : days.map((day) => WEEKDAYS[day]).join(", "))
