@@ -165,7 +165,11 @@ async function overflows({ page }: Phone) {
 const ROLES: { role: string; stops: ScreenVisit[]; signIn?: () => Promise<Account> }[] = [
   { role: "a guest", stops: GUEST },
   { role: "a scout", stops: SCOUT, signIn: () => campus.server.signIn() },
-  { role: "an owner", stops: OWNER, signIn: () => campus.server.signInOwner({ menuUrl: "diner.example" }) },
+  {
+    role: "an owner",
+    stops: OWNER,
+    signIn: () => campus.server.signInOwner({ menuUrl: "https://diner.example/" }),
+  },
   { role: "a moderator", stops: MODERATOR, signIn: () => campus.server.signInModerator() },
 ];
 

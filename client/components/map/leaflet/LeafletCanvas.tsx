@@ -30,6 +30,7 @@ export function LeafletCanvas({
   // Not wrapped: past the date line, Leaflet's longitudes keep counting.
   const [view, setView] = useState<{ map: LeafletMap; camera: Camera }>();
   const map = view?.map;
+  const queuedMove = useRef<() => void>(undefined);
 
   const settle = useEffectEvent((moved: LeafletMap) => {
     const { lat, lng } = moved.getCenter();
@@ -59,7 +60,13 @@ export function LeafletCanvas({
       .on("move", () => follow(created.getCenter(), created.getZoom()))
       // An animated zoom has no frames to report, but tells where it will end.
       .on("zoomanim", ({ center, zoom }) => follow(center, zoom))
-      .on("moveend", () => settle(created))
+      .on("moveend", () => {
+        const move = queuedMove.current;
+        queuedMove.current = undefined;
+        // Reporting a stop on the way would make the next tap start from there.
+        if (move) move();
+        else settle(created);
+      })
       .on("click", () => pressBackground());
     return () => {
       // Leaflet's zoom animation ends on a timer that `remove` does not cancel.
@@ -73,9 +80,9 @@ export function LeafletCanvas({
     if (!map) return;
     const move = () => map.setView(nearestCopy(destination, map.getCenter().lng), destination.zoom);
     // A move asked for during a zoom animation would be dropped.
-    if (container.current?.querySelector(".leaflet-zoom-anim")) map.once("moveend", move);
+    if (container.current?.querySelector(".leaflet-zoom-anim")) queuedMove.current = move;
     else move();
-    return () => void map.off("moveend", move);
+    return () => void (queuedMove.current = undefined);
   }, [map, destination]);
 
   return (
