@@ -39,7 +39,8 @@ function needOf({ words, concept, written }: Mention, isLast: boolean): Need {
 /** Two neighbours are also met as one word ("sweet green"), or as two in a row ("joes pizza"). */
 function startsOfPair(first?: Mention, second?: Mention): string[] {
   const [left, right] = [first?.words.at(-1), second?.words[0]];
-  if (!left || !right || !isLetters(left + right)) return [];
+  // Two menu words make no name, and looking for one would double the work of the word index.
+  if (!left || !right || !isLetters(left + right) || (first?.concept && second?.concept)) return [];
   return [left + right.replace(/(.)s$/, "$1")];
 }
 
