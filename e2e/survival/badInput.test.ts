@@ -41,6 +41,7 @@ async function setScene(server, moderator) {
     title: "Soup", description: "Hot", expiresAt: "2100-01-01T00:00:00Z", hours: { days: [1], from: "22:00", to: "02:00" },
     unlessRemoving: false, reason: "fake", note: "Closed", action: "dismiss", displayName: "Sam", menuUrl: "menu.example",
     deviceId: randomUUID(), favorites: [deal.id], hides: [deal.id], role: "restaurant", idToken: "a.b.c", token: "unknown",
+    name: restaurant.name, address: "2 Main St", idempotencyKey: randomUUID(), upTo: "2020-01-01T00:00:00Z",
   };
   const idsByPath = {
     "/deals": deal.id,
@@ -51,18 +52,37 @@ async function setScene(server, moderator) {
   return { owner, student, moderator, deal, fields, idsByPath };
 }
 
-async function goodRequest(
-  { method, path, query, body },
-  { owner, student, moderator, deal, fields, idsByPath },
-) {
-  const isOwners = /^\/(deals|restaurants)\/:id(\/end)?$/.test(path) && method !== "get";
-  const caller = path.startsWith("/moderation") ? moderator : isOwners ? owner : student;
+const newRestaurant = () => ({
+  name: `Cart ${randomUUID()}`,
+  address: "3 Main St",
+  menuUrl: "menu.example",
+  ...CAMPUS,
+});
+
+/** What some routes need first, and the values in which they differ. */
+const PREPARATIONS = {
+  "/auth/email-link": () => ({ restaurant: newRestaurant() }),
+  "/moderation/claims/:userId/actions": () => ({ action: "confirm" }),
+  "/moderation/restaurants/:id/merge": async ({ student }) => ({
+    into: (await student.postDeal({ restaurant: newRestaurant() })).restaurant.id,
+  }),
+  "/deals/:id/appeal": async ({ moderator, idsByPath }) => {
+    await moderator.post(`/moderation/reports/${idsByPath["/reports"]}/actions`, { action: "remove" });
+  },
+};
+
+async function goodRequest({ method, path, query, body }, scene) {
+  const { owner, student, moderator, deal, fields, idsByPath } = scene;
+  const isOwners = /^\/deals\/:id(\/end|\/appeal)?$/.test(path) && method !== "get";
+  const isModerators = path.startsWith("/moderation") || path === "/restaurants/:id";
+  const caller = isModerators ? moderator : isOwners ? owner : student;
   const values = {
     ...fields,
     id: idsByPath[/\/\w+(?=\/:id)/.exec(path)?.[0]],
     kind: path === "/places" ? "restaurant,city" : "still",
     email: `${randomUUID()}@school.example`,
     photoKey: method === "post" && path === "/deals" ? await caller.newPhotoKey() : deal.photoKey,
+    ...(await PREPARATIONS[path]?.(scene)),
   };
   const pick = (names) => Object.fromEntries(names.map((name) => [name, structuredClone(values[name])]));
   return {

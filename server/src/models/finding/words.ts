@@ -24,7 +24,8 @@ const startingWith = (start: string) => `${quote(start)}:*`;
 const wordsMatch = (parts: string[]) =>
   parts.length > 0 ? sql`words @@ ${parts.join(" & ")}::tsquery` : null;
 
-export const toTsvector = (words: string[]) => words.map(quote).join(" ");
+/** PostgreSQL refuses an empty word, which is what a lone accent folds to. */
+export const toTsvector = (words: string[]) => words.filter(Boolean).map(quote).join(" ");
 
 /** What autocomplete finds a restaurant by. */
 export const wordsOf = (name: string) => toTsvector(searchableWords(name));
