@@ -62,6 +62,9 @@ export const signInLinks = pgTable(
     tokenHash: text().primaryKey(),
     email: text().notNull(),
     signUp: json().$type<SignUp>().notNull(),
+    /** Keyed, since a plain hash of eight digits is undone in seconds. Null until the mail has left. */
+    codeHash: text(),
+    wrongCodes: integer().notNull().default(0),
     spent: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
   },
