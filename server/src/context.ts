@@ -1,5 +1,6 @@
 import type { Settings } from "./config";
 import type { Db } from "./db/types";
+import type { SentAnswers } from "./models/finding/sentAnswers";
 import type { Clock } from "./services/clock";
 import type { GoogleVerifier } from "./services/google";
 import type { Log } from "./services/log";
@@ -17,4 +18,5 @@ export interface Context {
   mailer: Mailer;
   photos: PhotoStore;
   verifyGoogleToken: GoogleVerifier;
+  sentAnswers: SentAnswers;
 }

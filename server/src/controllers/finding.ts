@@ -1,9 +1,11 @@
+import type { QueryOf } from "@student-deals/shared/contracts/endpoint";
 import { type findingApi, PLACE_KINDS } from "@student-deals/shared/contracts/finding";
 
 import { lookUpDeals } from "../models/deals";
-import { listAreaDeals } from "../models/finding/area";
+import { boundsOfArea, listAreaDeals } from "../models/finding/area";
+import { boundsOf } from "../models/finding/geometry";
 import { explainLeftOut } from "../models/finding/leftOut";
-import { listPins } from "../models/finding/pins";
+import { boundsInView, listPins } from "../models/finding/pins";
 import { searchRestaurants } from "../models/finding/restaurantSearch";
 import { listRestaurantDeals, listSections } from "../models/finding/sections";
 import { parseId, validIds } from "../models/ids";
@@ -11,20 +13,35 @@ import { withLandmarks } from "../models/maps/landmarks";
 import type { Viewer } from "../models/visibility";
 import { timeZoneAt } from "../services/geography/timeZones";
 import { searchTowns, townAround } from "../services/geography/townSearch";
+import { polled } from "./polled";
 import type { Controller } from "./types";
 
 type Api = typeof findingApi;
 
-export const sections: Controller<Api["sections"], Viewer> = ({ context, caller, query }) =>
-  listSections(context, caller, query);
+const idsOf = (deals: { id: string }[]) => deals.map(({ id }) => Number(id));
 
-export const pins: Controller<Api["pins"], Viewer> = ({ context, caller, query: { bbox, ...filters } }) =>
-  listPins(
-    context,
-    caller,
-    filters,
-    bbox && { west: bbox[0], south: bbox[1], east: bbox[2], north: bbox[3] },
-  );
+const boxOf = ({ bbox }: QueryOf<Api["pins"]>) =>
+  bbox && { west: bbox[0], south: bbox[1], east: bbox[2], north: bbox[3] };
+
+export const sections = polled<Api["sections"]>(
+  ({ context, caller, query }) => listSections(context, caller, query),
+  (query, answer) => ({
+    bounds: boundsOf(query),
+    filters: query,
+    dealIds: idsOf(answer.sections.flatMap(({ deals }) => deals)),
+    hasPins: false,
+  }),
+);
+
+export const pins = polled<Api["pins"]>(
+  ({ context, caller, query }) => listPins(context, caller, query, boxOf(query)),
+  (query, answer) => ({
+    bounds: boundsInView(query, boxOf(query)),
+    filters: query,
+    dealIds: [],
+    hasPins: answer.pins.length > 0,
+  }),
+);
 
 export const leftOut: Controller<Api["leftOut"], Viewer> = ({ context, caller, query }) =>
   explainLeftOut(context, caller, query);
@@ -32,7 +49,15 @@ export const leftOut: Controller<Api["leftOut"], Viewer> = ({ context, caller, q
 export const lookup: Controller<Api["lookup"], Viewer> = ({ context, caller, query }) =>
   lookUpDeals(context, caller, validIds(query.ids), query.withHidden);
 
-export const area: Controller<Api["area"], Viewer> = ({ context, query }) => listAreaDeals(context, query);
+export const area = polled<Api["area"]>(
+  ({ context, query }) => listAreaDeals(context, query),
+  (query, { deals, completeWithinMiles }) => ({
+    bounds: boundsOfArea(query, completeWithinMiles),
+    filters: {},
+    dealIds: idsOf(deals),
+    hasPins: false,
+  }),
+);
 
 export const atRestaurant: Controller<Api["atRestaurant"], Viewer> = ({ context, caller, path, query }) =>
   listRestaurantDeals(context, caller, parseId("restaurant", path.id), query);

@@ -15,8 +15,13 @@ export interface Call<E extends Endpoint, Caller> {
   response: Response;
 }
 
+/** The reply when the caller is known to hold the answer already. */
+export const NOT_MODIFIED = Symbol("not modified");
+
 type Reply<E extends Endpoint> =
-  ResponseOf<E> extends undefined ? Promise<void> | undefined : ResponseOf<E> | Promise<ResponseOf<E>>;
+  ResponseOf<E> extends undefined
+    ? Promise<void> | undefined
+    : ResponseOf<E> | Promise<ResponseOf<E> | typeof NOT_MODIFIED>;
 
 /** Gives the contract's response. One that answers with a file sends it by itself. */
 export type Controller<E extends Endpoint, Caller = User> = (call: Call<E, Caller>) => Reply<E>;

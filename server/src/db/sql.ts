@@ -35,8 +35,13 @@ export const intArrayParam = (values: number[]) => sql`${sql.param(values)}::int
 export const isoTime = (time: SQL) =>
   sql`to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-export const allOf = (...conditions: (SQL | false | null | undefined)[]) =>
+type Conditions = (SQL | false | null | undefined)[];
+
+export const allOf = (...conditions: Conditions) =>
   sql`(${sql.join([sql`true`, ...conditions.filter((condition) => !!condition)], sql` and `)})`;
+
+export const anyOf = (...conditions: Conditions) =>
+  sql`(${sql.join([sql`false`, ...conditions.filter((condition) => !!condition)], sql` or `)})`;
 
 /** A statement takes at most 65,535 values, and a large one takes much memory. */
 export async function inBatches<Row>(rows: Row[], write: (batch: Row[]) => PromiseLike<unknown>, size = 500) {

@@ -14,6 +14,7 @@ import {
 } from "../db/schema";
 import { lockName } from "../db/sql";
 import { after } from "../services/clock";
+import { forgetChanges } from "./changes";
 import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { write } from "./transactions";
 
@@ -43,6 +44,7 @@ export async function sweep(context: Context) {
     );
     // Lists would otherwise step over every deal that ever expired. An edit lists a deal again.
     await tx.delete(listings).where(lte(listings.expiresAt, after(now, -DAY_MS)));
+    await forgetChanges(tx);
   });
   await deleteDueFiles(context);
 }

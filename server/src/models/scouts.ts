@@ -10,7 +10,7 @@ import { eq, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { inlineNumber, subqueryFence } from "../db/planner";
 import { users } from "../db/schema";
-import { isoTime, queryRows, timeParam } from "../db/sql";
+import { isoTime, onlyRow, queryRows, timeParam } from "../db/sql";
 import { after } from "../services/clock";
 import { timeZoneAt } from "../services/geography/timeZones";
 import { boxAround, type Circle, inCircle, positionInBox } from "./finding/geometry";
@@ -93,7 +93,10 @@ function updatesOf(user: User) {
     order by deal_id, at desc, kind desc) updates`;
 }
 
-export const countNewUpdates = ({ db }: Context, user: User) => db.$count(updatesOf(user), sql`is_new`);
+export async function countNewUpdates({ db }: Context, user: User) {
+  const counted = sql`select count(*)::int from ${updatesOf(user)} where is_new`;
+  return onlyRow(await queryRows<{ count: number }>(db, counted)).count;
+}
 
 export async function listUpdates({ db, clock }: Context, user: User, cursor?: string) {
   const { items, nextCursor } = await readPageByTime<Omit<DealUpdate, "deal"> & { deal: DealRecord }>(

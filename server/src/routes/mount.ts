@@ -6,7 +6,7 @@ import type { RequestHandler, Router } from "express";
 import type * as z from "zod";
 
 import type { Context } from "../context";
-import type { Call, Controller } from "../controllers/types";
+import { type Call, type Controller, NOT_MODIFIED } from "../controllers/types";
 import { badInput } from "../errors";
 import { readJsonBody } from "../middlewares/bodies";
 import type { Guard } from "../middlewares/guards";
@@ -42,7 +42,9 @@ export function createMount(router: Router, context: Context) {
 
       const call = { context, caller, path: request.params, query, body, request, response };
       const reply = await controller(call as Call<E, Caller>);
-      if (endpoint.response) response.vary("Authorization, X-Device-Id").json(reply);
+      if (endpoint.response) response.vary("Authorization, X-Device-Id");
+      if (reply === NOT_MODIFIED) response.status(304).end();
+      else if (endpoint.response) response.json(reply);
       else if (endpoint.status === 204) response.end();
     });
   };

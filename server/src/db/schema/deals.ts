@@ -108,6 +108,7 @@ export const deals = pgTable(
     uniqueIndex().on(t.photoKey),
     index().on(t.restaurantId, t.id),
     index().on(t.posterId, t.createdAt, t.id),
+    index().on(t.lastConfirmedAt),
     index()
       .on(t.removedAt, t.id)
       .where(sql`removed_at is not null`),

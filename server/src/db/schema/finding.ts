@@ -61,6 +61,9 @@ export const listings = pgTable(
     index("listings_by_age").on(t.createdAt, t.dealId),
     index("listings_by_cell_and_price").on(t.cell, t.priceRank, t.dealId),
     index("listings_by_price").on(t.priceRank, t.dealId),
+    index("listings_by_expiry")
+      .on(t.expiresAt)
+      .where(sql`expires_at is not null`),
     index().using("gin", t.words),
   ],
 );

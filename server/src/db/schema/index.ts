@@ -1,4 +1,5 @@
 export * from "./accounts";
+export * from "./changes";
 export * from "./deals";
 export * from "./files";
 export * from "./finding";

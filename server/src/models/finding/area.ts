@@ -1,4 +1,4 @@
-import type { Point } from "@student-deals/shared/rules/geo";
+import { boundsAround, type Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -7,10 +7,15 @@ import { inlineNumber, subqueryFence } from "../../db/planner";
 import { queryRows } from "../../db/sql";
 import { type DealRecord, dealRecord, showDeal } from "../records";
 import { isLive } from "../visibility";
+import { GLOBE } from "./geometry";
 import { nearestRestaurants } from "./nearest";
 
 // The server and a device may differ in the last digits of a distance.
 const ROUNDING_MILES = 1e-6;
+
+/** Holds the area's deals, and the first that is left out. */
+export const boundsOfArea = (centre: Point, completeWithinMiles: number | null) =>
+  completeWithinMiles === null ? GLOBE : boundsAround(centre, completeWithinMiles + 2 * ROUNDING_MILES);
 
 /** The nearest live deals. It is the same for every viewer, so that a device can undo a hide or block offline. */
 export async function listAreaDeals({ db, clock }: Context, centre: Point, size: number = PAGE_SIZES.area) {

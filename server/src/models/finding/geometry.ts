@@ -17,6 +17,9 @@ export interface Circle extends Point {
 
 export const GLOBE: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
+export const degreesAcross = ({ west, south, east, north }: Bounds) =>
+  Math.max(north - south, east - west + (west > east ? 360 : 0));
+
 export const boundsOf = (circle: Circle) =>
   circle.radius === "all" ? GLOBE : boundsAround(circle, circle.radius + SLACK_MILES);
 

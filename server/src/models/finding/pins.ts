@@ -10,7 +10,7 @@ import { queryRows, selectList, timeParam } from "../../db/sql";
 import { after } from "../../services/clock";
 import type { Viewer } from "../visibility";
 import { CELLS_PER_DEGREE, inEachCellRange } from "./cells";
-import { boundsOf, inBox, inCircle } from "./geometry";
+import { boundsOf, degreesAcross, inBox, inCircle } from "./geometry";
 import { matchingByWords, matchingListings } from "./matching";
 import { isOnNow } from "./schedule";
 import { hasSearchWords } from "./words";
@@ -19,13 +19,15 @@ const AREAS_ACROSS = 64;
 /** Past this, a search's matches in the whole country are likely fewer than the deals in view. */
 const WIDE_VIEW_DEGREES = 4;
 
-const degreesAcross = ({ west, south, east, north }: Bounds) =>
-  Math.max(north - south, east - west + (west > east ? 360 : 0));
-
-/** The map's box, or the radius if that is smaller, and a way to read its matching listings. */
-function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, now: Date) {
+/** The map's box, or the radius if that is smaller. */
+export function boundsInView(filters: AreaFilters, box?: Bounds) {
   const circle = boundsOf(filters);
-  const bounds = box && degreesAcross(box) < degreesAcross(circle) ? box : circle;
+  return box && degreesAcross(box) < degreesAcross(circle) ? box : circle;
+}
+
+/** A way to read the view's matching listings. */
+function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, now: Date) {
+  const bounds = boundsInView(filters, box);
   const degrees = degreesAcross(bounds);
   const usesWordIndex = degrees > WIDE_VIEW_DEGREES && hasSearchWords(filters.q);
   const matching = (usesWordIndex ? matchingByWords : matchingListings)(viewer, filters, now);
