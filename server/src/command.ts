@@ -1,5 +1,8 @@
 import type { RunningServer } from "./server";
 
+/** The docs promise an exit within 20 seconds of a signal. */
+const STOP_MS = 18_000;
+
 export const explain = (error: unknown): string =>
   error instanceof Error
     ? [error.message, error.cause ? explain(error.cause) : ""].join(" ").trim()
@@ -15,6 +18,7 @@ export function runUntilStopped(start: () => Promise<RunningServer>) {
   start().then((server) => {
     let closing: Promise<void> | undefined;
     const stop = () => {
+      setTimeout(() => fail("Stopped without waiting any longer for the database."), STOP_MS);
       closing ??= server.close().then(() => process.exit(0), fail);
     };
     process.on("SIGTERM", stop).on("SIGINT", stop);

@@ -1,5 +1,5 @@
 import type { Settings } from "./config";
-import type { Db } from "./db/types";
+import type { Db, ReadCostly } from "./db/types";
 import type { SentAnswers } from "./models/finding/sentAnswers";
 import type { Clock } from "./services/clock";
 import type { GoogleVerifier } from "./services/google";
@@ -12,7 +12,10 @@ export interface Context {
   settings: Settings;
   publicUrl: string;
   webDir: string;
+  /** It has no time limits, so a request is given a context with one of the next two in its place. */
   db: Db;
+  requestDb: Db;
+  readCostly: ReadCostly;
   clock: Clock;
   log: Log;
   mailer: Mailer;

@@ -8,7 +8,7 @@ interface Details extends ErrorOptions {
 /** An answer other than success. Its message is shown to the user. */
 export class RequestError extends Error {
   constructor(
-    readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503,
+    readonly status: 400 | 401 | 403 | 404 | 408 | 409 | 413 | 429 | 503,
     readonly code: string,
     message: string,
     readonly details: Details = {},

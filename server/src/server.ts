@@ -19,9 +19,11 @@ import { createLog, type Log } from "./services/log";
 import { createMailer } from "./services/mail/mailer";
 import { createPhotoStore } from "./services/photos/photoStore";
 
-const DRAIN_MS = 20_000;
+const DRAIN_MS = 15_000;
 // Longer than a proxy keeps an idle connection, so that the proxy is the one to close it.
 const KEEP_ALIVE_MS = 125_000;
+// For a request to arrive whole. The app gives an upload 90 seconds.
+const REQUEST_MS = 100_000;
 
 export interface Overrides {
   clock?: Clock;
@@ -58,7 +60,8 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
   const clock = overrides.clock ?? systemClock;
   await runUpgrades({ db: database.db, clock });
 
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }).listen(settings.port, settings.host);
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS });
+  http.listen(settings.port, settings.host);
   await once(http, "listening").catch(async (cause: unknown) => {
     await database.close();
     throw new Error(`Could not listen on HOST ${settings.host}, PORT ${settings.port}.`, { cause });
@@ -70,6 +73,8 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
     publicUrl: settings.publicUrl ?? `http://localhost:${port}`,
     webDir: overrides.webDir ?? WEB_DIR,
     db: database.db,
+    requestDb: database.requestDb,
+    readCostly: database.readCostly,
     clock,
     log,
     mailer: createMailer(settings, overrides.print ?? console.log),

@@ -11,9 +11,19 @@ export type Db = PgDatabase<Rows> & {
   executePrepared?: (statement: SQL) => Promise<Rows["type"]>;
 };
 
-export interface OpenDatabase {
+/** Runs a read that may take seconds. Few run at once, and one stops, or never starts, when its signal aborts. */
+export type ReadCostly = <Result>(read: (db: Db) => Promise<Result>, signal: AbortSignal) => Promise<Result>;
+
+export interface Connection {
   db: Db;
   close: () => Promise<void>;
+}
+
+/** Its `db` has no time limits. */
+export interface OpenDatabase extends Connection {
+  /** With time limits, and with transactions kept apart from reads. */
+  requestDb: Db;
+  readCostly: ReadCostly;
 }
 
 export interface DrizzleOptions {

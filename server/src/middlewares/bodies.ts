@@ -9,6 +9,7 @@ import { asRecord } from "../utils/asRecord";
 
 const MAX_JSON_KB = 128;
 const FORM_OVERHEAD_BYTES = 16 * 1024;
+const STALL_MS = 10_000;
 
 const parseJson = promisify<Request, Response>(express.json({ limit: `${MAX_JSON_KB}kb` }));
 const parseForm = promisify(
@@ -22,13 +23,18 @@ const photoTooLarge = () =>
     field: "photo",
   });
 const noPhoto = () => badInput("photo", 'Send one JPEG in the multipart field "photo".');
+const stalled = () =>
+  new RequestError(408, "stalled", "Sending stopped partway. Check your connection and try again.");
 
-/** Rejects as soon as the body passes the limit. Both parsers would first read it to its end. */
-const overflow = (request: Request, maxBytes: number, tooLarge: () => RequestError) =>
+/** Rejects as soon as the body passes the limit or stops coming. Both parsers would first wait for its end. */
+const watchBody = (request: Request, maxBytes: number, tooLarge: () => RequestError) =>
   new Promise<never>((_resolve, reject) => {
     if (Number(request.get("Content-Length")) > maxBytes) reject(tooLarge());
+    const stall = setTimeout(() => reject(stalled()), STALL_MS).unref();
+    request.once("close", () => clearTimeout(stall));
     let bytes = 0;
     request.on("data", function count(chunk: Buffer) {
+      stall.refresh();
       bytes += chunk.length;
       if (bytes <= maxBytes) return;
       request.off("data", count);
@@ -42,7 +48,7 @@ export async function readJsonBody(request: Request, response: Response): Promis
       ? jsonTooLarge()
       : badInput(undefined, "The request's body is not valid JSON.");
   });
-  await Promise.race([parsing, overflow(request, MAX_JSON_KB * 1024, jsonTooLarge)]);
+  await Promise.race([parsing, watchBody(request, MAX_JSON_KB * 1024, jsonTooLarge)]);
   if (request.body === undefined)
     throw badInput(undefined, "Send a JSON body, with Content-Type: application/json.");
   return request.body;
@@ -52,7 +58,7 @@ export async function readPhotoBody(request: Request, response: Response): Promi
   const parsing = parseForm(request, response).catch((error: unknown) => {
     throw error instanceof MulterError && error.code === "LIMIT_FILE_SIZE" ? photoTooLarge() : noPhoto();
   });
-  await Promise.race([parsing, overflow(request, PHOTO_LIMITS.bytes + FORM_OVERHEAD_BYTES, photoTooLarge)]);
+  await Promise.race([parsing, watchBody(request, PHOTO_LIMITS.bytes + FORM_OVERHEAD_BYTES, photoTooLarge)]);
   if (!request.file) throw noPhoto();
   return request.file.buffer;
 }

@@ -2,16 +2,28 @@ import type { ErrorBody } from "@student-deals/shared/contracts/shapes";
 import type { ErrorRequestHandler, RequestHandler } from "express";
 
 import type { Context } from "../context";
-import { isOutage } from "../db/postgres";
+import { isOutage, isTimeout } from "../db/faults";
 import { badInput, notFound, RequestError } from "../errors";
+import { after } from "../services/clock";
+import type { Log } from "../services/log";
 import { asRecord } from "../utils/asRecord";
+import { Overloaded } from "../utils/queue";
+
+/** Longer than the app's poll, so that every open app leaves one out. */
+const BUSY_RETRY_MS = 30_000;
+const OVERLOAD_LOG_GAP_MS = 10_000;
 
 export const noSuchRoute: RequestHandler = () => {
   throw notFound("page");
 };
 
-function toRequestError(error: unknown): RequestError | null {
+function toRequestError(error: unknown, now: Date): RequestError | null {
   if (error instanceof RequestError) return error;
+  if (error instanceof Overloaded || isTimeout(error)) {
+    return new RequestError(503, "server_busy", "We're very busy right now. Try again in a moment.", {
+      retryAt: after(now, BUSY_RETRY_MS),
+    });
+  }
   if (isOutage(error)) {
     return new RequestError(503, "database_down", "We're having trouble right now. Try again in a minute.");
   }
@@ -27,12 +39,27 @@ const FAULT: ErrorBody = {
   error: { code: "server_error", message: "Something went wrong on our side. Try again." },
 };
 
+/** A line for each refusal would add to the overload, so one line counts those since the last. */
+function createOverloadLog(log: Log) {
+  let refused: Record<string, number> = {};
+  let loggedAt = -Infinity;
+  return ({ queue }: Overloaded) => {
+    refused[queue] = (refused[queue] ?? 0) + 1;
+    if (performance.now() - loggedAt < OVERLOAD_LOG_GAP_MS) return;
+    log.warn({ refused }, "the server is overloaded");
+    refused = {};
+    loggedAt = performance.now();
+  };
+}
+
 export function answerErrors({ log, clock }: Context): ErrorRequestHandler {
+  const logOverload = createOverloadLog(log);
   // Express knows an error handler by its four parameters.
   return (err: unknown, request, response, _next) => {
-    const refused = toRequestError(err);
+    const refused = toRequestError(err, clock.now());
+    if (err instanceof Overloaded) logOverload(err);
     // The route's pattern, never the URL, which holds coordinates and tokens.
-    if (!refused || refused.status >= 500)
+    else if (!refused || refused.status >= 500)
       log.error({ err, method: request.method, route: asRecord(request.route).path }, "a request failed");
     if (response.headersSent) return void response.destroy();
 
@@ -44,6 +71,8 @@ export function answerErrors({ log, clock }: Context): ErrorRequestHandler {
       message,
       details: { field, retryAt },
     } = refused;
+    // The rest of the body is not waited for.
+    if (status === 408) response.set("Connection", "close");
     if (retryAt)
       response.set("Retry-After", String(Math.ceil((retryAt.getTime() - clock.now().getTime()) / 1000)));
     response

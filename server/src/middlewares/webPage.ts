@@ -28,7 +28,8 @@ async function dealPreview(context: Context, path: string): Promise<string> {
   const ids = validIds(/^\/deal\/(\d+)\/?$/.exec(path)?.slice(1) ?? []);
   if (ids.length === 0) return "";
   try {
-    const [deal] = (await lookUpDeals(context, { user: null, deviceId: null }, ids)).deals;
+    const guest = { user: null, deviceId: null };
+    const [deal] = (await lookUpDeals({ ...context, db: context.requestDb }, guest, ids)).deals;
     return deal?.status === "active" ? previewTags(deal, context.publicUrl) : "";
   } catch (error) {
     // The app must open without the database, to show what the device has.

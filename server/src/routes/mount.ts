@@ -2,12 +2,13 @@ import { constants as zlib } from "node:zlib";
 
 import type { Endpoint } from "@student-deals/shared/contracts/endpoint";
 import compression from "compression";
-import type { RequestHandler, Router } from "express";
+import type { Request, RequestHandler, Response, Router } from "express";
 import type * as z from "zod";
 
 import type { Context } from "../context";
 import { type Call, type Controller, NOT_MODIFIED } from "../controllers/types";
 import { badInput } from "../errors";
+import { createAdmission } from "../middlewares/admission";
 import { readJsonBody } from "../middlewares/bodies";
 import type { Guard } from "../middlewares/guards";
 import { identify } from "../middlewares/identify";
@@ -23,14 +24,15 @@ function parse(schema: z.ZodType, input: unknown): unknown {
 }
 
 /** Gives the function that serves an endpoint: it admits the caller, checks the input and sends the reply. */
-export function createMount(router: Router, context: Context) {
+export function createMount(router: Router, serverContext: Context) {
+  const admit = createAdmission(serverContext);
   return <E extends Endpoint, Caller>(
     endpoint: E,
     guard: Guard<Caller>,
     controller: Controller<E, Caller>,
     ...limits: RequestHandler[]
   ) => {
-    router[endpoint.method](endpoint.path, ...limits, compressQuickly, async (request, response) => {
+    const serve = async (context: Context, request: Request, response: Response) => {
       const viewer = await identify(context, request);
       const caller = guard(viewer);
       const query = endpoint.query && parse(endpoint.query, request.query);
@@ -46,6 +48,9 @@ export function createMount(router: Router, context: Context) {
       if (reply === NOT_MODIFIED) response.status(304).end();
       else if (endpoint.response) response.json(reply);
       else if (endpoint.status === 204) response.end();
-    });
+    };
+    router[endpoint.method](endpoint.path, ...limits, compressQuickly, (request, response) =>
+      admit(endpoint, request, response, (context) => serve(context, request, response)),
+    );
   };
 }

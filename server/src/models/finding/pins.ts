@@ -25,6 +25,10 @@ export function boundsInView(filters: AreaFilters, box?: Bounds) {
   return box && degreesAcross(box) < degreesAcross(circle) ? box : circle;
 }
 
+/** Such a view may hold most of the country's listings, and take seconds. */
+export const isWideView = (filters: AreaFilters, box?: Bounds) =>
+  degreesAcross(boundsInView(filters, box)) > WIDE_VIEW_DEGREES;
+
 /** A way to read the view's matching listings. */
 function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, now: Date) {
   const bounds = boundsInView(filters, box);
