@@ -30,7 +30,7 @@ export const toFixedText = (fragment: SQL) => sql.raw(new PgDialect().sqlToQuery
 
 export const timeParam = (time: Date) => sql`${time.toISOString()}::timestamptz`;
 
-export const intArrayParam = (values: number[]) => sql`${sql.param(values)}::int[]`;
+export const intArrayParam = (values: number[]) => sql`${`{${values.join()}}`}::int[]`;
 
 export const isoTime = (time: SQL) =>
   sql`to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
