@@ -17,9 +17,12 @@ interface Part {
   lane: keyof typeof LANE_WORKERS;
 }
 
-// PGlite imports its WebAssembly at run time, which Jest allows only under this flag.
-// The client goes without, or Jest would refuse the ES modules that Babel has converted.
-const VM_MODULES = ["--experimental-vm-modules", "--disable-warning=ExperimentalWarning"];
+const NODE_FLAGS = [
+  // Tests make much short-lived garbage, and a larger nursery collects it less often.
+  "--max-semi-space-size=64",
+  // A test's database is gone before optimizing most of PGlite's WebAssembly would pay.
+  "--wasm-tiering-budget=100000000",
+];
 
 // Given the cores, a whole run has three lanes side by side. The parts of one lane take turns.
 const CORES_FOR_LANES = 4;
@@ -43,7 +46,7 @@ const PARTS: Part[] = [
 async function passes({ name, folder }: Part, jestArguments: string[], holdsOutput = false) {
   const print = (text = "") => console.error(`\nTesting ${name}${text && `\n${text}`}`);
   if (!holdsOutput) print();
-  const jest = [...(name === "client" ? [] : VM_MODULES), "node_modules/jest/bin/jest.js"];
+  const jest = [...NODE_FLAGS, "node_modules/jest/bin/jest.js"];
   const child = spawn(process.execPath, [...jest, `--config=${folder}/jest.config.js`, ...jestArguments], {
     cwd: ROOT,
     stdio: holdsOutput ? "pipe" : "inherit",

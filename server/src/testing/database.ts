@@ -4,10 +4,14 @@ import { mkdir, open, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
+import { getTableName, is, sql } from "drizzle-orm";
+import { PgTable } from "drizzle-orm/pg-core";
 import { waitForLock } from "fs-native-extensions";
 import pg from "pg";
 
 import { createFolder } from "../db/embedded";
+import * as schema from "../db/schema";
+import type { Db } from "../db/types";
 
 const ROOT = fileURLToPath(new URL("../../..", import.meta.url));
 const CACHE = join(ROOT, "node_modules/.cache/empty-database");
@@ -42,4 +46,12 @@ export async function createTestDatabase() {
   const url = new URL(adminUrl);
   url.pathname = name;
   return { url: url.href, drop: () => administer(adminUrl, `drop database ${name} with (force)`) };
+}
+
+/** One statement, so the order of tables is free. `truncate` would replace every file, which takes far longer. */
+export async function deleteAllRows(db: Db) {
+  const deletions = Object.values(schema)
+    .filter((table) => is(table, PgTable) && table !== schema.upgrades)
+    .map((table) => sql`${sql.identifier(`from_${getTableName(table)}`)} as (delete from ${table})`);
+  await db.execute(sql`with ${sql.join(deletions, sql`, `)} select`);
 }

@@ -15,7 +15,7 @@ import { type Overrides, startServer } from "../server";
 import { createLog } from "../services/log";
 import { CAMPUS, createClient } from "./client";
 import { type MovableClock, movableClock } from "./clock";
-import { copyEmptyDatabase, createTestDatabase } from "./database";
+import { copyEmptyDatabase, createTestDatabase, deleteAllRows } from "./database";
 import { newestLink } from "./mail";
 
 export interface TestServerOptions extends Pick<Overrides, "webDir" | "googleKeysUrl"> {
@@ -87,12 +87,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     newestLink: (email: string) => newestLink(dataDir, email),
     query: (statement: string) => queryRows<Record<string, unknown>>(context.db, sql.raw(statement)),
     /** Empties the database. */
-    async reset() {
-      await context.db.execute(
-        sql`truncate users, restaurants, maps, sign_in_links, deleted_sessions, file_deletions,
-          suspended_mailboxes cascade`,
-      );
-    },
+    reset: () => deleteAllRows(context.db),
     async close() {
       await close();
       await database?.drop();
