@@ -1,11 +1,12 @@
 // Usage: npm run build [-- STEP...]
+import { database } from "./build/database";
 import { geography } from "./build/geography";
 import { server } from "./build/server";
 import { ensureBuilt } from "./build/step";
 import { web } from "./build/web";
 import { exitWithReason } from "./run";
 
-const STEPS = [geography, server, web];
+const STEPS = [geography, database, server, web];
 const NAMES = STEPS.map((step) => step.name);
 
 async function build(names: string[]) {

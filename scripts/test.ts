@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { availableParallelism } from "node:os";
 
 import { ensureBrowser } from "./browser";
+import { database } from "./build/database";
 import { geography } from "./build/geography";
 import { server } from "./build/server";
 import { type BuildStep, ensureBuilt } from "./build/step";
@@ -36,10 +37,10 @@ const LANE_WORKERS = {
 const PARTS: Part[] = [
   { name: "shared", folder: "shared", needs: [], lane: "node" },
   { name: "scripts", folder: "scripts", needs: [], lane: "node" },
-  { name: "server", folder: "server", needs: [geography], lane: "node" },
-  { name: "client", folder: "client", needs: [geography], lane: "phone" },
-  { name: "e2e", folder: "e2e", needs: [geography, server, web], lane: "browser" },
-  { name: "survival", folder: "e2e/survival", needs: [geography, server], lane: "node" },
+  { name: "server", folder: "server", needs: [geography, database], lane: "node" },
+  { name: "client", folder: "client", needs: [geography, database], lane: "phone" },
+  { name: "e2e", folder: "e2e", needs: [geography, database, server, web], lane: "browser" },
+  { name: "survival", folder: "e2e/survival", needs: [geography, database, server], lane: "node" },
 ];
 
 /** With `holdsOutput`, the part prints all at once when it ends. */

@@ -7,4 +7,5 @@ const packageRoot = join(here, basename(here) === "src" ? "../.." : "..");
 
 export const MIGRATIONS_DIR = join(packageRoot, "server/migrations");
 export const WEB_DIR = join(packageRoot, "dist/web");
+export const EMPTY_DATABASE = join(packageRoot, "dist/empty-database.tar.gz");
 export const GEO_DIR = join(packageRoot, "dist/geo");
