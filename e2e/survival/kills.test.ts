@@ -107,9 +107,11 @@ testOnEachDatabase("20 kills during posts and votes lose nothing and repeat noth
 
 test("kills during the very first start heal", async () => {
   const storage = { DATA_DIR: await newFolder() };
-  for (const milestone of ["database.lock", "database.new/base", "database"]) {
+  const exists = (name) => existsSync(join(storage.DATA_DIR, name));
+  for (const milestone of ["database.lock", "database.new", "database"]) {
     const server = launchServer(storage);
-    await eventually(() => expect(existsSync(join(storage.DATA_DIR, milestone))).toBe(true), 120_000);
+    // Unpacking is brief, and can be over between two looks.
+    await eventually(() => expect(exists(milestone) || exists("database")).toBe(true), 120_000);
     await server.stop("SIGKILL");
   }
   await (await (await startProcess(storage)).signIn()).postDeal();

@@ -57,7 +57,7 @@ test("an oversized body is refused before it has all arrived, with or without a 
 /** A server set up as in production, and how far its peak memory has risen since. Only Linux tells the peak. */
 async function watchedServer() {
   const storage = await newStorage();
-  // The very first start has a peak of its own, which would hide later ones.
+  // The first start's migrations have a peak of their own, which would hide later ones.
   await (await startProcess(storage)).stop("SIGTERM");
   const server = await startProcess({ ...storage, MALLOC_ARENA_MAX: "2" });
   const student = await server.signIn();

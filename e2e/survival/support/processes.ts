@@ -6,7 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { createClient } from "../../../server/src/testing/client";
-import { copyEmptyDatabase, createTestDatabase } from "../../../server/src/testing/database";
+import { createTestDatabase } from "../../../server/src/testing/database";
 import { newestLink } from "../../../server/src/testing/mail";
 import { eventually } from "../../support/eventually";
 
@@ -32,7 +32,6 @@ export async function newStorage(kind = "embedded"): Promise<Settings> {
   const database = kind === "embedded" ? null : await createTestDatabase();
   const DATA_DIR = await newFolder();
   if (database) afterTest(database.drop);
-  else await copyEmptyDatabase(DATA_DIR);
   return { DATA_DIR, DATABASE_URL: database?.url };
 }
 

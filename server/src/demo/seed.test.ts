@@ -10,7 +10,6 @@ import { sql } from "drizzle-orm";
 import request from "supertest";
 
 import { startServer } from "../server";
-import { copyEmptyDatabase } from "../testing/database";
 import { contentOf } from "./menus/menu";
 import { planCampus } from "./plan";
 import { createRandom } from "./random";
@@ -48,7 +47,6 @@ describe("the seeded campus", () => {
 
   beforeAll(async () => {
     const settings = demoSettings([], { DATA_DIR: dataDir, PORT: "0" });
-    await copyEmptyDatabase(settings.dataDir);
     server = await startServer(settings);
     await seedCampus(server.context, await prepareTown(settings));
     around = `lat=${settings.demoCampus.lat}&lng=${settings.demoCampus.lng}&radius=25`;

@@ -1,35 +1,11 @@
 import { randomBytes } from "node:crypto";
-import { cpSync, existsSync } from "node:fs";
-import { mkdir, open, readFile } from "node:fs/promises";
-import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 
 import { getTableName, is, sql } from "drizzle-orm";
 import { PgTable } from "drizzle-orm/pg-core";
-import { waitForLock } from "fs-native-extensions";
 import pg from "pg";
 
-import { createFolder } from "../db/embedded";
 import * as schema from "../db/schema";
 import type { Db } from "../db/types";
-
-const ROOT = fileURLToPath(new URL("../../..", import.meta.url));
-const CACHE = join(ROOT, "node_modules/.cache/empty-database");
-
-/** Puts an embedded database with no tables in `dataDir`. Making one takes seconds, so it is made once. */
-export async function copyEmptyDatabase(dataDir: string) {
-  const { packages } = JSON.parse(await readFile(join(ROOT, "package-lock.json"), "utf8"));
-  const original = join(CACHE, packages["node_modules/@electric-sql/pglite"].version);
-  await mkdir(CACHE, { recursive: true });
-  const lock = await open(`${original}.lock`, "a");
-  try {
-    await waitForLock(lock.fd);
-    if (!existsSync(original)) await createFolder(original);
-  } finally {
-    await lock.close();
-  }
-  cpSync(original, join(dataDir, "database"), { recursive: true });
-}
 
 async function administer(adminUrl: string, statement: string) {
   const client = new pg.Client(adminUrl);

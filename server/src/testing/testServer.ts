@@ -15,7 +15,7 @@ import { type Overrides, startServer } from "../server";
 import { createLog } from "../services/log";
 import { CAMPUS, createClient } from "./client";
 import { type MovableClock, movableClock } from "./clock";
-import { copyEmptyDatabase, createTestDatabase, deleteAllRows } from "./database";
+import { createTestDatabase, deleteAllRows } from "./database";
 import { newestLink } from "./mail";
 
 export interface TestServerOptions extends Pick<Overrides, "webDir" | "googleKeysUrl"> {
@@ -30,7 +30,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const { env, demoCampus = null, clock = movableClock("2030-01-07T12:00:00Z"), ...overrides } = options;
   const dataDir = await mkdtemp(join(tmpdir(), "student-deals-"));
   const database = await createTestDatabase();
-  if (!database) await copyEmptyDatabase(dataDir);
   const settings = readSettings({
     PORT: "0",
     DATA_DIR: dataDir,
