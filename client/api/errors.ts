@@ -14,9 +14,9 @@ export class ApiError extends Error {
     super(message);
   }
 
-  /** The server said no, so the same call would fail again. */
+  /** The server said no, so the same call would fail again. A 408 says only that the line stalled. */
   get isClientError(): boolean {
-    return this.status !== null && this.status < 500;
+    return this.status !== null && this.status < 500 && this.status !== 408;
   }
 }
 
@@ -33,6 +33,7 @@ export function apiErrorFrom(response?: { status: number; data: unknown }): ApiE
   if (!response || !error) {
     return new ApiError("Can't reach the server. Check your connection and try again.", "unreachable", null);
   }
-  const retry = error.retryAt ? ` Try again ${dateTimeText(error.retryAt, Date.now())}.` : "";
+  // A busy server's time is for the polls. A person may try again sooner.
+  const retry = error.retryAt && response.status === 429 ? ` Try again ${dateTimeText(error.retryAt, Date.now())}.` : "";
   return new ApiError(error.message + retry, error.code, response.status, error.field);
 }

@@ -4,7 +4,7 @@ import { create, isAxiosError, isCancel } from "axios";
 import { timing } from "@/config";
 import { serverUrl } from "@/services/serverUrl";
 import { closeAccount, useAccount } from "@/stores/account";
-import { setUnreachable } from "@/stores/connection";
+import { noteBusyFor, setUnreachable } from "@/stores/connection";
 import { eraseDeletedAccount } from "@/stores/eraseAccount";
 import { setAccountMarksAside, useMarkStore } from "@/stores/marks";
 import { showToast } from "@/stores/overlays";
@@ -45,6 +45,8 @@ http.interceptors.response.use(null, (error: unknown) => {
   if (isCancel(error) || !isAxiosError(error)) throw error;
   const failure = apiErrorFrom(error.response);
   setUnreachable(failure.status === null);
+  const retryAfterSeconds = Number(error.response?.headers["retry-after"]);
+  if (failure.status === 503 && retryAfterSeconds > 0) noteBusyFor(retryAfterSeconds * 1000);
   const { user } = useAccount.getState();
   const isCurrentToken = error.config?.headers.Authorization === identityHeaders().Authorization;
   if (failure.status === 401 && user && isCurrentToken) endSession(user.id, failure);

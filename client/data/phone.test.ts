@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { openURL } from "expo-linking";
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
+import { hideDeal } from "@/actions/marks";
 import { useAccount } from "@/stores/account";
 import { useSearchLocation } from "@/stores/searchLocation";
 import {
@@ -61,6 +62,35 @@ test("an account's unchanged poll costs a 304, and a changed one shows", async (
   await seed.deals([dealAt(near, "Taco Spot", 0, { title: "Another" })]);
   await waitForPoll();
   expect(dealsOnMap()).toBe(2);
+});
+
+test("a busy server is not called offline, is left alone until its Retry-After, and loses no hide", async () => {
+  const near = await seed.campus();
+  const [first] = await seed.deals([
+    dealAt(near, "Taco Spot", 0),
+    dealAt(near, "Taco Spot", 0, { title: "Another" }),
+  ]);
+  await openApp("/", { near, session: await seed.session() });
+
+  network.isBusy = true;
+  await waitForPoll();
+  expect(screen.queryByText("Offline")).toBeNull();
+  expect(dealsOnMap()).toBe(2);
+  act(() => hideDeal(first));
+  await settle();
+
+  network.isBusy = false;
+  const sent = network.requests.length;
+  await waitForPoll();
+  expect(network.requests.slice(sent)).toEqual([]);
+  await waitForPoll();
+  expect(network.requests.slice(sent)).toContainEqual({
+    method: "POST",
+    url: expect.stringMatching(/hides$/),
+    status: 204,
+  });
+  expect(dealsOnMap()).toBe(1);
+  expect(screen.queryByText(/very busy/)).toBeNull();
 });
 
 test("the privacy page writes to the operator", async () => {

@@ -5,6 +5,7 @@ import { type Query, QueryClient } from "@tanstack/react-query";
 
 import { isClientError, isUnreachable } from "@/api/errors";
 import { timing } from "@/config";
+import { isServerBusy } from "@/stores/connection";
 
 /** The first part of a query's key. The second is its account. */
 export type QueryKind =
@@ -43,7 +44,7 @@ export const queryClient = new QueryClient({
       // `refreshAll` is the one way that queries stay current.
       refetchOnWindowFocus: false,
       gcTime: MINUTE_MS,
-      retry: (failures, error) => failures < 1 && !isClientError(error) && !isUnreachable(error),
+      retry: (failures, error) => failures < 1 && !isClientError(error) && !isUnreachable(error) && !isServerBusy(),
     },
     mutations: { networkMode: "always" },
   },
@@ -71,13 +72,17 @@ export const persistOptions = {
 };
 
 /** Asks again for all that is on screen, but for queries within their `staleTime`. A call under way is left to finish. */
-export const poll = () =>
-  queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+const askAgain = () => queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+
+/** Left out until a busy server's `Retry-After` has passed. */
+export async function poll(): Promise<void> {
+  if (!isServerBusy()) await askAgain();
+}
 
 /** For after a write or an absence. Calls under way may be out of date already, so they start over. */
 export async function refreshAll(): Promise<void> {
   await queryClient.cancelQueries({ type: "active", stale: true });
-  await poll();
+  await askAgain();
 }
 
 /** Asks again whatever the `staleTime`. */

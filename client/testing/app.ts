@@ -149,5 +149,5 @@ afterEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();
   eraseFiles();
-  Object.assign(network, { isUp: true, isCaptive: false, losesAnswers: false, requests: [] });
+  Object.assign(network, { isUp: true, isCaptive: false, losesAnswers: false, isBusy: false, requests: [] });
 });

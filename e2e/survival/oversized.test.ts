@@ -1,9 +1,9 @@
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
 
 import { blankImage } from "../../server/src/testing/client";
+import { peakMemory } from "./support/memory";
 import { newStorage, startProcess } from "./support/processes";
 
 const MB = 2 ** 20;
@@ -37,9 +37,6 @@ async function jpegClaiming(side) {
   return jpeg;
 }
 
-const peakMemory = ({ child }) =>
-  Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, "utf8"))[1]) * 1024;
-
 test("an oversized body is refused before it has all arrived, with or without a length", async () => {
   const server = await startProcess(await newStorage());
   const student = await server.signIn();
@@ -54,7 +51,7 @@ test("an oversized body is refused before it has all arrived, with or without a 
   await student.postDeal();
 });
 
-/** A server set up as in production, and how far its peak memory has risen since. Only Linux tells the peak. */
+/** A server set up as in production, and how far its peak memory has risen since. */
 async function watchedServer() {
   const storage = await newStorage();
   // The first start's migrations have a peak of their own, which would hide later ones.
@@ -62,9 +59,8 @@ async function watchedServer() {
   const server = await startProcess({ ...storage, MALLOC_ARENA_MAX: "2" });
   const student = await server.signIn();
   await student.postDeal();
-  const peak = () => (process.platform === "linux" ? peakMemory(server) : 0);
-  const before = peak();
-  return { student, rise: () => peak() - before };
+  const before = peakMemory(server);
+  return { student, rise: () => peakMemory(server) - before };
 }
 
 test("many huge images at once are refused without being decoded", async () => {

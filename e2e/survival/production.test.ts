@@ -1,4 +1,4 @@
-import { readdir } from "node:fs/promises";
+import { readdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { CAMPUS } from "../../server/src/testing/client";
@@ -62,3 +62,15 @@ testWith("postgres")("production mails links to PUBLIC_URL, whatever the request
   expect((await server.guest.read("/deals", { ...CAMPUS, radius: 1 })).sections).toHaveLength(1);
   expect(await readdir(storage.DATA_DIR)).toEqual(["photos"]);
 });
+
+testWith("postgres")(
+  "a server whose photo folder cannot be written to says so, and serves the rest",
+  async () => {
+    const storage = await newStorage("PostgreSQL");
+    // Permissions would not stop root.
+    await writeFile(join(storage.DATA_DIR, "photos"), "");
+    const server = await startProcess(storage);
+    expect(server.output()).toContain("photo folder can't be written to");
+    await server.guest.get("/deals", { ...CAMPUS, radius: 5 }).expect(200);
+  },
+);

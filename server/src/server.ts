@@ -83,6 +83,10 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
     sentAnswers: createSentAnswers(),
   };
   http.on("request", createApp(context));
+  // Finding and voting work without it, so the server starts all the same.
+  await context.photos
+    .check()
+    .catch((err: Error) => log.error({ err, folder: context.photos.folder }, err.message));
 
   const sweepSafely = () => sweep(context).catch((err: unknown) => log.error({ err }, "the sweep failed"));
   let sweeping = sweepSafely();

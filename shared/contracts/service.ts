@@ -33,7 +33,7 @@ export const serviceApi = {
   health: endpoint({
     method: "get",
     path: "/health",
-    summary: "200 when the database answers",
+    summary: "200 when the database answers and photos can be saved",
     response: z.object({ ok: z.literal(true) }),
     status: 200,
   }),

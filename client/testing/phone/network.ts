@@ -14,6 +14,8 @@ export const network = {
   isCaptive: false,
   /** The server does the work, and the phone never hears of it. */
   losesAnswers: false,
+  /** The server refuses every call, as it does when it is overloaded. */
+  isBusy: false,
   requests: [] as { method: string; url: string; status?: number }[],
 };
 
@@ -51,6 +53,11 @@ async function send(method: string, url: string, headers: Record<string, string>
   const body = data?.getParts ? multipart(data, headers) : (data ?? undefined);
   if (network.isCaptive)
     return { status: 200, headers: { "content-type": "text/html" }, body: "<h1>Log in</h1>" };
+  if (network.isBusy) {
+    const error = { code: "server_busy", message: "We're very busy right now." };
+    const busyHeaders = { "content-type": "application/json", "retry-after": "30" };
+    return { status: 503, headers: busyHeaders, body: JSON.stringify({ error }) };
+  }
   const answer = await exchange(method, url, headers, body);
   if (network.losesAnswers) throw new Error("The answer was lost.");
   return answer;

@@ -11,6 +11,7 @@ type Api = typeof serviceApi;
 
 export const health: Controller<Api["health"], Viewer> = async ({ context }) => {
   await context.db.execute(sql`select 1`);
+  await context.photos.check();
   return { ok: true };
 };
 

@@ -38,7 +38,7 @@ export const POOLS = {
   chores: { size: 10, connectMs: 10_000, statementMs: 0, idleTransactionMs: 600_000 },
 } satisfies Record<string, PoolLimits>;
 
-export const COSTLY_READS = { name: "costly reads", waitMs: 5000 };
+export const COSTLY_READS = { name: "costly reads", waitMs: 3000 };
 
 /** A working PostgreSQL has reported a statement's time-out by this long after it. */
 const SILENCE_MARGIN_MS = 1000;

@@ -17,7 +17,7 @@ import { deleteDueFiles, scheduleDeletion } from "./fileDeletions";
 import { countPeople } from "./mailboxes";
 import { stopSuggestingIfNoDeals } from "./restaurants";
 import { inheritSuspension, rememberSuspension } from "./suspensions";
-import { writeExclusively, writeAs } from "./transactions";
+import { lockDeals, writeAs } from "./transactions";
 import { recount } from "./votes";
 
 /** The user whose row of `users` meets the condition. The settings decide who moderates, each time. */
@@ -90,8 +90,17 @@ export async function readStats({ db, clock }: Context, user: User) {
   return stats;
 }
 
-export async function deleteAccount(context: Context, { id, email }: User) {
-  await writeExclusively(context, async (tx, now) => {
+/** It locks the user, their deals, and the deals whose gone count they are part of. All other writes go on. */
+export async function deleteAccount(context: Context, user: User) {
+  const { id, email } = user;
+  await writeAs(context, user, async (tx, now) => {
+    await lockDeals(
+      tx,
+      sql`id in (select id from deals where poster_id = ${id}
+        union all select deal_id from votes where user_id = ${id} and counted)`,
+    );
+    // From here on no session, block or report can be added that names the user.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, id)).for("update");
     await rememberSuspension(tx, context.settings, id, now);
     const posted = await tx
       .delete(deals)

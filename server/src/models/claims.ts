@@ -11,7 +11,7 @@ import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { claims, deals, restaurants } from "../db/schema";
-import { isoTime, queryRows } from "../db/sql";
+import { isoTime, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { notFound, RequestError } from "../errors";
 import { findOrAddRestaurant, findRestaurant } from "./findOrAddRestaurants";
@@ -19,8 +19,8 @@ import { isUuid } from "./ids";
 import { logAction } from "./moderationLog";
 import { readPageByTime } from "./paging";
 import { restaurantRecord } from "./records";
-import { stopSuggestingIfNoDeals } from "./restaurants";
-import { writeExclusively } from "./transactions";
+import { holdRestaurant, stopSuggestingIfNoDeals } from "./restaurants";
+import { lockRestaurant, writeRestaurants } from "./transactions";
 
 export const NO_OWNER = { ownerId: null, ownerAddress: null, menuUrl: null, ownerConfirmedAt: null };
 
@@ -36,7 +36,7 @@ export async function checkClaimable(db: Db, email: string, { restaurant, disput
 
 export async function claimRestaurant(tx: Db, userId: string, { restaurant, dispute }: SignUp, now: Date) {
   if (!restaurant) return;
-  const restaurantId = await findOrAddRestaurant(tx, restaurant, now);
+  const restaurantId = Number((await holdRestaurant(tx, await findOrAddRestaurant(tx, restaurant, now))).id);
   const { menuUrl, address } = restaurant;
   const held = await tx
     .update(restaurants)
@@ -105,14 +105,14 @@ async function release(tx: Db, userId: string, now: Date) {
 }
 
 export function decideClaim(context: Context, moderator: User, userId: string, action: ClaimAction) {
-  return writeExclusively(context, async (tx, now) => {
-    const [claim] = await tx
-      .select({ restaurantId: restaurants.id, holderId: restaurants.ownerId })
-      .from(claims)
-      .innerJoin(restaurants, eq(restaurants.id, claims.restaurantId))
-      .where(eq(claims.userId, userId));
+  return writeRestaurants(context, async (tx, now) => {
+    const [claim] = await tx.select().from(claims).where(eq(claims.userId, userId));
     if (!claim) throw notFound("claim");
-    const { restaurantId, holderId } = claim;
+    const { restaurantId } = claim;
+    await lockRestaurant(tx, restaurantId, "update");
+    const { holderId } = onlyRow(
+      await tx.select({ holderId: restaurants.ownerId }).from(restaurants).where(eq(restaurants.id, restaurantId)),
+    );
     await logAction(tx, moderator, `${action}Claim`, { restaurantId, userId }, now);
     if (action === "release") return release(tx, userId, now);
 

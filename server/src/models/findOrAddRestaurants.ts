@@ -55,7 +55,7 @@ function createNeighbourhood() {
 }
 
 /** Two spellings of a name share no key to lock, so writers at the same degree of latitude take turns. */
-async function lockAround(tx: Db, points: Point[]) {
+export async function lockAround(tx: Db, points: Point[]) {
   const degrees = new Set(points.flatMap(({ lat }) => [lat, lat + SAME_RESTAURANT_DEGREES].map(Math.floor)));
   for (const degree of [...degrees].sort((a, b) => a - b)) await lockName(tx, "restaurant", String(degree));
 }

@@ -24,7 +24,7 @@ import { addPoints } from "./points";
 import { showWrittenDeal } from "./records";
 import { keepReportedCopy } from "./reports";
 import { fillMissingAddress } from "./restaurantCorrections";
-import { readRestaurant, stopSuggestingIfNoDeals } from "./restaurants";
+import { holdRestaurant, readRestaurant, stopSuggestingIfNoDeals } from "./restaurants";
 import { type DealRow, lockDeal, writeAs } from "./transactions";
 
 export type NewDeal = BodyOf<typeof dealsApi.post>;
@@ -44,9 +44,9 @@ async function chooseRestaurant(tx: Db, user: User, { restaurantId, restaurant }
       "A restaurant account can post only for its own restaurant.",
     );
   }
-  const id = parseId("restaurant", chosenId);
-  if (restaurant?.address) await fillMissingAddress(tx, id, restaurant.address);
-  return readRestaurant(tx, id);
+  const chosen = await holdRestaurant(tx, parseId("restaurant", chosenId));
+  if (restaurant?.address) await fillMissingAddress(tx, Number(chosen.id), restaurant.address);
+  return chosen;
 }
 
 export function postDeal(context: Context, user: User, draft: NewDeal, idempotencyKey?: string) {

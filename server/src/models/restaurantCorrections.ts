@@ -1,8 +1,8 @@
-// Correcting and merging restaurants. Both pause other writes, so that no deal is posted with the old details.
+// Correcting and merging restaurants. Both lock the restaurant and its deals, so that none is listed with the old details.
 import type { NewRestaurant } from "@student-deals/shared/contracts/deals";
 import type { RestaurantCorrection } from "@student-deals/shared/contracts/restaurants";
 import type { User } from "@student-deals/shared/contracts/shapes";
-import { and, eq, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, or, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { claims, deals, restaurants } from "../db/schema";
@@ -12,11 +12,11 @@ import { badInput, RequestError } from "../errors";
 import { nearestTown } from "../services/geography/nearestTown";
 import { NO_OWNER } from "./claims";
 import { relist } from "./finding/listings";
-import { findRestaurant, restaurantColumns } from "./findOrAddRestaurants";
+import { findRestaurant, lockAround, restaurantColumns } from "./findOrAddRestaurants";
 import { logAction } from "./moderationLog";
 import { keepReportedCopy } from "./reports";
 import { readRestaurant } from "./restaurants";
-import { writeExclusively } from "./transactions";
+import { lockDeals, lockRestaurant, writeRestaurants } from "./transactions";
 
 type RestaurantRow = typeof restaurants.$inferSelect;
 
@@ -37,6 +37,11 @@ async function readRow(tx: Db, id: number) {
   return onlyRow(await tx.select().from(restaurants).where(eq(restaurants.id, survivorId)));
 }
 
+async function lockRow(tx: Db, id: number) {
+  await lockRestaurant(tx, (await readRow(tx, id)).id, "update");
+  return readRow(tx, id);
+}
+
 /** Without a typed address, a restaurant has the name of its town. */
 export const hasAddress = (restaurant: RestaurantRow) => restaurant.address !== nearestTown(restaurant).name;
 
@@ -44,11 +49,6 @@ export async function fillMissingAddress(tx: Db, id: number, address: string) {
   const stored = await readRow(tx, id);
   if (!hasAddress(stored) && !stored.correctedAt)
     await tx.update(restaurants).set({ address }).where(eq(restaurants.id, stored.id));
-}
-
-async function dealIdsAt(tx: Db, id: number) {
-  const posted = await tx.select({ id: deals.id }).from(deals).where(eq(deals.restaurantId, id));
-  return posted.map((deal) => deal.id);
 }
 
 async function correctDetails(
@@ -75,7 +75,7 @@ async function correctDetails(
     const message = "A restaurant of that name is already there. A moderator can merge the two.";
     throw new RequestError(409, "same_restaurant", message, { field: "name" });
   }
-  const dealIds = await dealIdsAt(tx, stored.id);
+  const dealIds = await lockDeals(tx, eq(deals.restaurantId, stored.id));
   if (user.role !== "moderator") await keepReportedCopy(tx, dealIds);
   await tx
     .update(restaurants)
@@ -96,8 +96,10 @@ export function correctRestaurant(
   correction: RestaurantCorrection,
 ) {
   const { menuUrl, ...details } = correction;
-  return writeExclusively(context, async (tx, now) => {
-    const stored = await readRow(tx, id);
+  return writeRestaurants(context, async (tx, now) => {
+    // No post may add the same name at the new position meanwhile.
+    await lockAround(tx, [{ ...(await readRow(tx, id)), ...details }]);
+    const stored = await lockRow(tx, id);
     const isModerator = user.role === "moderator";
     if (menuUrl !== undefined) {
       if (stored.ownerId !== user.id && !isModerator) {
@@ -116,12 +118,13 @@ export function correctRestaurant(
 
 /** The merged row stays, so that its links, and posts under its name, lead to the one that is kept. */
 export function mergeRestaurants(context: Context, moderator: User, id: number, intoId: number) {
-  return writeExclusively(context, async (tx, now) => {
-    const [merged, kept] = [await readRow(tx, id), await readRow(tx, intoId)];
+  return writeRestaurants(context, async (tx, now) => {
+    const [merged, kept] = [await lockRow(tx, id), await lockRow(tx, intoId)];
     if (merged.id === kept.id) throw badInput("into", "Those two are already one restaurant.");
     if (merged.ownerId && kept.ownerId)
       throw new RequestError(409, "both_owned", "Each has an account. Release one of the claims first.");
 
+    const dealIds = await lockDeals(tx, inArray(deals.restaurantId, [merged.id, kept.id]));
     await tx
       .update(restaurants)
       .set({ ...NO_OWNER, mergedInto: kept.id, suggested: false, correctedAt: now })
@@ -134,7 +137,7 @@ export function mergeRestaurants(context: Context, moderator: User, id: number, 
       .where(eq(restaurants.id, kept.id));
     await tx.update(claims).set({ restaurantId: kept.id }).where(eq(claims.restaurantId, merged.id));
     await tx.update(deals).set({ restaurantId: kept.id }).where(eq(deals.restaurantId, merged.id));
-    await relist(tx, await dealIdsAt(tx, kept.id));
+    await relist(tx, dealIds);
     await logAction(tx, moderator, "mergeRestaurant", { restaurantId: merged.id }, now);
     return { restaurant: await readRestaurant(tx, kept.id) };
   });

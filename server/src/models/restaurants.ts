@@ -8,6 +8,7 @@ import { notFound } from "../errors";
 import { timeZoneAt } from "../services/geography/timeZones";
 import { relist } from "./finding/listings";
 import { restaurantRecord } from "./records";
+import { lockRestaurant } from "./transactions";
 
 /** The id of a merged restaurant gives the one that it became. */
 export async function readRestaurant(db: Db, id: number): Promise<Restaurant> {
@@ -16,6 +17,13 @@ export async function readRestaurant(db: Db, id: number): Promise<Restaurant> {
   const { restaurant } = onlyRow(await queryRows<{ restaurant: Restaurant | null }>(db, statement));
   if (!restaurant) throw notFound("restaurant");
   return restaurant;
+}
+
+/** Reads a restaurant, and keeps it from being corrected or merged until the transaction ends. */
+export async function holdRestaurant(tx: Db, id: number): Promise<Restaurant> {
+  await lockRestaurant(tx, id, "key share");
+  const restaurant = await readRestaurant(tx, id);
+  return Number(restaurant.id) === id ? restaurant : holdRestaurant(tx, Number(restaurant.id));
 }
 
 /** The name may have been the abuse, so a restaurant that only posts vouched for leaves autocomplete with them. */

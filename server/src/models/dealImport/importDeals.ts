@@ -5,12 +5,12 @@ import { sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { deals, restaurants, type SheetContent } from "../../db/schema";
-import { intArrayParam, lockName } from "../../db/sql";
+import { intArrayParam } from "../../db/sql";
 import type { Db } from "../../db/types";
 import type { LastDay } from "../../services/dealSheet/dates";
 import type { Problem } from "../../services/dealSheet/problems";
 import { problemIn, type SheetRow } from "../../services/dealSheet/row";
-import { write } from "../transactions";
+import { writeRestaurants } from "../transactions";
 import { type LocatedRow, locateRows } from "./locate";
 import { decideOutcomes, type Outcome } from "./outcomes";
 import { saveRows } from "./saveRows";
@@ -81,8 +81,7 @@ async function plan(tx: Db, sheetRows: SheetRow[], now: Date): Promise<ImportRes
 /** All rows go in, or none. A trial gives the same result and changes nothing. */
 export async function importDeals(store: Pick<Context, "db" | "clock">, rows: SheetRow[], isTrial: boolean) {
   try {
-    return await write(store, async (tx, now) => {
-      await lockName(tx, "chore", "import-deals");
+    return await writeRestaurants(store, async (tx, now) => {
       const result = await plan(tx, rows, now);
       if (isTrial || result.problems.length > 0) throw new Undone(result);
       await saveRows(tx, result.rows, now);
