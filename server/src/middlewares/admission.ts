@@ -14,12 +14,13 @@ import { createQueue } from "../utils/queue";
 
 export const QUEUES = {
   // The spare connections are for `/health` and for telling who sent a write.
-  reads: { name: "reads", atOnce: POOLS.reads.size - 2, waitMs: 2000, overloadedWaitMs: 500 },
+  reads: { name: "reads", atOnce: POOLS.reads.size - 2, waitMs: 2000, usualLength: 64 },
   // Only these are read into memory. The bodies of the others wait in the network.
   uploads: { name: "uploads", atOnce: 32, waitMs: 15_000 },
 };
 
-const MOST_LOOP_TURNS = 100;
+/** Enough to empty the backlog, which holds 511 connections. */
+const MOST_LOOP_TURNS = 1000;
 
 function asksForWideMap(request: Request) {
   const { data } = findingApi.pins.query.safeParse(request.query);

@@ -5,7 +5,17 @@ import { eq, type SQL, sql } from "drizzle-orm";
 
 import type { Settings } from "../config";
 import type { Context } from "../context";
-import { deals, deletedSessions, reports, sessions, signInLinks, uploads, users, votes } from "../db/schema";
+import {
+  changes,
+  deals,
+  deletedSessions,
+  reports,
+  sessions,
+  signInLinks,
+  uploads,
+  users,
+  votes,
+} from "../db/schema";
 import { isoTime, lockName, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { RequestError, sessionEnded } from "../errors";
@@ -138,6 +148,8 @@ export async function deleteAccount(context: Context, user: User) {
       );
     // The rest of the user's rows follow by cascade.
     await tx.delete(users).where(eq(users.id, id));
+    // Last, since the cascade logs changes too.
+    await tx.delete(changes).where(eq(changes.personId, id));
   });
   await deleteDueFiles(context);
 }

@@ -3,9 +3,11 @@ export interface QueueLimits {
   name: string;
   atOnce: number;
   waitMs: number;
-  /** The wait once the queue has not been empty for `waitMs`. A burst is waited out, but a flood is refused quickly. */
-  overloadedWaitMs?: number;
+  /** A burst may pass this length. Once the queue has not been empty for a while, newcomers past it are refused. */
+  usualLength?: number;
 }
+
+const BURST_MS = 1000;
 
 export class Overloaded extends Error {
   constructor(readonly queue: string) {
@@ -14,7 +16,7 @@ export class Overloaded extends Error {
 }
 
 /** Runs a few jobs at once, in order. One that waits too long, or whose signal aborts while it waits, never starts. */
-export function createQueue({ name, atOnce, waitMs, overloadedWaitMs = waitMs }: QueueLimits) {
+export function createQueue({ name, atOnce, waitMs, usualLength = Infinity }: QueueLimits) {
   const waiting = new Set<(refusal?: Error) => void>();
   let running = 0;
   let lastEmptyAt = 0;
@@ -23,16 +25,14 @@ export function createQueue({ name, atOnce, waitMs, overloadedWaitMs = waitMs }:
     new Promise<void>((start, refuse) => {
       const now = performance.now();
       if (waiting.size === 0) lastEmptyAt = now;
+      if (waiting.size >= usualLength && now - lastEmptyAt > BURST_MS) throw new Overloaded(name);
       const leave = (refusal?: Error) => {
         waiting.delete(leave);
         clearTimeout(timer);
         if (refusal) refuse(refusal);
         else start();
       };
-      const timer = setTimeout(
-        () => leave(new Overloaded(name)),
-        now - lastEmptyAt > waitMs ? overloadedWaitMs : waitMs,
-      );
+      const timer = setTimeout(() => leave(new Overloaded(name)), waitMs);
       signal?.addEventListener("abort", () => leave(signal.reason as Error));
       waiting.add(leave);
     });

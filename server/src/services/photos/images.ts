@@ -13,6 +13,8 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 sharp.cache(false);
 // Photos above the size that the app sends take turns, so that many at once need no more memory than one.
 const inTurn = pLimit(1);
+// Sharp shares Node's four worker threads with compression and files, so every other answer would wait behind photos.
+const fewAtOnce = pLimit(2);
 
 export interface Renditions {
   full: Buffer;
@@ -27,10 +29,12 @@ function damaged(): never {
 
 /** Sharp writes no metadata unless it is asked to. Many phones' JPEGs raise harmless warnings. */
 const fitInto = (jpeg: Buffer, side: number) =>
-  sharp(jpeg, { failOn: "error", autoOrient: true })
-    .resize(side, side, { fit: "inside", withoutEnlargement: true })
-    .jpeg({ quality: 80 })
-    .toBuffer();
+  fewAtOnce(() =>
+    sharp(jpeg, { failOn: "error", autoOrient: true })
+      .resize(side, side, { fit: "inside", withoutEnlargement: true })
+      .jpeg({ quality: 80 })
+      .toBuffer(),
+  );
 
 /** Checks an upload by its bytes, and makes upright copies with no metadata. */
 export async function renderPhoto(bytes: Buffer): Promise<Renditions> {
