@@ -26,6 +26,13 @@ const visit = (path: string) => (phone: Phone) => phone.page.goto(path);
 const back = tap("Back");
 const cancel = answer("Cancel");
 
+async function openSecondSignUp({ page }: Phone) {
+  const { email } = (await campus.server.signIn()).user;
+  const signUp = { email, role: "restaurant", restaurant: { name: "Second Diner", ...fromCampus(0) } };
+  await campus.server.guest.post("/auth/email-link", signUp).expect(202);
+  await page.goto((await campus.server.newestLink(email)).href);
+}
+
 const GUEST: ScreenVisit[] = [
   ["welcome", visit("/"), "Use my location"],
   ["welcome, towns", type("City or ZIP code", "ann arbor"), "Ann Arbor, MI"],
@@ -49,10 +56,25 @@ const GUEST: ScreenVisit[] = [
   ["post", inTurn(back, tab("Post")), "Sign in to post a deal"],
   ["profile", tab("Profile"), "Become a scout"],
   ["sign in", inTurn(tap("Sign in"), choose("Restaurant"), tap("Email me a link")), /is needed/],
-  ["link sent", inTurn(choose("Student"), type("Email", "a@b.example"), tap("Email me a link")), /^We sent/],
+  [
+    "picked restaurant, taken",
+    inTurn(
+      type("Restaurant name", "Claimed Diner"),
+      tap(/^Claimed Diner/),
+      type("Email", "a@b.example"),
+      tap("Email me a link"),
+    ),
+    "That account is mine",
+  ],
+  [
+    "code, cut short",
+    inTurn(choose("Student"), tap("Email me a link"), tap("Sign in with the code")),
+    /^Enter the 8/,
+  ],
   ["settings", inTurn(back, tap("Settings")), "Default radius"],
   ["about", tap("Privacy and posting rules"), "What is stored"],
   ["bad link", inTurn(visit("/sign-in/link?token=spent"), tap("Finish signing in")), "Get a new link"],
+  ["link for the app", visit("/sign-in/link?token=any&from=app"), "Finish in the app"],
   ["not found", visit("/nowhere"), "There's no page here"],
 ];
 
@@ -90,7 +112,8 @@ const SCOUT: ScreenVisit[] = [
   ["points", inTurn(back, back, back, tap("Points history")), "+25"],
   ["hidden deals", inTurn(back, tap("Settings"), tap("Hidden deals")), "Unhide"],
   ["blocked users", inTurn(back, tap("Blocked users")), "Unblock"],
-  ["delete account", inTurn(back, tap("Delete account")), "Delete my account"],
+  ["sign out with a draft", inTurn(back, tap("Sign out")), "Sign out anyway"],
+  ["delete account", inTurn(cancel, tap("Delete account")), "Delete my account"],
   [
     "offline",
     inTurn(back, back, tab("List"), ({ device }) => device.setOffline(true), tap("Refresh")),
@@ -103,6 +126,7 @@ const OWNER: ScreenVisit[] = [
   ["own deal", open("Mine"), "End deal"],
   ["profile", inTurn(back, tab("Profile")), /left today/],
   ["settings", tap("Settings"), "Menu link"],
+  ["address in use", inTurn(openSecondSignUp, tap("Finish signing in")), "Use another email"],
 ];
 
 const MODERATOR: ScreenVisit[] = [

@@ -206,6 +206,7 @@ test("sign-out erases an account from the device, so the next person sees none o
   await eventually(async () => expect(JSON.parse(await phone.stored()).marks).toContain(poster.id));
 
   await phone.openSettings("Sign out");
+  await phone.answer("Sign out anyway");
   await expect(phone.text("Become a scout")).toBeVisible();
   const traces = new RegExp([ana.id, ana.token, "ana@", "secret draft", "ownerId"].join("|"));
   await eventually(async () => expect(await phone.stored()).not.toMatch(traces));

@@ -33,6 +33,7 @@ export async function beginSession(session: Session): Promise<void> {
   if (signedOut && signedOut.accountId !== id) resetSearch();
   if (previous?.id !== id) moveMarksInto(id);
   openAccount(session);
+  usePreferences.setState({ signInAttempt: null });
   showToast({ message: `Signed in as ${role === "restaurant" ? email : displayName}.` });
 }
 

@@ -13,7 +13,7 @@ export async function eraseAccountData(): Promise<void> {
   eraseDeals();
   resetSearch();
   closeAccount();
-  usePreferences.setState({ noticeTimes: {}, afterSignIn: "/" });
+  usePreferences.setState({ noticeTimes: {}, afterSignIn: "/", signInAttempt: null });
   await discardDraftsExcept(null);
 }
 

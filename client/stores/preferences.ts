@@ -1,5 +1,7 @@
 import type { Radius } from "@student-deals/shared/rules/geo";
 
+import type { SignInValues } from "@/utils/signInForm";
+
 import { persistedStore } from "./persistedStore";
 
 interface Preferences {
@@ -11,6 +13,8 @@ interface Preferences {
   noticeTimes: Record<string, number>;
   /** Stored, because the sign-in link may open in a new tab or after a restart. */
   afterSignIn: string;
+  /** The sign-in form as it was last sent, and when, while its mail is awaited. */
+  signInAttempt: { values: SignInValues; mailedAt: number | null } | null;
 }
 
 export const usePreferences = persistedStore<Preferences>("preferences", {
@@ -19,4 +23,5 @@ export const usePreferences = persistedStore<Preferences>("preferences", {
   noticesOn: false,
   noticeTimes: {},
   afterSignIn: "/",
+  signInAttempt: null,
 });

@@ -1,7 +1,7 @@
-import { accountApi, type SignUp } from "@student-deals/shared/contracts/account";
+import { accountApi, type GivenSignUp, type SignUp } from "@student-deals/shared/contracts/account";
 import { menuLink } from "@student-deals/shared/contracts/fields";
 
-import { NO_RESTAURANT, restaurantProblem } from "./dealForm";
+import { NO_RESTAURANT, restaurantProblems } from "./dealForm";
 import { problemWith } from "./problems";
 
 export const BLANK_SIGN_IN = {
@@ -13,20 +13,36 @@ export const BLANK_SIGN_IN = {
   email: "",
 };
 
-type SignInValues = typeof BLANK_SIGN_IN;
+export type SignInValues = typeof BLANK_SIGN_IN;
 
 export function signUpProblems({ role, restaurant, menuUrl, dispute }: SignInValues) {
   if (role === "student") return {};
   return {
-    restaurant: restaurantProblem(restaurant),
+    restaurant: Object.values(restaurantProblems(restaurant)).find(Boolean),
     menuUrl: problemWith(menuLink, menuUrl),
     dispute: problemWith(accountApi.requestLink.body.shape.dispute, dispute ?? undefined),
   };
 }
 
 export function signUpOf({ role, restaurant, menuUrl, dispute }: SignInValues): SignUp {
-  const { name, address, position } = restaurant;
+  const { id, name, address, position } = restaurant;
   return role === "restaurant" && position
-    ? { role, restaurant: { name, address, ...position, menuUrl }, dispute: dispute ?? undefined }
+    ? {
+        role,
+        restaurant: { id: id ?? undefined, name, address, ...position, menuUrl },
+        dispute: dispute ?? undefined,
+      }
     : { role };
+}
+
+export function signInValuesOf(email: string, { restaurant, dispute }: GivenSignUp): SignInValues {
+  if (!restaurant) return { ...BLANK_SIGN_IN, email };
+  const { id = null, name, address, lat, lng, menuUrl } = restaurant;
+  return {
+    role: "restaurant",
+    restaurant: { id, name, address: address ?? "", position: { lat, lng } },
+    menuUrl: menuUrl ?? "",
+    dispute: dispute ?? null,
+    email,
+  };
 }

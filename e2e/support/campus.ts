@@ -2,7 +2,7 @@ import { MILES_PER_DEGREE, type Point } from "@student-deals/shared/rules/geo";
 import type { BrowserContextOptions } from "playwright-core";
 
 import { CAMPUS, type Client } from "../../server/src/testing/client";
-import type { TestServer } from "../../server/src/testing/testServer";
+import type { TestServer, TestServerOptions } from "../../server/src/testing/testServer";
 import { setUpApp } from "./app";
 import { type Phone, phoneShowing } from "./phone";
 
@@ -35,8 +35,8 @@ interface PhoneOptions extends BrowserContextOptions {
 }
 
 /** `setUpApp`, with deals around a campus and phones that are already past onboarding. */
-export function setUpCampus() {
-  const app = setUpApp();
+export function setUpCampus(serverOptions?: TestServerOptions) {
+  const app = setUpApp(serverOptions);
 
   const stored = (name: string, state: object) => ({ name, value: JSON.stringify({ state, version: 1 }) });
 

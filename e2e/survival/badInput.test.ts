@@ -61,7 +61,8 @@ const newRestaurant = () => ({
 
 /** What some routes need first, and the values in which they differ. */
 const PREPARATIONS = {
-  "/auth/email-link": () => ({ restaurant: newRestaurant() }),
+  "/auth/email-link": () => ({ restaurant: { ...newRestaurant(), id: undefined } }),
+  "/auth/email-link/verify": () => ({ token: undefined, code: "12345678" }),
   "/moderation/claims/:userId/actions": () => ({ action: "confirm" }),
   "/moderation/restaurants/:id/merge": async ({ student }) => ({
     into: (await student.postDeal({ restaurant: newRestaurant() })).restaurant.id,

@@ -60,7 +60,7 @@ test("while SMTP is down sign-in gets a 503, then works again, and no secret is 
   const server = await startProcess({ ...(await newStorage()), ...mail.settings });
   const askForLink = (email = EMAIL) => server.guest.post("/auth/email-link", { email });
 
-  expect((await askForLink().expect(503)).body.error.message).toMatch(/can't send mail/);
+  expect((await askForLink().expect(503)).body.error.message).toMatch(/couldn't send the mail/);
   await server.guest.get("/deals", AREA).expect(200);
 
   await mail.start();

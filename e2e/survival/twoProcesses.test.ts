@@ -1,6 +1,7 @@
 import { DAILY_LIMITS, SIGN_IN_LINK } from "@student-deals/shared/rules/limits";
 
 import { CAMPUS } from "../../server/src/testing/client";
+import { newestCode } from "../../server/src/testing/mail";
 import { testWith } from "./support/needs";
 import { clientWithToken, launchServer, newStorage, startProcess } from "./support/processes";
 
@@ -9,7 +10,7 @@ async function startTwo() {
   const storage = await newStorage("PostgreSQL");
   const servers = await Promise.all([startProcess(storage), startProcess(storage)]);
   const through = (index, { token }) => clientWithToken(servers[index % 2].url, token);
-  return { servers, through };
+  return { servers, through, dataDir: storage.DATA_DIR };
 }
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
@@ -53,8 +54,19 @@ testWith("postgres")("they share the posting limit, restaurants and photos", asy
   }
 });
 
-testWith("postgres")("they share sign-in links, their limit and sessions", async () => {
-  const { servers, through } = await startTwo();
+testWith("postgres")("they share sign-in links, codes, their limits and sessions", async () => {
+  const { servers, through, dataDir } = await startTwo();
+  // The first codes race to make the key that they are hashed with.
+  const addresses = ["ana@school.example", "ben@school.example"];
+  await times(2, (index) => servers[index].requestLinkToken(addresses[index]));
+  const codes = await times(2, (index) => newestCode(dataDir, addresses[index]));
+  const enter = (index, whose, code = codes[whose]) =>
+    servers[index % 2].guest.post("/auth/email-link/verify", { email: addresses[whose], code });
+  expect(statusCounts(await times(4, (index) => enter(index, 0)))).toEqual({ 200: 1, 400: 3 });
+  const guesses = await times(12, (index) => enter(index, 1, codes[0]));
+  expect(guesses.filter(({ body }) => body.error.code === "wrong_code")).toHaveLength(4);
+  await enter(0, 1).expect(400);
+
   const email = "sam@school.example";
   const token = await servers[0].requestLinkToken(email);
 

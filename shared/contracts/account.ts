@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { TEXT_LIMITS } from "../rules/limits";
+import { SIGN_IN_CODE, TEXT_LIMITS } from "../rules/limits";
 import { isReservedName } from "../rules/reservedNames";
 import { newRestaurant } from "./deals";
 import { endpoint } from "./endpoint";
@@ -8,7 +8,11 @@ import { count, email, id, instant, lineOfText, menuLink, openEnum, paragraph } 
 import { nextCursor, paging } from "./parameters";
 import { dealPage, person, user } from "./shapes";
 
-export const ownedRestaurant = newRestaurant.extend({ menuUrl: menuLink.optional() });
+export const ownedRestaurant = newRestaurant.extend({
+  /** Of a restaurant that is already on the map. Its name and position then stay as they are. */
+  id: id.optional(),
+  menuUrl: menuLink.optional(),
+});
 
 /** Read at first sign-up only. The role "restaurant" needs `restaurant`. */
 const signUp = z.object({
@@ -21,7 +25,27 @@ const signUp = z.object({
 const secret = (label: string) =>
   z.string(`${label} is missing.`).trim().min(1, `${label} is missing.`).max(4096, `${label} is too long.`);
 
-const session = z.object({ token: z.string(), user });
+const linkToken = secret("The link's token");
+
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE.digits} digits from the mail.`;
+
+/** Whatever else comes along with a paste is dropped. */
+export const signInCode = z
+  .string(CODE_MESSAGE)
+  .overwrite((text) => text.normalize("NFKC").replace(/\D/g, ""))
+  .length(SIGN_IN_CODE.digits, CODE_MESSAGE);
+
+/** A restaurant's sign-up, handed back to whoever made it. */
+const givenSignUp = signUp.extend({
+  restaurant: ownedRestaurant.extend({ menuUrl: z.string().nullish() }).optional(),
+});
+
+const session = z.object({
+  token: z.string(),
+  user,
+  /** Set when a restaurant was to be signed up, but the address already has another kind of account. */
+  unusedSignUp: givenSignUp.optional(),
+});
 
 export const displayName = lineOfText("Your name", TEXT_LIMITS.displayName).refine(
   (name) => !isReservedName(name),
@@ -45,6 +69,7 @@ const pointEvent = z.object({
 export const ACCOUNT_DELETED = "account_deleted";
 
 export type SignUp = z.output<typeof signUp>;
+export type GivenSignUp = z.output<typeof givenSignUp>;
 export type Session = z.output<typeof session>;
 export type Allowance = z.output<typeof allowance>;
 export type PointEvent = z.output<typeof pointEvent>;
@@ -53,16 +78,34 @@ export const accountApi = {
   requestLink: endpoint({
     method: "post",
     path: "/auth/email-link",
-    summary: "Mail a sign-in link; in demo mode its token comes back instead",
-    body: signUp.extend({ email }),
+    summary: "Mail a sign-in link and code; in demo mode the link's token comes back instead",
+    body: signUp.extend({
+      email,
+      /** The link's page then leads to the phone app. */
+      fromApp: z.boolean("fromApp is true or false.").optional(),
+      /** The restaurant's account is said to be this address's. That is checked only when the mail is used. */
+      isHolder: z.boolean("isHolder is true or false.").optional(),
+    }),
     response: z.object({ demoLinkToken: z.string().optional() }),
     status: 202,
+  }),
+  inspectLink: endpoint({
+    method: "post",
+    path: "/auth/email-link/inspect",
+    summary: "Whose an unused link is and what it signs up, without spending it; null for any other",
+    body: z.object({ token: linkToken }),
+    response: z.object({
+      link: z
+        .object({ email: z.string(), userId: id.nullable(), signUp: givenSignUp, hasExpired: z.boolean() })
+        .nullable(),
+    }),
+    status: 200,
   }),
   spendLink: endpoint({
     method: "post",
     path: "/auth/email-link/verify",
-    summary: "Spend a sign-in link",
-    body: z.object({ token: secret("The link's token") }),
+    summary: "Spend a sign-in mail, by its link's `token` or by `email` and `code`",
+    body: z.object({ token: linkToken, email, code: signInCode }).partial(),
     response: session,
     status: 200,
   }),

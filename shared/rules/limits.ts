@@ -38,6 +38,9 @@ export const SAME_RESTAURANT_MILES = 100 / METRES_PER_MILE;
 export const NEAR_MATCH_MILES = 250 / METRES_PER_MILE;
 
 export const SIGN_IN_LINK = { lifetimeMs: 15 * MINUTE_MS, perLifetime: 5 } as const;
+export const SIGN_IN_CODE = { digits: 8, wrongTries: 5 } as const;
+/** How long a restaurant's details outlast their unused link, to fill in the form again. */
+export const SIGN_UP_KEPT_MS = 7 * DAY_MS;
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 /** Deals to check and Top scouts look this far when the radius is All. */

@@ -43,8 +43,14 @@ export function LockedFields({ isLocked, children }: { isLocked: boolean; childr
   );
 }
 
+interface FormColumnProps {
+  failedSubmits: number;
+  className?: string;
+  children: ReactNode;
+}
+
 /** A form's scrolling content. After each failed submit, it scrolls to the first invalid field. */
-export function FormColumn({ failedSubmits, children }: { failedSubmits: number; children: ReactNode }) {
+export function FormColumn({ failedSubmits, className, children }: FormColumnProps) {
   const [invalidFields] = useState(() => new Set<View>());
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -61,7 +67,7 @@ export function FormColumn({ failedSubmits, children }: { failedSubmits: number;
   }, [invalidFields, failedSubmits]);
 
   return (
-    <ScrollColumn ref={scroller}>
+    <ScrollColumn ref={scroller} className={className}>
       <View ref={content} collapsable={false} className="gap-4">
         <InvalidFields value={invalidFields}>{children}</InvalidFields>
       </View>

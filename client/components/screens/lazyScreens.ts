@@ -18,6 +18,6 @@ export { BlockedScreen } from "./settings/BlockedScreen";
 export { DeleteAccountScreen } from "./settings/DeleteAccountScreen";
 export { HiddenScreen } from "./settings/HiddenScreen";
 export { SettingsScreen } from "./settings/SettingsScreen";
-export { SignInLinkScreen } from "./SignInLinkScreen";
-export { SignInScreen } from "./SignInScreen";
+export { SignInLinkScreen } from "./signIn/SignInLinkScreen";
+export { SignInScreen } from "./signIn/SignInScreen";
 export { StashScreen } from "./StashScreen";

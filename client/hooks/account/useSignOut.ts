@@ -2,14 +2,12 @@ import { ACCOUNT_DELETED, accountApi } from "@student-deals/shared/contracts/acc
 import { useMutation } from "@tanstack/react-query";
 
 import { signOutHere } from "@/actions/account";
+import { confirmLosingUnsent } from "@/actions/confirmLosingUnsent";
 import { call } from "@/api/call";
 import { isClientError } from "@/api/errors";
-import { sendMarks } from "@/data/outbox";
 import { returnTo } from "@/services/navigation";
 import { eraseDeletedAccount } from "@/stores/eraseAccount";
-import { useMarkStore } from "@/stores/marks";
-import { confirmFirst, showFailure, showToast } from "@/stores/overlays";
-import { pluralize } from "@/utils/countText";
+import { showFailure, showToast } from "@/stores/overlays";
 
 function leave(message: string) {
   showToast({ message });
@@ -19,10 +17,7 @@ function leave(message: string) {
 export function useSignOut() {
   return useMutation({
     mutationFn: async () => {
-      await sendMarks();
-      const unsent = useMarkStore.getState().outbox.length;
-      const warning = `${pluralize(unsent, "change")} to your saves, hides or blocks couldn't be sent yet, and would be lost.`;
-      if (unsent > 0 && !(await confirmFirst("Sign out now?", warning, "Sign out anyway"))) return;
+      if (!(await confirmLosingUnsent(null))) return;
       await signOutHere();
       leave("Signed out.");
     },

@@ -6,10 +6,11 @@ import { json } from "node:stream/consumers";
 import { REPORTS_TO_HOLD } from "@student-deals/shared/rules/limits";
 
 import { movableClock } from "../../../server/src/testing/clock";
+import { type GoogleStandIn, startGoogleStandIn } from "../../../server/src/testing/google";
 import { startTestServer, type TestServer } from "../../../server/src/testing/testServer";
 
 /** What tests set up beside the app. Everything but signing in goes through the public API. */
-function seeding(server: TestServer) {
+function seeding(server: TestServer, google: GoogleStandIn) {
   let campuses = 0;
   return {
     /** Tests share the database, so each works at a place of its own, 70 miles from the last. */
@@ -24,6 +25,9 @@ function seeding(server: TestServer) {
     async linkToken(email: string) {
       return (await server.newestLink(email)).searchParams.get("token");
     },
+    link: async (email: string) => (await server.newestLink(email)).href,
+    code: server.newestCode,
+    googleToken: async (email: string) => google.idTokenOf(email, { aud: "phone-client" }),
     async deals(bodies: object[], token?: string) {
       const deals = [];
       for (const body of bodies)
@@ -54,8 +58,13 @@ function seeding(server: TestServer) {
 export type Seeding = ReturnType<typeof seeding>;
 
 async function main() {
-  const server = await startTestServer({ clock: movableClock(), env: { CONTACT_EMAIL: "help@example.edu" } });
-  const steps = seeding(server);
+  const google = await startGoogleStandIn();
+  const server = await startTestServer({
+    clock: movableClock(),
+    googleKeysUrl: google.keysUrl,
+    env: { CONTACT_EMAIL: "help@example.edu", GOOGLE_CLIENT_IDS: `${google.clientId},phone-client` },
+  });
+  const steps = seeding(server, google);
   const desk = createServer(async (request, response) => {
     const { step, args } = await json(request);
     try {

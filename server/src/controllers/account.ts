@@ -21,10 +21,18 @@ function signUpOf({ role, restaurant, dispute }: SignUp): SignUp {
 }
 
 export const requestLink: Controller<Api["requestLink"], Viewer> = ({ context, body }) =>
-  links.requestLink(context, body.email, signUpOf(body));
+  links.requestLink(context, body, signUpOf(body));
 
-export const spendLink: Controller<Api["spendLink"], Viewer> = ({ context, body }) =>
-  links.spendLink(context, body.token);
+export const inspectLink: Controller<Api["inspectLink"], Viewer> = ({ context, body }) =>
+  links.inspectLink(context, body.token);
+
+export const spendLink: Controller<Api["spendLink"], Viewer> = ({ context, body }) => {
+  const { token, email, code } = body;
+  if (token) return links.spendLink(context, token);
+  if (email && code) return links.spendCode(context, email, code);
+  const missing = code ? "email" : email ? "code" : "token";
+  throw badInput(missing, "Give the link's token, or your email address and the mail's code.");
+};
 
 export const google: Controller<Api["google"], Viewer> = async ({ context, body }) => {
   const signUp = signUpOf(body);

@@ -5,6 +5,8 @@ import { DAY_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 
 import { CAMPUS } from "../testing/client";
 import { startTestServer } from "../testing/testServer";
+import { digest } from "../utils/secrets";
+import { sweep } from "./housekeeping";
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -87,17 +89,130 @@ describe("email links", () => {
     await askForLink("boss@school.example", { role: "moderator" }).expect(400);
     await askForLink("boss@school.example", { role: "restaurant" }).expect(400);
     await signInByMail("student@school.example");
-    expect((await signInByMail("student@school.example", asOwner)).user).toMatchObject({
-      role: "student",
-      restaurantId: null,
+    expect(await signInByMail("student@school.example", asOwner)).toMatchObject({
+      user: { role: "student", restaurantId: null },
+      unusedSignUp: asOwner,
     });
 
     const rivalsToken = await linkToken("rival@taco.example", asOwner);
-    const { user } = await signInByMail("owner@taco.example", asOwner);
+    const { user, unusedSignUp } = await signInByMail("owner@taco.example", asOwner);
+    expect(unusedSignUp).toBeUndefined();
     expect(user).toMatchObject({ role: "restaurant", restaurantId: expect.any(String) });
-    expect((await signInByMail("owner@taco.example", asOwner)).user).toEqual(user);
+    const asSecond = { ...asOwner, restaurant: { name: "Soup Stop", ...CAMPUS } };
+    expect(await signInByMail("owner@taco.example", asSecond)).toMatchObject({
+      user,
+      unusedSignUp: asSecond,
+    });
     await spend(rivalsToken).expect(409);
     expect((await signInByMail("rival@taco.example")).user.role).toBe("student");
+  });
+
+  test("asking for a link never tells who holds a restaurant", async () => {
+    const asOwner = { role: "restaurant", restaurant: { name: "Taco Spot", ...CAMPUS } };
+    const { user } = await signInByMail("owner@taco.example", asOwner);
+    const refusal = async (email) => (await askForLink(email, asOwner).expect(409)).text;
+    expect(await refusal("owner@taco.example")).toBe(await refusal("guess@taco.example"));
+
+    const asHolder = { ...asOwner, isHolder: true };
+    expect(await signInByMail("owner@taco.example", asHolder)).toEqual({ user, token: expect.any(String) });
+    await spend(await linkToken("guess@taco.example", asHolder)).expect(409);
+    expect(await server.query("select email from users")).toEqual([{ email: "owner@taco.example" }]);
+  });
+
+  test("a picked restaurant is the one claimed, wherever the pin is put", async () => {
+    const { restaurant } = await (await server.signIn()).postDeal();
+    const asOwner = (id) => ({
+      role: "restaurant",
+      restaurant: { ...restaurant, id, lat: restaurant.lat + 0.0015 },
+    });
+    await askForLink("owner@taco.example", asOwner("999999")).expect(404);
+    expect((await signInByMail("owner@taco.example", asOwner(restaurant.id))).user.restaurantId).toBe(
+      restaurant.id,
+    );
+    expect(await server.query("select lat from restaurants")).toEqual([{ lat: restaurant.lat }]);
+    await askForLink("rival@taco.example", asOwner(restaurant.id)).expect(409);
+  });
+
+  test("an unused link tells whose it is, and keeps a restaurant's details for a week after it expires", async () => {
+    const inspect = async (token) =>
+      (await server.guest.post("/auth/email-link/inspect", { token }).expect(200)).body.link;
+    const { id, user } = await server.signIn();
+    const signUp = { role: "restaurant", restaurant: { name: "Taco Spot", ...CAMPUS } };
+    const [students, owners] = [await linkToken(user.email), await linkToken("owner@taco.example", signUp)];
+    expect(await inspect(students)).toEqual({ email: user.email, userId: id, signUp: {}, hasExpired: false });
+    await spend(students).expect(200);
+    expect(await inspect(students)).toBeNull();
+
+    server.clock.advance(7 * DAY_MS);
+    await sweep(server.context);
+    expect(await server.query("select email from sign_in_links")).toEqual([{ email: "owner@taco.example" }]);
+    expect(await inspect(owners)).toMatchObject({ userId: null, signUp, hasExpired: true });
+    await spend(owners).expect(400);
+    server.clock.advance(15 * MINUTE_MS);
+    await sweep(server.context);
+    expect(await inspect(owners)).toBeNull();
+  });
+});
+
+describe("email codes", () => {
+  const EMAIL = "ana@school.example";
+  const enter = (code, email = EMAIL) => server.guest.post("/auth/email-link/verify", { email, code });
+  const otherThan = (code) => String((Number(code) + 1) % 1e8).padStart(8, "0");
+  const guess = (code, times) =>
+    Promise.all(Array.from({ length: times }, () => enter(otherThan(code)).expect(400)));
+  const newMail = async () => ({ token: await linkToken(EMAIL), code: await server.newestCode(EMAIL) });
+
+  test.each([["$1 $2"], ["$1-$2"], [" $1\u2011$2\n"], ["Your sign-in code is \u200b$1\u00a0$2."]])(
+    "a code pasted as %j signs in",
+    async (pasted) => {
+      const { code } = await newMail();
+      const { body } = await enter(code.replace(/(.{4})(.{4})/, pasted), " Ana@School.Example").expect(200);
+      expect(body.user.email).toBe(EMAIL);
+    },
+  );
+
+  test("a mail works once, by its code or its link, for its own address and for 15 minutes", async () => {
+    const { token, code } = await newMail();
+    expect(server.logLines.at(-1)).toContain(code);
+    expect(await everyRow()).not.toMatch(new RegExp(`${code}|${digest(code)}`));
+    await linkToken("ben@school.example");
+    await enter(code, "ben@school.example").expect(400);
+    const answers = await Promise.all([enter(code), spend(token), enter(code), spend(token)]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
+
+    const late = await newMail();
+    server.clock.advance(15 * MINUTE_MS);
+    expect((await enter(late.code).expect(400)).body.error).toMatchObject({
+      code: "bad_code",
+      field: "code",
+    });
+  });
+
+  test("four wrong tries leave a code, and one that is cut short is no try", async () => {
+    const { code } = await newMail();
+    await guess(code, 4);
+    expect((await enter(code.slice(1)).expect(400)).body.error.message).toMatch(/8 digits/);
+    expect((await enter(undefined).expect(400)).body.error.field).toBe("code");
+    await enter(code).expect(200);
+  });
+
+  test("five wrong tries end every code of the address, but not its links or a later code", async () => {
+    const [first, second] = [await newMail(), await newMail()];
+    const reasons = (await guess(second.code, 5)).map(({ body }) => body.error.code);
+    expect(reasons.sort()).toEqual(["bad_code", ...Array(4).fill("wrong_code")]);
+    await enter(first.code).expect(400);
+    await enter(second.code).expect(400);
+    await spend(first.token).expect(200);
+    await enter((await newMail()).code).expect(200);
+  });
+
+  test("a code cannot be guessed at while its mail may still fail", async () => {
+    let answer;
+    jest.spyOn(server.context.mailer, "sendLink").mockImplementationOnce(async ({ code }) => {
+      answer = await enter(code);
+    });
+    await askForLink(EMAIL).expect(202);
+    expect(answer.status).toBe(400);
   });
 });
 

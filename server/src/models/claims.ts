@@ -15,11 +15,11 @@ import { isoTime, onlyRow, queryRows } from "../db/sql";
 import type { Db } from "../db/types";
 import { notFound, RequestError } from "../errors";
 import { findOrAddRestaurant, findRestaurant } from "./findOrAddRestaurants";
-import { isUuid } from "./ids";
+import { isUuid, parseId } from "./ids";
 import { logAction } from "./moderationLog";
 import { readPageByTime } from "./paging";
 import { restaurantRecord } from "./records";
-import { holdRestaurant, stopSuggestingIfNoDeals } from "./restaurants";
+import { holdRestaurant, readRestaurant, stopSuggestingIfNoDeals } from "./restaurants";
 import { lockRestaurant, writeRestaurants } from "./transactions";
 
 export const NO_OWNER = { ownerId: null, ownerAddress: null, menuUrl: null, ownerConfirmedAt: null };
@@ -27,16 +27,28 @@ export const NO_OWNER = { ownerId: null, ownerAddress: null, menuUrl: null, owne
 const alreadyOwned = () =>
   new RequestError(409, RESTAURANT_OWNED, "That restaurant already has an account.", { field: "restaurant" });
 
-/** Tells a second claimant before any mail is sent. The holder may be filling in the form again. */
-export async function checkClaimable(db: Db, email: string, { restaurant, dispute }: SignUp) {
-  const id = restaurant && !dispute && (await findRestaurant(db, restaurant));
-  const isAnothers = sql`(select email from users where users.id = owner_id) <> ${email}`;
-  if (id && (await db.$count(restaurants, and(eq(restaurants.id, id), isAnothers))) > 0) throw alreadyOwned();
+/** The restaurant that a sign-up means, if it is on the map: the one picked, or else the one of that name there. */
+export async function findClaimed(db: Db, { restaurant }: SignUp) {
+  if (!restaurant?.id) return restaurant && findRestaurant(db, restaurant);
+  return Number((await readRestaurant(db, parseId("restaurant", restaurant.id))).id);
+}
+
+/** Tells a second claimant before any mail is sent. It ignores who asks, or it would confirm a guess at the holder. */
+export async function checkUnclaimed(db: Db, id: number) {
+  const isHeld = and(eq(restaurants.id, id), isNotNull(restaurants.ownerId));
+  if ((await db.$count(restaurants, isHeld)) > 0) throw alreadyOwned();
+}
+
+export async function hasClaimed(db: Db, userId: string, signUp: SignUp) {
+  const id = await findClaimed(db, signUp);
+  if (!id) return false;
+  return (await db.$count(claims, and(eq(claims.userId, userId), eq(claims.restaurantId, id)))) > 0;
 }
 
 export async function claimRestaurant(tx: Db, userId: string, { restaurant, dispute }: SignUp, now: Date) {
   if (!restaurant) return;
-  const restaurantId = Number((await holdRestaurant(tx, await findOrAddRestaurant(tx, restaurant, now))).id);
+  const meantId = (await findClaimed(tx, { restaurant })) ?? (await findOrAddRestaurant(tx, restaurant, now));
+  const restaurantId = Number((await holdRestaurant(tx, meantId)).id);
   const { menuUrl, address } = restaurant;
   const held = await tx
     .update(restaurants)
@@ -111,7 +123,10 @@ export function decideClaim(context: Context, moderator: User, userId: string, a
     const { restaurantId } = claim;
     await lockRestaurant(tx, restaurantId, "update");
     const { holderId } = onlyRow(
-      await tx.select({ holderId: restaurants.ownerId }).from(restaurants).where(eq(restaurants.id, restaurantId)),
+      await tx
+        .select({ holderId: restaurants.ownerId })
+        .from(restaurants)
+        .where(eq(restaurants.id, restaurantId)),
     );
     await logAction(tx, moderator, `${action}Claim`, { restaurantId, userId }, now);
     if (action === "release") return release(tx, userId, now);

@@ -1,3 +1,4 @@
+import { SIGN_UP_KEPT_MS } from "@student-deals/shared/rules/limits";
 import { DAY_MS } from "@student-deals/shared/rules/time";
 import { and, inArray, isNotNull, lte, or, sql } from "drizzle-orm";
 
@@ -38,7 +39,9 @@ export async function sweep(context: Context) {
     await lockName(tx, "chore", "sweep");
     await tx.delete(sessions).where(lte(sessions.expiresAt, now));
     await tx.delete(deletedSessions).where(lte(deletedSessions.expiresAt, now));
-    await tx.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
+    const hasNothingToKeep = sql`(spent or sign_up->'restaurant' is null)`;
+    const isOld = lte(signInLinks.expiresAt, after(now, -SIGN_UP_KEPT_MS));
+    await tx.delete(signInLinks).where(and(lte(signInLinks.expiresAt, now), or(hasNothingToKeep, isOld)));
     await tx.delete(suspendedMailboxes).where(lte(suspendedMailboxes.expiresAt, now));
     await tx.delete(dailyUses).where(lte(dailyUses.createdAt, after(now, -DAY_MS)));
     await tx.delete(idempotencyKeys).where(lte(idempotencyKeys.createdAt, after(now, -IDEMPOTENCY_KEY_MS)));

@@ -11,6 +11,7 @@ import { accountDeleted, sessionEnded } from "../errors";
 import { after } from "../services/clock";
 import { digest, newToken } from "../utils/secrets";
 import { findOrAddUser, findUser } from "./accounts";
+import { hasClaimed } from "./claims";
 import { write } from "./transactions";
 
 export async function openSession(
@@ -25,7 +26,8 @@ export async function openSession(
   await tx
     .insert(sessions)
     .values({ tokenHash: digest(token), userId: user.id, expiresAt: after(now, SESSION_LIFETIME_MS) });
-  return { token, user };
+  const isUnused = signUp.restaurant && !(await hasClaimed(tx, user.id, signUp));
+  return { token, user, ...(isUnused && { unusedSignUp: signUp }) };
 }
 
 /** For an email address whose owner is already proven. */

@@ -68,6 +68,7 @@ const TABLE = {
     open(202),
     (as) => as.post("/auth/email-link", { email: `${as.id}@school.example` }),
   ],
+  "post /auth/email-link/inspect": [open(200), (as) => as.post("/auth/email-link/inspect", { token: "any" })],
   "post /auth/email-link/verify": [
     open(200),
     async (as) => {

@@ -57,6 +57,7 @@ export function apiRoutes(context: Context): Router {
   mount(marksApi.adoptGuest, signedIn, marks.adoptGuest);
 
   mount(accountApi.requestLink, anyone, account.requestLink, limitByAddress(context, "mails"));
+  mount(accountApi.inspectLink, anyone, account.inspectLink);
   mount(accountApi.spendLink, anyone, account.spendLink);
   mount(accountApi.google, anyone, account.google);
   mount(accountApi.signOut, signedIn, account.signOut);

@@ -1,86 +1,80 @@
-import { generateKeyPairSync, sign } from "node:crypto";
-import { once } from "node:events";
+import { generateKeyPairSync } from "node:crypto";
 import { existsSync } from "node:fs";
-import { createServer } from "node:http";
 import { join } from "node:path";
-import { text } from "node:stream/consumers";
 
 import { createTransport } from "nodemailer";
-import { SMTPServer } from "smtp-server";
 
+import { SERVICE_DEADLINE_MS } from "../services/deadline";
 import { smtpOptions } from "../services/mail/smtpOptions";
 import { CAMPUS } from "../testing/client";
-import { linkInMail } from "../testing/mail";
+import { startGoogleStandIn } from "../testing/google";
+import { codeInMail, linkInMail } from "../testing/mail";
+import { startSmtpStandIn } from "../testing/smtp";
 import { startTestServer } from "../testing/testServer";
 
-const newKeys = () => generateKeyPairSync("rsa", { modulusLength: 2048 });
-const googleKeys = newKeys();
-const inbox = [];
-const down = { smtp: false, google: false };
-
-const smtp = new SMTPServer({
-  onAuth: ({ username, password }, _session, done) =>
-    done(password === "p@ss word" ? null : new Error("Wrong password"), { user: username }),
-  disableReverseLookup: true,
-  onConnect: (_session, done) => done(down.smtp ? new Error("Closed for repairs") : null),
-  onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith("nobody") ? new Error(`No ${address} here`) : null),
-  async onData(stream, { envelope, secure, user, hostNameAppearsAs }, done) {
-    inbox.push({
-      to: envelope.rcptTo.map(({ address }) => address),
-      secure,
-      user,
-      hostNameAppearsAs,
-      raw: await text(stream),
-    });
-    done();
-  },
-});
-const keyServer = createServer((_request, response) => {
-  response.writeHead(down.google ? 404 : 200, { "Content-Type": "application/json" });
-  response.end(JSON.stringify({ local: googleKeys.publicKey.export({ type: "spki", format: "pem" }) }));
-});
-
 let server;
+let smtp;
+let google;
 beforeAll(async () => {
-  await Promise.all([smtp, keyServer].map((each) => once(each.listen(0, "127.0.0.1"), "listening")));
+  [smtp, google] = await Promise.all([startSmtpStandIn(), startGoogleStandIn({ keysLastSeconds: 0 })]);
   server = await startTestServer({
-    googleKeysUrl: `http://127.0.0.1:${keyServer.address().port}`,
+    googleKeysUrl: google.keysUrl,
     env: {
-      // The stand-in signs its own certificate.
-      SMTP_URL: `smtp://deals:p%40ss%20word@127.0.0.1:${smtp.server.address().port}?tls.rejectUnauthorized=false`,
-      MAIL_FROM: "Deals <deals@school.example>",
+      ...smtp.settings,
       PUBLIC_URL: "https://deals.school.example",
-      GOOGLE_CLIENT_IDS: "web-client, phone-client",
+      GOOGLE_CLIENT_IDS: `${google.clientId}, phone-client`,
     },
   });
 });
 afterAll(async () => {
+  await Promise.all([smtp.close(), google.close()]);
   await server.close();
-  await Promise.all([smtp, keyServer].map((each) => new Promise((resolve) => each.close(resolve))));
 });
 afterEach(() => {
-  Object.assign(down, { smtp: false, google: false });
-  expect(server.logLines.join()).not.toMatch(/@school\.example|token=|eyJ/);
+  jest.useRealTimers();
+  for (const { faults } of [smtp, google]) Object.assign(faults, { isDown: false, onHang: undefined });
+  expect(server.logLines.splice(0).join()).not.toMatch(/@school\.example|token=|code is|eyJ/);
 });
+
+/** The stand-in stops answering, and then the deadline passes without the wait. Sockets keep their own time. */
+function hang({ faults }) {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
+  faults.onHang = () => jest.advanceTimersByTime(SERVICE_DEADLINE_MS);
+}
 
 describe("SMTP", () => {
   const askForLink = (email) => server.guest.post("/auth/email-link", { email });
 
   test("the link arrives by mail and signs in", async () => {
     await askForLink("Sam@School.example").expect(202);
-    expect(inbox).toMatchObject([
+    expect(smtp.inbox).toMatchObject([
       { to: ["sam@school.example"], raw: expect.stringContaining("From: Deals <deals@school.example>") },
     ]);
-    expect(inbox[0]).toMatchObject({
+    expect(smtp.inbox[0]).toMatchObject({
       secure: true,
       user: "deals",
       hostNameAppearsAs: "deals.school.example",
     });
-    const link = linkInMail(inbox[0].raw);
+    const link = linkInMail(smtp.inbox[0].raw);
     expect(link.origin).toBe("https://deals.school.example");
     await server.guest.post("/auth/email-link/verify", { token: link.searchParams.get("token") }).expect(200);
     expect(existsSync(join(server.dataDir, "outbox"))).toBe(false);
+  });
+
+  test("the mail's code signs in too, and a link that the app asked for says so", async () => {
+    const email = "kim@school.example";
+    await server.guest.post("/auth/email-link", { email, fromApp: true }).expect(202);
+    const { raw } = smtp.inbox.at(-1);
+    expect(linkInMail(raw).searchParams.get("from")).toBe("app");
+    await server.guest.post("/auth/email-link/verify", { email, code: codeInMail(raw) }).expect(200);
+  });
+
+  test("a mail server that hangs is reported at the deadline", async () => {
+    hang(smtp);
+    const { error } = (await askForLink("hung@school.example").expect(503)).body;
+    expect(error.message).toMatch(/^We couldn't send the mail/);
+    expect(server.logLines.join()).toContain("EDEADLINE");
+    expect(await server.query("select from sign_in_links where email = 'hung@school.example'")).toEqual([]);
   });
 
   test.each([
@@ -95,10 +89,10 @@ describe("SMTP", () => {
   });
 
   test("an outage is a 503 that uses up none of the five links", async () => {
-    down.smtp = true;
+    smtp.faults.isDown = true;
     for (let time = 0; time < 6; time++) await askForLink("patient@school.example").expect(503);
     expect(server.logLines).toHaveLength(6);
-    down.smtp = false;
+    smtp.faults.isDown = false;
     await askForLink("patient@school.example").expect(202);
   });
 
@@ -108,23 +102,8 @@ describe("SMTP", () => {
 });
 
 describe("Google", () => {
-  function idToken(claims, key = googleKeys.privateKey) {
-    const now = Math.floor(Date.now() / 1000);
-    const valid = {
-      iss: "https://accounts.google.com",
-      aud: "phone-client",
-      sub: "1",
-      iat: now - 1000,
-      exp: now + 1000,
-    };
-    const signed = [
-      { alg: "RS256", kid: "local" },
-      { ...valid, email: "Gia@School.example", email_verified: true, hd: "school.example", ...claims },
-    ]
-      .map((part) => Buffer.from(JSON.stringify(part)).toString("base64url"))
-      .join(".");
-    return `${signed}.${sign("sha256", Buffer.from(signed), key).toString("base64url")}`;
-  }
+  const idToken = (claims, key) =>
+    google.idTokenOf("Gia@School.example", { aud: "phone-client", ...claims }, key);
   const signIn = (token, signUp) => server.guest.post("/auth/google", { idToken: token, ...signUp });
 
   test("a verified email joins its existing account, or makes one", async () => {
@@ -138,7 +117,7 @@ describe("Google", () => {
   });
 
   test.each([
-    ["another key", () => idToken({}, newKeys().privateKey)],
+    ["another key", () => idToken({}, generateKeyPairSync("rsa", { modulusLength: 2048 }).privateKey)],
     ["another audience", () => idToken({ aud: "other-app" })],
     ["another issuer", () => idToken({ iss: "https://login.example" })],
     ["a past expiry", () => idToken({ exp: Math.floor(Date.now() / 1000) - 900 })],
@@ -152,7 +131,10 @@ describe("Google", () => {
     signIn(idToken({ email: "gia@gmail.com", hd: undefined })).expect(200));
 
   test("keys that cannot be fetched are a 503", async () => {
-    down.google = true;
+    google.faults.isDown = true;
     await signIn(idToken()).expect(503);
+    hang(google);
+    await signIn(idToken()).expect(503);
+    expect(server.logLines.at(-1)).toContain("EDEADLINE");
   });
 });

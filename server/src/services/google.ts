@@ -3,6 +3,7 @@ import { OAuth2Client } from "google-auth-library";
 import * as z from "zod";
 
 import { RequestError } from "../errors";
+import { SERVICE_DEADLINE_MS, withinDeadline } from "./deadline";
 
 /** Gives the verified email address in a Google ID token. */
 export type GoogleVerifier = (idToken: string) => Promise<string>;
@@ -17,7 +18,7 @@ const verifiedClaims = z
 export function createGoogleVerifier(clientIds: string[], keysUrl?: string): GoogleVerifier {
   const client = new OAuth2Client({
     endpoints: keysUrl ? { oauth2FederatedSignonPemCertsUrl: keysUrl } : {},
-    transporterOptions: { timeout: 10_000 },
+    transporterOptions: { timeout: SERVICE_DEADLINE_MS, fetchImplementation: fetch },
   });
 
   return async (idToken) => {
@@ -25,7 +26,7 @@ export function createGoogleVerifier(clientIds: string[], keysUrl?: string): Goo
       throw new RequestError(403, "google_off", "Google sign-in isn't set up here. Use an email link.");
     }
     // The two halves of `verifyIdToken`, so that an outage is not taken for a bad token.
-    const { certs } = await client.getFederatedSignonCertsAsync().catch((cause: unknown) => {
+    const { certs } = await withinDeadline(client.getFederatedSignonCertsAsync()).catch((cause: unknown) => {
       throw new RequestError(503, "google_down", "We can't reach Google right now. Try an email link.", {
         cause,
       });

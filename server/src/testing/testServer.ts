@@ -16,7 +16,7 @@ import { createLog } from "../services/log";
 import { CAMPUS, createClient } from "./client";
 import { type MovableClock, movableClock } from "./clock";
 import { createTestDatabase, deleteAllRows } from "./database";
-import { newestLink } from "./mail";
+import { newestCode, newestLink } from "./mail";
 
 export interface TestServerOptions extends Pick<Overrides, "webDir" | "googleKeysUrl"> {
   env?: Record<string, string>;
@@ -84,6 +84,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     makeModerator,
     suspend: (userId: string) => write(context, (tx, now) => setSuspension(tx, userId, now)),
     newestLink: (email: string) => newestLink(dataDir, email),
+    newestCode: (email: string) => newestCode(dataDir, email),
     query: (statement: string) => queryRows<Record<string, unknown>>(context.db, sql.raw(statement)),
     /** Empties the database. */
     reset: () => deleteAllRows(context.db),

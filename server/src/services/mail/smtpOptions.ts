@@ -1,3 +1,5 @@
+import { SERVICE_DEADLINE_MS } from "../deadline";
+
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 /** What nodemailer connects with. */
@@ -10,8 +12,8 @@ export function smtpOptions(url: string, publicUrl: string | null) {
     ...(username && !LOOPBACK.test(hostname) && { requireTLS: true }),
     // In a container the default greeting is [127.0.0.1], which relays refuse. It must be a domain name.
     ...(/\.[a-z][^.]*$/.test(ownHost) && { name: ownHost }),
-    connectionTimeout: 10_000,
-    greetingTimeout: 10_000,
-    socketTimeout: 20_000,
+    connectionTimeout: SERVICE_DEADLINE_MS,
+    greetingTimeout: SERVICE_DEADLINE_MS,
+    socketTimeout: SERVICE_DEADLINE_MS,
   };
 }
