@@ -23,15 +23,17 @@ function hasCategory(categories: DealCategory[]) {
   return sql`(category = any(${chosen}) or also_category = any(${chosen}))`;
 }
 
-export const passesFilters = (filters: DealFilters, now: Date): SQL =>
-  allOf(
-    ...mapFilters(filters, {
-      category: hasCategory,
-      q: (query) => allOf(passesFilters(readQuery(query).filters, now), hasSearchWords(query)),
-      onNow: () => isOnNow(now),
-      day: (day) => matchesDay(day, now),
-      maxPriceCents: (most) => sql`price_cents <= ${most}`,
-      needsCheck: () => needsCheck(now),
-      hideAlcohol: () => sql`(category <> 'alcohol' or also_category is not null)`,
-    }),
-  );
+const conditionsOf = (filters: DealFilters, now: Date): SQL[] =>
+  mapFilters(filters, {
+    category: hasCategory,
+    q: (query) => allOf(passesFilters(readQuery(query).filters, now), hasSearchWords(query)),
+    onNow: () => isOnNow(now),
+    day: (day) => matchesDay(day, now),
+    maxPriceCents: (most) => sql`price_cents <= ${most}`,
+    needsCheck: () => needsCheck(now),
+    hideAlcohol: () => sql`(category <> 'alcohol' or also_category is not null)`,
+  });
+
+export const passesFilters = (filters: DealFilters, now: Date) => allOf(...conditionsOf(filters, now));
+
+export const isFiltered = (filters: DealFilters, now: Date) => conditionsOf(filters, now).length > 0;

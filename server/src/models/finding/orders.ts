@@ -10,7 +10,6 @@ import { inEachCellBatch } from "./cells";
 import { boundsOf, type Circle, inCircle } from "./geometry";
 import type { Matches } from "./matching";
 import { nearestRestaurants } from "./nearest";
-import { LONGEST_SCAN } from "./words";
 
 const BY_DISTANCE: CursorFormat = {
   isRank: (text) => /^\d{1,5}(\.\d+)?(e-\d\d)?$/.test(text),
@@ -45,7 +44,7 @@ export const dealOrder = (sort: SectionOrder) => highestFirst(sort === "cheapest
 /** Scans listings by rank, and keeps each that is its restaurant's first match, until the page is full. */
 function byFirstDeal(ranking: Ranking): Order {
   const [rank, inOrder] = [sql.raw(ranking.column), highestFirst(ranking)];
-  return ({ all, among, byWords, isRare }, circle, cursor, limit) => {
+  return ({ all, among, atOnce, longestScan }, circle, cursor, limit) => {
     const last = readCursor(cursor, ranking.cursor);
     const isOnPage = last ? sql`(${rank}, deal_id) < (${last.rank}, ${last.tiebreak})` : sql`true`;
     const leadsItsSection = sql`not exists (
@@ -58,9 +57,9 @@ function byFirstDeal(ranking: Ranking): Order {
       select restaurant_id, ${rank}, deal_id from ${candidates(matches)} candidate
       where ${conditionFence(inCircle(circle), leadsItsSection)} limit ${inlineNumber(limit)}`;
     const boundedScan = sql`(
-      select * from listings where ${isOnPage} ${inOrder} limit ${inlineNumber(isRare ? 0 : LONGEST_SCAN)}) listings`;
-    const found = byWords
-      ? fullPageOr(leaders(among(boundedScan)), limit, leaders(byWords))
+      select * from listings where ${isOnPage} ${inOrder} limit ${inlineNumber(longestScan)}) listings`;
+    const found = atOnce
+      ? fullPageOr(leaders(among(boundedScan)), limit, leaders(atOnce))
       : inEachCellBatch(boundsOf(circle), ranking.column, (listings) => leaders(among(listings)));
     return sql`select restaurant_id, ${ranking.text} as rank, deal_id::text as tiebreak,
         row_number() over (${inOrder}) as position
@@ -68,13 +67,13 @@ function byFirstDeal(ranking: Ranking): Order {
   };
 }
 
-const nearestFirst: Order = ({ all, byWords, isRare }, circle, cursor, limit) => {
+const nearestFirst: Order = ({ all, atOnce, isRare }, circle, cursor, limit) => {
   const nearest = nearestRestaurants({
     circle,
     limit,
     last: readCursor(cursor, BY_DISTANCE),
     isMatch: sql`exists ${subqueryFence(sql`select from ${all} match where match.restaurant_id = restaurants.id`)}`,
-    allMatches: isRare ? sql`(select distinct restaurant_id as id, lat, lng from ${byWords} match)` : null,
+    allMatches: isRare ? sql`(select distinct restaurant_id as id, lat, lng from ${atOnce} match)` : null,
   });
   return sql`select id as restaurant_id, miles::text as rank, id::text as tiebreak,
       row_number() over (order by miles, id) as position

@@ -11,7 +11,7 @@ import { after } from "../../services/clock";
 import type { Viewer } from "../visibility";
 import { CELLS_PER_DEGREE, inEachCellRange } from "./cells";
 import { boundsOf, degreesAcross, inBox, inCircle } from "./geometry";
-import { matchingByWords, matchingListings } from "./matching";
+import { matchingAtOnce, matchingListings } from "./matching";
 import { isOnNow } from "./schedule";
 import { hasSearchWords } from "./words";
 
@@ -34,7 +34,7 @@ function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, n
   const bounds = boundsInView(filters, box);
   const degrees = degreesAcross(bounds);
   const usesWordIndex = degrees > WIDE_VIEW_DEGREES && hasSearchWords(filters.q);
-  const matching = (usesWordIndex ? matchingByWords : matchingListings)(viewer, filters, now);
+  const matching = (usesWordIndex ? matchingAtOnce : matchingListings)(viewer, filters, now);
   const part = (inPart: SQL) =>
     sql`${matching} match where ${inPart} and ${conditionFence(box && inBox(box))}`;
   /** Runs a query on each part of the view. A restaurant's listings are all in one part. */
