@@ -29,7 +29,7 @@ services:
     <<: *service
     build: .
     init: true
-    # The server gives requests in flight 20 seconds.
+    # The server exits within 20 seconds.
     stop_grace_period: 30s
     environment:
       DATABASE_URL: *database-url
