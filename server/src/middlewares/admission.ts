@@ -52,6 +52,8 @@ export function createAdmission(context: Context) {
    * in the system's backlog, where nothing can refuse it, and `/health` behind it.
    */
   async function letOthersArrive() {
+    // This only finishes the turn that is under way.
+    await nextLoopTurn();
     for (let turns = 0, seen = -1; seen !== arrivals && turns < MOST_LOOP_TURNS; turns++) {
       seen = arrivals;
       await nextLoopTurn();
