@@ -1,6 +1,6 @@
 import type { Settings } from "./config";
 import type { Db, ReadCostly } from "./db/types";
-import type { SentAnswers } from "./models/finding/sentAnswers";
+import type { PollMemory } from "./models/finding/pollMemory";
 import type { Clock } from "./services/clock";
 import type { GoogleVerifier } from "./services/google";
 import type { Log } from "./services/log";
@@ -21,5 +21,5 @@ export interface Context {
   mailer: Mailer;
   photos: PhotoStore;
   verifyGoogleToken: GoogleVerifier;
-  sentAnswers: SentAnswers;
+  pollMemory: PollMemory;
 }

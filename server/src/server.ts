@@ -9,7 +9,7 @@ import { createApp } from "./app";
 import type { Settings } from "./config";
 import type { Context } from "./context";
 import { openDatabase } from "./db/open";
-import { createSentAnswers } from "./models/finding/sentAnswers";
+import { createPollMemory } from "./models/finding/pollMemory";
 import { sweep } from "./models/housekeeping";
 import { runUpgrades } from "./models/upgrades";
 import { WEB_DIR } from "./paths";
@@ -80,7 +80,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
     mailer: createMailer(settings, overrides.print ?? console.log),
     photos: createPhotoStore(settings.dataDir),
     verifyGoogleToken: createGoogleVerifier(settings.googleClientIds, overrides.googleKeysUrl),
-    sentAnswers: createSentAnswers(),
+    pollMemory: createPollMemory(),
   };
   http.on("request", createApp(context));
   // Finding and voting work without it, so the server starts all the same.

@@ -1,6 +1,8 @@
 import type { Endpoint, QueryOf, ResponseOf } from "@student-deals/shared/contracts/endpoint";
+import type { ZodObject } from "zod";
 
-import { checkFreshness, type Scope } from "../models/finding/freshness";
+import { checkFreshness } from "../models/finding/freshness";
+import type { Scope } from "../models/finding/pollScope";
 import type { Viewer } from "../models/visibility";
 import { type Call, NOT_MODIFIED } from "./types";
 
@@ -16,14 +18,14 @@ function clientHolds(
 
 /** The controller of a read that apps poll. While nothing in the answer's scope changes, it skips the read. */
 export const polled =
-  <E extends Endpoint>(
+  <E extends Endpoint & { response: ZodObject }>(
     read: (call: Call<E, Viewer>) => Promise<ResponseOf<E>>,
     scopeOf: (query: QueryOf<E>, answer: ResponseOf<E>) => Scope,
   ) =>
   async (call: Call<E, Viewer>) => {
     const { context, caller, query, request, response } = call;
     const key = [caller.user?.id, caller.deviceId, request.originalUrl].join();
-    const sent = context.sentAnswers.get(key);
+    const sent = context.pollMemory.sent.get(key);
     const held = sent && clientHolds(call, sent.etag) ? sent : undefined;
 
     // Before the read, so that a write that overlaps the read counts as a change.
@@ -38,7 +40,7 @@ export const polled =
     const scope = scopeOf(query, answer);
     // Express makes the ETag as it sends.
     response.once("finish", () => {
-      context.sentAnswers.set(key, { etag: String(response.get("ETag")), scope, moment });
+      context.pollMemory.sent.set(key, { etag: String(response.get("ETag")), scope, moment });
     });
     return answer;
   };

@@ -22,7 +22,7 @@ const range = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 /** The cells that a box touches: a range of numbers for each row, or two at the date line. */
-function cellRangesIn({ west, south, east, north }: Bounds) {
+export function cellRangesIn({ west, south, east, north }: Bounds) {
   const [from, to] = [columnOf(west), columnOf(east)];
   const wrapped =
     from > to + 1 ? [[from, COLUMNS - 1] as const, [0, to] as const] : [[0, COLUMNS - 1] as const];

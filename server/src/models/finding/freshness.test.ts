@@ -18,6 +18,7 @@ afterAll(() => server.close());
 beforeEach(async () => {
   await server.reset();
   server.clock.set(START);
+  server.context.pollMemory.hoursTurned.clear();
   [poster, student, ...crowd] = await server.signInMany(5);
   [owner, moderator, device] = [await server.signInOwner(), await server.signInModerator(), server.device()];
 });

@@ -6,54 +6,45 @@ import { CONFIRMATION_HOLDS_MS, STALE_AFTER_MS } from "@student-deals/shared/rul
 import { MINUTE_MS } from "@student-deals/shared/rules/time";
 import { type SQL, sql } from "drizzle-orm";
 
+import type { Context } from "../../context";
 import { conditionFence } from "../../db/planner";
 import { anyOf, intArrayParam, onlyRow, queryRows, timeParam } from "../../db/sql";
-import type { Db } from "../../db/types";
-import { after, type Clock } from "../../services/clock";
+import { after } from "../../services/clock";
 import { CURRENT_SNAPSHOT, hasChangedSince } from "../changes";
 import type { Viewer } from "../visibility";
-import { inEachCellRange } from "./cells";
+import { cellRangesIn, inEachCellRange } from "./cells";
 import { passesFilters } from "./filters";
 import { degreesAcross, inBox } from "./geometry";
-import { isOnNow } from "./schedule";
+import type { Moment, Scope } from "./pollScope";
 
-/** What an answer was made from. */
-export interface Scope {
-  /** Holds every listing and restaurant that was considered. */
-  bounds: Bounds;
-  filters: DealFilters;
-  /** The deals that are shown whole, with their votes and posters. */
-  dealIds: number[];
-  /** A pin tells whether its deal is on now, and whether it is stale. */
-  hasPins: boolean;
+interface LastAnswer {
+  scope: Scope;
+  moment: Moment;
 }
 
-/** The state of the database and of the clock. */
-export interface Moment {
-  snapshot: string;
-  time: Date;
-}
-
-/** What the filters read that can change while the listings do not. */
-const readBy = (filters: DealFilters): ("hours" | "votes")[] =>
-  mapFilters<("hours" | "votes")[]>(filters, {
+/** The filters that a deal can come to pass or fail as its hours begin or end, each by itself. */
+const filtersOnHours = (filters: DealFilters): DealFilters[] =>
+  mapFilters<DealFilters[]>(filters, {
     category: () => [],
-    q: (query) => readBy(readQuery(query).filters),
-    onNow: () => ["hours"],
-    day: () => ["hours"],
+    q: (query) => filtersOnHours(readQuery(query).filters),
+    onNow: (onNow) => [{ onNow }],
+    day: (day) => [{ day }],
     maxPriceCents: () => [],
-    needsCheck: () => ["votes"],
+    // It reads votes and their age, which `hasChanged` follows.
+    needsCheck: () => [],
     hideAlcohol: () => [],
   }).flat();
 
 /** In a wider view, comparing every listing's hours can cost more than answering. */
 const WIDEST_COMPARED_DEGREES = 1;
 
+const minuteOf = (time: Date) => Math.floor(time.getTime() / MINUTE_MS);
+
 /** For a row of `changes`. */
 function touches({ bounds, filters, dealIds, hasPins }: Scope, { user, deviceId }: Viewer, now: Date) {
   const shown = intArrayParam(dealIds);
   const mattersInView = anyOf(
-    readBy(filters).includes("votes") ? sql`true` : sql`deal_id is null`,
+    filters.needsCheck ? sql`true` : sql`deal_id is null`,
     hasPins && sql`was_confirmed_at < ${timeParam(after(now, -STALE_AFTER_MS))}`,
     dealIds.length > 0 && sql`deal_id = any(${shown})`,
   );
@@ -81,43 +72,59 @@ const someAged = (ageMs: number, bounds: Bounds, then: Date, now: Date) =>
   hasAny(sql`deals where ${isBetween(sql`last_confirmed_at`, after(then, -ageMs), after(now, -ageMs))}
     and ${conditionFence(sql`(select ${inBox(bounds)} from listings where deal_id = deals.id)`)}`);
 
-function hoursTurned({ bounds, filters, hasPins }: Scope, then: Date, now: Date) {
-  const minuteOf = (time: Date) => Math.floor(time.getTime() / MINUTE_MS);
-  const filtersByHours = readBy(filters).includes("hours");
-  if (minuteOf(then) === minuteOf(now) || !(hasPins || filtersByHours)) return false;
-  if (!hasPins || degreesAcross(bounds) > WIDEST_COMPARED_DEGREES) return sql`true`;
-  const differs = (test: (time: Date) => SQL) => sql`${test(then)} is distinct from ${test(now)}`;
-  const turned = anyOf(differs(isOnNow), filtersByHours && differs((time) => passesFilters(filters, time)));
-  const turnedIn = (inRange: SQL) =>
-    sql`select from listings where ${inRange} and ${conditionFence(inBox(bounds), turned)}`;
-  return hasAny(sql`${inEachCellRange(bounds, turnedIn)} turned`);
+/** It is the same for every viewer of these cells. A listing that changes meanwhile is in the log. */
+async function hoursTurned(
+  { db, pollMemory }: Context,
+  { bounds, filters, hasPins }: Scope,
+  then: Date,
+  now: Date,
+) {
+  const [from, to] = [minuteOf(then), minuteOf(now)];
+  const tests = [...filtersOnHours(filters), ...(hasPins ? [{ onNow: true }] : [])];
+  if (from === to || tests.length === 0) return false;
+  if (degreesAcross(bounds) > WIDEST_COMPARED_DEGREES) return true;
+
+  async function compare() {
+    const turned = tests.map(
+      (test) => sql`${passesFilters(test, then)} is distinct from ${passesFilters(test, now)}`,
+    );
+    const turnedIn = (inRange: SQL) =>
+      sql`select from listings where ${inRange} and ${conditionFence(anyOf(...turned))}`;
+    return (
+      (await queryRows(db, sql`select from ${inEachCellRange(bounds, turnedIn)} turned limit 1`)).length > 0
+    );
+  }
+  return pollMemory.hoursTurned.forceFetch(JSON.stringify([cellRangesIn(bounds), tests, from, to]), {
+    context: compare,
+  });
 }
 
-function hasChanged(scope: Scope, viewer: Viewer, { snapshot, time: then }: Moment, now: Date) {
-  const { bounds, filters, hasPins } = scope;
-  if (now < then) return sql`true`;
+async function hasChanged(context: Context, viewer: Viewer, { scope, moment }: LastAnswer, now: Date) {
+  const [{ bounds, filters, hasPins }, { snapshot, time: then }] = [scope, moment];
+  if (now < then || (await hoursTurned(context, scope, then, now))) return sql`true`;
   return anyOf(
     hasChangedSince(snapshot, touches(scope, viewer, now)),
     someExpired(bounds, then, now),
     hasPins && someAged(STALE_AFTER_MS, bounds, then, now),
-    readBy(filters).includes("votes") && someAged(CONFIRMATION_HOLDS_MS, bounds, then, now),
-    hoursTurned(scope, then, now),
+    filters.needsCheck && someAged(CONFIRMATION_HOLDS_MS, bounds, then, now),
   );
 }
 
 /** Gives the present moment, and whether an answer that was right at an earlier one is certain to be right still. */
 export async function checkFreshness(
-  { db, clock }: { db: Db; clock: Clock },
+  context: Context,
   viewer: Viewer,
-  last?: { scope: Scope; moment: Moment },
-) {
-  const time = clock.now();
-  const changed = last ? hasChanged(last.scope, viewer, last.moment, time) : sql`true`;
+  last?: LastAnswer,
+): Promise<{ moment: Moment; isFresh: boolean }> {
+  const time = context.clock.now();
+  const changed = last ? await hasChanged(context, viewer, last, time) : sql`true`;
   const { snapshot, isFresh } = onlyRow(
     await queryRows<{ snapshot: string; isFresh: boolean }>(
-      db,
+      context.db,
       sql`select ${CURRENT_SNAPSHOT} as snapshot, not ${changed} as "isFresh"`,
     ),
   );
+  // A snapshot from the next minute could hold a listing that the shared comparison of hours has missed.
+  if (minuteOf(context.clock.now()) !== minuteOf(time)) return checkFreshness(context, viewer, last);
   return { moment: { snapshot, time }, isFresh };
 }

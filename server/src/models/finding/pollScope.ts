@@ -1,0 +1,19 @@
+import type { DealFilters } from "@student-deals/shared/rules/filters";
+import type { Bounds } from "@student-deals/shared/rules/geo";
+
+/** What an answer was made from. */
+export interface Scope {
+  /** Holds every listing and restaurant that was considered. */
+  bounds: Bounds;
+  filters: DealFilters;
+  /** The deals that are shown whole, with their votes and posters. */
+  dealIds: number[];
+  /** A pin tells whether its deal is on now, and whether it is stale. */
+  hasPins: boolean;
+}
+
+/** The state of the database and of the clock. */
+export interface Moment {
+  snapshot: string;
+  time: Date;
+}
