@@ -60,7 +60,7 @@ testWith("postgres")("production mails links to PUBLIC_URL, whatever the request
   expect(mail.newestLink().origin).toBe("https://deals.school.example");
   await (await server.spendLinkToken(mail.newestLink().searchParams.get("token"))).postDeal();
   expect((await server.guest.read("/deals", { ...CAMPUS, radius: 1 })).sections).toHaveLength(1);
-  expect(await readdir(storage.DATA_DIR)).toEqual(["photos"]);
+  expect((await readdir(storage.DATA_DIR)).sort()).toEqual(["hash.key", "photos"]);
 });
 
 testWith("postgres")(
