@@ -14,5 +14,7 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
 });
 
+config.transformer.minifierPath = require.resolve("./metro.minifier");
+
 // A rem is 16 on the web; phones must match it.
 module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });

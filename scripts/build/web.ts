@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { swap } from "fs-native-extensions";
 
 import { run } from "../run";
+import { writeCompileHints } from "./compileHints";
 import { writePackedCopies } from "./packedCopies";
 import { writeServiceWorker } from "./serviceWorker";
 import { type BuildStep, DIST, WORK_DIR } from "./step";
@@ -24,6 +25,7 @@ export const web: BuildStep = {
       // Under NODE_ENV=test, Babel would compile the app for Jest.
       env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     });
+    await writeCompileHints(aside);
     await writeServiceWorker(aside);
     await writeWebManifest(aside);
     await writePackedCopies(aside);
