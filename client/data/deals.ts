@@ -11,7 +11,7 @@ import { groupByRestaurant } from "@/utils/dealGroups";
 import { without } from "@/utils/marks";
 import { isLive, searchDeals, visibilityOf } from "@/utils/visibility";
 
-import { prepareSearch } from "./prepareSearch";
+import { preparePins, prepareSearch } from "./prepareDeals";
 
 export const idsOf = (deals: { id: string }[]) => deals.map(({ id }) => id);
 
@@ -35,14 +35,17 @@ export async function copyArea(centre: Point, signal: AbortSignal): Promise<null
   );
   await lookUpDeals(without(idsOf(thoughtLive), idsOf(deals)), signal);
   useDealStore.setState((state) => (replaceEqualDeep(state.area, area) === state.area ? state : { area }));
-  prepareSearch([...useDealStore.getState().deals.values()]);
+  const held = [...useDealStore.getState().deals.values()];
+  // The map makes its pins from the copy once this has returned.
+  await preparePins(held);
+  void prepareSearch(held);
   return null;
 }
 
 /** Whether the server's pins tell of a change that the area's copy lacks. */
-export function isAreaBehind(pins: Pin[], filters: AreaFilters, box: Box): boolean {
+export function isAreaBehind(pins: Pin[], filters: AreaFilters, box?: Box): boolean {
   const { deals, area } = useDealStore.getState();
-  const isCompared = (point: Point) => isInArea(point, area) && isInBox(point, box);
+  const isCompared = (point: Point) => isInArea(point, area) && (!box || isInBox(point, box));
   const matches = searchDeals(deals, filters, visibilityOf(currentMarks(), Date.now()));
   const counts = new Map(pins.filter(isCompared).map(({ restaurantId, count }) => [restaurantId, count]));
   const own = groupByRestaurant(matches.filter(({ restaurant }) => isCompared(restaurant)));

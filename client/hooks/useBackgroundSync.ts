@@ -14,7 +14,6 @@ import { keepDealsStored } from "@/stores/dealStorage";
 
 import { useOnForeground } from "./device/useForeground";
 import { useReconnect } from "./device/useReconnect";
-import { useDemoCentre } from "./finding/useDemoCentre";
 import { useAccountSync } from "./marks/useMarks";
 import { useSavedDealNotices } from "./marks/useSavedDealNotices";
 
@@ -29,7 +28,6 @@ const followAccount = () =>
 
 /** Everything that keeps the app current, whichever screen is showing. */
 export function useBackgroundSync(): void {
-  useDemoCentre();
   useAccountSync();
   useSavedDealNotices();
 

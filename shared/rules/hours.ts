@@ -57,8 +57,7 @@ export function weeklyWindows(...windows: Hours[]): WeekRange[] {
 // Making a formatter costs about a hundred times more than using one.
 const wallClocks = new Map<string, Intl.DateTimeFormat>();
 
-/** What the wall clock in `timeZone` shows, in minutes from Sunday 00:00. */
-export function minuteOfWeek(nowMs: number, timeZone: string): number {
+function readWallClock(nowMs: number, timeZone: string): number {
   const wallClock =
     wallClocks.get(timeZone) ??
     new Intl.DateTimeFormat("en-US", {
@@ -76,6 +75,16 @@ export function minuteOfWeek(nowMs: number, timeZone: string): number {
     ? (Number(hour) % 12) + (shown.includes("PM") ? 12 : 0)
     : Number(hour) % 24;
   return WEEKDAYS.findIndex((day) => shown.includes(day)) * MINUTES_PER_DAY + hourOfDay * 60 + Number(minute);
+}
+
+// Every deal on a map asks about the same moment, and nearly always the same zone.
+let lastReading = { nowMs: NaN, timeZone: "", minute: 0 };
+
+/** What the wall clock in `timeZone` shows, in minutes from Sunday 00:00. */
+export function minuteOfWeek(nowMs: number, timeZone: string): number {
+  if (nowMs !== lastReading.nowMs || timeZone !== lastReading.timeZone)
+    lastReading = { nowMs, timeZone, minute: readWallClock(nowMs, timeZone) };
+  return lastReading.minute;
 }
 
 // 1 January 1970 was a Thursday.

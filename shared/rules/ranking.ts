@@ -3,6 +3,7 @@ import type { DealCategory } from "./categories";
 import { milesBetween, type Point } from "./geo";
 import { offerText } from "./offer";
 import { isOnNow, type Schedule } from "./schedule";
+import { memoized } from "./search/memoized";
 import { isStale } from "./status";
 
 export const SECTION_ORDERS = ["newest", "nearest", "cheapest"] as const;
@@ -24,8 +25,11 @@ type Compare = (a: RankedDeal, b: RankedDeal) => number;
 /** Stands in for no price, which comes last. It is PostgreSQL's largest integer. */
 export const NO_PRICE = 2 ** 31 - 1;
 
+// A sort meets each deal many times, and a device sorts a thousand at every change.
+const msOf = memoized((instant) => Date.parse(instant));
+
 const laterId: Compare = (a, b) => Number(b.id) - Number(a.id);
-export const newer: Compare = (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || laterId(a, b);
+export const newer: Compare = (a, b) => msOf(b.createdAt) - msOf(a.createdAt) || laterId(a, b);
 const cheaper: Compare = (a, b) => (a.priceCents ?? NO_PRICE) - (b.priceCents ?? NO_PRICE) || laterId(a, b);
 
 /** One restaurant's deals. There is always at least one. */

@@ -1,12 +1,12 @@
 import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
-import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { categoryStyles } from "@/config";
 import { photoSource } from "@/data/photoSource";
 
 import { AppIcon } from "../bases/AppIcon";
+import { Picture } from "../bases/Picture";
 
 interface DealPhotoProps {
   deal: ListedDeal;
@@ -31,15 +31,7 @@ export function DealPhoto({ deal, size, className }: DealPhotoProps) {
       style={{ backgroundColor: color + TINT_ALPHA }}
     >
       <AppIcon name={icon} size={size === "thumb" ? 32 : 64} color={color} />
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={deal.photoKey}
-          accessibilityLabel={`Photo of ${deal.title}`}
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source && <Picture source={source} label={`Photo of ${deal.title}`} />}
     </View>
   );
 }

@@ -1,6 +1,5 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import logo from "@/assets/logo.png";
@@ -23,7 +22,7 @@ export function TopBar({ hasBack = false, children }: { hasBack?: boolean; child
           <Image
             source={logo}
             accessibilityLabel="Student Deals"
-            contentFit="contain"
+            resizeMode="contain"
             style={{ width: 32, height: 32, marginLeft: 8 }}
           />
         )}

@@ -7,7 +7,6 @@ import { useAppSettings } from "@/hooks/useAppSettings";
 import { useCentre } from "@/stores/searchLocation";
 
 import { AppText } from "../bases/AppText";
-import { DeferredMount } from "../bases/DeferredMount";
 import { LoadingView } from "../bases/EmptyView";
 import { FilterBar } from "../header/FilterBar";
 import type { FilterMenuName } from "../header/FilterChips";
@@ -44,7 +43,7 @@ export function FinderPage({ title, children }: { title: string; children: (cent
       <View className="flex-1">
         {menu && <FilterMenu name={menu} onClose={() => setMenu(null)} />}
         <PartialMatchNote centre={centre} />
-        <DeferredMount>{children(centre)}</DeferredMount>
+        {children(centre)}
       </View>
     </ScreenBackground>
   );

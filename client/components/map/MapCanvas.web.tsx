@@ -1,5 +1,1 @@
-import { lazyChunk } from "../bases/lazyChunk";
-
-export const leaflet = lazyChunk(() => import("./leaflet/LeafletCanvas"));
-
-export const MapCanvas = leaflet.component(({ LeafletCanvas }) => LeafletCanvas);
+export { LeafletCanvas as MapCanvas } from "./leaflet/LeafletCanvas";

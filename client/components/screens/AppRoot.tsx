@@ -1,16 +1,19 @@
+import type { Point } from "@student-deals/shared/rules/geo";
 import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { type ErrorBoundaryProps, SplashScreen, Stack } from "expo-router";
+import { type ErrorBoundaryProps, SplashScreen, Stack, usePathname } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 
 import { persistOptions, queryClient } from "@/data/queryClient";
+import { useDemoCentre } from "@/hooks/finding/useDemoCentre";
+import { useAskForFirstPins } from "@/hooks/finding/useFirstPins";
 import { useBackgroundSync } from "@/hooks/useBackgroundSync";
 import { loadPersistedStores } from "@/stores/loadPersistedStores";
+import { useCentre } from "@/stores/searchLocation";
 
 import { Button } from "../bases/Button";
-import { DeferredMount } from "../bases/DeferredMount";
 import { EmptyView } from "../bases/EmptyView";
 import { GestureRoot } from "../bases/GestureRoot";
 import { TapShield } from "../bases/TapShield";
@@ -18,10 +21,8 @@ import { keepFocus } from "../keyboard/keepFocus";
 import { LevelUpDialog } from "../modals/LevelUpDialog";
 import { QuestionDialog } from "../modals/QuestionDialog";
 import { ToastBar } from "../modals/ToastBar";
-import { preloadScreens } from "./lazyScreen";
 
 void SplashScreen.preventAutoHideAsync();
-preloadScreens();
 
 // On the web a covered screen would lose its layout, and a list its place with it. It hides itself instead.
 const presentation = Platform.OS === "web" ? "transparentModal" : "card";
@@ -30,6 +31,20 @@ const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 function BackgroundSync() {
   useBackgroundSync();
   return null;
+}
+
+function FirstPins({ centre }: { centre: Point }) {
+  useAskForFirstPins(centre);
+  return null;
+}
+
+/** Asks for the settings and the first pins, so that the server works while the app is being drawn. */
+function FirstCalls({ onAsked }: { onAsked: (hasAsked: true) => void }) {
+  useDemoCentre();
+  const centre = useCentre();
+  const [opensOnMap] = useState(usePathname() === "/");
+  useEffect(() => onAsked(true), [onAsked]);
+  return opensOnMap && centre && <FirstPins centre={centre} />;
 }
 
 function RunningApp() {
@@ -52,11 +67,14 @@ function RunningApp() {
 function WhenRestored() {
   const isRestoringCache = useIsRestoring();
   const [areStoresLoaded, setStoresLoaded] = useState(false);
+  // A render of its own, since the calls leave only when the render that makes them has ended.
+  const [hasAsked, setAsked] = useState(false);
   useEffect(() => void loadPersistedStores().then(() => setStoresLoaded(true)), []);
   return areStoresLoaded && !isRestoringCache ? (
-    <DeferredMount>
-      <RunningApp />
-    </DeferredMount>
+    <>
+      <FirstCalls onAsked={setAsked} />
+      {hasAsked && <RunningApp />}
+    </>
   ) : null;
 }
 

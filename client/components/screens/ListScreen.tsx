@@ -16,6 +16,7 @@ import { noDealsText } from "@/utils/filterText";
 
 import { IconButton } from "../bases/Button";
 import { ChipChoice, type ChipOption } from "../bases/Chip";
+import { DeferredMount } from "../bases/DeferredMount";
 import { EmptyView } from "../bases/EmptyView";
 import { NoDealsActions } from "../finding/NoDeals";
 import { SectionList } from "../finding/SectionList";
@@ -83,5 +84,11 @@ function DealList({ centre }: { centre: Point }) {
 }
 
 export const ListScreen = () => (
-  <FinderPage title="Deals list">{(centre) => <DealList centre={centre} />}</FinderPage>
+  <FinderPage title="Deals list">
+    {(centre) => (
+      <DeferredMount>
+        <DealList centre={centre} />
+      </DeferredMount>
+    )}
+  </FinderPage>
 );

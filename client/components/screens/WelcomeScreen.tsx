@@ -1,5 +1,4 @@
-import { Image } from "expo-image";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import logo from "@/assets/logo.png";
@@ -19,7 +18,7 @@ export function WelcomeScreen() {
     <ScreenBackground isWhite>
       <View className="bg-brand" style={{ paddingTop: top }}>
         <View className="min-h-14 flex-row items-center justify-center gap-2">
-          <Image source={logo} accessibilityLabel="" contentFit="contain" style={{ width: 32, height: 32 }} />
+          <Image source={logo} accessibilityLabel="" resizeMode="contain" style={{ width: 32, height: 32 }} />
           <AppText variant="banner" limitScaling className="text-card">
             {APP_NAME}
           </AppText>

@@ -1,11 +1,11 @@
 import { roundPoint } from "@student-deals/shared/rules/geo";
 import { skipToken } from "@tanstack/react-query";
-import { useDebounce } from "use-debounce";
 
 import { timing } from "@/config";
 import { copyArea } from "@/data/deals";
 import { useCentre } from "@/stores/searchLocation";
 
+import { useBriefly } from "../ui/useBriefly";
 import { useKey, useLiveQuery } from "../useLiveQuery";
 
 /** Leaves time to draw the first pins or rows. */
@@ -15,11 +15,11 @@ const START_DELAY_MS = 400;
 export function useAreaCopy(isWanted: boolean, staleTime = timing.areaRefreshMs) {
   const exact = useCentre();
   const centre = exact && roundPoint(exact);
-  const [enabled] = useDebounce(isWanted, START_DELAY_MS);
+  const isWaiting = useBriefly(isWanted, START_DELAY_MS);
   return useLiveQuery({
     queryKey: useKey("area", centre),
     queryFn: centre ? ({ signal }) => copyArea(centre, signal) : skipToken,
-    enabled: enabled && centre !== null,
+    enabled: isWanted && !isWaiting && centre !== null,
     staleTime,
     gcTime: 0,
   });

@@ -1,6 +1,6 @@
 import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import { milesBetween, type Point, type Radius } from "@student-deals/shared/rules/geo";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
 import { timing } from "@/config";
@@ -15,15 +15,21 @@ const WIDEST_MILES = 25;
 const DRIFT_MILES = 0.25;
 const OFF_CENTRE_POINTS = 80;
 
-/** The camera that follows a search, and the box that it asks pins for once panning stops. */
-export function useMapCamera(centre: Point, radius: Radius, size: Size) {
+/**
+ * The camera that follows a search, and the box that it asks pins for once panning stops. The first question has
+ * no box, and is for the whole radius. If it has been answered already, the camera starts on those `firstPoints`.
+ */
+export function useMapCamera(centre: Point, radius: Radius, size: Size, firstPoints: (Pin | Area)[]) {
   const wholeRadius = () => cameraAround(centre, radius === "all" ? WIDEST_MILES : radius, size);
-  const moving = useMovingCamera(wholeRadius);
+  const moving = useMovingCamera(() => openingView(firstPoints, wholeRadius(), size));
   const { camera, destination, moveTo, target } = moving;
-  const [settled, setSettled] = useState(() => ({ box: boxToQuery(camera, size), pans: 0 }));
-  const [mayAutoZoom, setMayAutoZoom] = useState(true);
+  const [settled, setSettled] = useState(() => ({
+    box: radius === "all" ? boxToQuery(camera, size) : undefined,
+    pans: 0,
+  }));
+  const [mayAutoZoom, setMayAutoZoom] = useState(firstPoints.length === 0);
   /** Where the app last showed the search from, which may lean away from its centre. */
-  const [home, setHome] = useState<Point>(centre);
+  const [home, setHome] = useState<Point>(camera);
   const [search, setSearch] = useState({ centre, radius });
 
   const driftMiles = milesBetween(search.centre, centre);
@@ -44,6 +50,9 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
     (at: Camera) => setSettled(({ pans }) => ({ box: boxToQuery(at, size), pans: pans + 1 })),
     timing.panSettleMs,
   );
+  // A map that started close in needs only the pins around it from then on.
+  const narrowBox = useEffectEvent(() => camera.zoom > wholeRadius().zoom && rest(camera));
+  useEffect(() => void narrowBox(), []);
 
   const isOffCentre = [centre, home].every((point) => pointsApart(camera, point) > OFF_CENTRE_POINTS);
   return {
@@ -58,9 +67,11 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size) {
     settle: (at: Camera) => {
       const hasMoved = moving.settle(at);
       if (!hasMoved) return;
-      if (Math.abs(at.zoom - destination.zoom) > 0.5 || pointsApart(destination, at) > 8)
-        setMayAutoZoom(false);
+      const isByHand = Math.abs(at.zoom - destination.zoom) > 0.5 || pointsApart(destination, at) > 8;
+      if (isByHand) setMayAutoZoom(false);
       rest(at);
+      // Only a hand may go on moving.
+      if (!isByHand) rest.flush();
     },
     /** For "Near me" when the search was there already, so that nothing else would move the map. */
     recentreOn: ({ lat, lng }: Point) => {

@@ -1,10 +1,8 @@
-import { type Area, type AreaFilters, findingApi, type Pin } from "@student-deals/shared/contracts/finding";
+import type { Area, AreaFilters, Pin } from "@student-deals/shared/contracts/finding";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { call } from "@/api/call";
-import { isAreaBehind } from "@/data/deals";
-import { ofKinds, queryClient } from "@/data/queryClient";
+import { pinsQuery } from "@/data/pins";
 import { useUnreachable } from "@/stores/connection";
 import { isInArea, useDealStore } from "@/stores/deals";
 import type { Box } from "@/utils/camera";
@@ -16,26 +14,19 @@ import { useBriefly } from "../ui/useBriefly";
 import { useKey, useLiveQuery } from "../useLiveQuery";
 import { useStableValue } from "../useStableValue";
 import { useAreaCopy } from "./useAreaCopy";
-import { useMatchingDeals, useSections } from "./useSections";
+import { useMatchingDeals, useSectionPages } from "./useSections";
 
 const NO_PINS: Pin[] = [];
 /** At the start, a quick answer beats making hundreds of pins on the device, which would only hold it up. */
 const ANSWER_WAIT_MS = 150;
 
-async function fetchPins(filters: AreaFilters, bbox: Box, signal: AbortSignal) {
-  const answer = await call(findingApi.pins, { query: { ...filters, bbox }, signal });
-  if (answer.areas.length === 0 && isAreaBehind(answer.pins, filters, bbox))
-    void queryClient.invalidateQueries(ofKinds("area"), { cancelRefetch: false });
-  return answer;
-}
-
 /** Within the copied area, and everywhere when offline, pins come from the device's deals. The rest are the server's. */
-export function usePins(filters: AreaFilters, bbox: Box) {
-  // Each box has its own query, so a late answer for an earlier view can never replace a newer one.
+export function usePins(filters: AreaFilters, bbox: Box | undefined) {
   const { data, error, isPlaceholderData, refetch } = useLiveQuery({
-    queryKey: useKey("pins", filters, bbox),
-    queryFn: ({ signal }) => fetchPins(filters, bbox, signal),
+    ...pinsQuery(useKey("pins"), filters, bbox),
     placeholderData: keepPreviousData,
+    // An answer that is there already was asked for a moment ago, by `useAskForFirstPins`.
+    refetchOnMount: false,
   });
   const isAnswered = data !== undefined && !isPlaceholderData;
   const isCopyCurrent = useAreaCopy(data !== undefined).isSuccess;
@@ -60,7 +51,7 @@ export function usePins(filters: AreaFilters, bbox: Box) {
   const points = useStableValue(current);
   const isCurrent = isAnswered || isCopyOnly;
   // An empty view may still have deals outside it, which the list's first page tells.
-  const { groups } = useSections(filters, isCurrent && points.length === 0);
+  const { isSettled } = useSectionPages(filters, isCurrent && points.length === 0);
   const elsewhere = useMemo(
     () => (isCurrent && points.length === 0 ? pinsOf(matches, now) : NO_PINS),
     [isCurrent, points, matches, now],
@@ -71,7 +62,7 @@ export function usePins(filters: AreaFilters, bbox: Box) {
     elsewhere,
     /** False while the server's answer for this view is awaited. */
     isCurrent,
-    hasNoDeals: groups?.length === 0,
+    hasNoDeals: isSettled && matches.length === 0,
     error,
     reload: () => void refetch({ cancelRefetch: false }),
   };

@@ -21,10 +21,10 @@ export function useMatchingDeals(filters: AreaFilters) {
   return useMemo(() => searchDeals(deals, filters, visibility), [deals, filters, visibility]);
 }
 
-/** The list's restaurant sections, made from the device's deals whether online or not. */
-export function useSections(filters: AreaFilters, enabled = true) {
+/** Fills the deal store from the list's pages. */
+export function useSectionPages(filters: AreaFilters, enabled = true) {
   const order = useSearch((state) => state.order);
-  const { pages, hasMore, ...source } = useDealPages(
+  const source = useDealPages(
     useKey("sections", filters, order),
     async (cursor, signal) => {
       const query = { ...filters, sort: order, cursor };
@@ -37,14 +37,24 @@ export function useSections(filters: AreaFilters, enabled = true) {
     },
     enabled,
   );
-  useAreaCopy(pages !== undefined);
+  useAreaCopy(source.pages !== undefined);
+  const isOffline = useUnreachable();
+  const isCopied = useDealStore(({ area }) => isInArea(filters, area));
+  /** Whether no match on the device means that there is none. */
+  const isSettled = source.pages !== undefined || (isOffline && isCopied);
+  return { ...source, order, isSettled };
+}
+
+/** The list's restaurant sections, made from the device's deals whether online or not. */
+export function useSections(filters: AreaFilters) {
+  const { pages, hasMore, order, isSettled, ...source } = useSectionPages(filters);
   const isOffline = useUnreachable();
   const area = useDealStore((state) => state.area);
   const matches = useMatchingDeals(filters);
   const groups = useMemo(() => sectionsOf(matches, order, filters), [matches, order, filters]);
 
   const counts = new Map(pages?.flatMap((page) => page.counts));
-  const isKnown = pages !== undefined || groups.length > 0 || (isOffline && isInArea(filters, area));
+  const isKnown = isSettled || groups.length > 0;
   const isPaging = pages !== undefined && hasMore && !isOffline;
   return {
     ...source,

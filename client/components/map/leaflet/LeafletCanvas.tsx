@@ -8,6 +8,7 @@ import { palette } from "@/config";
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@/utils/camera";
 import { labelShift, markerRect } from "@/utils/markers";
 
+import { DeferredMount } from "../../bases/DeferredMount";
 import type { CanvasProps } from "../canvasProps";
 import { CentreDot, faceOf, MarkerFace, markerLabel } from "../MarkerFace";
 import { Basemap, hasStreetsAt } from "./Basemap";
@@ -93,7 +94,12 @@ export function LeafletCanvas({
         aria-label="Map"
         style={{ position: "absolute", inset: 0, zIndex: 0, background: palette.page }}
       />
-      {map && settings && <Basemap map={map} settings={settings} />}
+      {map && settings && (
+        // The markers come first: the browser draws each SVG tile on the main thread.
+        <DeferredMount>
+          <Basemap map={map} settings={settings} />
+        </DeferredMount>
+      )}
       {view && search && (
         <>
           <DistanceRings

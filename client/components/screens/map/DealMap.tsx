@@ -6,6 +6,7 @@ import { searchArea } from "@/actions/searchArea";
 import { isUnreachable } from "@/api/errors";
 import { useSearchNearMe } from "@/hooks/device/useLocate";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
+import { useFirstPins } from "@/hooks/finding/useFirstPins";
 import { useMapCamera } from "@/hooks/finding/useMapCamera";
 import { usePins } from "@/hooks/finding/usePins";
 import { useAppSettings } from "@/hooks/useAppSettings";
@@ -18,12 +19,13 @@ import { nearestFirst } from "@/utils/openingView";
 
 import { ClusteredMap } from "../../map/ClusteredMap";
 import { LoadingDisc, NearMeButton, SearchAreaButton, ZoomButtons } from "../../map/MapButtons";
+import { preloadScreens } from "../lazyScreen";
 import { MapMessage } from "./MapMessage";
 import { type OpenedPlaces, PinSheet, SHEET_SHARE } from "./PinSheet";
 
 export function DealMap({ centre, size }: { centre: Point; size: Size }) {
   const filters = useAreaFilters(centre);
-  const view = useMapCamera(centre, filters.radius, size);
+  const view = useMapCamera(centre, filters.radius, size, useFirstPins(filters));
   const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, showMatches } = view;
   const { points, elsewhere, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
   const isDevice = useSearchLocation(({ place }) => place === null);
@@ -32,7 +34,9 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
 
   // A pan within the same box has no new query of its own, so it asks the old one again.
   const afterPan = useEffectEvent(reload);
-  useEffect(() => afterPan(), [pans]);
+  useEffect(() => {
+    if (pans > 0) afterPan();
+  }, [pans]);
   const shownFilters = useRef(filters);
   const afterAnswer = useEffectEvent(() => {
     const matches = points.length > 0 ? points : elsewhere;
@@ -41,6 +45,11 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
     shownFilters.current = filters;
   });
   useEffect(() => afterAnswer(), [isCurrent, error, points, elsewhere, filters]);
+
+  const hasLoaded = isCurrent || points.length > 0;
+  useEffect(() => {
+    if (hasLoaded) preloadScreens();
+  }, [hasLoaded]);
 
   const [opened, setOpened] = useState<OpenedPlaces & { key?: string; filters: typeof filters }>();
   const selection = opened?.filters === filters ? opened : undefined;

@@ -1,0 +1,21 @@
+import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/finding";
+
+import { call } from "@/api/call";
+import type { Box } from "@/utils/camera";
+
+import { isAreaBehind } from "./deals";
+import { ofKinds, queryClient } from "./queryClient";
+
+/**
+ * The pins in a box, or without one, in the whole radius. Each box has its own query, so a late answer for an
+ * earlier view can never replace a newer one.
+ */
+export const pinsQuery = (key: unknown[], filters: AreaFilters, bbox?: Box) => ({
+  queryKey: [...key, filters, bbox],
+  queryFn: async ({ signal }: { signal: AbortSignal }) => {
+    const answer = await call(findingApi.pins, { query: { ...filters, bbox }, signal });
+    if (answer.areas.length === 0 && isAreaBehind(answer.pins, filters, bbox))
+      void queryClient.invalidateQueries(ofKinds("area"), { cancelRefetch: false });
+    return answer;
+  },
+});
