@@ -27,7 +27,8 @@ export async function createTestDatabase() {
 /** One statement, so the order of tables is free. `truncate` would replace every file, which takes far longer. */
 export async function deleteAllRows(db: Db) {
   const deletions = Object.values(schema)
-    .filter((table) => is(table, PgTable) && table !== schema.upgrades)
+    .filter((exported) => is(exported, PgTable))
+    .filter((table) => table !== schema.upgrades)
     .map((table) => sql`${sql.identifier(`from_${getTableName(table)}`)} as (delete from ${table})`);
   await db.execute(sql`with ${sql.join(deletions, sql`, `)} select`);
 }
