@@ -21,22 +21,30 @@ const AWKWARD = [
 const generated = fc.oneof(fc.string({ unit: "binary" }), fc.jsonValue({ maxDepth: 2 }));
 const valuesToTry = (seed) => [...AWKWARD, ...fc.sample(generated, { seed, numRuns: 5 })];
 
+let scenes = 0;
+
+/** A few blocks from the last, since each new restaurant is compared with all others on its spot. */
+function nextPlace() {
+  const index = scenes++;
+  return { lat: CAMPUS.lat + (index % 100) / 200, lng: CAMPUS.lng + Math.floor(index / 100) / 200 };
+}
+
 /** A good value for every field of the API, so that one bad field at a time gets past the others' checks. */
 async function setScene(server, moderator) {
+  const place = nextPlace();
   const restaurant = {
     name: `Diner ${randomUUID()}`,
     address: "1 Main St",
     menuUrl: "menu.example",
-    ...CAMPUS,
+    ...place,
   };
   const owner = await server.signIn(undefined, { role: "restaurant", restaurant });
   const student = await server.signIn();
   const deal = await owner.postDeal({ restaurantId: owner.user.restaurantId });
   await student.report(deal).expect(204);
-  const { reports } = await moderator.read("/moderation/reports");
   // prettier-ignore
   const fields = {
-    ...CAMPUS, radius: 5, category: "food", q: "two", onNow: true, sort: "nearest", bbox: "-84,42,-83,43", cursor: undefined,
+    ...place, radius: 5, category: "food", q: "two", onNow: true, sort: "nearest", bbox: "-84,42,-83,43", cursor: undefined,
     ids: deal.id, dealId: deal.id, userId: owner.user.id, restaurantId: undefined, restaurant, z: 3, x: 2, y: 2, size: "thumb",
     title: "Soup", description: "Hot", expiresAt: "2100-01-01T00:00:00Z", hours: { days: [1], from: "22:00", to: "02:00" },
     unlessRemoving: false, reason: "fake", note: "Closed", action: "dismiss", displayName: "Sam", menuUrl: "menu.example",
@@ -46,26 +54,28 @@ async function setScene(server, moderator) {
   const idsByPath = {
     "/deals": deal.id,
     "/restaurants": owner.user.restaurantId,
-    "/reports": reports.at(-1).id,
     "/users": owner.user.id,
   };
-  return { server, owner, student, moderator, deal, fields, idsByPath };
+  return { server, owner, student, moderator, deal, place, fields, idsByPath };
 }
 
-const newRestaurant = () => ({
+const newRestaurant = (place) => ({
   name: `Cart ${randomUUID()}`,
   address: "3 Main St",
   menuUrl: "menu.example",
-  ...CAMPUS,
+  ...place,
 });
 
 /** What some routes need first, and the values in which they differ. */
 const PREPARATIONS = {
-  "/auth/email-link": () => ({ restaurant: { ...newRestaurant(), id: undefined } }),
+  "/auth/email-link": ({ place }) => ({ restaurant: { ...newRestaurant(place), id: undefined } }),
   "/auth/email-link/verify": () => ({ token: undefined, code: "12345678" }),
   "/moderation/claims/:userId/actions": () => ({ action: "confirm" }),
-  "/moderation/restaurants/:id/merge": async ({ student }) => ({
-    into: (await student.postDeal({ restaurant: newRestaurant() })).restaurant.id,
+  "/moderation/restaurants/:id/merge": async ({ student, place }) => ({
+    into: (await student.postDeal({ restaurant: newRestaurant(place) })).restaurant.id,
+  }),
+  "/moderation/reports/:id/actions": async ({ moderator }) => ({
+    id: (await moderator.read("/moderation/reports")).reports.at(-1).id,
   }),
   "/deals/:id/appeal": async ({ server, student, moderator, deal }) => {
     for (const voter of [student, moderator, await server.signIn()]) await voter.vote(deal, "gone");

@@ -133,6 +133,8 @@ const TABLE = {
   "get /basemap/:z/:x/:y": [open(200), (as) => as.get("/basemap/0/0/0")],
 };
 const ROUTES = Object.keys(TABLE);
+const READS = ROUTES.filter((route) => route.startsWith("get"));
+const WRITES = ROUTES.filter((route) => !READS.includes(route));
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -153,16 +155,24 @@ test("the table has every endpoint of the contracts", () => {
   expect(ROUTES.toSorted()).toEqual(ENDPOINTS.map(({ method, path }) => `${method} ${path}`).sort());
 });
 
-test.each(ROUTES)("%s admits the right callers", async (route) => {
+async function expectStatuses(route, scene) {
   const [expected, request] = TABLE[route];
-  const scene = await setScene();
   const statuses = {};
   // The poster goes last, since their calls can take the deal away.
   for (const caller of ["guest", "student", "owner", "suspended", "moderator", "poster"]) {
     statuses[caller] = (await request(scene[caller], scene)).status;
   }
   expect(CALLERS.map((caller) => statuses[caller])).toEqual(expected);
+}
+
+describe("reading", () => {
+  let scene;
+  beforeAll(async () => (scene = await setScene()));
+
+  test.each(READS)("%s admits the right callers", (route) => expectStatuses(route, scene));
 });
+
+test.each(WRITES)("%s admits the right callers", async (route) => expectStatuses(route, await setScene()));
 
 test("a refused token is a 401 on every route, those open to guests too", async () => {
   for (const { method, path } of ENDPOINTS) {
@@ -172,7 +182,7 @@ test("a refused token is a 401 on every route, those open to guests too", async 
 
 test("a read takes a fixed few statements, and none asks SQL for the time", async () => {
   const scene = await setScene();
-  for (const route of ROUTES.filter((name) => name.startsWith("get"))) {
+  for (const route of READS) {
     const before = server.statements.length;
     await TABLE[route][1](scene.moderator, scene).expect(200);
     // Places are restaurants by their words, restaurants by like names, and landmarks.
