@@ -1,7 +1,13 @@
 const ESM_PACKAGES = "supercluster|kdbush|@shopify/flash-list|";
+const SCRIPTS = "\\.[jt]sx?$";
 
 function project(platform, testMatch) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { caller } = preset.transform[SCRIPTS][1];
+  const babel = (traits) => [
+    "<rootDir>/testing/babel.js",
+    { caller: { ...caller, engine: "hermes", ...traits } },
+  ];
   return {
     ...preset,
     rootDir: __dirname,
@@ -12,15 +18,12 @@ function project(platform, testMatch) {
       "^@/(.*)$": "<rootDir>/$1",
       ...preset.moduleNameMapper,
     },
-    // The code is tested as it ships, which is compiled.
-    transform: Object.fromEntries(
-      Object.entries(preset.transform).map(([files, use]) => [
-        files,
-        use[0] === "babel-jest"
-          ? [use[0], { caller: { ...use[1].caller, supportsReactCompiler: true } }]
-          : use,
-      ]),
-    ),
+    // Babel is told what Metro tells it, so the code is tested as it ships: only the app's own is compiled.
+    transform: {
+      "node_modules.+\\.[jt]sx?$": babel({ isNodeModule: true }),
+      ...preset.transform,
+      [SCRIPTS]: babel({ supportsReactCompiler: true }),
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ESM_PACKAGES}`),
     ),

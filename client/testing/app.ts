@@ -45,8 +45,9 @@ export async function settle(ms = 0) {
       await new Promise(setImmediate);
       jest.advanceTimersByTime(1);
     });
-    if (layOutMap()) quiet = 0;
   }
+  // Looked for only now, since a query walks the whole tree.
+  if (layOutMap()) await settle();
 }
 
 async function render(initialUrl: string) {

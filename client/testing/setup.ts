@@ -75,6 +75,9 @@ jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
+// React notes a stack for each element that it makes, and Jest would have it walk 100 frames.
+Error.stackTraceLimit = 10;
+
 globalThis.XMLHttpRequest = require("react-native/Libraries/Network/XMLHttpRequest").default;
 globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
 
