@@ -57,6 +57,8 @@ export default defineConfig(
     extends: [imports.flatConfigs.recommended, imports.flatConfigs.typescript],
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
     settings: {
+      // By default, what was resolved is forgotten after 30 seconds, which is in the middle of a run.
+      "import/cache": { lifetime: Infinity },
       "import/ignore": ["node_modules"],
       "import/internal-regex": "^@/",
       "import/resolver": { typescript: { project: `${import.meta.dirname}/client/tsconfig.json` } },

@@ -44,6 +44,9 @@ if (!isCurrent) {
     "--include=dev",
     // No package here needs its install script, and our own `prepare` would come back to this file.
     "--ignore-scripts",
+    // Both keep the user waiting for the registry.
+    "--no-audit",
+    "--no-fund",
     // `npm install --global GIT_URL` passes its settings down to us.
     "--global=false",
     "--location=project",

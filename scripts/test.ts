@@ -1,13 +1,13 @@
 // Usage: npm test [-- PART... JEST_ARGUMENTS...], such as `npm test -- e2e -t "Gone votes"`.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { availableParallelism } from "node:os";
+import { availableParallelism, getPriority, setPriority } from "node:os";
 
 import { ensureBrowser } from "./browser";
 import { database } from "./build/database";
 import { geography } from "./build/geography";
 import { server } from "./build/server";
-import { type BuildStep, ensureBuilt } from "./build/step";
+import type { BuildStep } from "./build/step";
 import { web } from "./build/web";
 import { exitWithReason, ROOT } from "./run";
 
@@ -15,64 +15,79 @@ interface Part {
   name: string;
   folder: string;
   needs: BuildStep[];
-  lane: keyof typeof LANE_WORKERS;
+  lane: keyof typeof LANES;
 }
 
 const NODE_FLAGS = [
   // Tests make much short-lived garbage, and a larger nursery collects it less often.
   "--max-semi-space-size=64",
   // A test's database is gone before optimizing most of PGlite's WebAssembly would pay.
-  "--wasm-tiering-budget=100000000",
+  "--wasm-tiering-budget=20000000",
 ];
 
 // Given the cores, a whole run has three lanes side by side. The parts of one lane take turns.
 const CORES_FOR_LANES = 4;
-const LANE_WORKERS = {
-  node: "50%",
+// The lane with one worker takes longest, so the others are nicer.
+const LANES = {
+  node: { workers: "50%", niceness: 2 },
   // With an empty cache, each further worker compiles React Native again.
-  phone: "25%",
-  browser: "75%",
+  phone: { workers: "25%", niceness: 0 },
+  browser: { workers: "50%", niceness: 1 },
 };
 
 const PARTS: Part[] = [
   { name: "shared", folder: "shared", needs: [], lane: "node" },
   { name: "scripts", folder: "scripts", needs: [], lane: "node" },
+  // Its few long files go before the server's many short ones, which keep every worker busy to the end.
+  { name: "survival", folder: "e2e/survival", needs: [geography, database, server], lane: "node" },
   { name: "server", folder: "server", needs: [geography, database], lane: "node" },
   { name: "client", folder: "client", needs: [geography, database], lane: "phone" },
   { name: "e2e", folder: "e2e", needs: [geography, database, server, web], lane: "browser" },
-  { name: "survival", folder: "e2e/survival", needs: [geography, database, server], lane: "node" },
 ];
 
-/** With `holdsOutput`, the part prints all at once when it ends. */
-async function passes({ name, folder }: Part, jestArguments: string[], holdsOutput = false) {
+type Lane = (typeof LANES)[keyof typeof LANES];
+
+/** In a lane, the part prints all at once when it ends. */
+async function passes({ name, folder }: Part, jestArguments: string[], lane?: Lane) {
   const print = (text = "") => console.error(`\nTesting ${name}${text && `\n${text}`}`);
-  if (!holdsOutput) print();
+  if (!lane) print();
   const jest = [...NODE_FLAGS, "node_modules/jest/bin/jest.js"];
   const child = spawn(process.execPath, [...jest, `--config=${folder}/jest.config.js`, ...jestArguments], {
     cwd: ROOT,
-    stdio: holdsOutput ? "pipe" : "inherit",
+    stdio: lane ? "pipe" : "inherit",
     env: { ...process.env, NODE_ENV: "test" },
   });
+  if (lane && child.pid) setPriority(child.pid, Math.max(getPriority(), lane.niceness));
   let output = "";
   for (const stream of [child.stdout, child.stderr])
     stream?.setEncoding("utf8").on("data", (text: string) => (output += text));
   await once(child, "close");
-  if (holdsOutput) print(output);
+  if (lane) print(output);
   return child.exitCode === 0;
 }
 
-async function failuresInTurn(parts: Part[], jestArguments: string[], holdsOutput?: boolean) {
+/** In a process of its own, since a build would hold up the other lanes. */
+async function builds({ needs }: Part) {
+  if (needs.length === 0) return true;
+  const args = ["--import=tsx", "scripts/build.ts", ...needs.map((step) => step.name)];
+  const child = spawn(process.execPath, args, { cwd: ROOT, stdio: "inherit" });
+  await once(child, "close");
+  return child.exitCode === 0;
+}
+
+async function failuresInTurn(parts: Part[], jestArguments: string[], lane?: Lane) {
   const failed: string[] = [];
-  for (const part of parts) if (!(await passes(part, jestArguments, holdsOutput))) failed.push(part.name);
+  for (const part of parts)
+    if (!((await builds(part)) && (await passes(part, jestArguments, lane)))) failed.push(part.name);
   return failed;
 }
 
 async function failuresInLanes() {
-  const lanes = Object.entries(LANE_WORKERS).map(([lane, workers]) =>
+  const lanes = Object.entries(LANES).map(([name, lane]) =>
     failuresInTurn(
-      PARTS.filter((part) => part.lane === lane),
-      [`--maxWorkers=${workers}`],
-      true,
+      PARTS.filter((part) => part.lane === name),
+      [`--maxWorkers=${lane.workers}`],
+      lane,
     ),
   );
   return (await Promise.all(lanes)).flat();
@@ -86,7 +101,6 @@ async function test(args: string[]) {
   // A file filter that is given to several parts matches nothing in most of them.
   if (parts.length > 1 && jestArguments.length > 0) jestArguments.push("--passWithNoTests");
 
-  for (const step of new Set(parts.flatMap((part) => part.needs))) await ensureBuilt(step);
   if (parts.some((part) => part.name === "e2e")) ensureBrowser();
 
   const usesLanes = args.length === 0 && availableParallelism() >= CORES_FOR_LANES;
