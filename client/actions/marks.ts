@@ -8,6 +8,7 @@ import { useDealStore } from "@/stores/deals";
 import { addChange, currentMarks, storeName } from "@/stores/marks";
 import { ask, confirmFirst, showFailure, showToast } from "@/stores/overlays";
 import type { MarkChange } from "@/utils/marks";
+import { posterOf } from "@/utils/posterOf";
 import { isLive } from "@/utils/visibility";
 
 import { goSignIn } from "./account";
@@ -53,16 +54,17 @@ export function unblockPoster(person: Person): void {
 }
 
 /** Tells whether the poster was blocked. */
-export async function blockPoster({ id: dealId, poster: person }: Deal): Promise<boolean> {
+export async function blockPoster(deal: Deal): Promise<boolean> {
   if (viewerId() === null) {
     const answer = await ask({
       title: "Sign in to block",
       message: "Blocking a poster needs a free account. You can hide this deal without one.",
       choices: [{ answer: "sign-in", label: "Sign in", variant: "primary" }],
     });
-    if (answer) goSignIn(`/deal/${dealId}`);
+    if (answer) goSignIn(`/deal/${deal.id}`);
     return false;
   }
+  const person = posterOf(deal);
   const consequence =
     "You won't see their deals, now or later. They won't be told, and you can unblock them in Settings.";
   if (!(await confirmFirst(`Block ${person.displayName}?`, consequence, "Block"))) return false;
@@ -90,7 +92,7 @@ export async function openDealMenu(deal: Deal): Promise<void> {
   const isOwn = deal.poster.id === viewerId();
   const forOthers = [
     { answer: "hide", label: "Hide this deal" },
-    { answer: "block", label: `Block ${deal.poster.displayName}` },
+    { answer: "block", label: `Block ${posterOf(deal).displayName}` },
   ] as const;
   const answer = await ask({
     title: deal.title,

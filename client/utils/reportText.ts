@@ -38,8 +38,7 @@ export function reportedCopies({ reports }: QueuedDeal): Deal[] {
 /** What a moderator would learn by showing a card afresh, if anything. */
 export function changeText(shown: QueuedDeal, latest: QueuedDeal | undefined): string | null {
   if (!latest) return "Already decided";
-  const isShown = ({ id, reason, note }: Report) =>
-    shown.reports.some((report) => report.id === id && report.reason === reason && report.note === note);
+  const isShown = ({ id }: Report) => shown.reports.some((report) => report.id === id);
   const added = latest.reports.filter((report) => !isShown(report)).length;
   if (added > 0) return `Show ${pluralize(added, "new report")}`;
   const isSame =

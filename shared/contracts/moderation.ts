@@ -35,12 +35,14 @@ const report = z.object({
 });
 
 /** Its `deal` is as it was reported, if the poster has edited or deleted it since. */
-const openReport = report.extend({ deal, posterSuspended: z.boolean() });
+const openReport = report.extend({ deal, posterName: z.string(), posterSuspended: z.boolean() });
 
 const queuedDeal = z.object({
   dealId: id,
   /** Null once the deal is deleted. */
   current: deal.nullable(),
+  /** The restaurant's name, if the poster holds one. */
+  posterName: z.string(),
   posterSuspended: z.boolean(),
   /** Oldest first. `asReported` is set when the poster has edited or deleted the deal since. */
   reports: z.array(report.extend({ asReported: deal.nullable() })),
@@ -53,6 +55,8 @@ const logEntry = z.object({
   createdAt: instant,
   moderator: person.nullable(),
   user: person.nullable(),
+  /** For a decision on a claim, where several accounts go by one restaurant. */
+  claimantEmail: z.string().nullable(),
   deal: z.object({ id, title: z.string() }).nullable(),
   restaurant: z.object({ id, name: z.string() }).nullable(),
 });

@@ -18,6 +18,9 @@ const claim = ownClaim.extend({
   claimant: person.extend({ email: z.string() }),
   /** Why the claimant disputes the restaurant. */
   note: z.string().nullable(),
+  /** What the claimant gave, which the restaurant shows while they hold it. */
+  address: z.string().nullable(),
+  menuUrl: z.string().nullable(),
 });
 const correction = newRestaurant.extend({ menuUrl: menuLink }).partial();
 

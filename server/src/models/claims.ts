@@ -49,14 +49,17 @@ export async function claimRestaurant(tx: Db, userId: string, { restaurant, disp
   if (!restaurant) return;
   const meantId = (await findClaimed(tx, { restaurant })) ?? (await findOrAddRestaurant(tx, restaurant, now));
   const restaurantId = Number((await holdRestaurant(tx, meantId)).id);
-  const { menuUrl, address } = restaurant;
+  const given = { menuUrl: restaurant.menuUrl, ownerAddress: restaurant.address || null };
   const held = await tx
     .update(restaurants)
-    .set({ ownerId: userId, menuUrl, ownerAddress: address || null, suggested: true })
+    .set({ ownerId: userId, ...given, suggested: true })
     .where(and(eq(restaurants.id, restaurantId), isNull(restaurants.ownerId)))
     .returning({ id: restaurants.id });
-  if (held.length === 0 && !dispute) throw alreadyOwned();
-  await tx.insert(claims).values({ userId, restaurantId, note: dispute, createdAt: now });
+  const isTaken = held.length === 0;
+  if (isTaken && !dispute) throw alreadyOwned();
+  await tx
+    .insert(claims)
+    .values({ userId, restaurantId, note: dispute, createdAt: now, ...(isTaken && given) });
 }
 
 export async function isConfirmedOwner(db: Db, user: User, restaurantId: number) {
@@ -65,8 +68,9 @@ export async function isConfirmedOwner(db: Db, user: User, restaurantId: number)
 }
 
 const CLAIMS = sql`claims join restaurants claimed on claimed.id = claims.restaurant_id`;
+const HOLDS = sql`claimed.owner_id = claims.user_id`;
 const STATE = sql`case
-  when claimed.owner_id = claims.user_id
+  when ${HOLDS}
     then case when claimed.owner_confirmed_at is null then 'pending' else 'confirmed' end
   when claims.released_at is null then 'disputed' else 'released' end`;
 const CLAIM_FIELDS = sql`'restaurant', ${restaurantRecord(sql`claimed.id`)}, 'state', ${STATE},
@@ -85,6 +89,8 @@ export async function listClaims({ db }: Context, show: "undecided" | "all", cur
     db,
     {
       item: sql`json_build_object(${CLAIM_FIELDS}, 'note', claims.note,
+        'address', case when ${HOLDS} then claimed.owner_address else claims.owner_address end,
+        'menuUrl', case when ${HOLDS} then claimed.menu_url else claims.menu_url end,
         'claimant', json_build_object('id', users.id, 'displayName', users.display_name, 'email', users.email))`,
       from: sql`${CLAIMS} join users on users.id = claims.user_id`,
       where: show === "all" ? sql`true` : sql`${STATE} in ('pending', 'disputed')`,
@@ -111,8 +117,15 @@ export async function disown(tx: Db, userId: string) {
 }
 
 async function release(tx: Db, userId: string, now: Date) {
+  const [given] = await tx
+    .select({ ownerAddress: restaurants.ownerAddress, menuUrl: restaurants.menuUrl })
+    .from(restaurants)
+    .where(eq(restaurants.ownerId, userId));
   await disown(tx, userId);
-  await tx.update(claims).set({ releasedAt: now }).where(eq(claims.userId, userId));
+  await tx
+    .update(claims)
+    .set({ releasedAt: now, ...given })
+    .where(eq(claims.userId, userId));
   await tx.update(deals).set({ official: false }).where(eq(deals.posterId, userId));
 }
 
@@ -120,7 +133,7 @@ export function decideClaim(context: Context, moderator: User, userId: string, a
   return writeRestaurants(context, async (tx, now) => {
     const [claim] = await tx.select().from(claims).where(eq(claims.userId, userId));
     if (!claim) throw notFound("claim");
-    const { restaurantId } = claim;
+    const { restaurantId, ownerAddress, menuUrl } = claim;
     await lockRestaurant(tx, restaurantId, "update");
     const { holderId } = onlyRow(
       await tx
@@ -131,12 +144,21 @@ export function decideClaim(context: Context, moderator: User, userId: string, a
     await logAction(tx, moderator, `${action}Claim`, { restaurantId, userId }, now);
     if (action === "release") return release(tx, userId, now);
 
-    if (holderId && holderId !== userId) await release(tx, holderId, now);
+    const changesHands = holderId !== userId;
+    if (holderId && changesHands) await release(tx, holderId, now);
     await tx
       .update(restaurants)
-      .set({ ownerId: userId, ownerConfirmedAt: now, suggested: true })
+      .set({
+        ownerId: userId,
+        ownerConfirmedAt: now,
+        suggested: true,
+        ...(changesHands && { ownerAddress, menuUrl }),
+      })
       .where(eq(restaurants.id, restaurantId));
-    await tx.update(claims).set({ releasedAt: null }).where(eq(claims.userId, userId));
+    await tx
+      .update(claims)
+      .set({ releasedAt: null, ownerAddress: null, menuUrl: null })
+      .where(eq(claims.userId, userId));
     await tx.update(deals).set({ official: true }).where(eq(deals.posterId, userId));
   });
 }

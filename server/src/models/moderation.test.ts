@@ -183,6 +183,34 @@ test("the queue has one card for each deal, and a decision reaches no other deal
   expect(await cards()).toEqual([second]);
 });
 
+test("a decision on a report's old words does not close the report that replaced it", async () => {
+  for (const student of students.slice(0, 2)) await student.report(deal, "Old words").expect(204);
+  await poster.patch(`/deals/${deal.id}`, { description: "Kind words" }).expect(200);
+  const [replaced, other] = await queue();
+  await students[0].report(deal, "New words").expect(204);
+
+  await act(replaced, "dismiss", [other]).expect(404);
+  await act(other, "dismiss", [replaced]).expect(204);
+  expect(await queue()).toMatchObject([{ note: "New words", deal: { description: "Rude words" } }]);
+});
+
+test("an owner goes by the restaurant's name in blocks, the queue, suspensions and the log", async () => {
+  const owner = await server.signInOwner({ name: "Corner Diner" });
+  await students[0].report(await owner.postDeal({ restaurant: null })).expect(204);
+  await students[0].post("/blocks", { userId: owner.id }).expect(204);
+  await act((await queue())[0], "suspend").expect(204);
+
+  const named = { id: owner.id, displayName: "Corner Diner" };
+  expect((await students[0].read("/blocks")).users).toEqual([named]);
+  expect((await moderator.read("/moderation/users")).users).toEqual([named]);
+  expect(await cards()).toMatchObject([{ posterName: "Corner Diner" }]);
+  await moderator.post(`/moderation/claims/${owner.id}/actions`, { action: "confirm" }).expect(204);
+  expect(await logged()).toMatchObject([
+    { action: "confirmClaim", claimantEmail: owner.user.email },
+    { action: "suspend", user: named, claimantEmail: null },
+  ]);
+});
+
 test("moderators see a deal as it was reported, after an edit and after its deletion", async () => {
   await students[0].report(deal).expect(204);
   const photoKey = await poster.newPhotoKey();

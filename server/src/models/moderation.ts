@@ -6,7 +6,7 @@ import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { deals, reports } from "../db/schema";
 import type { Db } from "../db/types";
-import { notFound, RequestError } from "../errors";
+import { RequestError } from "../errors";
 import { changeDeal } from "./dealState";
 import { deleteDueFiles } from "./fileDeletions";
 import { logAction } from "./moderationLog";
@@ -40,7 +40,7 @@ export async function actOnReports(
 ) {
   await write(context, async (tx, now) => {
     const [report] = await tx.select().from(reports).where(eq(reports.id, reportId));
-    if (!report) throw notFound("report");
+    if (!report) throw new RequestError(404, "not_found", "That report has been replaced or deleted.");
     if (report.state !== "open") throw alreadyDecided();
     const { dealId, posterId } = report;
     if (action === "suspend") return suspendUser(tx, moderator, posterId, now);

@@ -30,6 +30,8 @@ export async function listLog({ db }: Context, cursor?: string) {
       item: sql`json_build_object(
         'id', log.id::text, 'action', action, 'createdAt', ${isoTime(sql`log.created_at`)},
         'moderator', ${personWithId(sql`moderator_id`)}, 'user', ${personWithId(sql`user_id`)},
+        'claimantEmail', (
+          select email from users where id = log.user_id and action in ('confirmClaim', 'releaseClaim')),
         'deal', (select json_build_object('id', id::text, 'title', title) from deals where id = log.deal_id),
         'restaurant', (
           select json_build_object('id', id::text, 'name', name) from restaurants where id = log.restaurant_id))`,

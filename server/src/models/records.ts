@@ -85,8 +85,12 @@ export const listedDealRecord = (dealId: SQL, columns?: SQL) =>
 export const dealRecord = (dealId: SQL) =>
   listedDealRecord(dealId, sql`${DEAL_COLUMNS}, ${restaurantRecord(sql`d.restaurant_id`)} as restaurant`);
 
+/** For a row of `users`. An account that holds a restaurant goes by the restaurant's name. */
+export const PERSON_NAME = sql`coalesce(
+  (select held.name from restaurants held where held.owner_id = users.id), users.display_name)`;
+
 /** A `Person`, from a row of `users`. */
-export const PERSON_RECORD = sql`json_build_object('id', users.id, 'displayName', users.display_name)`;
+export const PERSON_RECORD = sql`json_build_object('id', users.id, 'displayName', ${PERSON_NAME})`;
 
 /** The deal as this user sees it at this moment. Each field is named, so that no stored one leaks. */
 export function showListedDeal(record: ListedDealRecord, user: User | null, now: Date): ListedDeal {

@@ -8,7 +8,7 @@ import type { Context } from "../context";
 import { inlineNumber } from "../db/planner";
 import { isoTime } from "../db/sql";
 import { readPageByTime } from "./paging";
-import { type DealRecord, dealRecord, showDeal } from "./records";
+import { type DealRecord, dealRecord, PERSON_NAME, showDeal } from "./records";
 
 interface ReportRecord extends Pick<OpenReport, "id" | "reason" | "note" | "createdAt"> {
   asReported: DealRecord | null;
@@ -16,6 +16,7 @@ interface ReportRecord extends Pick<OpenReport, "id" | "reason" | "note" | "crea
 
 interface ReportedDealRecord {
   current: DealRecord | null;
+  posterName: string;
   posterSuspended: boolean;
 }
 
@@ -23,6 +24,7 @@ interface ReportedDealRecord {
 const REPORT_FIELDS = sql`'id', reports.id::text, 'reason', reason, 'note', note,
   'createdAt', ${isoTime(sql`reports.created_at`)}, 'asReported', reported_deal`;
 const DEAL_FIELDS = sql`'current', ${dealRecord(sql`reports.deal_id`)},
+  'posterName', (select ${PERSON_NAME} from users where users.id = reports.poster_id),
   'posterSuspended', (select suspended_at is not null from users where users.id = reports.poster_id)`;
 
 const OPEN_REPORTS = {

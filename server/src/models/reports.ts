@@ -20,17 +20,18 @@ type Complaint = Pick<typeof reports.$inferInsert, "reason" | "note">;
 export const openReportsOf = (dealId: number) =>
   sql`${reports.dealId} = ${dealId} and ${reports.state} = 'open'`;
 
-/** A second report replaces the user's open one, and keeps its place in the queue. */
+/**
+ * A second report replaces the user's open one, and keeps its place in the queue. It gets a new id, so that a
+ * decision on the old words cannot close it.
+ */
 async function addReport(tx: Db, user: User, deal: DealRow, complaint: Complaint, now: Date) {
   await spendAllowance(tx, user.id, "reports", now);
-  await tx
-    .insert(reports)
-    .values({ ...complaint, dealId: deal.id, posterId: deal.posterId, reporterId: user.id, createdAt: now })
-    .onConflictDoUpdate({
-      target: [reports.dealId, reports.reporterId],
-      targetWhere: sql`state = 'open'`,
-      set: complaint,
-    });
+  const [replaced] = await tx
+    .delete(reports)
+    .where(and(openReportsOf(deal.id), eq(reports.reporterId, user.id)))
+    .returning({ createdAt: reports.createdAt, reportedDeal: reports.reportedDeal });
+  const parties = { dealId: deal.id, posterId: deal.posterId, reporterId: user.id };
+  await tx.insert(reports).values({ ...complaint, ...parties, createdAt: now, ...replaced });
 }
 
 export function reportDeal(

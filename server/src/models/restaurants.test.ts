@@ -117,7 +117,8 @@ test("only a confirmed owner corrects their restaurant and ends others' deals th
 test("a second claimant learns before any mail that it is taken, disputes it, and can be given it", async () => {
   const impostor = await server.signInOwner({ ...TACO_SPOT, menuUrl: "https://scam.example/" });
   const official = await impostor.postDeal({ restaurantId: deal.restaurant.id });
-  const signUp = { email: "real@taco.example", role: "restaurant", restaurant: TACO_SPOT };
+  const given = { address: "1 Main St", menuUrl: "https://taco.example/menu" };
+  const signUp = { email: "real@taco.example", role: "restaurant", restaurant: { ...TACO_SPOT, ...given } };
   expect((await server.guest.post("/auth/email-link", signUp).expect(409)).body.error.code).toBe(
     "restaurant_owned",
   );
@@ -130,16 +131,21 @@ test("a second claimant learns before any mail that it is taken, disputes it, an
   const real = server.withToken(session.token);
   await real.post("/deals", await real.draft({ restaurantId: deal.restaurant.id })).expect(403);
   expect((await moderator.read("/moderation/claims", { show: "undecided" })).claims).toMatchObject([
-    { state: "disputed", note: "I own it", claimant: { email: signUp.email } },
-    { state: "pending", claimant: { id: impostor.id } },
+    { state: "disputed", note: "I own it", claimant: { email: signUp.email }, ...given },
+    { state: "pending", claimant: { id: impostor.id }, menuUrl: "https://scam.example/" },
   ]);
 
   await decide(session.user, "confirm");
   expect([await stateOf(real), await stateOf(impostor)]).toEqual(["confirmed", "released"]);
-  expect(await shown(official)).toMatchObject({ official: false, restaurant: { menuUrl: null } });
+  expect(await shown(official)).toMatchObject({ official: false, restaurant: given });
   expect((await real.postDeal({ restaurantId: deal.restaurant.id })).official).toBe(true);
   await decide(session.user, "release");
   expect((await real.read("/me")).user.restaurantId).toBeNull();
+  expect((await shown(official)).restaurant.menuUrl).toBeNull();
+  await decide(session.user, "confirm");
+  await real.patch(path, { menuUrl: "https://taco.example/new" }).expect(200);
+  await decide(session.user, "confirm");
+  expect((await shown(official)).restaurant).toMatchObject({ ...given, menuUrl: "https://taco.example/new" });
 });
 
 test("a name that only a claim vouched for leaves autocomplete with that claim", async () => {

@@ -9,6 +9,7 @@ import { useDeal } from "@/hooks/deals/useDeal";
 import { returnTo } from "@/services/navigation";
 import { useViewer } from "@/stores/account";
 import { usePreferences } from "@/stores/preferences";
+import { posterOf } from "@/utils/posterOf";
 
 import { Button } from "../../bases/Button";
 import { EmptyView, LoadingView } from "../../bases/EmptyView";
@@ -57,7 +58,7 @@ export function DealFromRoute({ children }: { children: (detail: ShownDeal) => R
       title={viewer.blocked ? "You blocked this deal's poster" : "You hid this deal"}
     >
       {viewer.blocked ? (
-        <Button label="Unblock" onPress={() => unblockPoster(deal.poster)} />
+        <Button label="Unblock" onPress={() => unblockPoster(posterOf(deal))} />
       ) : (
         <Button label="Unhide" onPress={() => unhideDeal(deal)} />
       )}

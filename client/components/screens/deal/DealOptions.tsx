@@ -9,6 +9,7 @@ import { useNow } from "@/hooks/device/useNow";
 import { goBack, openCorrection, openRestaurant } from "@/services/navigation";
 import { useViewer } from "@/stores/account";
 import { useUnreachable } from "@/stores/connection";
+import { posterOf } from "@/utils/posterOf";
 
 import { Card } from "../../bases/Card";
 import { MenuRow } from "../../bases/MenuRow";
@@ -87,7 +88,11 @@ export function DealOptions({ deal, viewer }: ShownDeal) {
             onPress={() => (user ? router.push(`${route}/report`) : goSignIn(route))}
           />
           {viewer.blocked ? (
-            <MenuRow icon="ban-outline" label="Unblock poster" onPress={() => unblockPoster(deal.poster)} />
+            <MenuRow
+              icon="ban-outline"
+              label="Unblock poster"
+              onPress={() => unblockPoster(posterOf(deal))}
+            />
           ) : (
             <MenuRow
               icon="ban-outline"

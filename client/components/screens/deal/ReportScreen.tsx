@@ -8,6 +8,7 @@ import { useReportDeal } from "@/hooks/deals/useComplaints";
 import { goBack } from "@/services/navigation";
 import { useUnreachable } from "@/stores/connection";
 import { ask } from "@/stores/overlays";
+import { posterOf } from "@/utils/posterOf";
 import { problemWith } from "@/utils/problems";
 import { REASON_TEXTS } from "@/utils/reportText";
 
@@ -30,7 +31,7 @@ async function offerToHide(deal: Deal) {
     message: "A moderator will look at it within 24 hours. Until then, you don't have to see it.",
     choices: [
       { answer: "hide", label: "Hide this deal" },
-      { answer: "block", label: `Block ${deal.poster.displayName}` },
+      { answer: "block", label: `Block ${posterOf(deal).displayName}` },
     ],
     dismissLabel: "Done",
     outlivesScreen: true,

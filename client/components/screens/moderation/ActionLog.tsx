@@ -11,7 +11,7 @@ import { LongList } from "../../bases/LongList";
 
 function actionText(entry: LogEntry): string {
   const deal = entry.deal ? `“${entry.deal.title}”` : "a deleted deal";
-  const user = entry.user?.displayName ?? "a deleted account";
+  const user = entry.claimantEmail ?? entry.user?.displayName ?? "a deleted account";
   const restaurant = entry.restaurant?.name ?? "a deleted restaurant";
   return {
     dismiss: `Dismissed reports or an appeal on ${deal}`,

@@ -31,9 +31,9 @@ const ACTIONS = [
   },
 ] as const satisfies ({ action: ClaimAction } & Record<string, string>)[];
 
-function ClaimCard({ claim: { restaurant, state, claimant, note, createdAt } }: { claim: Claim }) {
+function ClaimCard({ claim }: { claim: Claim }) {
+  const { restaurant, state, claimant, note, address, menuUrl, createdAt } = claim;
   const deciding = useClaimDecision(claimant.id);
-  const isHolder = state === "pending" || state === "confirmed";
 
   // New claims arrive at the top and move the cards, so the question names whose claim was tapped.
   async function decide({ action, label, consequence }: (typeof ACTIONS)[number]) {
@@ -55,9 +55,10 @@ function ClaimCard({ claim: { restaurant, state, claimant, note, createdAt } }: 
       </View>
       <AppText variant="note">{restaurant.address}</AppText>
       <AppText selectable>{`Claimed by ${claimant.email}, ${ageText(createdAt, useNow())}`}</AppText>
-      {isHolder && restaurant.menuUrl && (
-        <AppText selectable variant="note">{`Menu link: ${restaurant.menuUrl}`}</AppText>
+      {address && address !== restaurant.address && (
+        <AppText selectable variant="note">{`Their address: ${address}`}</AppText>
       )}
+      {menuUrl && <AppText selectable variant="note">{`Their menu link: ${menuUrl}`}</AppText>}
       {note ? <AppText>{`Their reason: ${note}`}</AppText> : null}
       <View className="flex-row flex-wrap gap-2">
         {ACTIONS.filter(({ leadsTo }) => leadsTo !== state).map((choice) => (

@@ -60,11 +60,10 @@ function ReportedCopy({ deal }: { deal: Deal }) {
 }
 
 export function ReportCard({ shown, latest, onCatchUp }: QueueCard & { onCatchUp: () => void }) {
-  const { dealId, current, reports, posterSuspended } = shown;
+  const { dealId, current, reports, posterName, posterSuspended } = shown;
   const now = useNow();
   const deciding = useQueueDecision(shown, onCatchUp);
   const copies = reportedCopies(shown);
-  const poster = (current ?? copies[0])?.poster.displayName;
   const timer = reports[0] && reviewTimer(reports[0], now);
   const whyEnded = current && whyEndedText(current, now, false);
   const change = deciding.isPending ? null : changeText(shown, latest);
@@ -72,7 +71,7 @@ export function ReportCard({ shown, latest, onCatchUp }: QueueCard & { onCatchUp
   const body = (
     <View className="gap-2 px-3 pb-3">
       {current?.description ? <AppText variant="note">{`Deal text: ${current.description}`}</AppText> : null}
-      <AppText variant="note">{`Posted by ${poster}${posterSuspended ? ", who is suspended" : ""}`}</AppText>
+      <AppText variant="note">{`Posted by ${posterName}${posterSuspended ? ", who is suspended" : ""}`}</AppText>
       {whyEnded && <AppText variant="note">{whyEnded}</AppText>}
       {copies.length > 0 && (
         <Callout

@@ -49,6 +49,9 @@ export const claims = pgTable(
       .notNull()
       .references(() => restaurants.id, { onDelete: "cascade" }),
     note: text(),
+    /** What the account gave, kept for when it comes to hold the restaurant. A holder's stand on the restaurant. */
+    ownerAddress: text(),
+    menuUrl: text(),
     releasedAt: instant(),
     createdAt: instant().notNull(),
   },
