@@ -26,6 +26,9 @@ const ROUNDS = fc.sample(fc.record({ answers: fc.nat(12), delayMs: fc.nat(30) })
   unbiased: true,
 });
 
+// Half of a start's work is V8 optimizing PGlite's WebAssembly, which a server about to be killed has no use for.
+const SHORT_LIVED = ["--wasm-tiering-budget=1000000000"];
+
 /** A poster and a voter, who work through deals one request at a time and remember what was answered. */
 async function newPair(server) {
   const [poster, voter] = [(await server.signIn()).token, (await server.signIn()).token];
@@ -93,11 +96,11 @@ async function expectExactlyWhatWasAnswered(url, pair) {
 testOnEachDatabase("20 kills during posts and votes lose nothing and repeat nothing", async (kind) => {
   const storage = await newStorage(kind);
   const everyPair = [];
-  let server = await startProcess(storage);
+  let server = await startProcess(storage, SHORT_LIVED);
   for (const round of ROUNDS) {
     const pairs = await Promise.all([newPair(server), newPair(server), newPair(server)]);
     await workUntilKilled(server, pairs, round);
-    server = await startProcess(storage);
+    server = await startProcess(storage, SHORT_LIVED);
     await Promise.all(pairs.map((pair) => pair.step(server.url)));
     everyPair.push(...pairs);
   }

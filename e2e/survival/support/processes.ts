@@ -49,8 +49,8 @@ export function launch(command: string, args: string[], env: Settings, cwd?: str
   return { child, exited, stop, output: () => output };
 }
 
-export const launchServer = (settings: Settings, args: string[] = []) =>
-  launch(process.execPath, [BUNDLE, ...args], { PORT: "0", ...settings });
+export const launchServer = (settings: Settings, args: string[] = [], nodeFlags: string[] = []) =>
+  launch(process.execPath, [...nodeFlags, BUNDLE, ...args], { PORT: "0", ...settings });
 
 export const clientWithToken = (url: string, token: string) =>
   createClient(url, { Authorization: `Bearer ${token}` });
@@ -86,5 +86,5 @@ export async function whenServing(launched: ReturnType<typeof launch>, dataDir: 
 }
 
 /** The built server, as a process of its own on loopback. */
-export const startProcess = (settings: Settings) =>
-  whenServing(launchServer(settings), settings.DATA_DIR, settings.PORT);
+export const startProcess = (settings: Settings, nodeFlags?: string[]) =>
+  whenServing(launchServer(settings, [], nodeFlags), settings.DATA_DIR, settings.PORT);
