@@ -1,7 +1,7 @@
 // Usage: npm test [-- PART... JEST_ARGUMENTS...], such as `npm test -- e2e -t "Gone votes"`.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { availableParallelism, getPriority, setPriority } from "node:os";
+import { availableParallelism } from "node:os";
 
 import { ensureBrowser } from "./browser";
 import { database } from "./build/database";
@@ -15,7 +15,7 @@ interface Part {
   name: string;
   folder: string;
   needs: BuildStep[];
-  lane: keyof typeof LANES;
+  lane: keyof typeof LANE_WORKERS;
 }
 
 const NODE_FLAGS = [
@@ -27,12 +27,11 @@ const NODE_FLAGS = [
 
 // Given the cores, a whole run has three lanes side by side. The parts of one lane take turns.
 const CORES_FOR_LANES = 4;
-// The lane with one worker takes longest, so the others are nicer.
-const LANES = {
-  node: { workers: "50%", niceness: 2 },
+const LANE_WORKERS = {
+  node: "50%",
   // With an empty cache, each further worker compiles React Native again.
-  phone: { workers: "25%", niceness: 0 },
-  browser: { workers: "50%", niceness: 1 },
+  phone: "25%",
+  browser: "50%",
 };
 
 const PARTS: Part[] = [
@@ -45,24 +44,21 @@ const PARTS: Part[] = [
   { name: "e2e", folder: "e2e", needs: [geography, database, server, web], lane: "browser" },
 ];
 
-type Lane = (typeof LANES)[keyof typeof LANES];
-
-/** In a lane, the part prints all at once when it ends. */
-async function passes({ name, folder }: Part, jestArguments: string[], lane?: Lane) {
+/** With `holdsOutput`, the part prints all at once when it ends. */
+async function passes({ name, folder }: Part, jestArguments: string[], holdsOutput = false) {
   const print = (text = "") => console.error(`\nTesting ${name}${text && `\n${text}`}`);
-  if (!lane) print();
+  if (!holdsOutput) print();
   const jest = [...NODE_FLAGS, "node_modules/jest/bin/jest.js"];
   const child = spawn(process.execPath, [...jest, `--config=${folder}/jest.config.js`, ...jestArguments], {
     cwd: ROOT,
-    stdio: lane ? "pipe" : "inherit",
+    stdio: holdsOutput ? "pipe" : "inherit",
     env: { ...process.env, NODE_ENV: "test" },
   });
-  if (lane && child.pid) setPriority(child.pid, Math.max(getPriority(), lane.niceness));
   let output = "";
   for (const stream of [child.stdout, child.stderr])
     stream?.setEncoding("utf8").on("data", (text: string) => (output += text));
   await once(child, "close");
-  if (lane) print(output);
+  if (holdsOutput) print(output);
   return child.exitCode === 0;
 }
 
@@ -75,19 +71,19 @@ async function builds({ needs }: Part) {
   return child.exitCode === 0;
 }
 
-async function failuresInTurn(parts: Part[], jestArguments: string[], lane?: Lane) {
+async function failuresInTurn(parts: Part[], jestArguments: string[], holdsOutput?: boolean) {
   const failed: string[] = [];
   for (const part of parts)
-    if (!((await builds(part)) && (await passes(part, jestArguments, lane)))) failed.push(part.name);
+    if (!((await builds(part)) && (await passes(part, jestArguments, holdsOutput)))) failed.push(part.name);
   return failed;
 }
 
 async function failuresInLanes() {
-  const lanes = Object.entries(LANES).map(([name, lane]) =>
+  const lanes = Object.entries(LANE_WORKERS).map(([lane, workers]) =>
     failuresInTurn(
-      PARTS.filter((part) => part.lane === name),
-      [`--maxWorkers=${lane.workers}`],
-      lane,
+      PARTS.filter((part) => part.lane === lane),
+      [`--maxWorkers=${workers}`],
+      true,
     ),
   );
   return (await Promise.all(lanes)).flat();
