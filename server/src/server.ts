@@ -86,7 +86,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
   // Finding and voting work without it, so the server starts all the same.
   await context.photos
     .check()
-    .catch((err: Error) => log.error({ err, folder: context.photos.folder }, err.message));
+    .catch((err: unknown) => log.error({ err, folder: context.photos.folder }, (err as Error).message));
 
   const sweepSafely = () => sweep(context).catch((err: unknown) => log.error({ err }, "the sweep failed"));
   let sweeping = sweepSafely();
