@@ -1,4 +1,5 @@
 import { type AreaFilters, findingApi, type Pin } from "@student-deals/shared/contracts/finding";
+import type { Deal } from "@student-deals/shared/contracts/shapes";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { replaceEqualDeep } from "@tanstack/react-query";
@@ -42,14 +43,19 @@ export async function copyArea(centre: Point, signal: AbortSignal): Promise<null
   return null;
 }
 
+/** A count alone would miss an edit, or one deal that took the place of another. */
+const couldMake = (deals: Deal[], pin?: Pin) =>
+  deals.length === pin?.count &&
+  deals.some(({ priceCents, category }) => priceCents === pin.priceCents && category === pin.category);
+
 /** Whether the server's pins tell of a change that the area's copy lacks. */
 export function isAreaBehind(pins: Pin[], filters: AreaFilters, box?: Box): boolean {
   const { deals, area } = useDealStore.getState();
   const isCompared = (point: Point) => isInArea(point, area) && (!box || isInBox(point, box));
   const matches = searchDeals(deals, filters, visibilityOf(currentMarks(), Date.now()));
-  const counts = new Map(pins.filter(isCompared).map(({ restaurantId, count }) => [restaurantId, count]));
+  const sent = new Map(pins.filter(isCompared).map((pin) => [pin.restaurantId, pin]));
   const own = groupByRestaurant(matches.filter(({ restaurant }) => isCompared(restaurant)));
   return (
-    own.length !== counts.size || own.some((group) => group.deals.length !== counts.get(group.restaurant.id))
+    own.length !== sent.size || own.some((group) => !couldMake(group.deals, sent.get(group.restaurant.id)))
   );
 }

@@ -6,6 +6,7 @@ import { createElement, useEffect } from "react";
 
 import { mark } from "@/actions/marks";
 import { timing } from "@/config";
+import { useLiveDeals } from "@/hooks/deals/useLiveDeals";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { usePins } from "@/hooks/finding/usePins";
 import { useSections } from "@/hooks/finding/useSections";
@@ -20,6 +21,7 @@ import { fc } from "@/testing/fixtures";
 import { network } from "@/testing/phone/network";
 import { dealAt, seed } from "@/testing/server/seed";
 
+import { idsOf } from "./deals";
 import { queryClient } from "./queryClient";
 
 const RUNS = 4;
@@ -62,9 +64,10 @@ function routesAround(near) {
         .sort();
     }),
     list: tab(function useList() {
-      return useSections(useAreaFilters(near)).groups?.flatMap(({ deals }) =>
-        deals.map(({ title }) => title),
-      );
+      const { groups, polledIds } = useSections(useAreaFilters(near));
+      const rows = groups?.flatMap(({ deals }) => deals);
+      useLiveDeals(idsOf(rows ?? []), polledIds);
+      return rows?.map(({ title }) => title);
     }),
     stash: tab(function useSaved() {
       return useStash().rows?.map(({ deal, isMissing }) => (isMissing ? "No longer there" : deal?.title));

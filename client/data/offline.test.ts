@@ -46,6 +46,17 @@ async function restartOffline(url: string) {
   await restartApp(url);
 }
 
+test("the map's poll brings the copy a deal that took another's place", async () => {
+  const [campus, { token }] = [await seed.campus(), spammer];
+  const [ended] = await seed.deals([dealAt(campus, "Taqueria", 10, { title: "$2 tacos" })], token);
+  await open("/", campus);
+  await seed.send("delete", `/deals/${ended.id}`, token, {});
+  await seed.deals([dealAt(campus, "Taqueria", 10, { title: "$5 burritos" })], token);
+  await waitForPoll();
+  await restartOffline("/list");
+  expect(shownTitles()).toEqual(["$5 burritos"]);
+});
+
 test("whatever was last typed, a restart offline has the area's deals, and search and chips work on them", async () => {
   await openApp("/", { near });
   for (const typed of ["r", "ra", "ram", "rame", "ramen"]) await type("Search deals or places", typed);

@@ -44,7 +44,8 @@ export const queryClient = new QueryClient({
       // `refreshAll` is the one way that queries stay current.
       refetchOnWindowFocus: false,
       gcTime: MINUTE_MS,
-      retry: (failures, error) => failures < 1 && !isClientError(error) && !isUnreachable(error) && !isServerBusy(),
+      retry: (failures, error) =>
+        failures < 1 && !isClientError(error) && !isUnreachable(error) && !isServerBusy(),
     },
     mutations: { networkMode: "always" },
   },
