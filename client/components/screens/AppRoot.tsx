@@ -9,6 +9,7 @@ import { Platform, View } from "react-native";
 import { persistOptions, queryClient } from "@/data/queryClient";
 import { useDemoCentre } from "@/hooks/finding/useDemoCentre";
 import { useAskForFirstPins } from "@/hooks/finding/useFirstPins";
+import { useBriefly } from "@/hooks/ui/useBriefly";
 import { useBackgroundSync } from "@/hooks/useBackgroundSync";
 import { loadPersistedStores } from "@/stores/loadPersistedStores";
 import { useCentre } from "@/stores/searchLocation";
@@ -39,11 +40,10 @@ function FirstPins({ centre }: { centre: Point }) {
 }
 
 /** Asks for the settings and the first pins, so that the server works while the app is being drawn. */
-function FirstCalls({ onAsked }: { onAsked: (hasAsked: true) => void }) {
+function FirstCalls() {
   useDemoCentre();
   const centre = useCentre();
   const [opensOnMap] = useState(usePathname() === "/");
-  useEffect(() => onAsked(true), [onAsked]);
   return opensOnMap && centre && <FirstPins centre={centre} />;
 }
 
@@ -67,13 +67,14 @@ function RunningApp() {
 function WhenRestored() {
   const isRestoringCache = useIsRestoring();
   const [areStoresLoaded, setStoresLoaded] = useState(false);
-  // A render of its own, since the calls leave only when the render that makes them has ended.
-  const [hasAsked, setAsked] = useState(false);
   useEffect(() => void loadPersistedStores().then(() => setStoresLoaded(true)), []);
-  return areStoresLoaded && !isRestoringCache ? (
+  const isRestored = areStoresLoaded && !isRestoringCache;
+  // The calls leave only when the task that makes them ends, so the long first render is left to the next one.
+  const isAsking = useBriefly(isRestored, 0);
+  return isRestored ? (
     <>
-      <FirstCalls onAsked={setAsked} />
-      {hasAsked && <RunningApp />}
+      <FirstCalls />
+      {!isAsking && <RunningApp />}
     </>
   ) : null;
 }
