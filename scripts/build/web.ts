@@ -7,6 +7,7 @@ import { run } from "../run";
 import { writeCompileHints } from "./compileHints";
 import { writePackedCopies } from "./packedCopies";
 import { writeServiceWorker } from "./serviceWorker";
+import { splitEntry } from "./splitEntry";
 import { type BuildStep, DIST, WORK_DIR } from "./step";
 import { writeWebManifest } from "./webManifest";
 
@@ -25,6 +26,7 @@ export const web: BuildStep = {
       // Under NODE_ENV=test, Babel would compile the app for Jest.
       env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     });
+    await splitEntry(aside);
     await writeCompileHints(aside);
     await writeServiceWorker(aside);
     await writeWebManifest(aside);
