@@ -52,6 +52,11 @@ test("pins show their best offer and count, and clusters count deals", () => {
   expect(unlabelledControls()).toEqual([]);
 });
 
+test("a map that opens on the whole radius asks for its pins once, with no box", async () => {
+  await settle(1000);
+  expect(requestsTo("/deals/pins").map(({ searchParams }) => searchParams.has("bbox"))).toEqual([false]);
+});
+
 test("a tap on a cluster zooms in until it splits", async () => {
   await tap("Cluster of 3 deals");
   expect(labels()).toEqual(
