@@ -2,7 +2,9 @@ import axe from "axe-core";
 
 import { type Account, fromCampus, setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
+import { importTemplate } from "./support/importTemplate";
 import type { Phone } from "./support/phone";
+import { fillIn } from "./support/posting";
 
 const campus = setUpCampus();
 
@@ -31,6 +33,33 @@ async function openSecondSignUp({ page }: Phone) {
   const signUp = { email, role: "restaurant", restaurant: { name: "Second Diner", ...fromCampus(0) } };
   await campus.server.guest.post("/auth/email-link", signUp).expect(202);
   await page.goto((await campus.server.newestLink(email)).href);
+}
+
+async function openImportedList({ page }: Phone) {
+  await importTemplate(campus.server);
+  await page.goto("/list");
+}
+
+async function deleteSavedDeal(phone: Phone) {
+  const poster = await campus.server.signIn();
+  const { id } = await campus.postDeal("Short-lived", { by: poster });
+  await phone.page.goto(`/deal/${id}`);
+  await phone.tap("Save");
+  await poster.delete(`/deals/${id}`).expect(204);
+  await phone.page.goto("/stash");
+}
+
+async function postNearMatch(phone: Phone) {
+  await campus.postDeal("Slice", { at: "Mancini's Pizza" });
+  await fillIn(phone, "Mancini Pizzeria");
+  await phone.tap("Post deal");
+}
+
+async function releaseClaims({ page }: Phone) {
+  const moderator = await campus.server.signInModerator();
+  for (const { claimant } of (await moderator.read("/moderation/claims")).claims)
+    await moderator.post(`/moderation/claims/${claimant.id}/actions`, { action: "release" }).expect(204);
+  await page.goto("/post");
 }
 
 const GUEST: ScreenVisit[] = [
@@ -73,9 +102,12 @@ const GUEST: ScreenVisit[] = [
   ],
   ["settings", inTurn(back, tap("Settings")), "Default radius"],
   ["about", tap("Privacy and posting rules"), "What is stored"],
-  ["bad link", inTurn(visit("/sign-in/link?token=spent"), tap("Finish signing in")), "Get a new link"],
+  ["link", visit("/sign-in/link?token=spent"), "One more tap"],
+  ["bad link", tap("Finish signing in"), "Get a new link"],
   ["link for the app", visit("/sign-in/link?token=any&from=app"), "Finish in the app"],
   ["not found", visit("/nowhere"), "There's no page here"],
+  ["imported deal", inTurn(openImportedList, open("$3 drafts, half-price wings")), "Source: example.com"],
+  ["saved deal that is deleted", deleteSavedDeal, /^No longer there/],
 ];
 
 const SCOUT: ScreenVisit[] = [
@@ -102,6 +134,7 @@ const SCOUT: ScreenVisit[] = [
     "Ann Arbor, MI",
   ],
   ["pin placer", tap("Place a pin"), "Use this spot"],
+  ["near match", inTurn(cancel, postNearMatch), /^Did you mean/],
   ["profile", inTurn(cancel, tab("Profile")), /left today/],
   ["delete question", tap("Delete Mine"), "Delete this deal?"],
   ["edit", inTurn(cancel, tap("Edit Mine")), "Save changes"],
@@ -109,7 +142,8 @@ const SCOUT: ScreenVisit[] = [
   ["updates", inTurn(back, back, tap("Updates")), /^Your deal was removed/],
   ["removed deal", ({ text }) => text("Voted out").click(), "Ask for a review"],
   ["appeal", tap("Ask for a review"), "Send request"],
-  ["points", inTurn(back, back, back, tap("Points history")), "+25"],
+  ["appeal sent", tap("Send request"), /^You asked for a review/],
+  ["points", inTurn(back, back, tap("Points history")), "+25"],
   ["hidden deals", inTurn(back, tap("Settings"), tap("Hidden deals")), "Unhide"],
   ["blocked users", inTurn(back, tap("Blocked users")), "Unblock"],
   ["sign out with a draft", inTurn(back, tap("Sign out")), "Sign out anyway"],
@@ -126,15 +160,17 @@ const OWNER: ScreenVisit[] = [
   ["own deal", open("Mine"), "End deal"],
   ["profile", inTurn(back, tab("Profile")), /left today/],
   ["settings", tap("Settings"), "Menu link"],
+  ["released claim", releaseClaims, "This account holds no restaurant"],
   ["address in use", inTurn(openSecondSignUp, tap("Finish signing in")), "Use another email"],
 ];
 
 const MODERATOR: ScreenVisit[] = [
-  ["reports", visit("/moderation"), "Dismiss"],
+  ["reports", inTurn(visit("/profile"), tap("Moderation")), "As it was reported"],
   ["removed deals", inTurn(tap("Suspend poster"), tap("Remove deal"), choose("Removed")), "Restore"],
   ["suspended users", choose("Suspended"), "Unsuspend"],
   ["claims", choose("Claims"), "Release"],
-  ["log", choose("Log"), /^Suspended ./],
+  ["claim question", tap(/^Confirm the claim/), /^Confirm this claim/],
+  ["log", inTurn(answer("Confirm"), choose("Log")), /^Suspended ./],
   ["restaurants", inTurn(choose("Restaurants"), type("Restaurant to correct or merge", "taco")), "Taco Spot"],
   ["merge", inTurn(tap(/^Taco Spot/), type("Merge it into", "salad")), "Salad Bar"],
 ];
@@ -210,9 +246,10 @@ test.each(ROLES)(
     }
     await campus.server.signInOwner({ name: "Claimed Diner", ...fromCampus(40) });
     await campus.voteGone(await campus.postDeal("Salad", { at: "Salad Bar", north: -2 }), 1);
-    await (
-      await campus.server.signIn()
-    ).report(await campus.postDeal("Soup", { at: "Soup Stop", north: -2 }));
+    const cook = await campus.server.signIn();
+    const soup = await campus.postDeal("Soup", { at: "Soup Stop", north: -2, by: cook });
+    await (await campus.server.signIn()).report(soup);
+    await cook.patch(`/deals/${soup.id}`, { description: "With bread" }).expect(200);
     const hours = { days: [0, 1, 2, 3, 4, 5, 6], from: "00:00", to: "00:00" };
     await campus.voteGone(await campus.postDeal("Two tacos", { north: 2, hours, priceCents: 300 }), 2);
     const phone = await campus.openPhone("about:blank", { as: account, isNew: !account });

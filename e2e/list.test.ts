@@ -1,8 +1,6 @@
-import { join } from "node:path";
-
-import { importDeals } from "../server/src/commands/importDeals";
 import { setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
+import { importTemplate } from "./support/importTemplate";
 import { failCalls } from "./support/network";
 
 const campus = setUpCampus();
@@ -110,6 +108,25 @@ test("a scrolled list starts from the top after signing out", async () => {
   await expect(phone.card("Special 15")).toBeVisible();
 });
 
+test("four restaurants' deals are in view under two rows of chips", async () => {
+  const hours = { days: [1, 2, 3, 4, 5], from: "11:00", to: "14:00" };
+  await campus.postDeals(4, (number) => ({
+    title: `$${number} lunch${number > 2 ? " with soup, salad and a drink" : ""}`,
+    at: `Lindgren's Coffee Cafe ${number}`,
+    north: number / 5,
+    hours,
+  }));
+  const phone = await campus.openPhone("/list");
+  for (const category of ["Food", "Coffee", "Dessert"]) await phone.chip(category).click();
+  const boxOf = async (part: typeof phone.cards) => (await part.boundingBox())!;
+  expect((await boxOf(phone.chip("Dessert"))).y).toBeGreaterThan((await boxOf(phone.button("When"))).y);
+  await eventually(async () => {
+    const last = await boxOf(phone.card("$1 lunch"));
+    expect(last.y + last.height).toBeLessThanOrEqual((await boxOf(phone.tab("List"))).y);
+  });
+  await expect(phone.cards).toHaveCount(4);
+});
+
 test("cards stack as soon as the browser's text is made large", async () => {
   await campus.postDeal("Big print");
   const phone = await campus.openPhone("/list");
@@ -185,13 +202,7 @@ test("hours are read in the restaurant's time zone, On now filters both tabs, an
 });
 
 test("a deal from the campus's list says so, links to its source, and is unconfirmed until a vote", async () => {
-  const log = jest.spyOn(console, "log").mockImplementation();
-  await importDeals.run({
-    file: join(__dirname, "../docs/deals-template.csv"),
-    flags: new Set(),
-    withDatabase: (work) => work(campus.server.context),
-  });
-  log.mockRestore();
+  await importTemplate(campus.server);
   const phone = await campus.openPhone("/list", { as: await campus.server.signIn() });
   await phone.openDeal("$3 drafts, half-price wings");
   await expect(phone.text("From the campus's list")).toBeVisible();
@@ -199,4 +210,6 @@ test("a deal from the campus's list says so, links to its source, and is unconfi
   await expect(phone.text("Not confirmed yet")).toBeVisible();
   await phone.tap("Still here");
   await expect(phone.text("Last confirmed just now")).toBeVisible();
+  await phone.tap("Block poster");
+  await expect(phone.dialog).toContainText("any deal from the campus's list");
 });

@@ -2,14 +2,18 @@ import { REPORTS_TO_HOLD } from "@student-deals/shared/rules/limits";
 
 import { fromCampus, setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
+import { addPhoto } from "./support/posting";
 
 const campus = setUpCampus();
 
 test("a report needs a reason, reaches the queue with its note, and is followed by an offer to hide", async () => {
   await campus.postDeal("Soup");
-  await campus.postDeal("Free gold");
+  await campus.postDeal("Free gold", { by: await campus.server.signInOwner({ name: "Taco Spot" }) });
   const phone = await campus.openPhone("/list", { as: await campus.server.signIn() });
   await phone.openDeal("Free gold");
+  await phone.tap("Block poster");
+  await expect(phone.dialog).toContainText("Block Taco Spot?");
+  await phone.answer("Cancel");
   await phone.tap("Report");
   await phone.field("Note (optional)").fill("They laughed at me.");
   await phone.tap("Send report");
@@ -26,6 +30,7 @@ test("a report needs a reason, reaches the queue with its note, and is followed 
   await phone.tap("Send report");
 
   await expect(phone.dialog).toContainText("Thanks for reporting");
+  await expect(phone.button("Block Taco Spot")).toBeVisible();
   await phone.answer("Hide this deal");
   await expect(phone.text("You hid this deal")).toBeVisible();
   await phone.back();
@@ -215,6 +220,22 @@ test("once confirmed, an owner corrects their restaurant and ends a deal there",
   await phone.answer("End deal");
   await expect(phone.card("Old offer")).toBeHidden();
   expect((await owner.read(`/deals/${deal.id}`)).deal.endedBy).toBe("restaurant");
+});
+
+test("an owner is not told of points, and a deal's last midnight belongs to its last day", async () => {
+  const phone = await campus.openPhone("/post", { as: await campus.server.signInOwner() });
+  await addPhoto(phone);
+  await phone.field("Title").fill("Two dogs");
+  await phone.tap(/^Add description/);
+  await phone.radio("Set hours").click();
+  await phone.radio("Pick a date").click();
+  await phone.field("Last day").fill("2099-05-14");
+  await phone.tap("Post deal");
+  await expect(phone.toast).toHaveTexts(["Your deal is on the map."]);
+  await expect(phone.text("Runs daily 5–8 PM")).toBeVisible();
+  await expect(phone.text("Ends on May 14, 2099 at midnight")).toBeVisible();
+  await phone.tap("Delete deal");
+  await expect(phone.text("This can't be undone.")).toBeVisible();
 });
 
 test("a moderator moves and merges restaurants, and the device's deals and an old link follow", async () => {

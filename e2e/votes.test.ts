@@ -42,7 +42,7 @@ test("the vote that would remove a deal asks first, and the poster then sees why
 test("a guest signs in and is back at the deal, where a double tap shows at once and sends one vote", async () => {
   const deal = await campus.postDeal("Two tacos");
   const phone = await campus.openPhone(`/deal/${deal.id}`);
-  await expect(phone.text("Sign in and vote to earn +10")).toBeVisible();
+  await expect(phone.text("Sign in to vote, for +10")).toBeVisible();
   await phone.tap("Still here");
   await campus.signIn(phone, "ana@school.example");
   await expect(phone.page).toHavePath(`/deal/${deal.id}`);

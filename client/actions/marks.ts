@@ -1,4 +1,5 @@
 import type { Deal, Person } from "@student-deals/shared/contracts/shapes";
+import { isImported } from "@student-deals/shared/rules/campusList";
 import { HOLDING_LIMITS } from "@student-deals/shared/rules/limits";
 
 import { lookUpDeals } from "@/data/deals";
@@ -65,8 +66,9 @@ export async function blockPoster(deal: Deal): Promise<boolean> {
     return false;
   }
   const person = posterOf(deal);
-  const consequence =
-    "You won't see their deals, now or later. They won't be told, and you can unblock them in Settings.";
+  const consequence = isImported(deal)
+    ? "You won't see any deal from the campus's list, at any restaurant. You can unblock it in Settings."
+    : "You won't see their deals, now or later. They won't be told, and you can unblock them in Settings.";
   if (!(await confirmFirst(`Block ${person.displayName}?`, consequence, "Block"))) return false;
   storeName(person);
   mark({ kind: "block", id: person.id, on: true });

@@ -5,7 +5,7 @@ import { levelFor, POINTS } from "@student-deals/shared/rules/points";
 import { call } from "@/api/call";
 import { isNotFound } from "@/api/errors";
 import { refreshAll } from "@/data/queryClient";
-import { useAccount } from "@/stores/account";
+import { showsPoints, useAccount } from "@/stores/account";
 import { tickNow } from "@/stores/clock";
 import { storeDeals, storeMissing } from "@/stores/deals";
 import { discardEdit, keepEdit, useDraft } from "@/stores/draft";
@@ -30,9 +30,10 @@ export async function editDeal(id: string, before: DealFormValues, submission: S
 
 /** For its poster, or the restaurant's confirmed owner. */
 export async function endDeal({ id, poster }: Deal): Promise<void> {
+  const keeps = showsPoints() ? ` You keep its ${POINTS.post} points.` : "";
   const message =
     poster.id === useAccount.getState().user?.id
-      ? `It leaves the map and the list. You keep its ${POINTS.post} points, and a later end date brings it back.`
+      ? `It leaves the map and the list.${keeps} A later end date brings it back.`
       : "It leaves the map and the list, and its poster is told. Only a moderator can bring it back.";
   if (!(await confirmFirst("End this deal?", message, "End deal"))) return;
   try {
@@ -46,6 +47,7 @@ export async function endDeal({ id, poster }: Deal): Promise<void> {
 }
 
 function deletionWarning(points: number): string {
+  if (!showsPoints()) return "This can't be undone.";
   const [before, after] = [levelFor(points), levelFor(points - POINTS.post)];
   const levelLoss = before === after ? "" : ` and drop from ${before.name} to ${after.name}`;
   return `You'll lose its ${POINTS.post} points${levelLoss}. This can't be undone. Ending a deal keeps the points.`;
@@ -57,7 +59,7 @@ export async function deleteDeal({ id }: Deal): Promise<boolean> {
   if (!(await confirmFirst("Delete this deal?", warning, "Delete deal"))) return false;
   try {
     await call(dealsApi.delete, { path: { id } });
-    showToast({ message: `Deal deleted. −${POINTS.post} points.` });
+    showToast({ message: showsPoints() ? `Deal deleted. −${POINTS.post} points.` : "Deal deleted." });
   } catch (error) {
     if (!isNotFound(error)) {
       showFailure(error);

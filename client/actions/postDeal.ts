@@ -8,7 +8,7 @@ import { call } from "@/api/call";
 import { isClientError, isUnreachable } from "@/api/errors";
 import { refreshAll } from "@/data/queryClient";
 import { photoFormData } from "@/services/photoFiles";
-import { updateViewer } from "@/stores/account";
+import { showsPoints, updateViewer } from "@/stores/account";
 import { storeDeals, storeMissing } from "@/stores/deals";
 import { discardDraft, keepDraft, updateDraft, useDraft } from "@/stores/draft";
 import { ask, confirmFirst, showToast } from "@/stores/overlays";
@@ -69,7 +69,7 @@ const gotThrough = ({ title, restaurant }: Deal) => ({
 async function finish(deal: Deal, message: string): Promise<string> {
   storeDeals([deal]);
   await discardDraft();
-  showToast({ award: POINTS.post, message });
+  showToast({ award: showsPoints() ? POINTS.post : undefined, message });
   void refreshAll();
   return deal.id;
 }

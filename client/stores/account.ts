@@ -22,6 +22,9 @@ export const useAccount = persistedStore("account", GUEST, { storage: secretStor
 
 export const useViewer = () => useAccount(({ user }) => user);
 
+/** A restaurant has no level, so it is not told of points. */
+export const showsPoints = () => useAccount.getState().user?.role !== "restaurant";
+
 export const useNewUpdates = () => useAccount(({ newUpdates }) => newUpdates);
 
 export function openAccount({ token, user }: Session): void {

@@ -18,7 +18,9 @@ test.each([
 
 test.each([
   ["2030-12-30T23:59", "at 11:59 PM"],
-  ["2030-12-31T00:00", "tomorrow at 12:00 AM"],
+  ["2030-12-31T00:00", "at midnight"],
+  ["2030-12-31T00:30", "tomorrow at 12:30 AM"],
+  ["2031-01-13T00:00", "on Jan 12, 2031 at midnight"],
   ["2030-12-29T09:05", "on Dec 29 at 9:05 AM"],
   ["2031-01-01T17:00", "on Jan 1, 2031 at 5:00 PM"],
 ])("%s on the device's clock reads %s", (local, text) =>

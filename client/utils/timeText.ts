@@ -18,10 +18,13 @@ export function ageText(instant: string, now: number): string {
   return age < MINUTE_MS ? "just now" : `${durationText(age)} ago`;
 }
 
-/** "at 3:05 PM", "tomorrow at 9:00 AM", "on Jan 12 at 5:00 PM", in the device's time zone. */
+/** "at 3:05 PM", "tomorrow at 9:00 AM", "on Jan 12 at midnight", in the device's time zone. */
 export function dateTimeText(instant: string, now: number): string {
-  const moment = dayjs(instant);
-  const time = moment.format("[at] h:mm A");
+  const exact = dayjs(instant);
+  // Midnight ends its day, so a deal whose last day is the 12th does not seem to run on the 13th.
+  const isMidnight = exact.isSame(exact.startOf("day"));
+  const moment = isMidnight ? exact.subtract(1, "day") : exact;
+  const time = isMidnight ? "at midnight" : exact.format("[at] h:mm A");
   if (moment.isSame(now, "day")) return time;
   if (moment.isSame(dayjs(now).add(1, "day"), "day")) return `tomorrow ${time}`;
   return `on ${moment.format(moment.isSame(now, "year") ? "MMM D" : "MMM D, YYYY")} ${time}`;

@@ -34,3 +34,7 @@ export function scheduleText({ days, from, to, untilClose }: Hours): string {
   const sharesHalfOfDay = from < to && start.slice(-2) === end.slice(-2);
   return `${daysText(days)} ${sharesHalfOfDay ? start.slice(0, -3) : start}–${end}`;
 }
+
+/** The same within a sentence, where only the names of days keep their capital. */
+export const scheduleInSentence = (hours: Hours) =>
+  scheduleText(hours).replace(/^(Daily|Week)/, (start) => start.toLowerCase());

@@ -21,7 +21,7 @@ export function Pill({ text, tone, icon }: { text: string; tone: Tone; icon?: Ic
   const { color, tint } = TONES[tone];
   return (
     <View
-      className="shrink flex-row items-center gap-1 rounded-xl px-2 py-0.5"
+      className="shrink flex-row items-center gap-1 rounded-xl px-1.5 py-0.5"
       style={{ backgroundColor: tint }}
     >
       {icon && <AppIcon name={icon} size={13} color={color} />}

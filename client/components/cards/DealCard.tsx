@@ -78,6 +78,7 @@ export const DealCard = memo(function DealCard({
           className={twMerge(
             "min-h-[72px] rounded-lg",
             photoWidth,
+            headline && "pt-6",
             isQuiet && "opacity-60",
             isOver && "opacity-40",
           )}

@@ -2,7 +2,7 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { isImported } from "@student-deals/shared/rules/campusList";
 import { LEVELS } from "@student-deals/shared/rules/points";
 import { windowsOf } from "@student-deals/shared/rules/schedule";
-import { scheduleText } from "@student-deals/shared/rules/scheduleText";
+import { scheduleInSentence } from "@student-deals/shared/rules/scheduleText";
 import { wasConfirmed } from "@student-deals/shared/rules/status";
 import { View } from "react-native";
 
@@ -50,7 +50,7 @@ export function DealFacts({ deal, now, onOpenSource }: DealFactsProps) {
       />
       {editedSinceConfirmed(deal) && <Fact icon="create-outline" text={EDITED_TEXT} />}
       {windows.length > 0 && (
-        <Fact icon="time-outline" text={`Runs ${windows.map(scheduleText).join("\nand ")}`} />
+        <Fact icon="time-outline" text={`Runs ${windows.map(scheduleInSentence).join("\nand ")}`} />
       )}
       {expiresAt && (
         <Fact

@@ -23,11 +23,7 @@ export function DealPhoto({ deal, size, className }: DealPhotoProps) {
   return (
     <View
       aria-hidden={size === "thumb"}
-      className={twMerge(
-        "items-center justify-center overflow-hidden",
-        size === "thumb" && "pt-6",
-        className,
-      )}
+      className={twMerge("items-center justify-center overflow-hidden", className)}
       style={{ backgroundColor: color + TINT_ALPHA }}
     >
       <AppIcon name={icon} size={size === "thumb" ? 32 : 64} color={color} />

@@ -18,16 +18,16 @@ export function RestaurantHeading({ restaurant, centre, isBrief = false }: Resta
   const distance = distanceText(centre, restaurant);
   const isCompact = useIsCompact();
   return (
-    <View className={isCompact ? "grow" : twMerge("grow flex-row gap-3", isBrief && "items-baseline")}>
+    <View className={isCompact ? "grow" : twMerge("grow flex-row gap-3", isBrief && "items-baseline gap-2")}>
       <View className={isCompact ? "w-full" : "flex-1"}>
-        <AppText variant="heading" level={2} className="leading-6">
+        <AppText variant="heading" level={2} className={isBrief ? "text-base leading-5" : "leading-6"}>
           {restaurant.name}
         </AppText>
         {!isBrief && <AppText variant="note">{restaurant.address ?? " "}</AppText>}
       </View>
       {distance && (
         <View className={isCompact || isBrief ? "flex-row flex-wrap items-baseline gap-x-2" : "items-end"}>
-          <AppText variant="strong">{distance.miles}</AppText>
+          <AppText variant={isBrief ? "label" : "strong"}>{distance.miles}</AppText>
           {distance.walk && <AppText variant="note">{distance.walk}</AppText>}
         </View>
       )}

@@ -5,6 +5,7 @@ import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
+import { useAppSettings } from "@/hooks/useAppSettings";
 import { chooseRadius, useRadius } from "@/stores/filters";
 import { useCentreName } from "@/stores/searchLocation";
 
@@ -74,7 +75,10 @@ function WideChips() {
 }
 
 export function FilterBar(props: QuestionChipsProps) {
-  const near = `Near ${useCentreName()}`;
+  const name = useCentreName();
+  const campuses = useAppSettings().data?.campuses ?? [];
+  // A university's name never fits here, and where there is only one, it needs none.
+  const near = `Near ${campuses.length === 1 && campuses[0]?.name === name ? "campus" : name}`;
   const isWide = useWindowDimensions().width >= WIDE_FROM;
   const isCompact = useIsCompact();
   return (

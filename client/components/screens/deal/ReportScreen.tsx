@@ -1,5 +1,6 @@
 import { moderationApi, REPORT_REASONS, type ReportReason } from "@student-deals/shared/contracts/moderation";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
+import { isImported } from "@student-deals/shared/rules/campusList";
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
 import { useState } from "react";
 
@@ -26,13 +27,13 @@ const REASONS = REPORT_REASONS.map((value) => ({ value, label: REASON_TEXTS[valu
 
 async function offerToHide(deal: Deal) {
   goBack();
+  const hide = { answer: "hide", label: "Hide this deal" };
+  const block = { answer: "block", label: `Block ${posterOf(deal).displayName}` };
   const answer = await ask({
     title: "Thanks for reporting",
     message: "A moderator will look at it within 24 hours. Until then, you don't have to see it.",
-    choices: [
-      { answer: "hide", label: "Hide this deal" },
-      { answer: "block", label: `Block ${posterOf(deal).displayName}` },
-    ],
+    // One wrong row is no reason to lose the campus's whole list.
+    choices: isImported(deal) ? [hide] : [hide, block],
     dismissLabel: "Done",
     outlivesScreen: true,
   });

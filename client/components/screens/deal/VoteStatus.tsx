@@ -19,7 +19,7 @@ interface VoteStatusProps {
 }
 
 function ownVoteText({ viewer: { vote, voteWasReset, earnsAt }, isGuest, now }: VoteStatusProps): string {
-  if (isGuest) return `Sign in and vote to earn +${POINTS.vote}`;
+  if (isGuest) return `Sign in to vote, for +${POINTS.vote}`;
   const ownVote = VOTES.find(({ kind }) => kind === vote);
   if (!ownVote) return `Been there? Vote to earn +${POINTS.vote}`;
   const pay =

@@ -3,7 +3,9 @@ import type { Deal, Person } from "@student-deals/shared/contracts/shapes";
 import { useNow } from "@/hooks/device/useNow";
 import { useRemovedDeals, useReversal, useSuspendedUsers } from "@/hooks/moderation/useModeration";
 import { openDeal } from "@/services/navigation";
+import { whyEndedText } from "@/utils/statusText";
 
+import { AppText } from "../../bases/AppText";
 import { Button } from "../../bases/Button";
 import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
@@ -12,8 +14,12 @@ import { PersonCard } from "../../cards/PersonCard";
 
 function RemovedDeal({ deal }: { deal: Deal }) {
   const { mutate, isPending } = useReversal(deal.id);
+  const now = useNow();
   return (
-    <DealCard deal={deal} now={useNow()} centre={null} onOpen={openDeal}>
+    <DealCard deal={deal} now={now} centre={null} onOpen={openDeal}>
+      <AppText variant="note" className="px-3 pb-2">
+        {whyEndedText(deal, now, false)}
+      </AppText>
       <Button
         variant="outline"
         label="Restore"

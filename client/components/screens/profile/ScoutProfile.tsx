@@ -26,6 +26,11 @@ function ProfileSummary({ user }: { user: User }) {
   return (
     <View className="gap-2 pt-4">
       <ProfileNotices user={user} />
+      {user.role === "moderator" && (
+        <Card className="py-1">
+          <MenuRow icon="shield-outline" label="Moderation" onPress={() => router.push("/moderation")} />
+        </Card>
+      )}
       <LevelCard user={user} />
       {centre && canVote && <NeedsChecking centre={centre} />}
       <View className="flex-row flex-wrap gap-2">
@@ -46,9 +51,6 @@ function ProfileSummary({ user }: { user: User }) {
       <Card className="py-1">
         <MenuRow icon="notifications-outline" label="Updates" onPress={openUpdates} />
         <MenuRow icon="receipt-outline" label="Points history" onPress={() => router.push("/points")} />
-        {user.role === "moderator" && (
-          <MenuRow icon="shield-outline" label="Moderation" onPress={() => router.push("/moderation")} />
-        )}
         <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
       </Card>
       <ListHeading text="Your deals" />

@@ -161,7 +161,7 @@ export function SignInForm({ initial, hasExpired }: { initial: SignInValues; has
         {(field) => (
           <TextField
             label="Email"
-            placeholder={`name@${domains[0] ?? "school.edu"}`}
+            placeholder={`name@${values.role === "restaurant" ? "restaurant.com" : (domains[0] ?? "school.edu")}`}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"
