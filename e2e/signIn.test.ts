@@ -150,3 +150,17 @@ test("a signed-in student who opens a restaurant's link to the same address can 
   await expect(phone.toast).toContainText("Signed in as owner@soup.example");
   await expect(phone.tab("Map")).toBeVisible();
 });
+
+test("an owner types the code on another device without giving the restaurant again", async () => {
+  const email = "owner@diner.example";
+  const restaurant = { name: "Corner Diner", ...fromCampus(0) };
+  await campus.server.guest.post("/auth/email-link", { email, role: "restaurant", restaurant }).expect(202);
+  const phone = await campus.openPhone("/profile");
+  await phone.tap("Sign in");
+  await phone.radio("Restaurant").click();
+  await phone.field("Email").fill(email);
+  await phone.tap("I already have a code");
+  await phone.field("Code").fill(await campus.server.newestCode(email));
+  await phone.tap("Sign in with the code");
+  await expect(phone.heading("Corner Diner")).toBeVisible();
+});

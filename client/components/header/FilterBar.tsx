@@ -86,7 +86,7 @@ export function FilterBar(props: QuestionChipsProps) {
       <View className="w-full max-w-[840px] self-center">
         <View
           className={twMerge(
-            "flex-row items-center gap-1 px-3 pt-0.5",
+            "flex-row items-center gap-0.5 pl-3 pr-2 pt-0.5",
             isWide && "flex-wrap gap-x-2 gap-y-0",
             isCompact && "gap-0 px-1",
           )}

@@ -41,7 +41,8 @@ type Method = "mail" | "holder" | "code" | "google";
 
 const problemsOf = (values: SignInValues, method: Method) =>
   asFormErrors({
-    ...signUpProblems(method === "holder" ? { ...values, dispute: null } : values),
+    // The server kept the sign-up with the code.
+    ...(method !== "code" && signUpProblems(method === "holder" ? { ...values, dispute: null } : values)),
     email: method === "google" ? undefined : problemWith(emailSchema, values.email),
   });
 
