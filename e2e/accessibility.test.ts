@@ -176,6 +176,8 @@ const MODERATOR: ScreenVisit[] = [
 ];
 
 async function violations({ page }: Phone) {
+  // React Native's web modal takes its role a render after it appears.
+  await page.locator("[aria-modal]:not([role])").waitFor({ state: "detached" });
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   const results: axe.AxeResults = await page.evaluate(`axe.run({ resultTypes: ["violations"] })`);
   return results.violations.flatMap(({ id, nodes }) =>

@@ -160,7 +160,6 @@ test("an owner types the code on another device without giving the restaurant ag
   await phone.radio("Restaurant").click();
   await phone.field("Email").fill(email);
   await phone.tap("I already have a code");
-  await phone.field("Code").fill(await campus.server.newestCode(email));
-  await phone.tap("Sign in with the code");
+  await enterCode(phone);
   await expect(phone.heading("Corner Diner")).toBeVisible();
 });
