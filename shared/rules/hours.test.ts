@@ -37,6 +37,9 @@ test("hours follow the wall clock when it jumps forward", () => {
 
 test("a deal with no hours is always on", () => expect(isOnNow({ hours: null }, "UTC", 0)).toBe(true));
 
+// The last reading is remembered, so each case asks about a moment of its own.
+let moment = 0;
+
 test.each([
   ["Mon 17:05", 17 * 60 + 5],
   ["Mon, 05:05\u202fPM", 17 * 60 + 5],
@@ -45,7 +48,7 @@ test.each([
   ["Mon 24:05", 5],
 ])("reads the wall clock from a phone that writes it as %s", (shown, minute) => {
   const format = jest.spyOn(Intl.DateTimeFormat.prototype, "format", "get").mockReturnValue(() => shown);
-  const read = minuteOfWeek(0, "UTC");
+  const read = minuteOfWeek(moment++, "UTC");
   format.mockRestore();
   expect(read).toBe(24 * 60 + minute);
 });
