@@ -1,5 +1,4 @@
-import axe from "axe-core";
-
+import { violations } from "./support/axe";
 import { type Account, fromCampus, setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
 import { importTemplate } from "./support/importTemplate";
@@ -47,6 +46,13 @@ async function deleteSavedDeal(phone: Phone) {
   await phone.tap("Save");
   await poster.delete(`/deals/${id}`).expect(204);
   await phone.page.goto("/stash");
+}
+
+async function openHiddenAlcohol({ page }: Phone) {
+  const { id } = await campus.postDeal("Pints", { category: "alcohol" });
+  await page.goto("/settings");
+  await page.getByLabel("Hide alcohol").click();
+  await page.goto(`/deal/${id}`);
 }
 
 async function postNearMatch(phone: Phone) {
@@ -108,6 +114,7 @@ const GUEST: ScreenVisit[] = [
   ["not found", visit("/nowhere"), "There's no page here"],
   ["imported deal", inTurn(openImportedList, open("$3 drafts, half-price wings")), "Source: example.com"],
   ["saved deal that is deleted", deleteSavedDeal, /^No longer there/],
+  ["deal behind Hide alcohol", openHiddenAlcohol, "This deal is only alcohol"],
 ];
 
 const SCOUT: ScreenVisit[] = [
@@ -174,16 +181,6 @@ const MODERATOR: ScreenVisit[] = [
   ["restaurants", inTurn(choose("Restaurants"), type("Restaurant to correct or merge", "taco")), "Taco Spot"],
   ["merge", inTurn(tap(/^Taco Spot/), type("Merge it into", "salad")), "Salad Bar"],
 ];
-
-async function violations({ page }: Phone) {
-  // React Native's web modal takes its role a render after it appears.
-  await page.locator("[aria-modal]:not([role])").waitFor({ state: "detached" });
-  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  const results: axe.AxeResults = await page.evaluate(`axe.run({ resultTypes: ["violations"] })`);
-  return results.violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id} in ${html.slice(0, 200)}`),
-  );
-}
 
 /** Controls that reach past the screen's side. Markers and what scrolls sideways are meant to. */
 function controlsOffScreen() {

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { violations } from "./support/axe";
 import { type Account, setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
 import { delayAnswers, dropCalls, loseAnswers } from "./support/network";
@@ -105,6 +106,7 @@ test("after a lost answer, discarding says that the deal got through, and offers
   reconnect();
   await phone.tap("Discard draft");
   await expect(phone.dialog).toContainText("Your earlier try got through");
+  expect(await violations(phone)).toEqual([]);
   await phone.answer("Delete it");
   await expect(yourPhoto(phone)).toBeHidden();
   expect(await posted()).toEqual([]);

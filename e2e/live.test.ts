@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@student-deals/shared/rules/time";
 
+import { violations } from "./support/axe";
 import { setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
 import { record } from "./support/network";
@@ -26,6 +27,7 @@ test("a scrolled list stays put and counts new deals, and a short loss of networ
   await campus.voteGone(deals[44], 3);
   await campus.skip(phone, POLL_MS);
   await expect(phone.button("2 new deals")).toBeVisible();
+  expect(await violations(phone)).toEqual([]);
   await eventually(async () => expect(await row.boundingBox()).toEqual(place));
 
   await phone.device.setOffline(true);

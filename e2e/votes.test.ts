@@ -1,6 +1,7 @@
 import { DAILY_LIMITS } from "@student-deals/shared/rules/limits";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 
+import { violations } from "./support/axe";
 import { setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
 import { catchLinks, delayAnswers, loseAnswers, record } from "./support/network";
@@ -110,6 +111,7 @@ test('after Directions, "Was it still there?" is asked once', async () => {
   await phone.tap("Directions");
   await phone.leaveAndReturn();
   await expect(phone.dialog).toContainText("Was it still there?");
+  expect(await violations(phone)).toEqual([]);
   await phone.answer("Yes, still here");
   await phone.seesPoints(10);
 
