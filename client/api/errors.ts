@@ -34,6 +34,7 @@ export function apiErrorFrom(response?: { status: number; data: unknown }): ApiE
     return new ApiError("Can't reach the server. Check your connection and try again.", "unreachable", null);
   }
   // A busy server's time is for the polls. A person may try again sooner.
-  const retry = error.retryAt && response.status === 429 ? ` Try again ${dateTimeText(error.retryAt, Date.now())}.` : "";
+  const retry =
+    error.retryAt && response.status === 429 ? ` Try again ${dateTimeText(error.retryAt, Date.now())}.` : "";
   return new ApiError(error.message + retry, error.code, response.status, error.field);
 }

@@ -22,7 +22,8 @@ export async function compactListingIndexes(db: Db) {
   );
   if (isUnderWay) return;
   // A rebuild that was cut short leaves its copies behind.
-  for (const name of leftovers) await db.execute(sql`drop index concurrently if exists ${sql.identifier(name)}`);
+  for (const name of leftovers)
+    await db.execute(sql`drop index concurrently if exists ${sql.identifier(name)}`);
   if (!isSparse) return;
   await db.execute(sql`reindex table concurrently listings`);
   await db.execute(sql`vacuum analyze listings`);

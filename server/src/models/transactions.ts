@@ -19,7 +19,11 @@ export type DealRow = typeof deals.$inferSelect;
 const MOST_TRIES = 3;
 
 /** The work may run again, so it must change nothing but the database. */
-async function withWriteLock<Result>(lock: SQL, { db, clock }: Pick<Context, "db" | "clock">, work: Work<Result>) {
+async function withWriteLock<Result>(
+  lock: SQL,
+  { db, clock }: Pick<Context, "db" | "clock">,
+  work: Work<Result>,
+) {
   for (let tries = 1; ; tries++) {
     try {
       return await db.transaction(async (tx) => {
@@ -57,7 +61,12 @@ export async function lockDeal(tx: Db, user: User, dealId: number): Promise<Deal
 
 /** Gives their ids. */
 export async function lockDeals(tx: Db, which: SQL) {
-  const locked = await tx.select({ id: deals.id }).from(deals).where(which).orderBy(deals.id).for("no key update");
+  const locked = await tx
+    .select({ id: deals.id })
+    .from(deals)
+    .where(which)
+    .orderBy(deals.id)
+    .for("no key update");
   return locked.map(({ id }) => id);
 }
 

@@ -35,7 +35,8 @@ export function createPhotoStore(dataDir: string) {
     await mkdir(folder, { recursive: true });
     await access(folder, constants.W_OK);
     const { bavail, bsize } = await statfs(folder);
-    if (bavail * bsize < LEAST_FREE_BYTES) throw Object.assign(new Error("No room is left."), { code: "ENOSPC" });
+    if (bavail * bsize < LEAST_FREE_BYTES)
+      throw Object.assign(new Error("No room is left."), { code: "ENOSPC" });
   }
 
   async function writeFiles(key: string, renditions: Renditions) {
