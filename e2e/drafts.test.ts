@@ -108,6 +108,7 @@ test("after a lost answer, discarding says that the deal got through, and offers
   await expect(phone.dialog).toContainText("Your earlier try got through");
   expect(await violations(phone)).toEqual([]);
   await phone.answer("Delete it");
+  await expect(phone.toast).toContainText("Deal deleted.");
   await expect(yourPhoto(phone)).toBeHidden();
   expect(await posted()).toEqual([]);
 

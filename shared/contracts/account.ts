@@ -4,7 +4,7 @@ import { SIGN_IN_CODE, TEXT_LIMITS } from "../rules/limits";
 import { isReservedName } from "../rules/reservedNames";
 import { newRestaurant } from "./deals";
 import { endpoint } from "./endpoint";
-import { count, email, id, instant, lineOfText, menuLink, openEnum, openEnum, paragraph } from "./fields";
+import { count, email, id, instant, lineOfText, menuLink, openEnum, paragraph } from "./fields";
 import { nextCursor, paging } from "./parameters";
 import { dealPage, person, user } from "./shapes";
 
@@ -14,11 +14,9 @@ export const ownedRestaurant = newRestaurant.extend({
   menuUrl: menuLink.optional(),
 });
 
-const SIGN_UP_ROLES = ["student", "restaurant"] as const;
-
 /** Read at first sign-up only. The role "restaurant" needs `restaurant`. */
 const signUp = z.object({
-  role: z.enum(SIGN_UP_ROLES, "Sign up as a student or a restaurant.").optional(),
+  role: z.enum(["student", "restaurant"], "Sign up as a student or a restaurant.").optional(),
   restaurant: ownedRestaurant.optional(),
   /** For the moderators, when another account holds the restaurant. */
   dispute: paragraph("Your reason", { ...TEXT_LIMITS.reportNote, min: 1 }).optional(),
@@ -39,7 +37,6 @@ export const signInCode = z
 
 /** A restaurant's sign-up, handed back to whoever made it. */
 const givenSignUp = signUp.extend({
-  role: openEnum(SIGN_UP_ROLES, "student").optional(),
   restaurant: ownedRestaurant.extend({ menuUrl: z.string().nullish() }).optional(),
 });
 
