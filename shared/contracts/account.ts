@@ -14,9 +14,11 @@ export const ownedRestaurant = newRestaurant.extend({
   menuUrl: menuLink.optional(),
 });
 
+const SIGN_UP_ROLES = ["student", "restaurant"] as const;
+
 /** Read at first sign-up only. The role "restaurant" needs `restaurant`. */
 const signUp = z.object({
-  role: z.enum(["student", "restaurant"], "Sign up as a student or a restaurant.").optional(),
+  role: z.enum(SIGN_UP_ROLES, "Sign up as a student or a restaurant.").optional(),
   restaurant: ownedRestaurant.optional(),
   /** For the moderators, when another account holds the restaurant. */
   dispute: paragraph("Your reason", { ...TEXT_LIMITS.reportNote, min: 1 }).optional(),
@@ -37,6 +39,7 @@ export const signInCode = z
 
 /** A restaurant's sign-up, handed back to whoever made it. */
 const givenSignUp = signUp.extend({
+  role: openEnum(SIGN_UP_ROLES, "student").optional(),
   restaurant: ownedRestaurant.extend({ menuUrl: z.string().nullish() }).optional(),
 });
 
