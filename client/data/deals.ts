@@ -12,7 +12,7 @@ import { groupByRestaurant } from "@/utils/dealGroups";
 import { without } from "@/utils/marks";
 import { isLive, searchDeals, visibilityOf } from "@/utils/visibility";
 
-import { preparePins, prepareSearch } from "./prepareDeals";
+import { preparePins } from "./prepareDeals";
 
 export const idsOf = (deals: { id: string }[]) => deals.map(({ id }) => id);
 
@@ -36,10 +36,8 @@ export async function copyArea(centre: Point, signal: AbortSignal): Promise<null
   );
   await lookUpDeals(without(idsOf(thoughtLive), idsOf(deals)), signal);
   useDealStore.setState((state) => (replaceEqualDeep(state.area, area) === state.area ? state : { area }));
-  const held = [...useDealStore.getState().deals.values()];
   // The map makes its pins from the copy once this has returned.
-  await preparePins(held);
-  void prepareSearch(held);
+  await preparePins([...useDealStore.getState().deals.values()]);
   return null;
 }
 

@@ -3,15 +3,15 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { matchesFilters } from "@student-deals/shared/rules/filters";
 import { byRestaurant, toPin } from "@student-deals/shared/rules/ranking";
 
-const SLICE_MS = 8;
-/** The first search is seconds away at least, so its work leaves most of the time to taps. */
-const SEARCH_GAP_MS = 40;
+import { useDealStore } from "@/stores/deals";
 
-async function inSlices<Item>(items: Item[], work: (item: Item) => unknown, gapMs: number) {
+const SLICE_MS = 8;
+
+async function inSlices<Item>(items: Item[], work: (item: Item) => unknown) {
   let sliceStart = Date.now();
   for (const item of items) {
     if (Date.now() - sliceStart > SLICE_MS) {
-      await new Promise((resume) => setTimeout(resume, gapMs));
+      await new Promise((resume) => setTimeout(resume));
       sliceStart = Date.now();
     }
     work(item);
@@ -19,7 +19,8 @@ async function inSlices<Item>(items: Item[], work: (item: Item) => unknown, gapM
 }
 
 export const preparePins = (deals: Deal[]) =>
-  inSlices(byRestaurant(deals), (here) => toPin(here, Date.now()), 0);
+  inSlices(byRestaurant(deals), (here) => toPin(here, Date.now()));
 
-export const prepareSearch = (deals: Deal[]) =>
-  inSlices(deals, (deal) => matchesFilters(deal, { q: "tacos" }, 0), SEARCH_GAP_MS);
+/** For when the search field is entered: it runs while the student types, and never for one who only taps. */
+export const prepareSearch = () =>
+  inSlices([...useDealStore.getState().deals.values()], (deal) => matchesFilters(deal, { q: "tacos" }, 0));

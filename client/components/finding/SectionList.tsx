@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import type { Deal, Restaurant } from "@student-deals/shared/contracts/shapes";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
@@ -68,16 +68,19 @@ export function SectionList({
   dealsPerSection = Infinity,
   day,
   centre,
+  source,
   header,
-  ...list
+  empty,
 }: SectionListProps) {
   const now = useNow();
-  const { polledIds, groupLimit = Infinity, dealCountAt } = list.source;
+  const { polledIds, groupLimit = Infinity, dealCountAt } = source;
   const scroller = useRef<FlashListRef<Row>>(null);
   const [isScrolled, setScrolled] = useState(false);
   const steady = useSteadyGroups(groups, groupLimit, isScrolled);
-  const rows = steady.groups?.flatMap((group) =>
-    rowsOf(group, dealsPerSection, dealCountAt?.(group.restaurant)),
+  // The compiler leaves this out, and new rows make the list render and measure all that it shows again.
+  const rows = useMemo(
+    () => steady.groups?.flatMap((group) => rowsOf(group, dealsPerSection, dealCountAt?.(group.restaurant))),
+    [steady.groups, dealsPerSection, dealCountAt],
   );
 
   const [liveStart, setLiveStart] = useState(0);
@@ -92,7 +95,7 @@ export function SectionList({
   useAreaCopy(liveStart > 0 && without(liveIds, polledIds ?? liveIds).length > 0, timing.liveRefreshMs / 2);
 
   // Being offline has its banner, and a list with no rows its error state.
-  const staleBecause = rows && !isUnreachable(list.source.error) && list.source.error;
+  const staleBecause = rows && !isUnreachable(source.error) && source.error;
 
   function renderRow(row: Row) {
     if (row.type === "deal")
@@ -117,7 +120,8 @@ export function SectionList({
   return (
     <View className="flex-1">
       <LongList
-        {...list}
+        source={source}
+        empty={empty}
         ref={scroller}
         onScrolledChange={setScrolled}
         header={

@@ -3,6 +3,7 @@ import { type QueryChip, readQuery } from "@student-deals/shared/rules/search/qu
 import type { ComponentProps } from "react";
 
 import { categoryStyles, palette } from "@/config";
+import { useDelayedWhenCovered } from "@/hooks/ui/useDelayedWhenCovered";
 import { removeTypedChip, setFilter, toggleCategory, useAskedFilters } from "@/stores/filters";
 import { filtersText } from "@/utils/filterText";
 
@@ -34,7 +35,7 @@ export interface QuestionChipsProps {
 
 /** When and Price. A day or a price that was typed in the search takes the place of its chip, unless that is on too. */
 export function QuestionChips({ openMenu, onMenu }: QuestionChipsProps) {
-  const { q = "", onNow, day, maxPriceCents } = useAskedFilters();
+  const { q = "", onNow, day, maxPriceCents } = useDelayedWhenCovered(useAskedFilters());
   const { chips } = readQuery(q);
   const answers = { When: filtersText({ onNow, day }), Price: filtersText({ maxPriceCents }) };
   return (["When", "Price"] as const).flatMap((menu) => {
@@ -64,7 +65,7 @@ export type Toggle = Pick<ComponentProps<typeof Chip>, "label" | "icon" | "color
 
 /** The chips that one tap switches on or off. */
 export function useToggles(): Toggle[] {
-  const { category: chosen = [], needsCheck = false, hideAlcohol } = useAskedFilters();
+  const { category: chosen = [], needsCheck = false, hideAlcohol } = useDelayedWhenCovered(useAskedFilters());
   return [
     ...DEAL_CATEGORIES.filter((category) => !hideAlcohol || category !== "alcohol").map((category) => ({
       ...categoryStyles[category],

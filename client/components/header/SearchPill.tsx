@@ -3,6 +3,7 @@ import { Keyboard, TextInput, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
 import { palette, timing } from "@/config";
+import { prepareSearch } from "@/data/prepareDeals";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { clearSearchText, setFilter, useSearch } from "@/stores/filters";
 import { cleanSearch } from "@/utils/cleanSearch";
@@ -34,6 +35,7 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
         autoCapitalize="none"
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onFocus={() => void prepareSearch()}
         onChangeText={(text) => {
           useSearch.setState({ typed: text });
           onTyping(true);

@@ -32,7 +32,9 @@ export function useDealPages<Page extends { deals: Deal[]; nextCursor: string | 
     enabled: false,
     gcTime: 0,
   });
-  const pages = first.data && [first.data, ...(later.data?.pages ?? [])];
+  // A query's result is new at each render, so the pages depend on its data alone.
+  const laterPages = later.data?.pages;
+  const pages = first.data && [first.data, ...(laterPages ?? [])];
   const hasMore = Boolean(pages?.at(-1)?.nextCursor);
   return {
     pages,

@@ -11,14 +11,14 @@ import { sectionsOf } from "@/utils/dealGroups";
 import { searchDeals } from "@/utils/visibility";
 
 import { useDealPages } from "../deals/useDealPages";
-import { useDeferredWhenCovered } from "../ui/useDeferredWhenCovered";
+import { useDelayedWhenCovered } from "../ui/useDelayedWhenCovered";
 import { useKey } from "../useLiveQuery";
 import { useAreaCopy } from "./useAreaCopy";
 import { useVisibilityContext } from "./useVisibilityContext";
 
 export function useMatchingDeals(filters: AreaFilters) {
-  const deals = useDeferredWhenCovered(useDealStore((state) => state.deals));
-  const visibility = useDeferredWhenCovered(useVisibilityContext());
+  const deals = useDelayedWhenCovered(useDealStore((state) => state.deals));
+  const visibility = useDelayedWhenCovered(useVisibilityContext());
   return useMemo(() => searchDeals(deals, filters, visibility), [deals, filters, visibility]);
 }
 

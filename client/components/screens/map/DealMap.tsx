@@ -1,3 +1,4 @@
+import type { AreaFilters } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
@@ -5,7 +6,6 @@ import { Keyboard, View } from "react-native";
 import { searchArea } from "@/actions/searchArea";
 import { isUnreachable } from "@/api/errors";
 import { useSearchNearMe } from "@/hooks/device/useLocate";
-import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
 import { useFirstPins } from "@/hooks/finding/useFirstPins";
 import { useMapCamera } from "@/hooks/finding/useMapCamera";
 import { usePins } from "@/hooks/finding/usePins";
@@ -23,8 +23,7 @@ import { preloadScreens } from "../lazyScreen";
 import { MapMessage } from "./MapMessage";
 import { type OpenedPlaces, PinSheet, SHEET_SHARE } from "./PinSheet";
 
-export function DealMap({ centre, size }: { centre: Point; size: Size }) {
-  const filters = useAreaFilters(centre);
+export function DealMap({ centre, filters, size }: { centre: Point; filters: AreaFilters; size: Size }) {
   const view = useMapCamera(centre, filters.radius, size, useFirstPins(filters));
   const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, showMatches } = view;
   const { points, elsewhere, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
@@ -51,12 +50,12 @@ export function DealMap({ centre, size }: { centre: Point; size: Size }) {
     if (hasLoaded) preloadScreens();
   }, [hasLoaded]);
 
-  const [opened, setOpened] = useState<OpenedPlaces & { key?: string; filters: typeof filters }>();
+  const [opened, setOpened] = useState<OpenedPlaces & { key?: string; filters: AreaFilters }>();
   const selection = opened?.filters === filters ? opened : undefined;
 
   const clearOfSheet = (size.height * SHEET_SHARE) / 2;
-  const showAboveSheet = ({ lat, lng }: Point, zoom = target().zoom) =>
-    view.nudgeTo(cameraMovedBy({ lat, lng, zoom }, 0, clearOfSheet));
+  const showAboveSheet = ({ lat, lng }: Point, zoom?: number) =>
+    view.nudgeTo(cameraMovedBy({ lat, lng, zoom: zoom ?? target().zoom }, 0, clearOfSheet));
 
   function pressMarker(marker: MapMarker) {
     Keyboard.dismiss();
