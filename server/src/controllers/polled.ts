@@ -40,7 +40,12 @@ export const polled =
     const scope = scopeOf(query, answer);
     // Express makes the ETag as it sends.
     response.once("finish", () => {
-      context.pollMemory.sent.set(key, { etag: String(response.get("ETag")), scope, moment });
+      context.pollMemory.sent.set(key, {
+        etag: String(response.get("ETag")),
+        scope,
+        readAt: moment.time,
+        moment,
+      });
     });
     return answer;
   };

@@ -163,6 +163,9 @@ test("a poll skips its read while time passes and others write what it does not 
   await crowd[1].vote(deal, "still").expect(200);
   expect(await reads()).toEqual([true, false]);
   expect(await reads()).toEqual([false, false]);
+
+  server.clock.advance(10 * MINUTE_MS + 1);
+  expect(await reads()).toEqual([true, true]);
 });
 
 // The embedded database runs one transaction at a time.

@@ -15,12 +15,7 @@ import type { Viewer } from "../visibility";
 import { cellRangesIn, inEachCellRange } from "./cells";
 import { passesFilters } from "./filters";
 import { degreesAcross, inBox } from "./geometry";
-import type { Moment, Scope } from "./pollScope";
-
-interface LastAnswer {
-  scope: Scope;
-  moment: Moment;
-}
+import type { Moment, Scope, SentAnswer } from "./pollScope";
 
 /** The filters that a deal can come to pass or fail as its hours begin or end, each by itself. */
 const filtersOnHours = (filters: DealFilters): DealFilters[] =>
@@ -34,6 +29,9 @@ const filtersOnHours = (filters: DealFilters): DealFilters[] =>
     needsCheck: () => [],
     hideAlcohol: () => [],
   }).flat();
+
+/** A failover can undo writes and leave no trace in the log, so no answer is trusted for longer. */
+const LONGEST_TRUSTED_MS = 10 * MINUTE_MS;
 
 /** In a wider view, comparing every listing's hours can cost more than answering. */
 const WIDEST_COMPARED_DEGREES = 1;
@@ -99,9 +97,15 @@ async function hoursTurned(
   });
 }
 
-async function hasChanged(context: Context, viewer: Viewer, { scope, moment }: LastAnswer, now: Date) {
+async function hasChanged(
+  context: Context,
+  viewer: Viewer,
+  { scope, readAt, moment }: SentAnswer,
+  now: Date,
+) {
   const [{ bounds, filters, hasPins }, { snapshot, time: then }] = [scope, moment];
-  if (now < then || (await hoursTurned(context, scope, then, now))) return sql`true`;
+  if (now < then || now > after(readAt, LONGEST_TRUSTED_MS)) return sql`true`;
+  if (await hoursTurned(context, scope, then, now)) return sql`true`;
   return anyOf(
     hasChangedSince(snapshot, touches(scope, viewer, now)),
     someExpired(bounds, then, now),
@@ -114,7 +118,7 @@ async function hasChanged(context: Context, viewer: Viewer, { scope, moment }: L
 export async function checkFreshness(
   context: Context,
   viewer: Viewer,
-  last?: LastAnswer,
+  last?: SentAnswer,
 ): Promise<{ moment: Moment; isFresh: boolean }> {
   const time = context.clock.now();
   const changed = last ? await hasChanged(context, viewer, last, time) : sql`true`;

@@ -17,3 +17,12 @@ export interface Moment {
   snapshot: string;
   time: Date;
 }
+
+/** An answer that was sent, without its body. */
+export interface SentAnswer {
+  etag: string;
+  scope: Scope;
+  readAt: Date;
+  /** When it was last known to be right. */
+  moment: Moment;
+}
