@@ -1,4 +1,4 @@
-import { chmod, rename } from "node:fs/promises";
+import { chmod, readFile, rename, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import manifest from "../../package.json";
@@ -12,6 +12,10 @@ const PREAMBLE = `#!/usr/bin/env node
 import { createRequire as createBundleRequire } from "node:module";
 const require = createBundleRequire(import.meta.url);`;
 
+/** One wider character doubles the text's size in V8. esbuild leaves them only in patterns, where an escape means the same. */
+const toLatin1 = (code: string) =>
+  code.replace(/[\u0100-\uffff]/g, (wide) => `\\u${wide.charCodeAt(0).toString(16).padStart(4, "0")}`);
+
 export async function bundleServer(entry: string, outfile: string) {
   const { build } = await import("esbuild");
   await build({
@@ -22,13 +26,14 @@ export async function bundleServer(entry: string, outfile: string) {
     platform: "node",
     format: "esm",
     target: "node20",
-    // V8 keeps the text in its heap, at two bytes a character if any, as in a regular expression, is past Latin-1.
+    // V8 keeps the text in its heap, and lets garbage grow to four times what the heap holds.
     minifyWhitespace: true,
     lineLimit: 200,
     banner: { js: PREAMBLE },
     // These carry native code, WebAssembly or data files, so they are installed beside the bundle.
     external: Object.keys(manifest.dependencies),
   });
+  await writeFile(outfile, toLatin1(await readFile(outfile, "utf8")));
 }
 
 export const server: BuildStep = {

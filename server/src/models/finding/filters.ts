@@ -34,6 +34,8 @@ const conditionsOf = (filters: DealFilters, now: Date): SQL[] =>
     hideAlcohol: () => sql`(category <> 'alcohol' or also_category is not null)`,
   });
 
-export const passesFilters = (filters: DealFilters, now: Date) => allOf(...conditionsOf(filters, now));
+// `and` stops at false but not at null, which a deal with no price or second category gives.
+export const passesFilters = (filters: DealFilters, now: Date) =>
+  allOf(...conditionsOf(filters, now).map((condition) => sql`(${condition}) is true`));
 
 export const isFiltered = (filters: DealFilters, now: Date) => conditionsOf(filters, now).length > 0;
