@@ -1,11 +1,10 @@
-import type { QueryOf } from "@student-deals/shared/contracts/endpoint";
 import { type findingApi, PLACE_KINDS } from "@student-deals/shared/contracts/finding";
 
 import { lookUpDeals } from "../models/deals";
 import { boundsOfArea, listAreaDeals } from "../models/finding/area";
 import { boundsOf } from "../models/finding/geometry";
 import { explainLeftOut } from "../models/finding/leftOut";
-import { boundsInView, listPins } from "../models/finding/pins";
+import { boundsInView, boxOf, listPins } from "../models/finding/pins";
 import { searchRestaurants } from "../models/finding/restaurantSearch";
 import { listRestaurantDeals, listSections } from "../models/finding/sections";
 import { parseId, validIds } from "../models/ids";
@@ -19,9 +18,6 @@ import type { Controller } from "./types";
 type Api = typeof findingApi;
 
 const idsOf = (deals: { id: string }[]) => deals.map(({ id }) => Number(id));
-
-const boxOf = ({ bbox }: QueryOf<Api["pins"]>) =>
-  bbox && { west: bbox[0], south: bbox[1], east: bbox[2], north: bbox[3] };
 
 export const sections = polled<Api["sections"]>(
   ({ context, caller, query }) => listSections(context, caller, query),

@@ -9,7 +9,7 @@ import type { Request, Response } from "express";
 
 import type { Context } from "../context";
 import { POOLS } from "../db/pools";
-import { isWideView } from "../models/finding/pins";
+import { boxOf, isWideView } from "../models/finding/pins";
 import { createQueue } from "../utils/queue";
 
 export const QUEUES = {
@@ -24,8 +24,7 @@ const MOST_LOOP_TURNS = 1000;
 
 function asksForWideMap(request: Request) {
   const { data } = findingApi.pins.query.safeParse(request.query);
-  const box = data?.bbox;
-  return data && isWideView(data, box && { west: box[0], south: box[1], east: box[2], north: box[3] });
+  return data && isWideView(data, boxOf(data));
 }
 
 /** Runs the work with a signal that aborts if the caller leaves. Nobody is then left to tell of a failure. */

@@ -1,4 +1,5 @@
-import type { Area, AreaFilters, Pin } from "@student-deals/shared/contracts/finding";
+import type { QueryOf } from "@student-deals/shared/contracts/endpoint";
+import type { Area, AreaFilters, findingApi, Pin } from "@student-deals/shared/contracts/finding";
 import type { Bounds } from "@student-deals/shared/rules/geo";
 import { MAX_PINS } from "@student-deals/shared/rules/limits";
 import { STALE_AFTER_MS } from "@student-deals/shared/rules/status";
@@ -18,6 +19,9 @@ import { hasSearchWords } from "./words";
 const AREAS_ACROSS = 64;
 /** Past this, a search's matches in the whole country are likely fewer than the deals in view. */
 const WIDE_VIEW_DEGREES = 4;
+
+export const boxOf = ({ bbox }: QueryOf<typeof findingApi.pins>): Bounds | undefined =>
+  bbox && { west: bbox[0], south: bbox[1], east: bbox[2], north: bbox[3] };
 
 /** The map's box, or the radius if that is smaller. */
 export function boundsInView(filters: AreaFilters, box?: Bounds) {
