@@ -162,10 +162,13 @@ test("at most 150 markers are drawn, and they still count every deal", async () 
     await phone.tap("Zoom in");
     await eventually(() => expect(lastBox()).not.toBe(before));
   }
-  const { markers, deals } = await countMarkers();
-  expect(deals).toBe(156);
-  expect(markers).toBeGreaterThan(20);
-  expect(markers).toBeLessThanOrEqual(150);
+  // A zoom asks for its pins at once, which can be before its markers have been swapped.
+  await eventually(async () => {
+    const { markers, deals } = await countMarkers();
+    expect(deals).toBe(156);
+    expect(markers).toBeGreaterThan(20);
+    expect(markers).toBeLessThanOrEqual(150);
+  });
 });
 
 test("a downtown opens on offers that overlap nothing, and leaves the screen to the map and the list", async () => {
