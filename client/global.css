@@ -2,6 +2,35 @@
 @tailwind components;
 @tailwind utilities;
 
+/* What React Native gives a View and a Text, for their plain twins. */
+@layer components {
+  .box {
+    @apply relative z-0 flex min-h-0 min-w-0 shrink-0 flex-col content-start items-stretch;
+  }
+
+  .plain-text {
+    @apply relative inline whitespace-pre-wrap break-words text-start;
+    font:
+      14px -apple-system,
+      BlinkMacSystemFont,
+      "Segoe UI",
+      Roboto,
+      Helvetica,
+      Arial,
+      sans-serif;
+  }
+
+  .one-line {
+    @apply max-w-full truncate;
+  }
+
+  .some-lines {
+    @apply max-w-full overflow-clip text-ellipsis;
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+  }
+}
+
 :focus-visible,
 .focus-on-face:focus-visible > * {
   outline: 2px solid theme("colors.you");

@@ -1,11 +1,11 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { isOnNow } from "@student-deals/shared/rules/schedule";
 import { statusAt } from "@student-deals/shared/rules/status";
-import { View } from "react-native";
 
 import { hoursText } from "@/utils/hoursText";
 import { statusText } from "@/utils/statusText";
 
+import { Box } from "../bases/Box";
 import { Pill } from "../bases/Pill";
 
 export const dealHoursText = (deal: Deal, now: number, day?: number) =>
@@ -15,7 +15,7 @@ export function DealPills({ deal, now, day }: { deal: Deal; now: number; day?: n
   const hours = dealHoursText(deal, now, day);
   const isOn = isOnNow(deal, deal.restaurant.timeZone, now);
   return (
-    <View className="flex-row flex-wrap gap-x-1 gap-y-0.5">
+    <Box className="flex-row flex-wrap gap-x-1 gap-y-0.5">
       <Pill {...statusText(deal, now)} />
       {hours && (
         <Pill
@@ -25,6 +25,6 @@ export function DealPills({ deal, now, day }: { deal: Deal; now: number; day?: n
         />
       )}
       {deal.official && <Pill icon="shield-checkmark-outline" text="Official" tone="action" />}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { LevelId } from "@student-deals/shared/rules/points";
-import { View } from "react-native";
 
 import { levelIcons, palette } from "@/config";
 
 import { AppIcon } from "../bases/AppIcon";
+import { Box } from "../bases/Box";
 
 export function LevelMedal({
   level,
@@ -15,7 +15,7 @@ export function LevelMedal({
   isReached?: boolean;
 }) {
   return (
-    <View
+    <Box
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: isReached ? palette.pointsTint : palette.page }}
     >
@@ -24,6 +24,6 @@ export function LevelMedal({
         size={Math.round(size * 0.52)}
         color={isReached ? palette.points : palette.muted}
       />
-    </View>
+    </Box>
   );
 }

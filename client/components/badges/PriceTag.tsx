@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 
 interface PriceTagProps {
   /** The price or the discount. */
@@ -13,7 +13,7 @@ interface PriceTagProps {
 
 export function PriceTag({ text, isQuiet, className }: PriceTagProps) {
   return (
-    <View
+    <Box
       className={twMerge(
         "max-w-full self-start rounded-lg border-[1.5px] border-brand px-1 py-0.5",
         isQuiet ? "bg-card" : "bg-brand",
@@ -30,6 +30,6 @@ export function PriceTag({ text, isQuiet, className }: PriceTagProps) {
       >
         {text}
       </AppText>
-    </View>
+    </Box>
   );
 }

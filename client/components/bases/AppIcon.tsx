@@ -1,7 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { View } from "react-native";
 
 import { palette } from "@/config";
+
+import { Box } from "./Box";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -15,8 +16,8 @@ export interface AppIconProps {
 export function AppIcon({ name, size = 20, color = palette.ink }: AppIconProps) {
   // The box holds the space while the font loads.
   return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}>
+    <Box aria-hidden style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}>
       <Ionicons name={name} size={size} color={color} />
-    </View>
+    </Box>
   );
 }

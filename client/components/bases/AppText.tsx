@@ -1,5 +1,6 @@
-import { Text, type TextProps } from "react-native";
 import { twMerge } from "tailwind-merge";
+
+import { PlainText, type PlainTextProps } from "./PlainText";
 
 /** The most that text with `limitScaling` grows with the device's text size. */
 export const MAX_FONT_SCALE = 1.3;
@@ -17,7 +18,7 @@ const VARIANTS = {
   tiny: ["text-xs font-semibold", "web:text-capped-xs"],
 };
 
-interface AppTextProps extends TextProps {
+interface AppTextProps extends PlainTextProps {
   variant?: keyof typeof VARIANTS;
   /** Makes it a heading of this rank for screen readers. */
   level?: 1 | 2 | 3;
@@ -35,7 +36,7 @@ export function AppText({
   const heading = level && { role: "heading" as const, "aria-level": level };
   const [style, cappedSize] = VARIANTS[variant];
   return (
-    <Text
+    <PlainText
       {...heading}
       maxFontSizeMultiplier={limitScaling ? MAX_FONT_SCALE : undefined}
       {...props}

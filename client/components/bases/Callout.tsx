@@ -1,13 +1,12 @@
-import { View } from "react-native";
-
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
+import { Box } from "./Box";
 import { type Tone, TONES } from "./Pill";
 
 export function Callout({ text, tone, icon }: { text: string; tone: Tone; icon: IconName }) {
   const { color, tint } = TONES[tone];
   return (
-    <View
+    <Box
       role={tone === "bad" ? "alert" : undefined}
       className="flex-row items-center gap-2 rounded-xl p-3"
       style={{ backgroundColor: tint }}
@@ -16,7 +15,7 @@ export function Callout({ text, tone, icon }: { text: string; tone: Tone; icon: 
       <AppText variant="label" className="flex-1" style={{ color }}>
         {text}
       </AppText>
-    </View>
+    </Box>
   );
 }
 

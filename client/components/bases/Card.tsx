@@ -1,11 +1,12 @@
-import { View, type ViewProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { shadows } from "@/config";
 
-export function Card({ className, ...props }: ViewProps) {
+import { Box, type BoxProps } from "./Box";
+
+export function Card({ className, ...props }: BoxProps) {
   return (
-    <View
+    <Box
       style={shadows.card}
       {...props}
       className={twMerge("rounded-xl border border-line bg-card", className)}

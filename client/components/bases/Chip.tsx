@@ -1,10 +1,10 @@
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
+import { Box } from "./Box";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface ChipProps extends Omit<TouchableProps, "children"> {
@@ -38,7 +38,7 @@ export function Chip({
       {...props}
       className={twMerge("focus-on-face max-w-full py-1", fillsRow && "max-w-40 grow")}
     >
-      <View
+      <Box
         className={twMerge(
           "min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3",
           fillsRow && "px-1",
@@ -55,7 +55,7 @@ export function Chip({
           {label}
         </AppText>
         {endIcon && <AppIcon name={endIcon} size={14} color={chosen ? palette.card : palette.muted} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -75,7 +75,7 @@ interface ChipChoiceProps<Value> {
 /** One choice among a few. */
 export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-x-2">
+    <Box role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-x-2">
       {options.map(({ value: option, ...appearance }) => (
         <Chip
           key={appearance.label}
@@ -85,6 +85,6 @@ export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoic
           onPress={() => onChange(option)}
         />
       ))}
-    </View>
+    </Box>
   );
 }

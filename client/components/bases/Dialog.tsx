@@ -5,6 +5,7 @@ import { twMerge } from "tailwind-merge";
 import { shadows } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
+import { Box } from "./Box";
 import { type ScreenPoint, shieldTap, TapShield } from "./TapShield";
 
 interface DialogProps {
@@ -45,14 +46,14 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
   }
   return (
     <Layer label={label} onDismiss={onDismiss}>
-      <View
+      <Box
         className={twMerge("flex-1 items-center justify-center bg-black/50 px-6 py-12", isCompact && "px-3")}
       >
-        <View className="z-10 max-h-full w-full max-w-sm rounded-2xl bg-card" style={shadows.raised}>
+        <Box className="z-10 max-h-full w-full max-w-sm rounded-2xl bg-card" style={shadows.raised}>
           <ScrollView contentContainerClassName={isCompact ? "gap-2 p-4" : "gap-2 p-6"}>
             {children}
           </ScrollView>
-        </View>
+        </Box>
         {Platform.OS === "web" ? (
           // A Pressable would be a stop for the modal's focus trap.
           <div aria-hidden className="absolute inset-0 cursor-pointer" onClick={tapOutside} />
@@ -64,7 +65,7 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
             onPress={({ nativeEvent }) => tapOutside(nativeEvent)}
           />
         )}
-      </View>
+      </Box>
     </Layer>
   );
 }

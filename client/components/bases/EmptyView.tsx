@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { palette } from "@/config";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
+import { Box } from "./Box";
 import { Button } from "./Button";
 
 interface EmptyViewProps {
@@ -18,16 +19,16 @@ interface EmptyViewProps {
 /** An empty state: says why there is no content. */
 export function EmptyView({ icon, title, message, children }: EmptyViewProps) {
   return (
-    <View className="w-full max-w-sm items-center gap-2 self-center px-4 py-8">
-      <View className="mb-2 size-16 items-center justify-center rounded-full bg-brandTint">
+    <Box className="w-full max-w-sm items-center gap-2 self-center px-4 py-8">
+      <Box className="mb-2 size-16 items-center justify-center rounded-full bg-brandTint">
         <AppIcon name={icon} size={30} color={palette.brand} />
-      </View>
+      </Box>
       <AppText variant="heading" className="text-center">
         {title}
       </AppText>
       {message ? <AppText className="text-center text-muted">{message}</AppText> : null}
-      <View className="mt-2 gap-2 self-stretch">{children}</View>
-    </View>
+      <Box className="mt-2 gap-2 self-stretch">{children}</Box>
+    </Box>
   );
 }
 

@@ -6,6 +6,7 @@ import { twMerge } from "tailwind-merge";
 import { palette } from "@/config";
 
 import { AppText } from "./AppText";
+import { Box } from "./Box";
 import { useFieldRef } from "./FormColumn";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -28,12 +29,12 @@ export function Field({ label, error, aside, children }: FieldProps) {
   const ref = useFieldRef(Boolean(error));
   return (
     <View ref={ref} collapsable={false} className="gap-1.5">
-      <View className="flex-row justify-between gap-2">
+      <Box className="flex-row justify-between gap-2">
         <AppText variant="label" className="shrink">
           {label}
         </AppText>
         {aside}
-      </View>
+      </Box>
       {children}
       {error ? (
         <AppText role="alert" variant="label" className="text-danger">
@@ -76,7 +77,7 @@ export function TextField({ label, error, limit, aside, beside, ...input }: Text
   );
   return (
     <Field label={label} error={error} aside={counter || aside}>
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -90,7 +91,7 @@ export function TextField({ label, error, limit, aside, beside, ...input }: Text
           )}
         />
         {beside}
-      </View>
+      </Box>
     </Field>
   );
 }

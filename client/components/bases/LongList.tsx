@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIncrementalRows } from "@/hooks/ui/useIncrementalRows";
 
 import { asListRow } from "../keyboard/listRows";
+import { Box } from "./Box";
 import { Button } from "./Button";
 import { LoadingView } from "./EmptyView";
 
@@ -70,7 +71,7 @@ export function LongList<Item>({
       data={given ?? []}
       keyExtractor={keyOf}
       renderItem={({ item }) => <InColumn {...asListRow(keyOf(item))}>{renderRow(item)}</InColumn>}
-      ListHeaderComponent={<InColumn>{header ?? <View className="h-2" />}</InColumn>}
+      ListHeaderComponent={<InColumn>{header ?? <Box className="h-2" />}</InColumn>}
       ListFooterComponent={<InColumn>{hasAllRows && ending()}</InColumn>}
       contentContainerStyle={{ paddingBottom: 16 + bottom }}
       // At the top, new rows should come into view. Anywhere else, the rows in view should stay put.

@@ -1,9 +1,8 @@
-import { View } from "react-native";
-
 import { palette } from "@/config";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
+import { Box } from "./Box";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface MenuRowProps extends Omit<TouchableProps, "children"> {
@@ -29,10 +28,10 @@ export function MenuRow({
       className="min-h-12 flex-row items-center gap-3 px-4 py-2"
     >
       <AppIcon name={icon} color={iconColor} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText style={{ color }}>{label}</AppText>
         {detail ? <AppText variant="note">{detail}</AppText> : null}
-      </View>
+      </Box>
       <AppIcon name="chevron-forward" size={16} color={palette.muted} />
     </Touchable>
   );

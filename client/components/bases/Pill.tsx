@@ -1,9 +1,8 @@
-import { View } from "react-native";
-
 import { palette } from "@/config";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
+import { Box } from "./Box";
 
 export const TONES = {
   new: { color: palette.you, tint: palette.youTint },
@@ -20,7 +19,7 @@ export type Tone = keyof typeof TONES;
 export function Pill({ text, tone, icon }: { text: string; tone: Tone; icon?: IconName }) {
   const { color, tint } = TONES[tone];
   return (
-    <View
+    <Box
       className="shrink flex-row items-center gap-1 rounded-xl px-1.5 py-0.5"
       style={{ backgroundColor: tint }}
     >
@@ -28,6 +27,6 @@ export function Pill({ text, tone, icon }: { text: string; tone: Tone; icon?: Ic
       <AppText variant="tiny" className="shrink" style={{ color }}>
         {text}
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
-import { Switch, View } from "react-native";
+import { Switch } from "react-native";
 
 import { palette } from "@/config";
 
 import { AppText } from "./AppText";
+import { Box } from "./Box";
 
 interface SwitchRowProps {
   label: string;
@@ -13,17 +14,17 @@ interface SwitchRowProps {
 
 export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
   return (
-    <View className="flex-row items-center gap-4">
-      <View className="flex-1">
+    <Box className="flex-row items-center gap-4">
+      <Box className="flex-1">
         <AppText variant="label">{label}</AppText>
         <AppText variant="note">{detail}</AppText>
-      </View>
+      </Box>
       <Switch
         accessibilityLabel={label}
         value={value}
         trackColor={{ false: palette.muted, true: palette.action }}
         onValueChange={(on) => void onChange(on)}
       />
-    </View>
+    </Box>
   );
 }

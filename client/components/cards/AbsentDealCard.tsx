@@ -1,10 +1,9 @@
-import { View } from "react-native";
-
 import { palette } from "@/config";
 import type { MarkedDeal } from "@/hooks/marks/useMarkedDeals";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { ActionCard } from "./ActionCard";
 
@@ -27,7 +26,7 @@ export function AbsentDealCard({ marked: { isMissing, lastTitle }, action, onAct
         size={28}
         color={palette.muted}
       />
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="strong" className="text-muted">
           {title}
         </AppText>
@@ -36,7 +35,7 @@ export function AbsentDealCard({ marked: { isMissing, lastTitle }, action, onAct
             ? "No longer there. It was deleted, or is being reviewed."
             : "It will when you reconnect."}
         </AppText>
-      </View>
+      </Box>
     </ActionCard>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
+import { Box } from "../bases/Box";
 import { Card } from "../bases/Card";
 
 interface ActionCardProps {
@@ -17,7 +17,7 @@ export function ActionCard({ action, className, children }: ActionCardProps) {
   const isCompact = useIsCompact();
   return (
     <Card className={twMerge(className, isCompact ? "px-3 pb-0 pt-3" : "flex-row items-center")}>
-      <View className={twMerge("flex-row items-center gap-3", !isCompact && "flex-1")}>{children}</View>
+      <Box className={twMerge("flex-row items-center gap-3", !isCompact && "flex-1")}>{children}</Box>
       {action}
     </Card>
   );

@@ -3,7 +3,6 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { headlineOf } from "@student-deals/shared/rules/offer";
 import { statusAt } from "@student-deals/shared/rules/status";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
@@ -15,6 +14,7 @@ import { categoriesText, CategoryLine } from "../badges/CategoryLine";
 import { dealHoursText, DealPills } from "../badges/DealPills";
 import { PriceTag } from "../badges/PriceTag";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { IconButton } from "../bases/Button";
 import { Card } from "../bases/Card";
 import { Touchable } from "../bases/Touchable";
@@ -83,7 +83,7 @@ export const DealCard = memo(function DealCard({
             isOver && "opacity-40",
           )}
         />
-        <View className={twMerge("justify-center gap-0.5", !isCompact && "flex-1")}>
+        <Box className={twMerge("justify-center gap-0.5", !isCompact && "flex-1")}>
           <AppText
             variant="strong"
             numberOfLines={isCompact ? undefined : 3}
@@ -97,20 +97,20 @@ export const DealCard = memo(function DealCard({
             {deal.title}
           </AppText>
           {centre !== undefined && (
-            <View className="flex-row gap-2 pr-1">
+            <Box className="flex-row gap-2 pr-1">
               <AppText variant="note" numberOfLines={isCompact ? 2 : 1} className="flex-1 text-ink">
                 {deal.restaurant.name}
               </AppText>
               {distance && <AppText variant="label">{distance.miles}</AppText>}
-            </View>
+            </Box>
           )}
           <CategoryLine deal={deal} now={now} />
           <DealPills deal={deal} now={now} day={day} />
-        </View>
+        </Box>
         {headline && (
-          <View className={twMerge("absolute left-1.5 top-1.5", photoWidth)}>
+          <Box className={twMerge("absolute left-1.5 top-1.5", photoWidth)}>
             <PriceTag text={headline} isQuiet={isQuiet} />
-          </View>
+          </Box>
         )}
       </Touchable>
       {onMenu && (

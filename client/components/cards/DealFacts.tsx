@@ -4,7 +4,6 @@ import { LEVELS } from "@student-deals/shared/rules/points";
 import { windowsOf } from "@student-deals/shared/rules/schedule";
 import { scheduleInSentence } from "@student-deals/shared/rules/scheduleText";
 import { wasConfirmed } from "@student-deals/shared/rules/status";
-import { View } from "react-native";
 
 import { levelIcons, palette } from "@/config";
 import { EDITED_TEXT, editedSinceConfirmed } from "@/utils/statusText";
@@ -12,19 +11,20 @@ import { ageText, dateTimeText } from "@/utils/timeText";
 
 import { AppIcon, type IconName } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { Card } from "../bases/Card";
 import { Pill } from "../bases/Pill";
 
 function Fact({ icon, text, children }: { icon: IconName; text: string; children?: React.ReactNode }) {
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <AppIcon name={icon} color={palette.muted} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <Box className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <AppText className="shrink">{text}</AppText>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

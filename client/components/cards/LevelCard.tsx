@@ -6,6 +6,7 @@ import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../badges/LevelMedal";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Card } from "../bases/Card";
 
 export function LevelCard({ user: { displayName, points } }: { user: Pick<User, "displayName" | "points"> }) {
@@ -34,7 +35,7 @@ export function LevelCard({ user: { displayName, points } }: { user: Pick<User, 
         aria-valuenow={Math.floor(fraction * 100)}
         className="h-3 self-stretch overflow-hidden rounded-full bg-pointsTint"
       >
-        <View className="h-full rounded-full bg-points" style={{ width: `${fraction * 100}%` }} />
+        <Box className="h-full rounded-full bg-points" style={{ width: `${fraction * 100}%` }} />
       </View>
       <AppText variant="note">{progress}</AppText>
     </Card>

@@ -1,12 +1,12 @@
 import { DAILY_LIMITS } from "@student-deals/shared/rules/limits";
 import { levelFor, LEVELS, POINTS, VOTE_PAY_GAP_MS } from "@student-deals/shared/rules/points";
 import { HOUR_MS } from "@student-deals/shared/rules/time";
-import { View } from "react-native";
 
 import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../badges/LevelMedal";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Card } from "../bases/Card";
 import { Pill } from "../bases/Pill";
 
@@ -27,25 +27,25 @@ export function LevelLadder({ points }: { points: number | null }) {
         How points work
       </AppText>
       {WAYS_TO_EARN.map(([amount, way]) => (
-        <View key={amount} className="flex-row gap-3">
+        <Box key={amount} className="flex-row gap-3">
           <AppText variant="strong" className="min-w-[2.25rem] text-points">
             {amount}
           </AppText>
           <AppText variant="note" className="flex-1 pt-0.5 text-ink">
             {way}
           </AppText>
-        </View>
+        </Box>
       ))}
-      <View className="h-px bg-line" />
+      <Box className="h-px bg-line" />
       {LEVELS.map((level) => (
-        <View key={level.id} className="flex-row items-center gap-3">
+        <Box key={level.id} className="flex-row items-center gap-3">
           <LevelMedal level={level.id} size={36} isReached={points === null || points >= level.from} />
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          <Box className="flex-1 flex-row flex-wrap items-center gap-x-3">
             <AppText className="shrink">{level.name}</AppText>
             {points !== null && level === levelFor(points) && <Pill tone="points" text="You" />}
-          </View>
+          </Box>
           <AppText variant="note">{`${numberText(level.from)}+`}</AppText>
-        </View>
+        </Box>
       ))}
     </Card>
   );

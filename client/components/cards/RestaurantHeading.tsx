@@ -1,11 +1,11 @@
 import type { Point } from "@student-deals/shared/rules/geo";
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { distanceText } from "@/utils/distanceText";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 
 interface RestaurantHeadingProps {
   restaurant: Point & { name: string; address?: string };
@@ -18,19 +18,19 @@ export function RestaurantHeading({ restaurant, centre, isBrief = false }: Resta
   const distance = distanceText(centre, restaurant);
   const isCompact = useIsCompact();
   return (
-    <View className={isCompact ? "grow" : twMerge("grow flex-row gap-3", isBrief && "items-baseline gap-2")}>
-      <View className={isCompact ? "w-full" : "flex-1"}>
+    <Box className={isCompact ? "grow" : twMerge("grow flex-row gap-3", isBrief && "items-baseline gap-2")}>
+      <Box className={isCompact ? "w-full" : "flex-1"}>
         <AppText variant="heading" level={2} className={isBrief ? "text-base leading-5" : "leading-6"}>
           {restaurant.name}
         </AppText>
         {!isBrief && <AppText variant="note">{restaurant.address ?? " "}</AppText>}
-      </View>
+      </Box>
       {distance && (
-        <View className={isCompact || isBrief ? "flex-row flex-wrap items-baseline gap-x-2" : "items-end"}>
+        <Box className={isCompact || isBrief ? "flex-row flex-wrap items-baseline gap-x-2" : "items-end"}>
           <AppText variant={isBrief ? "label" : "strong"}>{distance.miles}</AppText>
           {distance.walk && <AppText variant="note">{distance.walk}</AppText>}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { AreaFilters } from "@student-deals/shared/contracts/finding";
 import { milesBetween, type Point, RADII } from "@student-deals/shared/rules/geo";
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { useLeftOut } from "@/hooks/finding/useLeftOut";
 import { openDeal } from "@/services/navigation";
@@ -11,6 +10,7 @@ import { pluralize } from "@/utils/countText";
 import { milesText } from "@/utils/distanceText";
 import { namedFilters } from "@/utils/filterText";
 
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { HiddenNote } from "./HiddenNote";
 
@@ -42,7 +42,7 @@ export function NoDealsActions({ filters, centre }: { filters: AreaFilters; cent
           onPress={() => removeFilter(name)}
         />
       ))}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {wider && <Button label="Widen radius" onPress={() => chooseRadius(wider)} className="grow" />}
         {hasFilters ? (
           <Button
@@ -60,7 +60,7 @@ export function NoDealsActions({ filters, centre }: { filters: AreaFilters; cent
             className="grow"
           />
         )}
-      </View>
+      </Box>
       {nearest && (
         <Button
           variant="text"

@@ -17,6 +17,7 @@ import { numberText, pluralize } from "@/utils/countText";
 import type { DealGroup } from "@/utils/dealGroups";
 import { without } from "@/utils/marks";
 
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { FailureNote } from "../bases/Callout";
 import { type ListSource, LongList } from "../bases/LongList";
@@ -111,14 +112,14 @@ export function SectionList({
       );
     }
     return (
-      <View className="-mb-1 px-1 pt-1">
+      <Box className="-mb-1 px-1 pt-1">
         <RestaurantHeading restaurant={restaurant} centre={centre} isBrief={dealsPerSection < Infinity} />
-      </View>
+      </Box>
     );
   }
 
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <LongList
         source={source}
         empty={empty}
@@ -127,9 +128,9 @@ export function SectionList({
         header={
           <>
             {staleBecause && (
-              <View className="pt-2">
+              <Box className="pt-2">
                 <FailureNote error={staleBecause} />
-              </View>
+              </Box>
             )}
             {header}
           </>
@@ -152,6 +153,6 @@ export function SectionList({
           />
         </View>
       )}
-    </View>
+    </Box>
   );
 }

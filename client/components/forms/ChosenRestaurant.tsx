@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useNow } from "@/hooks/device/useNow";
@@ -8,6 +7,7 @@ import { openDeal, openRestaurant } from "@/services/navigation";
 import { NO_FILTERS } from "@/stores/filters";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { Field } from "../bases/Field";
 import { DealCard } from "../cards/DealCard";
@@ -28,20 +28,20 @@ export function ChosenRestaurant({ id, name, onChange }: ChosenRestaurantProps) 
   const isCompact = useIsCompact();
   return (
     <Field label="Restaurant">
-      <View
+      <Box
         className={twMerge(
           "min-h-14 rounded-xl border border-line bg-page",
           !isCompact && "flex-row items-center",
         )}
       >
-        <View className={twMerge("px-3 py-2", !isCompact && "flex-1")}>
+        <Box className={twMerge("px-3 py-2", !isCompact && "flex-1")}>
           <AppText variant="strong">{restaurant?.name ?? name}</AppText>
           {restaurant && <AppText variant="note">{restaurant.address}</AppText>}
-        </View>
+        </Box>
         {onChange && (
           <Button variant="text" label="Change" aria-label="Change restaurant" onPress={onChange} />
         )}
-      </View>
+      </Box>
       {deals.length > 0 && (
         <AppText variant="note" className="mt-1">
           {onChange

@@ -1,10 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { type TextInputProps, View } from "react-native";
+import { type TextInputProps } from "react-native";
 import type * as z from "zod";
 
 import { problemWith } from "@/utils/problems";
 
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { TextField } from "../bases/Field";
 
@@ -28,7 +29,7 @@ export function OneLineForm({ label, saved, schema, onSave, ...input }: OneLineF
   });
   const save = () => typed !== null && saving.mutate(typed);
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <TextField
         {...input}
         label={label}
@@ -41,6 +42,6 @@ export function OneLineForm({ label, saved, schema, onSave, ...input }: OneLineF
       {typed !== null && (
         <Button label={`Save ${label.toLowerCase()}`} busy={saving.isPending} onPress={save} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -2,7 +2,7 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
@@ -11,6 +11,7 @@ import { type PhotoSource, pickPhoto, recoverPhoto } from "@/services/photoPicke
 import { failWith } from "@/services/photoProblems";
 
 import { AppIcon } from "../bases/AppIcon";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { Callout } from "../bases/Callout";
 import { Field } from "../bases/Field";
@@ -52,15 +53,15 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
   const problem = (picking.error ?? preparing.error)?.message ?? error;
   return (
     <Field label="Photo" error={problem}>
-      <View
+      <Box
         className={twMerge(
           "min-h-48 justify-end overflow-hidden rounded-xl border border-dashed border-muted/40 bg-page",
           problem && "border-danger",
         )}
       >
-        <View className="min-h-16 grow items-center justify-center">
+        <Box className="min-h-16 grow items-center justify-center">
           <AppIcon name="image-outline" size={48} color={palette.muted} />
-        </View>
+        </Box>
         {uri ? (
           <Image
             source={{ uri }}
@@ -72,7 +73,7 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
         ) : (
           posted && <DealPhoto deal={posted} className="absolute inset-0" />
         )}
-        <View className="flex-row flex-wrap justify-center gap-2 p-3">
+        <Box className="flex-row flex-wrap justify-center gap-2 p-3">
           {SOURCES.map(({ source, ...appearance }) => (
             <Button
               key={source}
@@ -83,8 +84,8 @@ export function PhotoWell({ uri, posted, error, onPick }: PhotoWellProps) {
               onPress={() => picking.mutate(source)}
             />
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {preparing.data?.isTooLong && (
         <Callout
           tone="warning"

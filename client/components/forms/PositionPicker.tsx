@@ -1,10 +1,10 @@
 import { METRES_PER_MILE, type Point } from "@student-deals/shared/rules/geo";
 import { SAME_RESTAURANT_MILES } from "@student-deals/shared/rules/limits";
-import { View } from "react-native";
 
 import { useExactPosition } from "@/hooks/device/useLocate";
 import type { DevicePosition } from "@/services/location";
 
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { Callout } from "../bases/Callout";
 import { Field, FieldAction } from "../bases/Field";
@@ -58,7 +58,7 @@ export function PositionPicker({
           text="Position set. Everyone will see it on the map."
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
           icon="navigate-outline"
@@ -74,7 +74,7 @@ export function PositionPicker({
           onPress={placePin}
           className="grow px-2"
         />
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,11 +1,11 @@
 import type { Place } from "@student-deals/shared/contracts/finding";
 import { useEffect, useEffectEvent, useState } from "react";
-import { View } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
 import { useAppSettings } from "@/hooks/useAppSettings";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { Card } from "../bases/Card";
 import { TextField } from "../bases/Field";
@@ -29,7 +29,7 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
       ? "No city or ZIP code matches that. Check the spelling, or try a larger town nearby."
       : undefined;
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <TextField
         label="City or ZIP code"
         placeholder={hasLandmarks ? "Or a campus, hall or address" : "Ann Arbor MI, or 47907"}
@@ -51,6 +51,6 @@ export function TownFinder({ onPick }: { onPick: (place: Place) => void }) {
           <PlaceRows places={places} detailOf={({ address }) => address} onPick={onPick} />
         </Card>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,10 @@
-import { View } from "react-native";
-
 import { palette } from "@/config";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { useConnection } from "@/stores/connection";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 
 export function Banners() {
   const isOffline = useConnection(({ unreachable, slowCalls }) => unreachable || slowCalls > 0);
@@ -13,7 +12,7 @@ export function Banners() {
   return (
     <>
       {isOffline && (
-        <View role="alert" className="flex-row items-center justify-center gap-2 bg-ink px-4 py-1">
+        <Box role="alert" className="flex-row items-center justify-center gap-2 bg-ink px-4 py-1">
           <AppIcon name="cloud-offline-outline" size={16} color={palette.card} />
           <AppText variant="label" limitScaling className="text-card">
             Offline
@@ -21,7 +20,7 @@ export function Banners() {
           <AppText variant="note" limitScaling className="shrink text-card">
             Showing your last results
           </AppText>
-        </View>
+        </Box>
       )}
       {campus && (
         <AppText variant="tiny" limitScaling className="bg-accentTint px-4 py-0.5 text-center text-accent">

@@ -11,6 +11,7 @@ import { useCentreName } from "@/stores/searchLocation";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Chip } from "../bases/Chip";
 import { Touchable } from "../bases/Touchable";
 import { focusOn } from "../keyboard/focus";
@@ -46,7 +47,7 @@ function NarrowChips(props: QuestionChipsProps) {
     />
   );
   return (
-    <View className="flex-row flex-wrap gap-x-1.5 pb-0.5 pl-3">
+    <Box className="flex-row flex-wrap gap-x-1.5 pb-0.5 pl-3">
       <QuestionChips {...props} />
       {toggles.filter(({ chosen }) => chosen).map(chipOf)}
       <ScrollView
@@ -60,17 +61,17 @@ function NarrowChips(props: QuestionChipsProps) {
       >
         {toggles.filter(({ chosen }) => !chosen).map(chipOf)}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 
 function WideChips() {
   return (
-    <View className="flex-row flex-wrap gap-x-1.5 px-3 pb-0.5">
+    <Box className="flex-row flex-wrap gap-x-1.5 px-3 pb-0.5">
       {useToggles().map((toggle) => (
         <Chip key={toggle.label} role="checkbox" limitScaling fillsRow {...toggle} />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -82,9 +83,9 @@ export function FilterBar(props: QuestionChipsProps) {
   const isWide = useWindowDimensions().width >= WIDE_FROM;
   const isCompact = useIsCompact();
   return (
-    <View className="border-b border-line bg-card">
-      <View className="w-full max-w-[840px] self-center">
-        <View
+    <Box className="border-b border-line bg-card">
+      <Box className="w-full max-w-[840px] self-center">
+        <Box
           className={twMerge(
             "flex-row items-center gap-0.5 pl-3 pr-2 pt-0.5",
             isWide && "flex-wrap gap-x-2 gap-y-0",
@@ -108,9 +109,9 @@ export function FilterBar(props: QuestionChipsProps) {
           </Touchable>
           {isWide && <QuestionChips {...props} />}
           <RadiusPicker label="Search radius" value={useRadius()} onChange={chooseRadius} />
-        </View>
+        </Box>
         {isWide ? <WideChips /> : <NarrowChips {...props} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

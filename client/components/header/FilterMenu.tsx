@@ -8,6 +8,7 @@ import { useNow } from "@/hooks/device/useNow";
 import { chooseWhen, setFilter, useAskedFilters, type When } from "@/stores/filters";
 import { dayText } from "@/utils/filterText";
 
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { ChipChoice } from "../bases/Chip";
 import { TextField } from "../bases/Field";
@@ -96,7 +97,7 @@ export function FilterMenu({ name, onClose }: { name: FilterMenuName; onClose: (
   }, [onClose]);
 
   return (
-    <View className="absolute inset-0 z-10">
+    <Box className="absolute inset-0 z-10">
       <View ref={panel} className="z-10 max-h-full rounded-b-2xl bg-card" style={shadows.raised}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -106,6 +107,6 @@ export function FilterMenu({ name, onClose }: { name: FilterMenuName; onClose: (
         </ScrollView>
       </View>
       <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/30" onPress={onClose} />
-    </View>
+    </Box>
   );
 }

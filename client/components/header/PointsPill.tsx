@@ -1,6 +1,5 @@
 import { levelFor } from "@student-deals/shared/rules/points";
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { levelIcons, palette } from "@/config";
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
@@ -9,6 +8,7 @@ import { numberText } from "@/utils/countText";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Touchable } from "../bases/Touchable";
 
 export function PointsPill() {
@@ -22,7 +22,7 @@ export function PointsPill() {
       onPress={() => (router.canDismiss() ? router.dismissTo("/profile") : router.navigate("/profile"))}
       className="rounded-full"
     >
-      <View className="min-h-9 flex-row items-center justify-center gap-1.5 rounded-full bg-pointsTint px-3">
+      <Box className="min-h-9 flex-row items-center justify-center gap-1.5 rounded-full bg-pointsTint px-3">
         {!isCompact && (
           <AppIcon
             name={isGuest ? "sparkles-outline" : levelIcons[levelFor(points).id]}
@@ -33,7 +33,7 @@ export function PointsPill() {
         <AppText variant="label" limitScaling className="text-points">
           {isGuest ? "Earn" : numberText(points)}
         </AppText>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from "@student-deals/shared/rules/limits";
-import { Keyboard, TextInput, View } from "react-native";
+import { Keyboard, TextInput } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
 import { palette, timing } from "@/config";
@@ -10,6 +10,7 @@ import { cleanSearch } from "@/utils/cleanSearch";
 
 import { AppIcon } from "../bases/AppIcon";
 import { MAX_FONT_SCALE } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { IconButton } from "../bases/Button";
 
 /** `onTyping` is told true by each change, and false by Enter. */
@@ -21,8 +22,8 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
   );
   const isCompact = useIsCompact();
   return (
-    <View className="flex-1 flex-row items-center gap-2 rounded-full pl-3 web:outline-2 web:outline-offset-2 web:outline-card web:has-[input:focus]:outline">
-      <View className="absolute inset-x-0 inset-y-1 rounded-full bg-card" />
+    <Box className="flex-1 flex-row items-center gap-2 rounded-full pl-3 web:outline-2 web:outline-offset-2 web:outline-card web:has-[input:focus]:outline">
+      <Box className="absolute inset-x-0 inset-y-1 rounded-full bg-card" />
       {!isCompact && <AppIcon name="search-outline" size={18} color={palette.muted} />}
       <TextInput
         role="searchbox"
@@ -49,6 +50,6 @@ export function SearchPill({ onTyping }: { onTyping: (isTyping: boolean) => void
         className="z-10 min-h-11 min-w-0 flex-1 text-[1rem] text-ink web:text-ellipsis web:text-capped-base web:outline-none web:focus-visible:shadow-none"
       />
       {typed !== "" && <IconButton icon="close-circle" label="Clear search" onPress={clearSearchText} />}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import logo from "@/assets/logo.png";
 import { palette } from "@/config";
 import { goBack } from "@/services/navigation";
 
+import { Box } from "../bases/Box";
 import { IconButton } from "../bases/Button";
 import { Banners } from "./Banners";
 import { PointsPill } from "./PointsPill";
@@ -14,8 +15,8 @@ import { PointsPill } from "./PointsPill";
 export function TopBar({ hasBack = false, children }: { hasBack?: boolean; children: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
-    <View className="z-20 bg-brand" style={{ paddingTop: top }}>
-      <View className="min-h-14 w-full max-w-column flex-row items-center gap-2 self-center pl-1 pr-3">
+    <Box className="z-20 bg-brand" style={{ paddingTop: top }}>
+      <Box className="min-h-14 w-full max-w-column flex-row items-center gap-2 self-center pl-1 pr-3">
         {hasBack ? (
           <IconButton icon="arrow-back" label="Back" color={palette.card} onPress={goBack} />
         ) : (
@@ -28,8 +29,8 @@ export function TopBar({ hasBack = false, children }: { hasBack?: boolean; child
         )}
         {children}
         <PointsPill />
-      </View>
+      </Box>
       <Banners />
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { TOWN_KINDS, usePlaces } from "@/hooks/finding/usePlaces";
 import { clearSearchText, useSearch } from "@/stores/filters";
 import { searchAround } from "@/stores/searchLocation";
 
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 
 const MAX_TOWNS = 3;
@@ -18,8 +19,8 @@ export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
     : places.slice(0, 1).filter(({ partial }) => !partial);
   if (offered.length === 0) return null;
   return (
-    <View className="border-b border-line bg-card">
-      <View className="w-full max-w-column self-center">
+    <Box className="border-b border-line bg-card">
+      <Box className="w-full max-w-column self-center">
         {offered.map((place) => (
           <Button
             key={`${place.name} ${place.lat}`}
@@ -35,7 +36,7 @@ export function TownSuggestions({ isTyping }: { isTyping: boolean }) {
             }}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

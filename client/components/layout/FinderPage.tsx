@@ -1,12 +1,12 @@
 import type { Point } from "@student-deals/shared/rules/geo";
 import { Redirect, useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { useCentre } from "@/stores/searchLocation";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { LoadingView } from "../bases/EmptyView";
 import { FilterBar } from "../header/FilterBar";
 import type { FilterMenuName } from "../header/FilterChips";
@@ -40,11 +40,11 @@ export function FinderPage({ title, children }: { title: string; children: (cent
       </TopBar>
       <TownSuggestions isTyping={isTyping} />
       <FilterBar openMenu={menu} onMenu={setMenu} />
-      <View className="flex-1">
+      <Box className="flex-1">
         {menu && <FilterMenu name={menu} onClose={() => setMenu(null)} />}
         <PartialMatchNote centre={centre} />
         {children(centre)}
-      </View>
+      </Box>
     </ScreenBackground>
   );
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { DeferredMount } from "../bases/DeferredMount";
 import { TopBar } from "../header/TopBar";
 
@@ -11,9 +11,9 @@ import { TopBar } from "../header/TopBar";
 export function ScreenBackground({ isWhite = false, children }: { isWhite?: boolean; children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
-    <View className={twMerge("flex-1 bg-page", isWhite && "bg-card", !isFocused && "web:invisible")}>
+    <Box className={twMerge("flex-1 bg-page", isWhite && "bg-card", !isFocused && "web:invisible")}>
       {children}
-    </View>
+    </Box>
   );
 }
 

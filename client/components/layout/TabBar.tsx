@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { View } from "react-native";
 
 import { palette } from "@/config";
 import { useNewUpdates } from "@/stores/account";
@@ -7,6 +6,7 @@ import { useUnreachable } from "@/stores/connection";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Touchable } from "../bases/Touchable";
 
 const TABS = [
@@ -21,8 +21,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isOffline = useUnreachable();
   const hasNewUpdates = useNewUpdates() > 0;
   return (
-    <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-column flex-row self-center">
+    <Box className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+      <Box role="tablist" className="w-full max-w-column flex-row self-center">
         {TABS.map(({ name, label, icon, size }) => {
           const isOpen = state.routes[state.index]?.name === name;
           const hasDot = name === "profile" && hasNewUpdates;
@@ -37,19 +37,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => navigation.navigate(name)}
               className="flex-1 items-center pb-1.5 pt-1 web:focus-visible:-outline-offset-2"
             >
-              <View className="h-8 justify-center">
+              <Box className="h-8 justify-center">
                 <AppIcon name={icon} size={size} color={color} />
                 {hasDot && (
-                  <View className="absolute -right-1 top-0.5 size-3 rounded-full border-2 border-card bg-danger" />
+                  <Box className="absolute -right-1 top-0.5 size-3 rounded-full border-2 border-card bg-danger" />
                 )}
-              </View>
+              </Box>
               <AppText variant="tiny" limitScaling style={{ color }}>
                 {label}
               </AppText>
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

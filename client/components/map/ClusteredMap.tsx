@@ -1,12 +1,12 @@
 import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import { useDeferredValue, useMemo } from "react";
-import { View } from "react-native";
 
 import type { Camera } from "@/utils/camera";
 import { indexPins, isPin } from "@/utils/clusters";
 import { CONTROL_GUTTER, CONTROL_SIZES } from "@/utils/mapControls";
 import { layOutMap } from "@/utils/markers";
 
+import { Box } from "../bases/Box";
 import type { CanvasProps } from "./canvasProps";
 import { OffScreenButton } from "./MapButtons";
 import { MapCanvas } from "./MapCanvas";
@@ -44,7 +44,7 @@ export function ClusteredMap({
     <>
       <MapCanvas {...canvas} markers={markers} controls={controls} />
       {onShowOffScreen && offScreen.length > 0 && (
-        <View
+        <Box
           className="absolute"
           style={{
             left: CONTROL_GUTTER,
@@ -53,7 +53,7 @@ export function ClusteredMap({
           }}
         >
           <OffScreenButton places={offScreen.length} onPress={() => onShowOffScreen(offScreen)} />
-        </View>
+        </Box>
       )}
     </>
   );

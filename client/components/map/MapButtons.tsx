@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { palette, shadows } from "@/config";
 import { pluralize } from "@/utils/countText";
@@ -6,6 +6,7 @@ import { CONTROL_SIZES } from "@/utils/mapControls";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button, IconButton } from "../bases/Button";
 import { Touchable } from "../bases/Touchable";
 
@@ -14,7 +15,7 @@ const MOST_PLACES_COUNTED = 99;
 
 export function ZoomButtons({ onZoom }: { onZoom: (steps: 1 | -1) => void }) {
   return (
-    <View className="rounded-full bg-card" style={shadows.raised}>
+    <Box className="rounded-full bg-card" style={shadows.raised}>
       <IconButton icon="add" label="Zoom in" isRepeatable color={palette.ink} onPress={() => onZoom(1)} />
       <IconButton
         icon="remove"
@@ -23,7 +24,7 @@ export function ZoomButtons({ onZoom }: { onZoom: (steps: 1 | -1) => void }) {
         color={palette.ink}
         onPress={() => onZoom(-1)}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -53,7 +54,7 @@ export function SearchAreaButton({ onPress }: { onPress: () => void }) {
       limitScaling
       onPress={onPress}
       className="min-h-11 rounded-full py-1"
-      style={[shadows.raised, { maxWidth: CONTROL_SIZES.searchArea.width }]}
+      style={{ ...shadows.raised, maxWidth: CONTROL_SIZES.searchArea.width }}
     />
   );
 }
@@ -62,19 +63,19 @@ export function OffScreenButton({ places, onPress }: { places: number; onPress: 
   const label = `${places > MOST_PLACES_COUNTED ? "More" : pluralize(places, "place")} off screen`;
   return (
     <Touchable aria-label={label} onPress={onPress} className="focus-on-face">
-      <View className="min-h-9 justify-center rounded-full bg-ink px-3" style={shadows.raised}>
+      <Box className="min-h-9 justify-center rounded-full bg-ink px-3" style={shadows.raised}>
         <AppText variant="label" limitScaling numberOfLines={1} className="text-card">
           {label}
         </AppText>
-      </View>
+      </Box>
     </Touchable>
   );
 }
 
 export function LoadingDisc() {
   return (
-    <View className="rounded-full bg-card p-2" style={shadows.raised}>
+    <Box className="rounded-full bg-card p-2" style={shadows.raised}>
       <ActivityIndicator accessibilityLabel="Loading deals" color={palette.brand} />
-    </View>
+    </Box>
   );
 }

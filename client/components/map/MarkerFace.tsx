@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { StyleSheet, Text, View } from "react-native";
 
 import { categoryStyles, palette, shadows } from "@/config";
 import { isQuiet } from "@/utils/clusters";
@@ -8,6 +7,8 @@ import { LABEL_STYLE, type MapMarker, MARKER_POINTS, type MarkerLabel } from "@/
 import { priceTagText, spokenText } from "@/utils/markerText";
 
 import { AppIcon } from "../bases/AppIcon";
+import { Box, type BoxProps } from "../bases/Box";
+import { PlainText, type PlainTextProps } from "../bases/PlainText";
 
 const DISC_POINTS = 32;
 const PILL_INSET = 3;
@@ -26,10 +27,10 @@ export const faceOf = ({ best, places, count, lowestPriceCents, label }: MapMark
 
 type Face = ReturnType<typeof faceOf>;
 
-const Line = ({ text, style }: { text: string; style: Text["props"]["style"] }) => (
-  <Text allowFontScaling={false} numberOfLines={1} style={style}>
+const Line = ({ text, style }: { text: string; style: PlainTextProps["style"] }) => (
+  <PlainText allowFontScaling={false} numberOfLines={1} style={style}>
     {text}
-  </Text>
+  </PlainText>
 );
 
 /** A restaurant has its deal's icon, and a cluster its count. A quiet one is hollow. */
@@ -37,13 +38,16 @@ function Disc({ count, category, isQuiet }: Face) {
   const color = category ? categoryStyles[category].color : palette.brand;
   const [backgroundColor, ink] = isQuiet ? [palette.card, color] : [color, palette.card];
   return (
-    <View style={[styles.disc, { backgroundColor, borderColor: color }]}>
+    <Box style={{ ...styles.disc, backgroundColor, borderColor: color }}>
       {category ? (
         <AppIcon name={categoryStyles[category].icon} size={18} color={ink} />
       ) : (
-        <Line text={shortCount(count)} style={[styles.figure, { color: ink }, count < 100 && styles.large]} />
+        <Line
+          text={shortCount(count)}
+          style={{ ...styles.figure, color: ink, ...(count < 100 && styles.large) }}
+        />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -52,53 +56,53 @@ export const MarkerFace = memo(function MarkerFace(face: Face) {
   const direction = side > 0 ? styles.rightwards : styles.leftwards;
   const selected = isSelected && styles.selectedText;
   return (
-    <View style={[styles.marker, direction, { width: MARKER_POINTS + width }]}>
-      <View
-        style={[
-          styles.pill,
-          direction,
-          isQuiet ? styles.quiet : shadows.raised,
-          isSelected && styles.selected,
-        ]}
+    <Box style={{ ...styles.marker, ...direction, width: MARKER_POINTS + width }}>
+      <Box
+        style={{
+          ...styles.pill,
+          ...direction,
+          ...(isQuiet ? styles.quiet : shadows.raised),
+          ...(isSelected && styles.selected),
+        }}
       >
         <Disc {...face} />
         {title !== undefined && (
-          <View style={[styles.label, side > 0 ? styles.labelAfter : styles.labelBefore]}>
-            <Line text={title} style={[styles.title, isQuiet && styles.quietTitle, selected]} />
-            <Line text={detail} style={[styles.detail, selected]} />
-          </View>
+          <Box style={{ ...styles.label, ...(side > 0 ? styles.labelAfter : styles.labelBefore) }}>
+            <Line text={title} style={{ ...styles.title, ...(isQuiet && styles.quietTitle), ...selected }} />
+            <Line text={detail} style={{ ...styles.detail, ...selected }} />
+          </Box>
         )}
-      </View>
+      </Box>
       {category && count > 1 && (
-        <View style={[styles.tag, side > 0 ? styles.topLeft : styles.topRight]}>
+        <Box style={{ ...styles.tag, ...(side > 0 ? styles.topLeft : styles.topRight) }}>
           <Line text={shortCount(count)} style={styles.figure} />
-        </View>
+        </Box>
       )}
       {priceTag && (
-        <View style={styles.bottom}>
-          <View style={[styles.tag, styles.inFlow]}>
+        <Box style={styles.bottom}>
+          <Box style={{ ...styles.tag, ...styles.inFlow }}>
             <Line text={priceTag} style={styles.figure} />
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });
 
 export function CentreDot({ isDevice }: { isDevice: boolean }) {
   const color = isDevice ? palette.you : palette.ink;
   return (
-    <View style={[styles.halo, { backgroundColor: `${color}29` }]}>
-      <View style={[styles.dot, shadows.raised, { backgroundColor: color }]} />
-    </View>
+    <Box style={{ ...styles.halo, backgroundColor: `${color}29` }}>
+      <Box style={{ ...styles.dot, ...shadows.raised, backgroundColor: color }} />
+    </Box>
   );
 }
 
 const round = { alignItems: "center", justifyContent: "center", borderRadius: MARKER_POINTS / 2 } as const;
 
 // Plain styles: up to 150 of these are drawn at once.
-const styles = StyleSheet.create({
-  marker: { height: MARKER_POINTS, alignItems: "center", paddingHorizontal: PILL_INSET },
+const styles = {
+  marker: { height: MARKER_POINTS, alignItems: "center", paddingInline: PILL_INSET },
   rightwards: { flexDirection: "row" },
   leftwards: { flexDirection: "row-reverse" },
   pill: {
@@ -131,7 +135,7 @@ const styles = StyleSheet.create({
     ...round,
     position: "absolute",
     minWidth: 16,
-    paddingHorizontal: 2,
+    paddingInline: 2,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
@@ -142,4 +146,4 @@ const styles = StyleSheet.create({
   inFlow: { position: "relative" },
   halo: { ...round, width: MARKER_POINTS, height: MARKER_POINTS },
   dot: { ...round, width: 16, height: 16, borderWidth: 2, borderColor: palette.card },
-});
+} satisfies Record<string, BoxProps["style"] | PlainTextProps["style"]>;

@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { shadows } from "@/config";
 
+import { Box } from "../bases/Box";
 import type { SheetProps } from "./Sheet";
 
 const CLOSES_AFTER_POINTS = 60;
@@ -29,7 +30,7 @@ export function Sheet({ label, contentKey, maxHeight, onClose, children }: Sheet
         onPointerMove={({ clientY }) => drag && setDrag({ ...drag, by: Math.max(0, clientY - drag.from) })}
         onLostPointerCapture={() => (drag && drag.by > CLOSES_AFTER_POINTS ? onClose() : setDrag(undefined))}
       >
-        <View className="h-1 w-10 rounded-full bg-muted/40" />
+        <Box className="h-1 w-10 rounded-full bg-muted/40" />
       </div>
       <ScrollView key={contentKey} contentContainerClassName="gap-2 px-4 pb-4">
         {children}

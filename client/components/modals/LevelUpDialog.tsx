@@ -1,12 +1,13 @@
 import { type Level, levelProgress } from "@student-deals/shared/rules/points";
 import { useEffect, useState } from "react";
-import { AccessibilityInfo, Animated, Platform, View } from "react-native";
+import { AccessibilityInfo, Animated, Platform } from "react-native";
 
 import { celebrate, useOverlays } from "@/stores/overlays";
 import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../badges/LevelMedal";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { Dialog } from "../bases/Dialog";
 
@@ -26,7 +27,7 @@ function Celebration({ level }: { level: Level }) {
 
   return (
     <Dialog label={title} onDismiss={() => celebrate(null)}>
-      <View className="items-center gap-2 py-4">
+      <Box className="items-center gap-2 py-4">
         <Animated.View style={{ transform: [{ scale }] }}>
           <LevelMedal level={level.id} size={112} />
         </Animated.View>
@@ -38,7 +39,7 @@ function Celebration({ level }: { level: Level }) {
             ? `Next up: ${next.name}, at ${numberText(next.from)} points.`
             : "That's the top. Campus eats better because of you."}
         </AppText>
-      </View>
+      </Box>
       <Button label="Keep scouting" onPress={() => celebrate(null)} />
     </Dialog>
   );

@@ -1,10 +1,11 @@
 import { Image, type ImageSource } from "expo-image";
 import { type ReactNode, useRef, useState } from "react";
-import { Modal, Platform, ScrollView, useWindowDimensions, View } from "react-native";
+import { Modal, Platform, ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette, shadows } from "@/config";
 
+import { Box } from "../bases/Box";
 import { IconButton } from "../bases/Button";
 import { ZoomButtons } from "../map/MapButtons";
 
@@ -64,13 +65,13 @@ export function PhotoViewer({ source, label, onClose }: PhotoViewerProps) {
   const width = Math.min(useWindowDimensions().width, MAX_START_WIDTH) * zoom;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Photo" onRequestClose={onClose}>
-      <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-        <View
+      <Box className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        <Box
           className="absolute right-4 z-10 rounded-full bg-card"
-          style={[shadows.raised, { top: insets.top + 16 }]}
+          style={{ ...shadows.raised, top: insets.top + 16 }}
         >
           <IconButton icon="close" label="Close the photo" color={palette.ink} onPress={onClose} />
-        </View>
+        </Box>
         <Panning axis="y" zoom={zoom}>
           <Panning axis="x" zoom={zoom}>
             <Image
@@ -82,12 +83,12 @@ export function PhotoViewer({ source, label, onClose }: PhotoViewerProps) {
             />
           </Panning>
         </Panning>
-        <View className="absolute right-4" style={{ bottom: insets.bottom + 16 }}>
+        <Box className="absolute right-4" style={{ bottom: insets.bottom + 16 }}>
           <ZoomButtons
             onZoom={(steps) => setZoom(Math.min(ZOOM.max, Math.max(1, zoom * ZOOM.step ** steps)))}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Modal>
   );
 }

@@ -11,6 +11,7 @@ import type { Camera } from "@/utils/camera";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { TapShield } from "../bases/TapShield";
 import type { CanvasProps } from "../map/canvasProps";
@@ -45,12 +46,12 @@ export function PinPlacer({ start, isApproximate, onPlace, onCancel }: PinPlacer
   const centre = place ?? device;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Place the pin" onRequestClose={onCancel}>
-      <View className="bg-brand" style={{ paddingTop: top }}>
+      <Box className="bg-brand" style={{ paddingTop: top }}>
         <AppText variant="strong" level={2} className="p-4 text-center text-card">
           {isApproximate && "Your location is only approximate. "}
           Move the map until the pin is on the restaurant
         </AppText>
-      </View>
+      </Box>
       <MapFrame>
         {(size) => (
           <>
@@ -71,20 +72,20 @@ export function PinPlacer({ start, isApproximate, onPlace, onCancel }: PinPlacer
             >
               <AppIcon name="location-sharp" size={PIN_POINTS} color={palette.accent} />
             </View>
-            <View className="absolute bottom-4 right-4">
+            <Box className="absolute bottom-4 right-4">
               <ZoomButtons onZoom={zoomBy} />
-            </View>
+            </Box>
           </>
         )}
       </MapFrame>
-      <View className="flex-row justify-center gap-2 bg-card p-4" style={{ paddingBottom: 16 + bottom }}>
+      <Box className="flex-row justify-center gap-2 bg-card p-4" style={{ paddingBottom: 16 + bottom }}>
         <Button variant="outline" label="Cancel" onPress={onCancel} />
         <Button
           label="Use this spot"
           onPress={() => onPlace({ lat: target().lat, lng: target().lng })}
           className="max-w-sm flex-1"
         />
-      </View>
+      </Box>
       <TapShield />
     </Modal>
   );

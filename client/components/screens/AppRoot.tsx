@@ -4,7 +4,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { type ErrorBoundaryProps, SplashScreen, Stack, usePathname } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 
 import { persistOptions, queryClient } from "@/data/queryClient";
 import { useDemoCentre } from "@/hooks/finding/useDemoCentre";
@@ -14,6 +14,7 @@ import { useBackgroundSync } from "@/hooks/useBackgroundSync";
 import { loadPersistedStores } from "@/stores/loadPersistedStores";
 import { useCentre } from "@/stores/searchLocation";
 
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { EmptyView } from "../bases/EmptyView";
 import { GestureRoot } from "../bases/GestureRoot";
@@ -51,7 +52,7 @@ function RunningApp() {
   useEffect(() => keepFocus(), []);
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
-    <View role="main" className="flex-1">
+    <Box role="main" className="flex-1">
       <StatusBar style="light" />
       <Stack screenOptions={{ headerShown: false, presentation }} />
       <ToastBar />
@@ -59,7 +60,7 @@ function RunningApp() {
       <LevelUpDialog />
       <TapShield />
       <BackgroundSync />
-    </View>
+    </Box>
   );
 }
 
@@ -91,7 +92,7 @@ export function AppRoot() {
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
-    <View className="flex-1 justify-center bg-page">
+    <Box className="flex-1 justify-center bg-page">
       <EmptyView
         icon="construct-outline"
         title="Something went wrong"
@@ -99,6 +100,6 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
       >
         <Button label="Try again" onPress={retry} />
       </EmptyView>
-    </View>
+    </Box>
   );
 }

@@ -5,7 +5,6 @@ import { SECTION_ORDERS } from "@student-deals/shared/rules/ranking";
 import { hashKey } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
 
 import { palette } from "@/config";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
@@ -14,6 +13,7 @@ import { useViewer } from "@/stores/account";
 import { useAskedDay, useSearch } from "@/stores/filters";
 import { noDealsText } from "@/utils/filterText";
 
+import { Box } from "../bases/Box";
 import { IconButton } from "../bases/Button";
 import { ChipChoice, type ChipOption } from "../bases/Chip";
 import { DeferredMount } from "../bases/DeferredMount";
@@ -61,17 +61,17 @@ function DealList({ centre }: { centre: Point }) {
       centre={centre}
       source={source}
       header={
-        <View className="-mb-2 flex-row items-center justify-between gap-1 pt-0.5">
-          <View className="max-w-xs flex-1">
+        <Box className="-mb-2 flex-row items-center justify-between gap-1 pt-0.5">
+          <Box className="max-w-xs flex-1">
             <ChipChoice
               label="Order"
               options={ORDERS}
               value={order}
               onChange={(chosen) => useSearch.setState({ order: chosen })}
             />
-          </View>
+          </Box>
           <IconButton icon="refresh-outline" label="Refresh" className="-mr-2" onPress={source.reload} />
-        </View>
+        </Box>
       }
       empty={
         <EmptyView icon="search-outline" title={noDealsText(filters)}>

@@ -1,4 +1,4 @@
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import logo from "@/assets/logo.png";
@@ -7,6 +7,7 @@ import { returnTo } from "@/services/navigation";
 
 import { AppIcon } from "../bases/AppIcon";
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { ScrollColumn } from "../bases/ScrollColumn";
 import { CentreChooser } from "../forms/CentreChooser";
 import { Banners } from "../header/Banners";
@@ -16,29 +17,29 @@ export function WelcomeScreen() {
   const { top } = useSafeAreaInsets();
   return (
     <ScreenBackground isWhite>
-      <View className="bg-brand" style={{ paddingTop: top }}>
-        <View className="min-h-14 flex-row items-center justify-center gap-2">
+      <Box className="bg-brand" style={{ paddingTop: top }}>
+        <Box className="min-h-14 flex-row items-center justify-center gap-2">
           <Image source={logo} accessibilityLabel="" resizeMode="contain" style={{ width: 32, height: 32 }} />
           <AppText variant="banner" limitScaling className="text-card">
             {APP_NAME}
           </AppText>
-        </View>
+        </Box>
         <Banners />
-      </View>
+      </Box>
       <ScrollColumn className="max-w-md px-6 pt-10">
-        <View className="flex-row justify-center">
+        <Box className="flex-row justify-center">
           {Object.values(categoryStyles)
             .slice(0, 5)
             .map(({ label, icon, color }) => (
-              <View
+              <Box
                 key={label}
                 className="-mx-1 size-14 items-center justify-center rounded-full border-4 border-card"
                 style={{ backgroundColor: color }}
               >
                 <AppIcon name={icon} size={24} color={palette.card} />
-              </View>
+              </Box>
             ))}
-        </View>
+        </Box>
         <AppText variant="hero" limitScaling level={1} className="text-center">
           Eat well for less, right near you
         </AppText>

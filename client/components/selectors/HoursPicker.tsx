@@ -8,11 +8,11 @@ import {
 } from "@student-deals/shared/rules/hours";
 import { MAX_MORE_HOURS } from "@student-deals/shared/rules/schedule";
 import { DAY_NAMES, scheduleText } from "@student-deals/shared/rules/scheduleText";
-import { View } from "react-native";
 
 import { isAnyTime, withDays } from "@/utils/scheduleForm";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Button } from "../bases/Button";
 import { Chip, ChipChoice } from "../bases/Chip";
 import { Field, FieldAction } from "../bases/Field";
@@ -54,15 +54,15 @@ function WindowPicker({ label, window, showsTimes, onChange, onRemove }: WindowP
   const toggle = (day: number) =>
     onChange({ ...window, days: EVERY_DAY.filter((other) => days.includes(other) !== (other === day)) });
   const aside = (
-    <View className="shrink flex-row gap-4">
+    <Box className="shrink flex-row gap-4">
       <FieldAction label="Choose Mon–Fri" onPress={() => onChange({ ...window, days: MONDAY_TO_FRIDAY })} />
       {onRemove && <FieldAction label="Remove" onPress={onRemove} />}
-    </View>
+    </Box>
   );
   return (
-    <View role="group" aria-label={label}>
+    <Box role="group" aria-label={label}>
       <Field label={label} aside={aside}>
-        <View className="flex-row flex-wrap gap-x-1">
+        <Box className="flex-row flex-wrap gap-x-1">
           {WEEKDAYS.map((name, day) => (
             <Chip
               key={name}
@@ -73,7 +73,7 @@ function WindowPicker({ label, window, showsTimes, onChange, onRemove }: WindowP
               onPress={() => toggle(day)}
             />
           ))}
-        </View>
+        </Box>
         {showsTimes && (
           <ChipChoice
             label="Hours"
@@ -102,7 +102,7 @@ function WindowPicker({ label, window, showsTimes, onChange, onRemove }: WindowP
         )}
         <AppText variant="note">{scheduleText(withDays(window))}</AppText>
       </Field>
-    </View>
+    </Box>
   );
 }
 

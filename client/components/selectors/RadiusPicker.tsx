@@ -1,10 +1,10 @@
 import { RADII, type Radius } from "@student-deals/shared/rules/geo";
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { pluralize } from "@/utils/countText";
 
 import { AppText } from "../bases/AppText";
+import { Box } from "../bases/Box";
 import { Touchable } from "../bases/Touchable";
 
 interface RadiusPickerProps {
@@ -15,8 +15,8 @@ interface RadiusPickerProps {
 
 export function RadiusPicker({ label, value, onChange }: RadiusPickerProps) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row self-start">
-      <View className="absolute inset-x-0 inset-y-1.5 rounded-full bg-page" />
+    <Box role="radiogroup" aria-label={label} className="flex-row self-start">
+      <Box className="absolute inset-x-0 inset-y-1.5 rounded-full bg-page" />
       {RADII.map((radius) => {
         const isChosen = radius === value;
         return (
@@ -27,7 +27,7 @@ export function RadiusPicker({ label, value, onChange }: RadiusPickerProps) {
             aria-label={radius === "all" ? "All" : pluralize(radius, "mile")}
             onPress={() => onChange(radius)}
           >
-            <View className={twMerge("min-h-8 justify-center rounded-full px-2", isChosen && "bg-accent")}>
+            <Box className={twMerge("min-h-8 justify-center rounded-full px-2", isChosen && "bg-accent")}>
               <AppText
                 variant="label"
                 limitScaling
@@ -35,10 +35,10 @@ export function RadiusPicker({ label, value, onChange }: RadiusPickerProps) {
               >
                 {radius === "all" ? "All" : `${radius}${isChosen ? " mi" : ""}`}
               </AppText>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

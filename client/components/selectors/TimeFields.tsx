@@ -1,7 +1,6 @@
-import { View } from "react-native";
-
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 
+import { Box } from "../bases/Box";
 import { DateTimeInput, type DateTimeInputProps } from "../bases/DateTimeInput";
 import { Field } from "../bases/Field";
 
@@ -9,17 +8,17 @@ import { Field } from "../bases/Field";
 export function TimeFields({ inputs }: { inputs: (DateTimeInputProps | false)[] }) {
   const isCompact = useIsCompact();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {inputs.map(
         (input) =>
           input && (
-            <View key={input.label} className={isCompact ? "w-full" : "flex-1"}>
+            <Box key={input.label} className={isCompact ? "w-full" : "flex-1"}>
               <Field label={input.label}>
                 <DateTimeInput {...input} />
               </Field>
-            </View>
+            </Box>
           ),
       )}
-    </View>
+    </Box>
   );
 }

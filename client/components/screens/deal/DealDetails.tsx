@@ -1,5 +1,4 @@
 import { headlineOf } from "@student-deals/shared/rules/offer";
-import { View } from "react-native";
 
 import { toggleSaved } from "@/actions/marks";
 import { useDirections } from "@/hooks/deals/useDirections";
@@ -20,6 +19,7 @@ import { CategoryLine } from "../../badges/CategoryLine";
 import { DealPills } from "../../badges/DealPills";
 import { PriceTag } from "../../badges/PriceTag";
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { ScrollColumn } from "../../bases/ScrollColumn";
 import { ActionTile } from "../../buttons/ActionTile";
@@ -63,18 +63,18 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
     <>
       <ScrollColumn className="pt-0">
         <HeroPhoto deal={deal} />
-        <View className="gap-1.5">
+        <Box className="gap-1.5">
           {headline && <PriceTag text={headline} isQuiet={isQuietDeal(deal, now)} className="px-2" />}
           <AppText variant={isCompact ? "banner" : "title"} level={2} selectable>
             {deal.title}
           </AppText>
           <CategoryLine deal={deal} now={now} />
           <DealPills deal={deal} now={now} />
-        </View>
+        </Box>
         <AppealStatus deal={deal} viewer={viewer} />
         {isBrief && description}
         <RestaurantHeading restaurant={deal.restaurant} centre={useCentre()} />
-        <View className="gap-2">
+        <Box className="gap-2">
           <Button
             icon="navigate-outline"
             label="Directions"
@@ -82,7 +82,7 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
             onPress={openDirections}
             className="border-action"
           />
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             {menuUrl && (
               <ActionTile
                 icon="reader-outline"
@@ -97,11 +97,11 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
             />
             <ActionTile icon="share-outline" label="Share" onPress={share} />
             <ActionTile icon="chatbubble-outline" label="Text" onPress={text} />
-          </View>
+          </Box>
           {menuUrl && !ownerConfirmed && (
             <AppText variant="note">{`Menu leads to ${new URL(menuUrl).hostname}`}</AppText>
           )}
-        </View>
+        </Box>
         {!isBrief && description}
         {isCompact && voteStatus}
         <DealFacts deal={deal} now={now} onOpenSource={(url) => void openWebPage(url).catch(showFailure)} />

@@ -1,12 +1,12 @@
 import type { ListedDeal } from "@student-deals/shared/contracts/shapes";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { palette } from "@/config";
 import { photoSource } from "@/data/photoSource";
 
 import { AppIcon } from "../../bases/AppIcon";
+import { Box } from "../../bases/Box";
 import { Touchable } from "../../bases/Touchable";
 import { DealPhoto } from "../../cards/DealPhoto";
 import { PhotoViewer } from "../../modals/PhotoViewer";
@@ -26,9 +26,9 @@ export function HeroPhoto({ deal }: { deal: ListedDeal }) {
         className="focus-inside -mx-4"
       >
         <DealPhoto deal={deal} className="aspect-[16/10] max-h-80 w-full" />
-        <View className="absolute bottom-2 right-2 rounded-full bg-black/50 p-1.5">
+        <Box className="absolute bottom-2 right-2 rounded-full bg-black/50 p-1.5">
           <AppIcon name="expand-outline" size={16} color={palette.card} />
-        </View>
+        </Box>
       </Touchable>
       {isOpen && isFocused && (
         <PhotoViewer source={source} label={`Photo of ${deal.title}`} onClose={() => setOpen(false)} />

@@ -1,8 +1,8 @@
 import type { DealViewer, VoteKind } from "@student-deals/shared/contracts/deals";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 
 export const VOTES = [
@@ -22,10 +22,10 @@ interface VoteBarProps {
 export function VoteBar({ viewer, disabled, sending, onVote, children }: VoteBarProps) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
-      <View className="w-full max-w-column gap-2 self-center px-4 py-3">
+    <Box className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
+      <Box className="w-full max-w-column gap-2 self-center px-4 py-3">
         {children}
-        <View className="flex-row gap-2">
+        <Box className="flex-row gap-2">
           {VOTES.map(({ kind, label, icon, variant }) => (
             <Button
               key={kind}
@@ -39,8 +39,8 @@ export function VoteBar({ viewer, disabled, sending, onVote, children }: VoteBar
               className={kind === "gone" ? "flex-1 border-danger px-0" : "flex-1 px-0"}
             />
           ))}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }

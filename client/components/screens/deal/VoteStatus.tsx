@@ -1,12 +1,12 @@
 import type { DealViewer } from "@student-deals/shared/contracts/deals";
 import { POINTS } from "@student-deals/shared/rules/points";
-import { View } from "react-native";
 
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { dateTimeText } from "@/utils/timeText";
 
 import { GoneMeter } from "../../badges/GoneMeter";
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { VOTES } from "./VoteBar";
 
 interface VoteStatusProps {
@@ -33,11 +33,11 @@ function ownVoteText({ viewer: { vote, voteWasReset, earnsAt }, isGuest, now }: 
 export function VoteStatus(props: VoteStatusProps) {
   const isCompact = useIsCompact();
   return (
-    <View className={isCompact ? "gap-1" : "flex-row items-center gap-3"}>
+    <Box className={isCompact ? "gap-1" : "flex-row items-center gap-3"}>
       <AppText variant="note" className={isCompact ? "w-full" : "flex-1"}>
         {props.blockedReason ?? ownVoteText(props)}
       </AppText>
       <GoneMeter goneCount={props.goneCount} />
-    </View>
+    </Box>
   );
 }

@@ -2,7 +2,6 @@ import type { Area, Pin } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { categoryStyles } from "@/config";
 import { FEW_PLACES, isPin } from "@/utils/clusters";
@@ -10,6 +9,7 @@ import { pluralize } from "@/utils/countText";
 import { directionText } from "@/utils/distanceText";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button, IconButton } from "../../bases/Button";
 import { MenuRow } from "../../bases/MenuRow";
 import { Sheet } from "../../map/Sheet";
@@ -27,7 +27,7 @@ export interface OpenedPlaces {
 function PlaceRows({ pins, from, onPick }: { pins: Pin[]; from?: Point; onPick: (pin: Pin) => void }) {
   const [limit, setLimit] = useState<number>(PAGE_SIZES.items);
   return (
-    <View className="-mx-4">
+    <Box className="-mx-4">
       {pins.slice(0, limit).map((pin) => {
         const { icon, color } = categoryStyles[pin.category];
         const facts = [pin.offer, pluralize(pin.count, "deal"), from && directionText(from, pin)];
@@ -45,7 +45,7 @@ function PlaceRows({ pins, from, onPick }: { pins: Pin[]; from?: Point; onPick: 
       {pins.length > limit && (
         <Button variant="text" label="Show more" onPress={() => setLimit(limit + PAGE_SIZES.items)} />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -78,12 +78,12 @@ export function PinSheet({ pins, areOffScreen, points, centre, mapHeight, onPick
     if (picked) return <PlaceDeals pin={picked} centre={centre} before={isList && back} after={close} />;
     return (
       <>
-        <View className="-mb-2 flex-row items-center justify-between">
+        <Box className="-mb-2 flex-row items-center justify-between">
           <AppText variant="label" className="shrink text-muted">
             {`${pluralize(places.length, "place")} ${areOffScreen ? "off the screen" : "here"}`}
           </AppText>
           {close}
-        </View>
+        </Box>
         {isList ? (
           <PlaceRows
             pins={places}

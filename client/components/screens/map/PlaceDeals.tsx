@@ -3,7 +3,6 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { bestFirst } from "@student-deals/shared/rules/ranking";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { openDealMenu } from "@/actions/marks";
 import { useLiveDeals } from "@/hooks/deals/useLiveDeals";
@@ -13,6 +12,7 @@ import { openDeal, openRestaurant } from "@/services/navigation";
 import { useAskedDay, useDealFilters } from "@/stores/filters";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { LoadingView } from "../../bases/EmptyView";
 import { DealCard } from "../../cards/DealCard";
@@ -38,13 +38,13 @@ export function PlaceDeals({ pin, centre, before, after }: PlaceDealsProps) {
   useLiveDeals(shown?.map(({ id }) => id) ?? [], polledIds);
   return (
     <>
-      <View className="flex-row items-center">
+      <Box className="flex-row items-center">
         {before}
-        <View className="flex-1">
+        <Box className="flex-1">
           <RestaurantHeading restaurant={restaurant ?? pin} centre={centre} />
-        </View>
+        </Box>
         {after}
-      </View>
+      </Box>
       {!shown && <LoadingView error={error} onRetry={reload} />}
       {shown?.length === 0 && <AppText className="py-4 text-muted">No deals left here.</AppText>}
       {shown?.map((deal) => (

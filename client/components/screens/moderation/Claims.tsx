@@ -1,6 +1,5 @@
 import type { Claim, ClaimAction } from "@student-deals/shared/contracts/restaurants";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { useNow } from "@/hooks/device/useNow";
 import { useClaimDecision, useClaims } from "@/hooks/moderation/useModeration";
@@ -9,6 +8,7 @@ import { CLAIM_TEXTS } from "@/utils/claimText";
 import { ageText } from "@/utils/timeText";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { Card } from "../../bases/Card";
 import { Chip } from "../../bases/Chip";
@@ -47,12 +47,12 @@ function ClaimCard({ claim }: { claim: Claim }) {
 
   return (
     <Card className="gap-2 p-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Box className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="strong" className="shrink">
           {restaurant.name}
         </AppText>
         <Pill {...CLAIM_TEXTS[state].pill} />
-      </View>
+      </Box>
       <AppText variant="note">{restaurant.address}</AppText>
       <AppText selectable>{`Claimed by ${claimant.email}, ${ageText(createdAt, useNow())}`}</AppText>
       {address && address !== restaurant.address && (
@@ -60,7 +60,7 @@ function ClaimCard({ claim }: { claim: Claim }) {
       )}
       {menuUrl && <AppText selectable variant="note">{`Their menu link: ${menuUrl}`}</AppText>}
       {note ? <AppText>{`Their reason: ${note}`}</AppText> : null}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {ACTIONS.filter(({ leadsTo }) => leadsTo !== state).map((choice) => (
           <Button
             key={choice.action}
@@ -72,7 +72,7 @@ function ClaimCard({ claim }: { claim: Claim }) {
             className="min-h-11 grow"
           />
         ))}
-      </View>
+      </Box>
     </Card>
   );
 }
@@ -87,14 +87,14 @@ export function Claims() {
       renderRow={(claim) => <ClaimCard key={claim.claimant.id} claim={claim} />}
       source={source}
       header={
-        <View className="items-start pt-1">
+        <Box className="items-start pt-1">
           <Chip
             role="checkbox"
             label="Include decided claims"
             chosen={showsDecided}
             onPress={() => setShowsDecided(!showsDecided)}
           />
-        </View>
+        </Box>
       }
       empty={
         <EmptyView icon="checkmark-done-outline" title={showsDecided ? "No claims" : "No claims to decide"} />

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { openCorrection } from "@/services/navigation";
 
+import { Box } from "../../bases/Box";
 import { ChipChoice } from "../../bases/Chip";
 import { EmptyView } from "../../bases/EmptyView";
 import { ScrollColumn } from "../../bases/ScrollColumn";
@@ -37,9 +37,9 @@ export function ModerationScreen() {
         {({ role }) =>
           role === "moderator" ? (
             <>
-              <View className="items-center border-b border-line bg-card px-4 py-1">
+              <Box className="items-center border-b border-line bg-card px-4 py-1">
                 <ChipChoice label="List" options={OPTIONS} value={shown} onChange={setShown} />
-              </View>
+              </Box>
               {LISTS[shown]}
             </>
           ) : (

@@ -5,7 +5,6 @@ import { priceText } from "@student-deals/shared/rules/price";
 import { windowsOf } from "@student-deals/shared/rules/schedule";
 import { scheduleText } from "@student-deals/shared/rules/scheduleText";
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { useNow } from "@/hooks/device/useNow";
 import { type QueueDecision, useQueueDecision } from "@/hooks/moderation/useModeration";
@@ -17,6 +16,7 @@ import { whyEndedText } from "@/utils/statusText";
 import { ageText } from "@/utils/timeText";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { Callout } from "../../bases/Callout";
 import { Card } from "../../bases/Card";
@@ -47,7 +47,7 @@ function ReportedCopy({ deal }: { deal: Deal }) {
     ...windowsOf(deal).map(scheduleText),
   ].filter(Boolean);
   return (
-    <View className="gap-1 rounded-xl border border-line px-4 py-2">
+    <Box className="gap-1 rounded-xl border border-line px-4 py-2">
       <AppText variant="label">As it was reported</AppText>
       {/* Its photo may be one that only moderators are given, like a held deal's. */}
       {deal.photoKey && <HeroPhoto deal={{ ...deal, held: true }} />}
@@ -55,7 +55,7 @@ function ReportedCopy({ deal }: { deal: Deal }) {
       <AppText variant="note">{`${deal.restaurant.name}, ${deal.restaurant.address}`}</AppText>
       {terms.length > 0 && <AppText variant="note">{terms.join(" · ")}</AppText>}
       {deal.description ? <AppText>{deal.description}</AppText> : null}
-    </View>
+    </Box>
   );
 }
 
@@ -69,7 +69,7 @@ export function ReportCard({ shown, latest, onCatchUp }: QueueCard & { onCatchUp
   const change = deciding.isPending ? null : changeText(shown, latest);
 
   const body = (
-    <View className="gap-2 px-3 pb-3">
+    <Box className="gap-2 px-3 pb-3">
       {current?.description ? <AppText variant="note">{`Deal text: ${current.description}`}</AppText> : null}
       <AppText variant="note">{`Posted by ${posterName}${posterSuspended ? ", who is suspended" : ""}`}</AppText>
       {whyEnded && <AppText variant="note">{whyEnded}</AppText>}
@@ -84,7 +84,7 @@ export function ReportCard({ shown, latest, onCatchUp }: QueueCard & { onCatchUp
         <ReportedCopy key={index} deal={copy} />
       ))}
       {/* Its height is fixed, so that word of a change moves nothing. */}
-      <View className="h-12 flex-row items-center justify-between gap-2 border-t border-line">
+      <Box className="h-12 flex-row items-center justify-between gap-2 border-t border-line">
         {change ? (
           <Button
             variant="text"
@@ -102,14 +102,14 @@ export function ReportCard({ shown, latest, onCatchUp }: QueueCard & { onCatchUp
             {timer && <Pill icon="time-outline" text={timer.text} tone={timer.isOverdue ? "bad" : "quiet"} />}
           </>
         )}
-      </View>
+      </Box>
       {reports.map(({ id, reason, note, createdAt }) => (
-        <View key={id} className="border-l-2 border-line pl-2">
+        <Box key={id} className="border-l-2 border-line pl-2">
           <AppText variant="label">{`${REASON_TEXTS[reason]} · ${ageText(createdAt, now)}`}</AppText>
           {note ? <AppText>{note}</AppText> : null}
-        </View>
+        </Box>
       ))}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {decisionsFor(shown).map((decision) => (
           <Button
             key={decision}
@@ -128,8 +128,8 @@ export function ReportCard({ shown, latest, onCatchUp }: QueueCard & { onCatchUp
             className="min-h-11 grow basis-2/5 px-2"
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
   return current ? (
     <DealCard deal={current} now={now} centre={null} onOpen={openDeal}>

@@ -2,7 +2,6 @@ import type { Deal } from "@student-deals/shared/contracts/shapes";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { POINTS } from "@student-deals/shared/rules/points";
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { useDealsToCheck } from "@/hooks/account/useScouting";
 import { useNow } from "@/hooks/device/useNow";
@@ -12,6 +11,7 @@ import { distanceText } from "@/utils/distanceText";
 import { statusText } from "@/utils/statusText";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { Pill } from "../../bases/Pill";
 import { Touchable } from "../../bases/Touchable";
@@ -34,7 +34,7 @@ function DealRow({ deal, centre }: { deal: Deal; centre: Point }) {
       className="flex-row items-center gap-3 px-4 py-1.5"
     >
       <DealPhoto deal={deal} size="thumb" className="size-16 rounded-lg" />
-      <View className="flex-1 items-start gap-0.5">
+      <Box className="flex-1 items-start gap-0.5">
         <AppText variant="strong" numberOfLines={2} className="max-w-full leading-5">
           {deal.title}
         </AppText>
@@ -42,7 +42,7 @@ function DealRow({ deal, centre }: { deal: Deal; centre: Point }) {
           {place}
         </AppText>
         <Pill {...status} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,7 +1,6 @@
 import type { OwnClaim } from "@student-deals/shared/contracts/restaurants";
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { endDeal } from "@/actions/ownDeal";
 import { palette } from "@/config";
@@ -14,6 +13,7 @@ import { CLAIM_TEXTS } from "@/utils/claimText";
 
 import { AppIcon } from "../../bases/AppIcon";
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { Card } from "../../bases/Card";
 import { LoadingView } from "../../bases/EmptyView";
@@ -27,9 +27,9 @@ function ClaimCard({ claim: { restaurant, state } }: { claim: OwnClaim }) {
   const { pill, meaning } = CLAIM_TEXTS[state];
   return (
     <Card className="items-center gap-1 p-4">
-      <View className="size-[72px] items-center justify-center rounded-full bg-actionTint">
+      <Box className="size-[72px] items-center justify-center rounded-full bg-actionTint">
         <AppIcon name="storefront-outline" size={36} color={palette.action} />
-      </View>
+      </Box>
       <AppText variant="title" limitScaling level={2} className="mt-1 max-w-full text-center">
         {restaurant.name}
       </AppText>
@@ -47,12 +47,12 @@ function OthersDeals({ user, restaurantId, mayEnd }: { user: User; restaurantId:
   const others = deals.filter(({ poster }) => poster.id !== user.id);
   const now = useNow();
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {others.length > 0 && <ListHeading text="Posted here by others" />}
       {others.map((deal) => (
         <DealCard key={deal.id} deal={deal} now={now} onOpen={openDeal}>
           {mayEnd && (
-            <View className="border-t border-line">
+            <Box className="border-t border-line">
               <Button
                 variant="text"
                 label="End deal"
@@ -60,12 +60,12 @@ function OthersDeals({ user, restaurantId, mayEnd }: { user: User; restaurantId:
                 onPress={() => endDeal(deal)}
                 className="min-h-11"
               />
-            </View>
+            </Box>
           )}
         </DealCard>
       ))}
       {hasMore && <Button variant="text" label="Show more" onPress={loadMore} />}
-    </View>
+    </Box>
   );
 }
 
@@ -78,21 +78,21 @@ export function OwnerProfile({ user }: { user: User }) {
   const others = restaurantId && <OthersDeals user={user} restaurantId={restaurantId} mayEnd={isConfirmed} />;
 
   const header = (
-    <View className="gap-2 pt-4">
+    <Box className="gap-2 pt-4">
       <ProfileNotices user={user} />
       {data ? (
         data.claim && <ClaimCard claim={data.claim} />
       ) : (
         <LoadingView error={error} onRetry={refetch} />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <StatTile icon="pricetag-outline" label="Deals posted" value={stats?.dealsPosted} />
         <StatTile
           icon="checkmark-circle-outline"
           label="Confirmations received"
           value={stats?.confirmationsReceived}
         />
-      </View>
+      </Box>
       {stats && restaurantId && (
         <AppText variant="note" className="text-center">
           {allowanceText("posts", stats.posts, now)}
@@ -110,7 +110,7 @@ export function OwnerProfile({ user }: { user: User }) {
         <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
       </Card>
       {(restaurantId !== null || Boolean(stats?.dealsPosted)) && <ListHeading text="Your deals" />}
-    </View>
+    </Box>
   );
 
   return (

@@ -1,5 +1,4 @@
 import type { PointEvent } from "@student-deals/shared/contracts/account";
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { usePointEvents } from "@/hooks/account/useProfile";
@@ -8,6 +7,7 @@ import { openDeal } from "@/services/navigation";
 import { ageText } from "@/utils/timeText";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Card } from "../../bases/Card";
 import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
@@ -23,12 +23,12 @@ function EventCard({ event: { amount, reason, dealId, dealTitle, createdAt } }: 
   const action = amount < 0 ? "Deleted" : ACTIONS[reason];
   const content = (
     <>
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="strong" className={twMerge(dealTitle === null && "text-muted")}>
           {dealTitle ?? "Deleted deal"}
         </AppText>
         <AppText variant="note">{`${action} ${ageText(createdAt, useNow())}`}</AppText>
-      </View>
+      </Box>
       <AppText
         variant="heading"
         className={amount < 0 ? "text-danger" : "text-points"}
@@ -42,9 +42,9 @@ function EventCard({ event: { amount, reason, dealId, dealTitle, createdAt } }: 
           {content}
         </Touchable>
       ) : (
-        <View accessible className={ROW}>
+        <Box accessible className={ROW}>
           {content}
-        </View>
+        </Box>
       )}
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Card } from "../../bases/Card";
 
 interface ProfileCardProps {
@@ -14,15 +14,15 @@ interface ProfileCardProps {
 export function ProfileCard({ title, aside, note, children }: ProfileCardProps) {
   return (
     <Card role="region" aria-label={title} className="pb-2">
-      <View className="gap-0.5 px-4 pb-1.5 pt-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <Box className="gap-0.5 px-4 pb-1.5 pt-3">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText variant="heading" level={2} className="shrink">
             {title}
           </AppText>
           {aside}
-        </View>
+        </Box>
         <AppText variant="note">{note}</AppText>
-      </View>
+      </Box>
       {children}
     </Card>
   );

@@ -4,7 +4,6 @@ import type { Deal, User } from "@student-deals/shared/contracts/shapes";
 import { DAILY_LIMITS } from "@student-deals/shared/rules/limits";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { deleteDeal } from "@/actions/ownDeal";
 import { palette } from "@/config";
@@ -21,6 +20,7 @@ import { dateTimeText } from "@/utils/timeText";
 import { updateText } from "@/utils/updateText";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { Callout } from "../../bases/Callout";
 import { Card } from "../../bases/Card";
@@ -75,7 +75,7 @@ function OwnDealCard({ deal, mayEdit }: { deal: Deal; mayEdit: boolean }) {
   const isOffline = useUnreachable();
   return (
     <DealCard deal={deal} now={useNow()} centre={useCentre()} onOpen={openDeal}>
-      <View className="flex-row border-t border-line">
+      <Box className="flex-row border-t border-line">
         <Button
           variant="text"
           label="Edit"
@@ -92,7 +92,7 @@ function OwnDealCard({ deal, mayEdit }: { deal: Deal; mayEdit: boolean }) {
           onPress={() => deleteDeal(deal)}
           className="min-h-11 flex-1 border-transparent bg-transparent"
         />
-      </View>
+      </Box>
     </DealCard>
   );
 }

@@ -1,13 +1,13 @@
 import type { User } from "@student-deals/shared/contracts/shapes";
 import { POINTS } from "@student-deals/shared/rules/points";
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { useMyStats } from "@/hooks/account/useProfile";
 import { useNow } from "@/hooks/device/useNow";
 import { useCentre } from "@/stores/searchLocation";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { Card } from "../../bases/Card";
 import { MenuRow } from "../../bases/MenuRow";
@@ -24,7 +24,7 @@ function ProfileSummary({ user }: { user: User }) {
   const centre = useCentre();
   const canVote = !user.suspended && stats?.votes.left !== 0;
   return (
-    <View className="gap-2 pt-4">
+    <Box className="gap-2 pt-4">
       <ProfileNotices user={user} />
       {user.role === "moderator" && (
         <Card className="py-1">
@@ -33,7 +33,7 @@ function ProfileSummary({ user }: { user: User }) {
       )}
       <LevelCard user={user} />
       {centre && canVote && <NeedsChecking centre={centre} />}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <StatTile icon="pricetag-outline" label="Deals posted" value={stats?.dealsPosted} />
         <StatTile icon="thumbs-up-outline" label="Votes cast" value={stats?.votesCast} />
         <StatTile
@@ -41,7 +41,7 @@ function ProfileSummary({ user }: { user: User }) {
           label="Confirmations received"
           value={stats?.confirmationsReceived}
         />
-      </View>
+      </Box>
       {stats && (
         <AppText variant="note" className="text-center">
           {`${allowanceText("posts", stats.posts, now)} · ${allowanceText("votes", stats.votes, now)}`}
@@ -54,15 +54,15 @@ function ProfileSummary({ user }: { user: User }) {
         <MenuRow icon="settings-outline" label="Settings" onPress={() => router.push("/settings")} />
       </Card>
       <ListHeading text="Your deals" />
-    </View>
+    </Box>
   );
 }
 
 export function ScoutProfile({ user }: { user: User }) {
   const ladder = (
-    <View className="pt-4">
+    <Box className="pt-4">
       <LevelLadder points={user.points} />
-    </View>
+    </Box>
   );
   return (
     <OwnDeals

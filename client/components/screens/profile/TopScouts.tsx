@@ -1,6 +1,5 @@
 import type { TopScout } from "@student-deals/shared/contracts/scouts";
 import type { Point } from "@student-deals/shared/rules/geo";
-import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useTopScouts } from "@/hooks/account/useScouting";
@@ -9,6 +8,7 @@ import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../../badges/LevelMedal";
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Pill } from "../../bases/Pill";
 import { ProfileCard } from "./ProfileCard";
 
@@ -23,7 +23,7 @@ function ScoutRow({
   const name = isViewer ? `${displayName} (you)` : displayName;
   const people = `${numberText(confirmations)} ${confirmations === 1 ? "person" : "people"}`;
   return (
-    <View
+    <Box
       accessible
       role="group"
       aria-label={`${rank}. ${name}, confirmed by ${people}`}
@@ -40,13 +40,13 @@ function ScoutRow({
         {rank}
       </AppText>
       <LevelMedal level={level} size={36} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <Box className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText variant="strong" className="shrink">
           {name}
         </AppText>
         <AppText variant="note">{people}</AppText>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { DealUpdate } from "@student-deals/shared/contracts/scouts";
-import { View } from "react-native";
 
 import { useMarkSeen, useUpdates } from "@/hooks/account/useUpdates";
 import { useNow } from "@/hooks/device/useNow";
@@ -9,6 +8,7 @@ import { updateText } from "@/utils/updateText";
 
 import { AppIcon } from "../../bases/AppIcon";
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Card } from "../../bases/Card";
 import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
@@ -29,24 +29,24 @@ function UpdateCard({ update, isNew }: { update: DealUpdate; isNew: boolean }) {
         onPress={() => openDeal(deal)}
         className="flex-row items-center gap-3 p-3"
       >
-        <View
+        <Box
           className="size-10 items-center justify-center rounded-full"
           style={{ backgroundColor: TONES[tone].tint }}
         >
           <AppIcon name={icon} size={22} color={TONES[tone].color} />
-        </View>
-        <View className="flex-1">
+        </Box>
+        <Box className="flex-1">
           <AppText variant="strong" className="leading-5">
             {text}
           </AppText>
           <AppText>{deal.title}</AppText>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
             <AppText variant="note" className="shrink">
               {detail}
             </AppText>
             {isNew && <Pill tone="new" text="New" />}
-          </View>
-        </View>
+          </Box>
+        </Box>
       </Touchable>
     </Card>
   );

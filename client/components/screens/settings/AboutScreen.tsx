@@ -1,22 +1,22 @@
 import { ABOUT_SECTIONS, ABOUT_TITLE, contactText } from "@student-deals/shared/rules/aboutText";
 import { openURL } from "expo-linking";
-import { View } from "react-native";
 
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { showFailure } from "@/stores/overlays";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { ScrollColumn } from "../../bases/ScrollColumn";
 import { Page } from "../../layout/Page";
 
 const Section = ({ heading, text }: { heading: string; text: string }) => (
-  <View className="gap-1">
+  <Box className="gap-1">
     <AppText variant="heading" level={2}>
       {heading}
     </AppText>
     <AppText selectable>{text}</AppText>
-  </View>
+  </Box>
 );
 
 const writeTo = (email: string) =>
@@ -28,10 +28,10 @@ export function AboutScreen() {
     <Page title={ABOUT_TITLE} isWhite>
       <ScrollColumn className="gap-6">
         {contactEmail && (
-          <View className="gap-3">
+          <Box className="gap-3">
             <Section heading="Contact" text={contactText(contactEmail)} />
             <Button variant="outline" label="Write to us" onPress={() => writeTo(contactEmail)} />
-          </View>
+          </Box>
         )}
         {Object.entries(ABOUT_SECTIONS).map(([heading, text]) => (
           <Section key={heading} heading={heading} text={text} />

@@ -1,5 +1,4 @@
 import type { Deal } from "@student-deals/shared/contracts/shapes";
-import { View } from "react-native";
 
 import { unhideDeal } from "@/actions/marks";
 import { useNow } from "@/hooks/device/useNow";
@@ -8,6 +7,7 @@ import { statusText } from "@/utils/statusText";
 import { isLive } from "@/utils/visibility";
 
 import { AppText } from "../../bases/AppText";
+import { Box } from "../../bases/Box";
 import { Button } from "../../bases/Button";
 import { EmptyView } from "../../bases/EmptyView";
 import { LongList } from "../../bases/LongList";
@@ -31,14 +31,14 @@ function HiddenDeal({ deal }: { deal: Deal }) {
       }
     >
       <DealPhoto deal={deal} size="thumb" className="size-14 rounded-lg" />
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="strong">{deal.title}</AppText>
         <AppText variant="note">
           {isLive(deal, now)
             ? deal.restaurant.name
             : `${statusText(deal, now).text} · ${deal.restaurant.name}`}
         </AppText>
-      </View>
+      </Box>
     </ActionCard>
   );
 }
