@@ -55,3 +55,11 @@
   border: 3px solid theme("colors.you");
   pointer-events: none;
 }
+
+/* Where the browser can, it keeps a covered screen's styles and layout, so that uncovering it only paints. */
+@layer utilities {
+  .covered {
+    @apply invisible supports-[content-visibility:hidden]:visible;
+    content-visibility: hidden;
+  }
+}

@@ -8,6 +8,7 @@ import { mark } from "@/actions/marks";
 import { timing } from "@/config";
 import { useLiveDeals } from "@/hooks/deals/useLiveDeals";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
+import { useKnownDeals } from "@/hooks/finding/useKnownDeals";
 import { usePins } from "@/hooks/finding/usePins";
 import { useSections } from "@/hooks/finding/useSections";
 import { useStash } from "@/hooks/marks/useMarkedDeals";
@@ -59,12 +60,12 @@ function routesAround(near) {
   return {
     _layout: () => createElement(QueryClientProvider, { client: queryClient }, createElement(Running)),
     index: tab(function useMap() {
-      return usePins(useAreaFilters(near), box)
+      return usePins(useKnownDeals(), useAreaFilters(near), box)
         .points.map(({ name, count }) => `${name}: ${count}`)
         .sort();
     }),
     list: tab(function useList() {
-      const { groups, polledIds } = useSections(useAreaFilters(near));
+      const { groups, polledIds } = useSections(useKnownDeals(), useAreaFilters(near));
       const rows = groups?.flatMap(({ deals }) => deals);
       useLiveDeals(idsOf(rows ?? []), polledIds);
       return rows?.map(({ title }) => title);

@@ -14,7 +14,9 @@ export const pinsQuery = (key: unknown[], filters: AreaFilters, bbox?: Box) => (
   queryKey: [...key, filters, bbox],
   queryFn: async ({ signal }: { signal: AbortSignal }) => {
     const answer = await call(findingApi.pins, { query: { ...filters, bbox }, signal });
-    if (answer.areas.length === 0 && isAreaBehind(answer.pins, filters, bbox))
+    // At the start, the copy is about to be fetched anyway.
+    const hasCopy = queryClient.getQueriesData(ofKinds("area")).some(([, copied]) => copied !== undefined);
+    if (hasCopy && answer.areas.length === 0 && isAreaBehind(answer.pins, filters, bbox))
       void queryClient.invalidateQueries(ofKinds("area"), { cancelRefetch: false });
     return answer;
   },

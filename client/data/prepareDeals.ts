@@ -23,4 +23,4 @@ export const preparePins = (deals: Deal[]) =>
 
 /** For when the search field is entered: it runs while the student types, and never for one who only taps. */
 export const prepareSearch = () =>
-  inSlices([...useDealStore.getState().deals.values()], (deal) => matchesFilters(deal, { q: "tacos" }, 0));
+  inSlices([...useDealStore.getState().deals.values()], matchesFilters({ q: "tacos" }, 0));

@@ -1,5 +1,5 @@
 import { usePathname } from "expo-router";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { AppState } from "react-native";
 import { useThrottledCallback } from "use-debounce";
 
@@ -40,7 +40,7 @@ export function useBackgroundSync(): void {
   useReconnect(useThrottledCallback(() => void poll(), timing.reconnectMs));
 
   // A screen asks again for its own data when it comes into view, and the account is on every screen.
-  const pathname = usePathname();
+  const pathname = useDeferredValue(usePathname());
   useEffect(() => void queryClient.refetchQueries(ofKinds("account"), { cancelRefetch: false }), [pathname]);
 
   useEffect(keepDealsStored, []);

@@ -22,6 +22,9 @@ export const useAccount = persistedStore("account", GUEST, { storage: secretStor
 
 export const useViewer = () => useAccount(({ user }) => user);
 
+/** Unlike the viewer, it does not change with every vote. */
+export const useViewerId = () => useAccount(({ user }) => user?.id);
+
 /** A restaurant has no level, so it is not told of points. */
 export const showsPoints = () => useAccount.getState().user?.role !== "restaurant";
 

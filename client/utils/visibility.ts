@@ -38,10 +38,10 @@ export const isInRadius = (point: Point, filters: AreaFilters) =>
   filters.radius === "all" || milesBetween(filters, point) <= filters.radius;
 
 export const visibleMatches = (deals: Deal[], filters: DealFilters, visibility: VisibilityContext) =>
-  deals.filter((deal) => isVisible(deal, visibility) && matchesFilters(deal, filters, visibility.now));
+  deals.filter(matchesFilters(filters, visibility.now)).filter((deal) => isVisible(deal, visibility));
 
 /** What Map and List show of the device's deals. */
 export function searchDeals(deals: Map<string, Deal>, filters: AreaFilters, visibility: VisibilityContext) {
-  const nearby = [...deals.values()].filter(({ restaurant }) => isInRadius(restaurant, filters));
-  return visibleMatches(nearby, filters, visibility);
+  const matches = visibleMatches([...deals.values()], filters, visibility);
+  return matches.filter(({ restaurant }) => isInRadius(restaurant, filters));
 }

@@ -46,18 +46,23 @@ export interface FilterableDeal extends Schedule, VouchedDeal {
   restaurant: { name: string; timeZone: string };
 }
 
-export function matchesFilters(deal: FilterableDeal, filters: DealFilters, nowMs: number): boolean {
-  const { restaurant } = deal;
-  return mapFilters(filters, {
-    category: (categories) => categories.some((one) => one === deal.category || one === deal.alsoCategory),
+type DealTest = (deal: FilterableDeal) => boolean;
+
+/** Reads the filters once, since a device tests a thousand deals at each change. */
+export function matchesFilters(filters: DealFilters, nowMs: number): DealTest {
+  const tests = mapFilters<DealTest>(filters, {
+    category: (categories) => (deal) =>
+      categories.some((one) => one === deal.category || one === deal.alsoCategory),
     q: (query) => {
       const { words, filters: stated } = readQuery(query);
-      return matchesFilters(deal, stated, nowMs) && matchesWords(deal, words);
+      const matchesStated = matchesFilters(stated, nowMs);
+      return (deal) => matchesStated(deal) && matchesWords(deal, words);
     },
-    onNow: () => isOnNow(deal, restaurant.timeZone, nowMs),
-    day: (day) => matchesDay(deal, day, restaurant.timeZone, nowMs),
-    maxPriceCents: (most) => deal.priceCents !== null && deal.priceCents <= most,
-    needsCheck: () => needsCheck(deal, nowMs),
-    hideAlcohol: () => !isOnlyAlcohol(deal),
-  }).every(Boolean);
+    onNow: () => (deal) => isOnNow(deal, deal.restaurant.timeZone, nowMs),
+    day: (day) => (deal) => matchesDay(deal, day, deal.restaurant.timeZone, nowMs),
+    maxPriceCents: (most) => (deal) => deal.priceCents !== null && deal.priceCents <= most,
+    needsCheck: () => (deal) => needsCheck(deal, nowMs),
+    hideAlcohol: () => (deal) => !isOnlyAlcohol(deal),
+  });
+  return (deal) => tests.every((test) => test(deal));
 }

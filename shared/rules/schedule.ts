@@ -44,12 +44,16 @@ interface Run extends WeekRange {
 
 function runsOf(schedule: Schedule): Run[] {
   const windows = windowsOf(schedule);
-  return (windows.length > 0 ? windows : [ALWAYS]).flatMap((hours) =>
-    hours.days.map((day) => {
-      const start = day * MINUTES_PER_DAY + minuteOfDay(hours.from);
-      return { start, end: start + lengthInMinutes(hours), day, hours };
-    }),
-  );
+  const runs: Run[] = [];
+  // A map asks this of every deal, and `flatMap` takes several times as long.
+  for (const hours of windows.length > 0 ? windows : [ALWAYS]) {
+    const [from, length] = [minuteOfDay(hours.from), lengthInMinutes(hours)];
+    for (const day of hours.days) {
+      const start = day * MINUTES_PER_DAY + from;
+      runs.push({ start, end: start + length, day, hours });
+    }
+  }
+  return runs;
 }
 
 const minutesInto = (run: Run, minute: number) => wrapWeek(minute - run.start);

@@ -8,15 +8,23 @@ import { statusText } from "@/utils/statusText";
 import { Box } from "../bases/Box";
 import { Pill } from "../bases/Pill";
 
-export const dealHoursText = (deal: Deal, now: number, day?: number) =>
-  statusAt(deal, now) === "active" ? hoursText(deal, deal.restaurant.timeZone, now, day) : null;
+/** Plain values, so that a tick of the clock that changes no word draws nothing again. */
+export function pillsOf(deal: Deal, now: number, day?: number) {
+  const { text, tone } = statusText(deal, now);
+  const { timeZone } = deal.restaurant;
+  return {
+    status: text,
+    tone,
+    hours: statusAt(deal, now) === "active" ? hoursText(deal, timeZone, now, day) : null,
+    isOn: isOnNow(deal, timeZone, now),
+    isOfficial: deal.official,
+  };
+}
 
-export function DealPills({ deal, now, day }: { deal: Deal; now: number; day?: number }) {
-  const hours = dealHoursText(deal, now, day);
-  const isOn = isOnNow(deal, deal.restaurant.timeZone, now);
+export function DealPills({ status, tone, hours, isOn, isOfficial }: ReturnType<typeof pillsOf>) {
   return (
     <Box className="flex-row flex-wrap gap-x-1 gap-y-0.5">
-      <Pill {...statusText(deal, now)} />
+      <Pill text={status} tone={tone} />
       {hours && (
         <Pill
           icon={isOn ? "time-outline" : "calendar-outline"}
@@ -24,7 +32,7 @@ export function DealPills({ deal, now, day }: { deal: Deal; now: number; day?: n
           tone={isOn ? "action" : "quiet"}
         />
       )}
-      {deal.official && <Pill icon="shield-checkmark-outline" text="Official" tone="action" />}
+      {isOfficial && <Pill icon="shield-checkmark-outline" text="Official" tone="action" />}
     </Box>
   );
 }

@@ -7,11 +7,11 @@ import { twMerge } from "tailwind-merge";
 
 import { useIsCompact } from "@/hooks/ui/useIsCompact";
 import { distanceText } from "@/utils/distanceText";
-import { isQuietDeal, statusText } from "@/utils/statusText";
+import { isQuietDeal } from "@/utils/statusText";
 import { ageText } from "@/utils/timeText";
 
 import { categoriesText, CategoryLine } from "../badges/CategoryLine";
-import { dealHoursText, DealPills } from "../badges/DealPills";
+import { DealPills, pillsOf } from "../badges/DealPills";
 import { PriceTag } from "../badges/PriceTag";
 import { AppText } from "../bases/AppText";
 import { Box } from "../bases/Box";
@@ -46,6 +46,8 @@ export const DealCard = memo(function DealCard({
   const isQuiet = isQuietDeal(deal, now);
   const headline = headlineOf(deal.title, deal.priceCents);
   const distance = distanceText(centre ?? null, deal.restaurant);
+  const age = ageText(deal.createdAt, now);
+  const { status, tone, hours, isOn, isOfficial } = pillsOf(deal, now, day);
   const isCompact = useIsCompact();
   const photoWidth = isCompact ? "w-32" : "w-[76px]";
   // In the order shown, so that voice control matches what is read off the card.
@@ -54,10 +56,10 @@ export const DealCard = memo(function DealCard({
     centre !== undefined && deal.restaurant.name,
     distance?.miles,
     categoriesText(deal),
-    ageText(deal.createdAt, now),
-    statusText(deal, now).text,
-    dealHoursText(deal, now, day),
-    deal.official && "Official",
+    age,
+    status,
+    hours,
+    isOfficial && "Official",
     headline,
     centre === undefined && `at ${deal.restaurant.name}`,
   ];
@@ -104,8 +106,8 @@ export const DealCard = memo(function DealCard({
               {distance && <AppText variant="label">{distance.miles}</AppText>}
             </Box>
           )}
-          <CategoryLine deal={deal} now={now} />
-          <DealPills deal={deal} now={now} day={day} />
+          <CategoryLine deal={deal} age={age} />
+          <DealPills status={status} tone={tone} hours={hours} isOn={isOn} isOfficial={isOfficial} />
         </Box>
         {headline && (
           <Box className={twMerge("absolute left-1.5 top-1.5", photoWidth)}>

@@ -3,9 +3,9 @@ import { Platform, type View } from "react-native";
 const CONTROLS = "a[href], button, input, textarea, [tabindex]";
 
 export const canTakeFocus = (element: Element) =>
+  !element.closest("[aria-hidden=true]") &&
   element.getClientRects().length > 0 &&
-  !element.matches(":disabled") &&
-  getComputedStyle(element).visibility === "visible";
+  !element.matches(":disabled");
 
 /** What the Tab key stops at, in the document's order. */
 export const tabStopsIn = (area: Element) =>

@@ -11,7 +11,7 @@ import { TopBar } from "../header/TopBar";
 export function ScreenBackground({ isWhite = false, children }: { isWhite?: boolean; children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
-    <Box className={twMerge("flex-1 bg-page", isWhite && "bg-card", !isFocused && "web:invisible")}>
+    <Box aria-hidden={!isFocused} className={twMerge("flex-1 bg-page", isWhite && "bg-card", !isFocused && "web:covered")}>
       {children}
     </Box>
   );

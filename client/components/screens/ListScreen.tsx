@@ -1,15 +1,16 @@
-import type { SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { AreaFilters, SectionOrder } from "@student-deals/shared/contracts/finding";
 import type { Point } from "@student-deals/shared/rules/geo";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 import { SECTION_ORDERS } from "@student-deals/shared/rules/ranking";
 import { hashKey } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 
 import { palette } from "@/config";
 import { useAreaFilters } from "@/hooks/finding/useAreaFilters";
+import { type KnownDeals, useKnownDeals } from "@/hooks/finding/useKnownDeals";
 import { useSections } from "@/hooks/finding/useSections";
-import { useViewer } from "@/stores/account";
+import { useViewerId } from "@/stores/account";
 import { useAskedDay, useSearch } from "@/stores/filters";
 import { noDealsText } from "@/utils/filterText";
 
@@ -45,12 +46,11 @@ const FrozenWhenUnfocused = memo(
   (_before, { isUnfocused }) => isUnfocused,
 );
 
-function DealList({ centre }: { centre: Point }) {
-  const filters = useAreaFilters(centre);
-  const { groups, order, ...source } = useSections(filters);
+function DealList({ known, centre, filters }: { known: KnownDeals; centre: Point; filters: AreaFilters }) {
+  const { groups, order, ...source } = useSections(known, filters);
   const isFocused = useIsFocused();
   const day = useAskedDay();
-  const viewerId = useViewer()?.id;
+  const viewerId = useViewerId();
   const list = (
     <SectionList
       // Another search, or another account, starts from the top.
@@ -83,11 +83,16 @@ function DealList({ centre }: { centre: Point }) {
   return <FrozenWhenUnfocused isUnfocused={!isFocused}>{list}</FrozenWhenUnfocused>;
 }
 
+/** A tapped chip shows at once, and the rows follow. */
+function SearchedList({ centre }: { centre: Point }) {
+  return <DealList known={useKnownDeals()} centre={centre} filters={useDeferredValue(useAreaFilters(centre))} />;
+}
+
 export const ListScreen = () => (
   <FinderPage title="Deals list">
     {(centre) => (
       <DeferredMount>
-        <DealList centre={centre} />
+        <SearchedList centre={centre} />
       </DeferredMount>
     )}
   </FinderPage>

@@ -8,20 +8,21 @@ import { isInArea, useDealStore } from "@/stores/deals";
 import type { Box } from "@/utils/camera";
 import { pinsOf } from "@/utils/dealGroups";
 import { withAskedCategory } from "@/utils/pinCategory";
+import { searchDeals } from "@/utils/visibility";
 
-import { useNow } from "../device/useNow";
 import { useBriefly } from "../ui/useBriefly";
 import { useKey, useLiveQuery } from "../useLiveQuery";
 import { useStableValue } from "../useStableValue";
 import { useAreaCopy } from "./useAreaCopy";
-import { useMatchingDeals, useSectionPages } from "./useSections";
+import type { KnownDeals } from "./useKnownDeals";
+import { useSectionPages } from "./useSections";
 
 const NO_PINS: Pin[] = [];
 /** At the start, a quick answer beats making hundreds of pins on the device, which would only hold it up. */
 const ANSWER_WAIT_MS = 150;
 
 /** Within the copied area, and everywhere when offline, pins come from the device's deals. The rest are the server's. */
-export function usePins(filters: AreaFilters, bbox: Box | undefined) {
+export function usePins(known: KnownDeals, filters: AreaFilters, bbox: Box | undefined) {
   const { data, error, isPlaceholderData, refetch } = useLiveQuery({
     ...pinsQuery(useKey("pins"), filters, bbox),
     placeholderData: keepPreviousData,
@@ -30,14 +31,14 @@ export function usePins(filters: AreaFilters, bbox: Box | undefined) {
   });
   const isAnswered = data !== undefined && !isPlaceholderData;
   const isCopyCurrent = useAreaCopy(data !== undefined).isSuccess;
-  const isCopied = useDealStore((state) => isInArea(filters, state.area));
-  const matches = useMatchingDeals(filters);
+  const { now } = known.visibility;
+  const isCopied = isInArea(filters, known.area);
+  const matches = useMemo(() => searchDeals(known.deals, filters, known.visibility), [known, filters]);
   // Offline with no deals to go by, the last answer is still the best there is.
   const isCopyOnly = useUnreachable() && (isCopied || matches.length > 0);
   const answer = isCopyOnly ? undefined : data;
   const isWaiting = useBriefly(!data && !isCopyOnly, ANSWER_WAIT_MS);
-  const area = useDealStore((state) => (isCopyCurrent ? state.area : null));
-  const now = useNow();
+  const area = isCopyCurrent ? known.area : null;
 
   const current = useMemo((): (Pin | Area)[] => {
     if (answer?.areas.length) return answer.areas;
@@ -56,13 +57,15 @@ export function usePins(filters: AreaFilters, bbox: Box | undefined) {
     () => (isCurrent && points.length === 0 ? pinsOf(matches, now) : NO_PINS),
     [isCurrent, points, matches, now],
   );
+  // Until `known` has caught up, it may lack the deals of that page.
+  const hasNoDeals = useDealStore(({ deals }) => isSettled && matches.length === 0 && deals === known.deals);
   return {
     points,
     /** While there are no points, the matches that the device knows of outside the view. */
     elsewhere,
     /** False while the server's answer for this view is awaited. */
     isCurrent,
-    hasNoDeals: isSettled && matches.length === 0,
+    hasNoDeals,
     error,
     reload: () => void refetch({ cancelRefetch: false }),
   };

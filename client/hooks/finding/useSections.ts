@@ -11,16 +11,9 @@ import { sectionsOf } from "@/utils/dealGroups";
 import { searchDeals } from "@/utils/visibility";
 
 import { useDealPages } from "../deals/useDealPages";
-import { useDelayedWhenCovered } from "../ui/useDelayedWhenCovered";
 import { useKey } from "../useLiveQuery";
 import { useAreaCopy } from "./useAreaCopy";
-import { useVisibilityContext } from "./useVisibilityContext";
-
-export function useMatchingDeals(filters: AreaFilters) {
-  const deals = useDelayedWhenCovered(useDealStore((state) => state.deals));
-  const visibility = useDelayedWhenCovered(useVisibilityContext());
-  return useMemo(() => searchDeals(deals, filters, visibility), [deals, filters, visibility]);
-}
+import type { KnownDeals } from "./useKnownDeals";
 
 /** Fills the deal store from the list's pages. */
 export function useSectionPages(filters: AreaFilters, enabled = true) {
@@ -47,11 +40,10 @@ export function useSectionPages(filters: AreaFilters, enabled = true) {
 }
 
 /** The list's restaurant sections, made from the device's deals whether online or not. */
-export function useSections(filters: AreaFilters) {
+export function useSections({ deals, area, visibility }: KnownDeals, filters: AreaFilters) {
   const { pages, hasMore, order, isSettled, ...source } = useSectionPages(filters);
   const isOffline = useUnreachable();
-  const area = useDealStore((state) => state.area);
-  const matches = useMatchingDeals(filters);
+  const matches = useMemo(() => searchDeals(deals, filters, visibility), [deals, filters, visibility]);
   const groups = useMemo(() => sectionsOf(matches, order, filters), [matches, order, filters]);
 
   const counts = new Map(pages?.flatMap((page) => page.counts));

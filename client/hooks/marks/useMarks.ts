@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { syncAccount } from "@/data/outbox";
-import { useViewer } from "@/stores/account";
+import { useViewerId } from "@/stores/account";
 import { currentMarks, useMarkStore } from "@/stores/marks";
 
 import { useKey } from "../useLiveQuery";
@@ -21,7 +21,7 @@ export function useAccountSync() {
     queryKey: useKey("account"),
     queryFn: ({ signal }) => syncAccount(signal),
   });
-  const isSignedIn = useViewer() !== null;
+  const isSignedIn = useViewerId() !== undefined;
   const isLoaded = useMarkStore((state) => state.isLoaded);
   return { isLoading: isSignedIn && !isLoaded, error, reload: refetch };
 }

@@ -1,12 +1,13 @@
 import { useEffect, useState } from "react";
 
 const ROWS_PER_STEP = 3;
-const ROWS_ON_A_SCREEN = 12;
+/** About what fills a phone, with the rows that FlashList keeps ready below it. */
+const ROWS_MOUNTED = 21;
 
 /** Feeds a list its first screenful a few rows at a time. FlashList mounts them in one task, which blocks touches. */
 export function useIncrementalRows<Item>(items: Item[] | undefined): Item[] | undefined {
   const [count, setCount] = useState(ROWS_PER_STEP);
-  const hasRowsPending = !!items && count < items.length && count <= ROWS_ON_A_SCREEN;
+  const hasRowsPending = !!items && count < items.length && count <= ROWS_MOUNTED;
   // Only once, or a list that grew would lose its place.
   if (items?.length && !hasRowsPending && count !== Infinity) setCount(Infinity);
   useEffect(() => {

@@ -13,10 +13,11 @@ import { useUnreachable } from "@/stores/connection";
 import { showFailure } from "@/stores/overlays";
 import { useCentre } from "@/stores/searchLocation";
 import { isQuietDeal } from "@/utils/statusText";
+import { ageText } from "@/utils/timeText";
 import { voteBlockedReason } from "@/utils/voteBlockedReason";
 
 import { CategoryLine } from "../../badges/CategoryLine";
-import { DealPills } from "../../badges/DealPills";
+import { DealPills, pillsOf } from "../../badges/DealPills";
 import { PriceTag } from "../../badges/PriceTag";
 import { AppText } from "../../bases/AppText";
 import { Box } from "../../bases/Box";
@@ -68,8 +69,8 @@ export function DealDetails({ deal, viewer }: ShownDeal) {
           <AppText variant={isCompact ? "banner" : "title"} level={2} selectable>
             {deal.title}
           </AppText>
-          <CategoryLine deal={deal} now={now} />
-          <DealPills deal={deal} now={now} />
+          <CategoryLine deal={deal} age={ageText(deal.createdAt, now)} />
+          <DealPills {...pillsOf(deal, now)} />
         </Box>
         <AppealStatus deal={deal} viewer={viewer} />
         {isBrief && description}

@@ -7,6 +7,7 @@ import { searchArea } from "@/actions/searchArea";
 import { isUnreachable } from "@/api/errors";
 import { useSearchNearMe } from "@/hooks/device/useLocate";
 import { useFirstPins } from "@/hooks/finding/useFirstPins";
+import type { KnownDeals } from "@/hooks/finding/useKnownDeals";
 import { useMapCamera } from "@/hooks/finding/useMapCamera";
 import { usePins } from "@/hooks/finding/usePins";
 import { useAppSettings } from "@/hooks/useAppSettings";
@@ -23,10 +24,17 @@ import { preloadScreens } from "../lazyScreen";
 import { MapMessage } from "./MapMessage";
 import { type OpenedPlaces, PinSheet, SHEET_SHARE } from "./PinSheet";
 
-export function DealMap({ centre, filters, size }: { centre: Point; filters: AreaFilters; size: Size }) {
+interface DealMapProps {
+  known: KnownDeals;
+  centre: Point;
+  filters: AreaFilters;
+  size: Size;
+}
+
+export function DealMap({ known, centre, filters, size }: DealMapProps) {
   const view = useMapCamera(centre, filters.radius, size, useFirstPins(filters));
   const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, showMatches } = view;
-  const { points, elsewhere, isCurrent, hasNoDeals, error, reload } = usePins(filters, box);
+  const { points, elsewhere, isCurrent, hasNoDeals, error, reload } = usePins(known, filters, box);
   const isDevice = useSearchLocation(({ place }) => place === null);
   const settings = useAppSettings().data;
   const nearMe = useSearchNearMe();

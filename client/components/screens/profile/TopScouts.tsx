@@ -3,7 +3,7 @@ import type { Point } from "@student-deals/shared/rules/geo";
 import { twMerge } from "tailwind-merge";
 
 import { useTopScouts } from "@/hooks/account/useScouting";
-import { useViewer } from "@/stores/account";
+import { useViewerId } from "@/stores/account";
 import { numberText } from "@/utils/countText";
 
 import { LevelMedal } from "../../badges/LevelMedal";
@@ -19,7 +19,7 @@ function ScoutRow({
   scout: TopScout;
   rank: number;
 }) {
-  const isViewer = useViewer()?.id === id;
+  const isViewer = useViewerId() === id;
   const name = isViewer ? `${displayName} (you)` : displayName;
   const people = `${numberText(confirmations)} ${confirmations === 1 ? "person" : "people"}`;
   return (

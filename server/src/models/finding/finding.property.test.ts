@@ -216,7 +216,7 @@ function scan({ centre, radius, categories, q, isRare, others, viewerIndex, now 
   const wanted = (deal) => !hidden.has(deal.id) && !blocked.has(deal.poster.id);
   const matching = world
     .filter((deal) => !deal.expiresAt || Date.parse(deal.expiresAt) > now)
-    .filter((deal) => matchesFilters(deal, { category: categories, q, ...others }, now))
+    .filter(matchesFilters({ category: categories, q, ...others }, now))
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || b.id - a.id);
   const query = { ...centre, radius, category: categories?.join(), q, ...others };
   return {

@@ -54,7 +54,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const onDevice = (q) =>
-  deals.filter((deal) => matchesFilters(deal, { q }, server.clock.now().getTime())).map(({ id }) => id);
+  deals.filter(matchesFilters({ q }, server.clock.now().getTime())).map(({ id }) => id);
 
 async function onServer(q) {
   const pages = await readAllPages(server.guest, "/deals", { ...NEARBY, q });
