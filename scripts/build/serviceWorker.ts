@@ -10,6 +10,9 @@ export async function writeServiceWorker(webDir: string) {
     globDirectory: webDir,
     globPatterns: ["**/*"],
     globIgnores: ["metadata.json"],
+    // Otherwise a file with a hash in its name is downloaded a second time, and stored under another address,
+    // where Chromium does not find the code that it compiled for it.
+    dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     swDest: join(webDir, "sw.js"),
     navigateFallback: "/index.html",

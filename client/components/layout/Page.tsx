@@ -11,7 +11,10 @@ import { TopBar } from "../header/TopBar";
 export function ScreenBackground({ isWhite = false, children }: { isWhite?: boolean; children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
-    <Box aria-hidden={!isFocused} className={twMerge("flex-1 bg-page", isWhite && "bg-card", !isFocused && "web:covered")}>
+    <Box
+      aria-hidden={!isFocused}
+      className={twMerge("flex-1 bg-page", isWhite && "bg-card", !isFocused && "web:covered")}
+    >
       {children}
     </Box>
   );

@@ -85,7 +85,9 @@ function DealList({ known, centre, filters }: { known: KnownDeals; centre: Point
 
 /** A tapped chip shows at once, and the rows follow. */
 function SearchedList({ centre }: { centre: Point }) {
-  return <DealList known={useKnownDeals()} centre={centre} filters={useDeferredValue(useAreaFilters(centre))} />;
+  return (
+    <DealList known={useKnownDeals()} centre={centre} filters={useDeferredValue(useAreaFilters(centre))} />
+  );
 }
 
 export const ListScreen = () => (

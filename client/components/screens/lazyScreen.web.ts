@@ -1,5 +1,7 @@
 import { minuteOfWeek } from "@student-deals/shared/rules/hours";
 
+import { dateTimeText } from "@/utils/timeText";
+
 import { lazyChunk } from "../bases/lazyChunk";
 import type { LazyScreenName } from "./lazyScreen";
 
@@ -13,7 +15,8 @@ const AFTER_FIRST_PINS_MS = 500;
 export function preloadScreens(): void {
   setTimeout(() => {
     screens.preload();
-    // Warms up Intl: the first use of a time zone loads the browser's whole zone database.
+    // The first use of a time zone loads the browser's whole zone database, and the first date its library.
     minuteOfWeek(Date.now(), "America/New_York");
+    dateTimeText(new Date().toISOString(), Date.now());
   }, AFTER_FIRST_PINS_MS);
 }

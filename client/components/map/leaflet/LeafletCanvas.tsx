@@ -2,11 +2,11 @@ import "leaflet/dist/leaflet.css";
 
 import { type Point, wrapLongitude } from "@student-deals/shared/rules/geo";
 import { map as createMap, type Map as LeafletMap } from "leaflet";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { palette } from "@/config";
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@/utils/camera";
-import { labelShift, markerRect } from "@/utils/markers";
+import { isOnScreen, labelShift, markerRect } from "@/utils/markers";
 
 import { DeferredMount } from "../../bases/DeferredMount";
 import type { CanvasProps } from "../canvasProps";
@@ -31,6 +31,11 @@ export function LeafletCanvas({
   // Not wrapped: past the date line, Leaflet's longitudes keep counting.
   const [view, setView] = useState<{ map: LeafletMap; camera: Camera }>();
   const map = view?.map;
+  // At the start, the markers that wait beyond the edges follow those in sight.
+  const drawsAll = useDeferredValue(map !== undefined);
+  const drawn = drawsAll
+    ? markers
+    : markers.filter((marker) => isOnScreen(marker, { camera: destination, size }));
   const queuedMove = useRef<() => void>(undefined);
 
   const settle = useEffectEvent((moved: LeafletMap) => {
@@ -115,7 +120,7 @@ export function LeafletCanvas({
         </>
       )}
       {view &&
-        markers.map((marker) => (
+        drawn.map((marker) => (
           <LeafletMarker
             key={marker.key}
             map={view.map}

@@ -53,8 +53,7 @@ beforeAll(async () => {
 }, 120_000);
 afterAll(() => server.close());
 
-const onDevice = (q) =>
-  deals.filter(matchesFilters({ q }, server.clock.now().getTime())).map(({ id }) => id);
+const onDevice = (q) => deals.filter(matchesFilters({ q }, server.clock.now().getTime())).map(({ id }) => id);
 
 async function onServer(q) {
   const pages = await readAllPages(server.guest, "/deals", { ...NEARBY, q });
