@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@student-deals/shared/rules/time";
 import { violations } from "./support/axe";
 import { setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
-import { catchLinks, delayAnswers, loseAnswers, record } from "./support/network";
+import { catchLinks, delayAnswers, intercept, loseAnswers, record } from "./support/network";
 import type { Phone } from "./support/phone";
 
 const campus = setUpCampus();
@@ -76,7 +76,11 @@ test("a vote whose answer was lost pays once, and a refusal changes nothing", as
   await phone.back();
   await phone.openDeal("Free churro");
   await expect(phone.text("Been there? Vote to earn +10")).toBeVisible();
-  await campus.server.suspend(voter.id);
+  // While the vote is on its way, since an app that knew already would not send it.
+  await intercept(phone, `POST /deals/${other.id}/votes`, async (route) => {
+    await campus.server.suspend(voter.id);
+    await route.continue();
+  });
   await phone.tap("Gone now");
   await expect(phone.toast).toContainText("Your account is suspended.");
   await seesBarrier(phone, "Your account is suspended, so you can't vote.");
