@@ -1,4 +1,5 @@
 import type { BodyOf, Endpoint, PathOf, QueryOf, ResponseOf } from "@student-deals/shared/contracts/endpoint";
+import type { AxiosResponse } from "axios";
 
 import { timing } from "@/config";
 import { countSlowCall, setUnreachable } from "@/stores/connection";
@@ -40,6 +41,19 @@ function watchForSlowness(): () => void {
   };
 }
 
+/** A Wi-Fi login page answers with 200 too, so only an answer that fits proves that the server is there. */
+function readAnswer(endpoint: Endpoint, { data, status }: AxiosResponse<unknown>): unknown {
+  const answer = endpoint.response?.safeParse(data);
+  if (status === endpoint.status && answer?.success !== false) return answer?.data;
+  setUnreachable(true);
+  if (typeof data !== "object") throw apiErrorFrom();
+  throw new ApiError(
+    "The server's answer could not be read. Try again, or update the app.",
+    "unreadable",
+    null,
+  );
+}
+
 /** Calls one route and checks the answer against its contract. */
 export async function call<E extends Endpoint>(
   endpoint: E,
@@ -48,30 +62,22 @@ export async function call<E extends Endpoint>(
   const url = urlOf(endpoint, input);
   const isUpload = input.body instanceof FormData;
   const request = { signal: input.signal, timeout: isUpload ? timing.uploadTimeoutMs : timing.callTimeoutMs };
-  const { data, status } =
+  const read = (response: AxiosResponse<unknown>) => readAnswer(endpoint, response);
+  const answer =
     endpoint.method === "get"
-      ? await getUnlessUnchanged(url, request).finally(watchForSlowness())
-      : await http.request<unknown>({
-          ...request,
-          method: endpoint.method,
-          url,
-          data: input.body,
-          headers: {
-            "Idempotency-Key": input.idempotencyKey,
-            ...(isUpload && { "Content-Type": "multipart/form-data" }),
-          },
-        });
-  const answer = endpoint.response?.safeParse(data);
-  // A Wi-Fi login page answers with 200 too, so only an answer that fits proves that the server is there.
-  const isReadable = status === endpoint.status && answer?.success !== false;
-  setUnreachable(!isReadable);
-  if (!isReadable) {
-    if (typeof data !== "object") throw apiErrorFrom();
-    throw new ApiError(
-      "The server's answer could not be read. Try again, or update the app.",
-      "unreadable",
-      null,
-    );
-  }
-  return answer?.data as ResponseOf<E>;
+      ? await getUnlessUnchanged(url, request, read).finally(watchForSlowness())
+      : read(
+          await http.request<unknown>({
+            ...request,
+            method: endpoint.method,
+            url,
+            data: input.body,
+            headers: {
+              "Idempotency-Key": input.idempotencyKey,
+              ...(isUpload && { "Content-Type": "multipart/form-data" }),
+            },
+          }),
+        );
+  setUnreachable(false);
+  return answer as ResponseOf<E>;
 }

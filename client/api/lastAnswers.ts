@@ -8,25 +8,33 @@ import { http } from "./http";
 
 const MOST_KEPT = 30;
 
-type Answer = Pick<AxiosResponse<unknown>, "status" | "data">;
+interface Answer {
+  data: unknown;
+  etag: string;
+}
 
-const answers = new Map<string, Answer & { etag: string }>();
+const answers = new Map<string, Answer>();
 
 useAccount.subscribe(({ token }, before) => {
   if (token !== before.token) answers.clear();
 });
 
-function keep(url: string, answer: Answer & { etag: string }): Answer {
+function keep(url: string, answer: Answer): unknown {
   answers.delete(url);
   answers.set(url, answer);
   const [oldest] = answers.keys();
   if (oldest && answers.size > MOST_KEPT) answers.delete(oldest);
-  return answer;
+  return answer.data;
 }
 
-export async function getUnlessUnchanged(url: string, request: AxiosRequestConfig): Promise<Answer> {
+/** `read` makes what is returned and kept, so an unchanged answer is not read a second time. */
+export async function getUnlessUnchanged(
+  url: string,
+  request: AxiosRequestConfig,
+  read: (response: AxiosResponse<unknown>) => unknown,
+): Promise<unknown> {
   const last = answers.get(url);
-  const { status, data, headers } = await http.get<unknown>(url, {
+  const response = await http.get<unknown>(url, {
     ...request,
     ...(last && {
       // A browser would otherwise add `no-cache`, which Express answers in full.
@@ -34,8 +42,9 @@ export async function getUnlessUnchanged(url: string, request: AxiosRequestConfi
       validateStatus: (code) => code <= 304,
     }),
   });
-  if (last && status === 304) return keep(url, last);
-  const etag: unknown = headers.etag;
-  const isOursToKeep = typeof etag === "string" && headers["cache-control"] === "no-store";
-  return isOursToKeep ? keep(url, { status, data, etag }) : { status, data };
+  if (last && response.status === 304) return keep(url, last);
+  const data = read(response);
+  const etag: unknown = response.headers.etag;
+  const isOursToKeep = typeof etag === "string" && response.headers["cache-control"] === "no-store";
+  return isOursToKeep ? keep(url, { data, etag }) : data;
 }
