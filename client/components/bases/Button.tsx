@@ -2,6 +2,7 @@ import { ActivityIndicator } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { palette } from "@/config";
+import { useBriefly } from "@/hooks/ui/useBriefly";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
@@ -14,6 +15,9 @@ const VARIANTS = {
   dangerOutline: { box: "border-line bg-card", color: palette.danger },
   text: { box: "border-transparent", color: palette.action },
 };
+
+/** For an answer quicker than this, a spinner would only flicker. */
+const SPINNER_AFTER_MS = 150;
 
 interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
@@ -35,6 +39,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { box, color } = VARIANTS[variant];
+  const isJustPressed = useBriefly(busy, SPINNER_AFTER_MS);
   return (
     <Touchable
       aria-label={label}
@@ -47,7 +52,7 @@ export function Button({
         className,
       )}
     >
-      {busy ? (
+      {busy && !isJustPressed ? (
         <ActivityIndicator aria-hidden size={20} color={color} />
       ) : (
         icon && <AppIcon name={icon} color={color} />
