@@ -21,3 +21,8 @@ export const pinsQuery = (key: unknown[], filters: AreaFilters, bbox?: Box) => (
     return answer;
   },
 });
+
+/** Ahead of the map's own query, which takes the answer, or shows what went wrong. */
+export function askForPins(key: unknown[], filters: AreaFilters, bbox?: Box): void {
+  queryClient.query(pinsQuery(key, filters, bbox)).catch(() => undefined);
+}

@@ -31,6 +31,8 @@ interface LongListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" |
 }
 
 const TOP_POINTS = 24;
+/** FlashList's own on phones. On the web it keeps twice as many rows ready, and a fling draws them all in one task. */
+const DRAW_DISTANCE = 250;
 
 const InColumn = (props: ViewProps) => (
   <View {...props} className="w-full max-w-column self-center px-4 pb-2" />
@@ -69,6 +71,7 @@ export function LongList<Item>({
     <FlashList
       ref={listRef}
       data={given ?? []}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       renderItem={({ item }) => <InColumn {...asListRow(keyOf(item))}>{renderRow(item)}</InColumn>}
       ListHeaderComponent={<InColumn>{header ?? <Box className="h-2" />}</InColumn>}

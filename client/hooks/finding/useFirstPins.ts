@@ -4,7 +4,7 @@ import type { Area, AreaFilters, findingApi, Pin } from "@student-deals/shared/c
 import type { Point } from "@student-deals/shared/rules/geo";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { pinsQuery } from "@/data/pins";
+import { askForPins, pinsQuery } from "@/data/pins";
 import { queryClient } from "@/data/queryClient";
 
 import { useKey } from "../useLiveQuery";
@@ -15,9 +15,7 @@ export function useAskForFirstPins(centre: Point): void {
   const key = useKey("pins");
   const ask = useEffectEvent(() => {
     // With no radius the question needs a box, which only a measured map knows.
-    if (filters.radius === "all") return;
-    // After a failure the map asks again, and shows what went wrong.
-    queryClient.query(pinsQuery(key, filters)).catch(() => undefined);
+    if (filters.radius !== "all") askForPins(key, filters);
   });
   useEffect(() => ask(), []);
 }

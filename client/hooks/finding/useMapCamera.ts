@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
 import { timing } from "@/config";
-import { boxToQuery, type Camera, cameraAround, pointsApart, type Size } from "@/utils/camera";
+import { type Box, boxToQuery, type Camera, cameraAround, pointsApart, type Size } from "@/utils/camera";
 import { isOnScreen } from "@/utils/markers";
 import { openingView } from "@/utils/openingView";
 
@@ -19,14 +19,17 @@ const OFF_CENTRE_POINTS = 80;
  * The camera that follows a search, and the box that it asks pins for once panning stops. The first question has
  * no box, and is for the whole radius. If it has been answered already, the camera starts on those `firstPoints`.
  */
-export function useMapCamera(centre: Point, radius: Radius, size: Size, firstPoints: (Pin | Area)[]) {
+export function useMapCamera(
+  centre: Point,
+  radius: Radius,
+  size: Size,
+  firstPoints: (Pin | Area)[],
+  askFor: (box: Box) => void,
+) {
   const wholeRadius = () => cameraAround(centre, radius === "all" ? WIDEST_MILES : radius, size);
   const moving = useMovingCamera(() => openingView(firstPoints, wholeRadius(), size));
   const { camera, destination, moveTo, target } = moving;
-  const [settled, setSettled] = useState(() => ({
-    box: radius === "all" ? boxToQuery(camera, size) : undefined,
-    pans: 0,
-  }));
+  const [box, setBox] = useState(() => (radius === "all" ? boxToQuery(camera, size) : undefined));
   const [mayAutoZoom, setMayAutoZoom] = useState(firstPoints.length === 0);
   /** Where the app last showed the search from, which may lean away from its centre. */
   const [home, setHome] = useState<Point>(camera);
@@ -41,15 +44,17 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size, firstPoi
       const whole = wholeRadius();
       moveTo(whole);
       // Asked for at once, without waiting for the map to get there.
-      setSettled({ ...settled, box: boxToQuery(whole, size) });
+      setBox(boxToQuery(whole, size));
       setMayAutoZoom(search.radius === radius);
     }
   }
 
-  const rest = useDebouncedCallback(
-    (at: Camera) => setSettled(({ pans }) => ({ box: boxToQuery(at, size), pans: pans + 1 })),
-    timing.panSettleMs,
-  );
+  const rest = useDebouncedCallback((at: Camera) => {
+    const reached = boxToQuery(at, size);
+    // Without waiting for a render, and also when the pan stayed within the same box.
+    askFor(reached);
+    setBox(reached);
+  }, timing.panSettleMs);
   // A map that started close in needs only the pins around it from then on.
   const narrowBox = useEffectEvent(() => camera.zoom > wholeRadius().zoom && rest(camera));
   useEffect(() => void narrowBox(), []);
@@ -57,7 +62,7 @@ export function useMapCamera(centre: Point, radius: Radius, size: Size, firstPoi
   const isOffCentre = [centre, home].every((point) => pointsApart(camera, point) > OFF_CENTRE_POINTS);
   return {
     ...moving,
-    ...settled,
+    box,
     isOffCentre,
     /** For making room for a sheet, which is no reason to offer another search. */
     nudgeTo: (to: Camera) => {

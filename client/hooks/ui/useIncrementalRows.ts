@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 const ROWS_PER_STEP = 3;
 /** About what fills a phone, with the rows that FlashList keeps ready below it. */
-const ROWS_MOUNTED = 21;
+const ROWS_MOUNTED = 15;
 
 /** Feeds a list its first screenful a few rows at a time. FlashList mounts them in one task, which blocks touches. */
 export function useIncrementalRows<Item>(items: Item[] | undefined): Item[] | undefined {

@@ -5,12 +5,14 @@ import { Keyboard, View } from "react-native";
 
 import { searchArea } from "@/actions/searchArea";
 import { isUnreachable } from "@/api/errors";
+import { askForPins } from "@/data/pins";
 import { useSearchNearMe } from "@/hooks/device/useLocate";
 import { useFirstPins } from "@/hooks/finding/useFirstPins";
 import type { KnownDeals } from "@/hooks/finding/useKnownDeals";
 import { useMapCamera } from "@/hooks/finding/useMapCamera";
 import { usePins } from "@/hooks/finding/usePins";
 import { useAppSettings } from "@/hooks/useAppSettings";
+import { useKey } from "@/hooks/useLiveQuery";
 import { showFailure } from "@/stores/overlays";
 import { useSearchLocation } from "@/stores/searchLocation";
 import { cameraMovedBy, screenOffset, type Size } from "@/utils/camera";
@@ -32,18 +34,16 @@ interface DealMapProps {
 }
 
 export function DealMap({ known, centre, filters, size }: DealMapProps) {
-  const view = useMapCamera(centre, filters.radius, size, useFirstPins(filters));
-  const { camera, target, moveTo, box, pans, isOffCentre, recentreOn, showMatches } = view;
+  const key = useKey("pins");
+  const view = useMapCamera(centre, filters.radius, size, useFirstPins(filters), (reached) =>
+    askForPins(key, filters, reached),
+  );
+  const { camera, target, moveTo, box, isOffCentre, recentreOn, showMatches } = view;
   const { points, elsewhere, isCurrent, hasNoDeals, error, reload } = usePins(known, filters, box);
   const isDevice = useSearchLocation(({ place }) => place === null);
   const settings = useAppSettings().data;
   const nearMe = useSearchNearMe();
 
-  // A pan within the same box has no new query of its own, so it asks the old one again.
-  const afterPan = useEffectEvent(reload);
-  useEffect(() => {
-    if (pans > 0) afterPan();
-  }, [pans]);
   const shownFilters = useRef(filters);
   const afterAnswer = useEffectEvent(() => {
     const matches = points.length > 0 ? points : elsewhere;
