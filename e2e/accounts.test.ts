@@ -14,7 +14,7 @@ test("only a tap spends a sign-in link, and the tab that asked follows the tab t
   await phone.tap("Sign in");
   await phone.field("Email").fill("ana@");
   await phone.tap("Email me a link");
-  await expect(phone.alerts).toContainText("Enter an email address such as name@school.edu.");
+  await expect(phone.alerts).toContainText("Enter an email address such as name@example.com.");
   const link = await campus.askForLink(phone, " Ana@School.example ");
 
   const scanner = await campus.openPhone(link, { isNew: true, userAgent: "Mozilla/5.0 (iPhone)" });

@@ -47,6 +47,15 @@ test("expiry and filters apply to the cache, and the banner clears by itself onc
   await expect(phone.offlineBanner).toBeHidden();
 });
 
+test("the service worker keeps each script under its own address", async () => {
+  const { page } = await campus.openPhone("/", { serviceWorkers: "allow" });
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const kept = await page.evaluate(() =>
+    Promise.all([...document.scripts].map(async ({ src }) => (await caches.match(src))?.ok)),
+  );
+  expect(new Set(kept)).toEqual(new Set([true]));
+});
+
 test("after a restart offline, a pin opens with the thumbnail that was seen before", async () => {
   await campus.postDeal("Two tacos");
   const phone = await campus.openPhone("/list", { serviceWorkers: "allow" });

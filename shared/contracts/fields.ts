@@ -61,7 +61,7 @@ export const email = z
   .trim()
   .toLowerCase()
   .max(254, "That email address is too long.")
-  .pipe(z.email("Enter an email address such as name@school.edu."));
+  .pipe(z.email("Enter an email address such as name@example.com."));
 
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)/i;
 

@@ -4,7 +4,13 @@ import type { ComponentProps } from "react";
 
 import { categoryStyles, palette } from "@/config";
 import { useDelayedWhenCovered } from "@/hooks/ui/useDelayedWhenCovered";
-import { removeTypedChip, setFilter, toggleCategory, useAskedFilters } from "@/stores/filters";
+import {
+  removeTypedChip,
+  setFilter,
+  toggleCategory,
+  useAskedFilters,
+  useDealFilters,
+} from "@/stores/filters";
 import { filtersText } from "@/utils/filterText";
 
 import { Chip } from "../bases/Chip";
@@ -13,7 +19,9 @@ export type FilterMenuName = "When" | "Price";
 
 const ICONS = { When: "time-outline", Price: "cash-outline" } as const;
 
+/** It is unlit while a partial match leaves it out. */
 function TypedChip({ chip }: { chip: QueryChip }) {
+  const { q = "" } = useDealFilters();
   const label = filtersText(chip.filter);
   return (
     <Chip
@@ -22,7 +30,7 @@ function TypedChip({ chip }: { chip: QueryChip }) {
       aria-label={`Remove ${label}`}
       endIcon="close"
       limitScaling
-      chosen
+      chosen={readQuery(q).chips.some(({ text }) => text === chip.text)}
       onPress={() => removeTypedChip(chip)}
     />
   );

@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,12 +12,13 @@ import { Touchable } from "../bases/Touchable";
 import { lendFocus } from "../keyboard/keepFocus";
 
 const SHOWN_MS = { brief: 4000, toActOn: 8000 };
-// Clears the tab bar, and the vote bar of a deal.
-const RAISED_BY = 112;
+// A deal's vote bar is tallest after a vote on a narrow phone, with four lines over its buttons.
+const RAISED_BY = { overTabs: 112, overVotes: 172 };
 
 export function ToastBar() {
   const toast = useOverlays((overlays) => overlays.toast);
   const { bottom } = useSafeAreaInsets();
+  const raisedBy = usePathname().startsWith("/deal/") ? RAISED_BY.overVotes : RAISED_BY.overTabs;
   const undoButton = useRef<View>(null);
 
   useEffect(() => {
@@ -40,7 +42,7 @@ export function ToastBar() {
       aria-live="polite"
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + RAISED_BY }}
+      style={{ bottom: bottom + raisedBy }}
     >
       {toast && (
         <View

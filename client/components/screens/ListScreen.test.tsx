@@ -2,6 +2,7 @@ import { ALL_DAY, minuteOfWeek, MINUTES_PER_DAY } from "@student-deals/shared/ru
 import { DAY_NAMES } from "@student-deals/shared/rules/scheduleText";
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { palette } from "@/config";
 import {
   chooseFromMenu,
   dealsOnMap,
@@ -126,6 +127,7 @@ describe("a week of specials", () => {
     await type(SEARCH, "ramen under $5");
     expect(screen.getByText("Nothing matches “ramen under $5”. Showing “ramen”.")).toBeOnTheScreen();
     expect(shownTitles()).toEqual(["$9 ramen"]);
+    expect(screen.getByText("Up to $5")).toHaveStyle({ color: palette.ink });
     await press("Remove Up to $5");
     expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue("ramen");
     expect(screen.queryByText(/^Nothing matches/)).toBeNull();

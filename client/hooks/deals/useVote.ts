@@ -6,7 +6,7 @@ import {
 } from "@student-deals/shared/contracts/deals";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { isOnNow, windowsOf } from "@student-deals/shared/rules/schedule";
-import { scheduleText } from "@student-deals/shared/rules/scheduleText";
+import { scheduleInSentence } from "@student-deals/shared/rules/scheduleText";
 import { GONE_VOTES_TO_REMOVE } from "@student-deals/shared/rules/status";
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
@@ -27,7 +27,7 @@ async function isReallyGone(deal: Deal): Promise<boolean> {
   if (windows.length === 0 || isOnNow(deal, deal.restaurant.timeZone, Date.now())) return true;
   return confirmFirst(
     "Is it really gone?",
-    `This deal runs ${windows.map(scheduleText).join(" and ")}, so it isn't on right now. Vote only if it has stopped for good.`,
+    `This deal runs ${windows.map(scheduleInSentence).join(" and ")}, so it isn't on right now. Vote only if it has stopped for good.`,
     "Yes, it's gone",
   );
 }
