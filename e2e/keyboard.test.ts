@@ -1,6 +1,7 @@
 import { blankImage } from "../server/src/testing/client";
 import { setUpCampus } from "./support/campus";
 import { eventually } from "./support/eventually";
+import { record } from "./support/network";
 import type { Phone } from "./support/phone";
 
 const campus = setUpCampus();
@@ -94,4 +95,23 @@ test("the keyboard alone finds, votes on, hides and posts deals, and the focus i
   await tabTo(/^Display name$/);
   await keyboard.type("Kim");
   await press(/^Save display name$/, /^Display name$/);
+});
+
+test("a held Enter presses once, and does not answer the question that it opens", async () => {
+  const deal = await campus.postDeal("Two tacos");
+  await campus.voteGone(deal, 2);
+  const phone = await campus.openPhone(`/deal/${deal.id}`, { as: await campus.server.signIn() });
+  const { keyboard } = phone.page;
+  const votes = record(phone, `POST /deals/${deal.id}/votes`);
+  await expect(phone.button("Gone now")).toBeEnabled();
+  await keyboardOf(phone).tabTo(/^Gone now$/);
+  await keyboard.down("Enter");
+  await expect(phone.dialog).toContainText("Remove this deal for everyone?");
+  await keyboardOf(phone).tabTo(/^Yes, remove it$/, 0);
+  // A second `down` is the key's repeat.
+  await keyboard.down("Enter");
+  await keyboard.up("Enter");
+  await phone.answer("Cancel");
+  expect(votes).toHaveLength(1);
+  await expect(phone.text("2/3 gone")).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
+import { hash } from "node:crypto";
 import { readFile, rm, writeFile } from "node:fs/promises";
-import { join } from "node:path";
+import { join, posix } from "node:path";
 
 const PARTS = 3;
 const ENTRY_TAG = /<script src="([^"]+\/entry-[^"]+)" defer><\/script>/;
@@ -21,8 +22,9 @@ export async function splitEntry(webDir: string) {
 
   let tags = "";
   for (let part = 0; part < PARTS; part++) {
-    const partPath = path.replace("/entry-", `/entry${part + 1}-`);
-    await writeFile(join(webDir, partPath), code.slice(cutAt(part), cutAt(part + 1)));
+    const partCode = code.slice(cutAt(part), cutAt(part + 1));
+    const partPath = posix.join(posix.dirname(path), `entry${part + 1}-${hash("md5", partCode)}.js`);
+    await writeFile(join(webDir, partPath), partCode);
     tags += tag.replace(path, partPath);
   }
   await rm(join(webDir, path));

@@ -1,6 +1,6 @@
 import type { PlainTextProps } from "./PlainText";
 
-/** One plain element, as `Box` is. A browser lets all text be selected, and sets no limit on its size. */
+/** One plain element, as `Box` is. The browser decides what can be selected, and how text scales. */
 export function PlainText({
   className = "",
   style,

@@ -22,6 +22,8 @@ export function PressTarget({
       data-testid={testID}
       className={`box touch-manipulation ${className}`}
       onClick={onPress}
+      // A held Enter would go on to answer the question that it opened.
+      onKeyDown={(event) => event.repeat && event.key === "Enter" && event.preventDefault()}
     />
   );
 }

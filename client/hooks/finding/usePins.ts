@@ -1,10 +1,10 @@
 import type { Area, AreaFilters, Pin } from "@student-deals/shared/contracts/finding";
 import { keepPreviousData } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import { pinsQuery } from "@/data/pins";
 import { useUnreachable } from "@/stores/connection";
-import { isInArea, useDealStore } from "@/stores/deals";
+import { isInArea } from "@/stores/deals";
 import type { Box } from "@/utils/camera";
 import { pinsOf } from "@/utils/dealGroups";
 import { withAskedCategory } from "@/utils/pinCategory";
@@ -57,15 +57,15 @@ export function usePins(known: KnownDeals, filters: AreaFilters, bbox: Box | und
     () => (isCurrent && points.length === 0 ? pinsOf(matches, now) : NO_PINS),
     [isCurrent, points, matches, now],
   );
-  // Until `known` has caught up, it may lack the deals of that page.
-  const hasNoDeals = useDealStore(({ deals }) => isSettled && matches.length === 0 && deals === known.deals);
+  // That page's deals reach `known` in a background render.
+  const isPageKnown = useDeferredValue(isSettled) && isSettled;
   return {
     points,
     /** While there are no points, the matches that the device knows of outside the view. */
     elsewhere,
     /** False while the server's answer for this view is awaited. */
     isCurrent,
-    hasNoDeals,
+    hasNoDeals: isPageKnown && matches.length === 0,
     error,
     reload: () => void refetch({ cancelRefetch: false }),
   };

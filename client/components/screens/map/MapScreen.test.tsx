@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from "expo-router/testing-library";
+import { act, fireEvent, screen, within } from "expo-router/testing-library";
 
+import { storeDeals } from "@/stores/deals";
 import { openApp, press, settle, unlabelledControls } from "@/testing/app";
 import { map } from "@/testing/phone/maps";
 import { requestsTo } from "@/testing/phone/network";
@@ -55,6 +56,15 @@ test("pins show their best offer and count, and clusters count deals", () => {
 test("a map that opens on the whole radius asks for its pins once, with no box", async () => {
   await settle(1000);
   expect(requestsTo("/deals/pins").map(({ searchParams }) => searchParams.has("bbox"))).toEqual([false]);
+});
+
+test("the card of an empty search stays in place while other deals change", async () => {
+  await press("Dessert", "checkbox");
+  await settle(1000);
+  const button = screen.getByRole("button", { name: "Clear filters" });
+  act(() => storeDeals([{ ...tacos, goneCount: 1 }]));
+  await settle();
+  expect(button).toBeOnTheScreen();
 });
 
 test("a tap on a cluster zooms in until it splits", async () => {
