@@ -72,22 +72,34 @@ test("quick taps on a zoom button all count", async () => {
   await phone.seesMarkers("Taco Spot, Food, 1 deal", "Bean Bar, Food, 1 deal");
   const topOf = async (name: string) => (await phone.pin(name).boundingBox())!.y;
   const apart = async () => (await topOf("Bean Bar")) - (await topOf("Taco Spot"));
+  const apartAtRest = () =>
+    eventually(async () => {
+      const first = await apart();
+      await phone.page.waitForTimeout(1000);
+      expect(await apart()).toBe(first);
+      return first;
+    });
+  const tapZoom = (ways: string[], gapMs?: number) =>
+    phone.page.evaluate(
+      async ({ ways, gapMs }) => {
+        for (const way of ways) {
+          document.querySelector<HTMLElement>(`[aria-label="Zoom ${way}"]`)!.click();
+          await (gapMs && new Promise((resolve) => setTimeout(resolve, gapMs)));
+        }
+      },
+      { ways, gapMs },
+    );
   // The opening view and the new radius both move the map first.
-  let before = NaN;
-  await eventually(async () => {
-    before = await apart();
-    await phone.page.waitForTimeout(1000);
-    expect(await apart()).toBe(before);
-  });
+  const before = await apartAtRest();
+  const isOneStepCloser = () =>
+    eventually(async () => expect((await apartAtRest()) / before).toBeCloseTo(2, 1));
 
-  await phone.page.evaluate(async () => {
-    for (const label of ["Zoom in", "Zoom in", "Zoom in", "Zoom out", "Zoom out"]) {
-      document.querySelector<HTMLElement>(`[aria-label="${label}"]`)!.click();
-      await new Promise((resolve) => setTimeout(resolve, 40));
-    }
-  });
-  await phone.page.waitForResponse(/\/deals\/pins/);
-  await eventually(async () => expect((await apart()) / before).toBeCloseTo(2, 1));
+  await tapZoom(["in", "in", "in", "out", "out"], 40);
+  await isOneStepCloser();
+
+  // On a slow phone, taps fall within one frame.
+  await tapZoom(["in", "out"]);
+  await isOneStepCloser();
 });
 
 test("old pins stay while new ones load, and a late answer never overwrites a newer one", async () => {

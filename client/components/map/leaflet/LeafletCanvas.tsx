@@ -5,7 +5,7 @@ import { map as createMap, type Map as LeafletMap } from "leaflet";
 import { useDeferredValue, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { palette } from "@/config";
-import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@/utils/camera";
+import { type Camera, MAX_ZOOM, MIN_ZOOM, withinZooms } from "@/utils/camera";
 import { isOnScreen, labelShift, markerRect } from "@/utils/markers";
 
 import { DeferredMount } from "../../bases/DeferredMount";
@@ -36,6 +36,8 @@ export function LeafletCanvas({
   const drawn = drawsAll
     ? markers
     : markers.filter((marker) => isOnScreen(marker, { camera: destination, size }));
+  // Leaflet starts a zoom a frame after it is asked, and loses any move asked for until the zoom ends.
+  const isZooming = useRef(false);
   const queuedMove = useRef<() => void>(undefined);
 
   const settle = useEffectEvent((moved: LeafletMap) => {
@@ -65,11 +67,16 @@ export function LeafletCanvas({
     created
       .on("move", () => follow(created.getCenter(), created.getZoom()))
       // An animated zoom has no frames to report, but tells where it will end.
-      .on("zoomanim", ({ center, zoom }) => follow(center, zoom))
+      .on("zoomanim", ({ center, zoom }) => {
+        isZooming.current = true;
+        follow(center, zoom);
+      })
+      .on("zoomend", () => (isZooming.current = false))
       .on("moveend", () => {
+        // Reporting a stop on the way would make the next tap start from there.
+        if (isZooming.current) return;
         const move = queuedMove.current;
         queuedMove.current = undefined;
-        // Reporting a stop on the way would make the next tap start from there.
         if (move) move();
         else settle(created);
       })
@@ -84,9 +91,12 @@ export function LeafletCanvas({
 
   useEffect(() => {
     if (!map) return;
-    const move = () => map.setView(nearestCopy(destination, map.getCenter().lng), destination.zoom);
-    // A move asked for during a zoom animation would be dropped.
-    if (container.current?.querySelector(".leaflet-zoom-anim")) queuedMove.current = move;
+    const move = () => {
+      const zoom = withinZooms(Math.round(destination.zoom));
+      isZooming.current = zoom !== map.getZoom();
+      map.setView(nearestCopy(destination, map.getCenter().lng), zoom);
+    };
+    if (isZooming.current) queuedMove.current = move;
     else move();
     return () => void (queuedMove.current = undefined);
   }, [map, destination]);
