@@ -97,8 +97,15 @@ export function phoneShowing(page: Page) {
     async scrollTo(title: string) {
       const seen = new Set<string>();
       await eventually(async () => {
-        for (const row of await rows()) seen.add(row);
-        if (!seen.has(title)) await scroll(500);
+        // Rows are found first and read after, so a list that is still drawing can give a mix of two moments.
+        const shown = await rows();
+        expect(await rows()).toEqual(shown);
+        for (const row of shown) seen.add(row);
+        // No further than the last deal seen, since turns of the wheel can outrun a slow list.
+        if (!seen.has(title))
+          await card(shown.findLast((row) => !row.startsWith("# "))!).evaluateAll(([last]) =>
+            last?.scrollIntoView(),
+          );
         expect(seen).toContain(title);
       }, 3 * PATIENCE_MS);
       return [...seen];
