@@ -134,3 +134,22 @@ test("an idle screen polls its own answer and the account, and nothing else", as
   await waitForPoll();
   expect(requestedPaths()).toEqual(["/deals", "/me/sync"]);
 });
+
+test("an open map asks only for the restaurants that changed, and for its area when many did", async () => {
+  const [, soup] = await Promise.all([post("Tacos"), seed.deals([dealAt(near, "Soup Stop", 2)])]);
+  await open("/");
+  requestedPaths();
+  const [wings] = await Promise.all([post("Wings"), voteGone(soup[0])]);
+  await waitForPoll();
+  const changed = [wings, soup[0]].map(({ restaurant }) => `/restaurants/${restaurant.id}/deals`);
+  expect(requestedPaths()).toEqual(["/deals/lookup", "/deals/pins", ...changed.sort()]);
+  // Within the area, the map shows the device's own deals.
+  expect(screen.getAllByLabelText(/^Taco Spot, .*2 deals/)).not.toEqual([]);
+  expect(dealsOnMap()).toBe(2);
+
+  await seed.deals([1, 2, 3, 4, 5, 6, 7].map((nth) => dealAt(near, `Stall ${nth}`, nth / 4)));
+  await waitForPoll();
+  await letAppCatchUp();
+  expect(requestedPaths()).toEqual(["/deals/area", "/deals/pins"]);
+  expect(dealsOnMap()).toBe(9);
+});

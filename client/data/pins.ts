@@ -3,8 +3,8 @@ import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/fi
 import { call } from "@/api/call";
 import type { Box } from "@/utils/camera";
 
-import { isAreaBehind } from "./deals";
-import { ofKinds, queryClient } from "./queryClient";
+import { catchUpArea } from "./area";
+import { queryClient } from "./queryClient";
 
 /**
  * The pins in a box, or without one, in the whole radius. Each box has its own query, so a late answer for an
@@ -14,10 +14,7 @@ export const pinsQuery = (key: unknown[], filters: AreaFilters, bbox?: Box) => (
   queryKey: [...key, filters, bbox],
   queryFn: async ({ signal }: { signal: AbortSignal }) => {
     const answer = await call(findingApi.pins, { query: { ...filters, bbox }, signal });
-    // At the start, the copy is about to be fetched anyway.
-    const hasCopy = queryClient.getQueriesData(ofKinds("area")).some(([, copied]) => copied !== undefined);
-    if (hasCopy && answer.areas.length === 0 && isAreaBehind(answer.pins, filters, bbox))
-      void queryClient.invalidateQueries(ofKinds("area"), { cancelRefetch: false });
+    if (answer.areas.length === 0) await catchUpArea(signal, answer.pins, filters, bbox);
     return answer;
   },
 });

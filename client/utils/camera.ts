@@ -87,6 +87,3 @@ export function boxToQuery(camera: Camera, size: Size): Box {
     up(north, 90),
   ];
 }
-
-export const isInBox = ({ lat, lng }: Point, [west, south, east, north]: Box) =>
-  south <= lat && lat <= north && (west <= east ? west <= lng && lng <= east : west <= lng || lng <= east);

@@ -1,17 +1,8 @@
 // Which markers a view has, and where their labels go. Phones and the web only draw the result.
 import type { Pin } from "@student-deals/shared/contracts/finding";
-import type { Point } from "@student-deals/shared/rules/geo";
+import { isInBox, type Point } from "@student-deals/shared/rules/geo";
 
-import {
-  boxInView,
-  type Camera,
-  isInBox,
-  MAX_ZOOM,
-  MIN_ZOOM,
-  screenOffset,
-  type Size,
-  TILE_POINTS,
-} from "./camera";
+import { boxInView, type Camera, MAX_ZOOM, MIN_ZOOM, screenOffset, type Size, TILE_POINTS } from "./camera";
 import { betterOffer, type Cluster, type ClusterIndex, mergeClusters, namesOffer } from "./clusters";
 import { controlRects, overlaps, type Rect } from "./mapControls";
 import { labelText, textWidth } from "./markerText";

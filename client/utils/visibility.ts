@@ -2,7 +2,7 @@ import type { AreaFilters } from "@student-deals/shared/contracts/finding";
 import type { Deal } from "@student-deals/shared/contracts/shapes";
 import { isOnlyAlcohol } from "@student-deals/shared/rules/categories";
 import { type DealFilters, matchesFilters } from "@student-deals/shared/rules/filters";
-import { milesBetween, type Point } from "@student-deals/shared/rules/geo";
+import { isInRadius } from "@student-deals/shared/rules/geo";
 import { statusAt } from "@student-deals/shared/rules/status";
 
 import type { Marks } from "./marks";
@@ -33,9 +33,6 @@ export const isHiddenOrBlocked = (deal: Deal, { hidden, blocked, hidesAlcohol }:
 /** The one test of whether a deal shows on the map and in lists. */
 export const isVisible = (deal: Deal, visibility: VisibilityContext) =>
   isLive(deal, visibility.now) && !isHiddenOrBlocked(deal, visibility);
-
-export const isInRadius = (point: Point, filters: AreaFilters) =>
-  filters.radius === "all" || milesBetween(filters, point) <= filters.radius;
 
 export const visibleMatches = (deals: Deal[], filters: DealFilters, visibility: VisibilityContext) =>
   deals.filter(matchesFilters(filters, visibility.now)).filter((deal) => isVisible(deal, visibility));

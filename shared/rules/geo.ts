@@ -14,6 +14,10 @@ export interface Bounds {
 export const RADII = [1, 5, 10, 25, "all"] as const;
 export type Radius = (typeof RADII)[number];
 
+export interface Circle extends Point {
+  radius: Radius;
+}
+
 export const EARTH_RADIUS_MILES = 3958.7613;
 export const MILES_PER_DEGREE = (EARTH_RADIUS_MILES * Math.PI) / 180;
 export const METRES_PER_MILE = 1609.344;
@@ -31,6 +35,13 @@ export function milesBetween(from: Point, to: Point): number {
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+export const isInRadius = (point: Point, circle: Circle) =>
+  circle.radius === "all" || milesBetween(circle, point) <= circle.radius;
+
+/** The box is west, south, east and north, as in a query. */
+export const isInBox = ({ lat, lng }: Point, [west, south, east, north]: [number, number, number, number]) =>
+  south <= lat && lat <= north && (west <= east ? west <= lng && lng <= east : west <= lng || lng <= east);
 
 export const walkingMinutes = (miles: number) => Math.max(1, Math.round(miles * WALKING_MINUTES_PER_MILE));
 

@@ -2,7 +2,7 @@ import { roundPoint } from "@student-deals/shared/rules/geo";
 import { skipToken } from "@tanstack/react-query";
 
 import { timing } from "@/config";
-import { copyArea } from "@/data/deals";
+import { copyArea } from "@/data/area";
 import { useCentre } from "@/stores/searchLocation";
 
 import { useBriefly } from "../ui/useBriefly";

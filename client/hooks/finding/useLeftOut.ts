@@ -1,11 +1,12 @@
 import { type AreaFilters, findingApi } from "@student-deals/shared/contracts/finding";
 import type { FilterName } from "@student-deals/shared/rules/filters";
+import { isInRadius } from "@student-deals/shared/rules/geo";
 
 import { call } from "@/api/call";
 import { storeDeals, useDealStore } from "@/stores/deals";
 import { sectionsOf } from "@/utils/dealGroups";
 import { NO_MARKS } from "@/utils/marks";
-import { isHiddenOrBlocked, isInRadius, searchDeals, visibilityOf } from "@/utils/visibility";
+import { isHiddenOrBlocked, searchDeals, visibilityOf } from "@/utils/visibility";
 
 import { useKey, useLiveQuery } from "../useLiveQuery";
 import { useVisibilityContext } from "./useVisibilityContext";
