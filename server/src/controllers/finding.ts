@@ -4,9 +4,10 @@ import { lookUpDeals } from "../models/deals";
 import { boundsOfArea, listAreaDeals } from "../models/finding/area";
 import { boundsOf } from "../models/finding/geometry";
 import { explainLeftOut } from "../models/finding/leftOut";
-import { boundsInView, boxOf, listPins } from "../models/finding/pins";
+import { boundsInView, boxOf } from "../models/finding/pins";
 import { searchRestaurants } from "../models/finding/restaurantSearch";
 import { listRestaurantDeals, listSections } from "../models/finding/sections";
+import { listSharedPins } from "../models/finding/sharedPins";
 import { parseId, validIds } from "../models/ids";
 import { withLandmarks } from "../models/maps/landmarks";
 import type { Viewer } from "../models/visibility";
@@ -30,7 +31,7 @@ export const sections = polled<Api["sections"]>(
 );
 
 export const pins = polled<Api["pins"]>(
-  ({ context, caller, query }) => listPins(context, caller, query, boxOf(query)),
+  ({ context, caller, query }, moment) => listSharedPins(context, caller, query, moment),
   (query, answer) => ({
     bounds: boundsInView(query, boxOf(query)),
     filters: query,

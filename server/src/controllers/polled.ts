@@ -2,7 +2,7 @@ import type { Endpoint, QueryOf, ResponseOf } from "@student-deals/shared/contra
 import type { ZodObject } from "zod";
 
 import { checkFreshness } from "../models/finding/freshness";
-import type { Scope } from "../models/finding/pollScope";
+import type { Moment, Scope } from "../models/finding/pollScope";
 import type { Viewer } from "../models/visibility";
 import { type Call, NOT_MODIFIED } from "./types";
 
@@ -19,7 +19,7 @@ function clientHolds(
 /** The controller of a read that apps poll. While nothing in the answer's scope changes, it skips the read. */
 export const polled =
   <E extends Endpoint & { response: ZodObject }>(
-    read: (call: Call<E, Viewer>) => Promise<ResponseOf<E>>,
+    read: (call: Call<E, Viewer>, moment: Moment) => Promise<ResponseOf<E>>,
     scopeOf: (query: QueryOf<E>, answer: ResponseOf<E>) => Scope,
   ) =>
   async (call: Call<E, Viewer>) => {
@@ -36,7 +36,10 @@ export const polled =
       return NOT_MODIFIED;
     }
 
-    const answer = await read({ ...call, context: { ...context, clock: { now: () => moment.time } } });
+    const answer = await read(
+      { ...call, context: { ...context, clock: { now: () => moment.time } } },
+      moment,
+    );
     const scope = scopeOf(query, answer);
     // Express makes the ETag as it sends.
     response.once("finish", () => {

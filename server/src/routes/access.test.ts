@@ -186,8 +186,8 @@ test("a read takes a fixed few statements, and none asks SQL for the time", asyn
     const before = server.statements.length;
     await TABLE[route][1](scene.moderator, scene).expect(200);
     // Places are restaurants by their words, restaurants by like names, and landmarks.
-    // Lists and pins also note the state of the database, for the next poll.
-    const limit = { "get /places": 7, "get /deals": 4, "get /deals/pins": 4 }[route] ?? 3;
+    // Lists and pins also note the state of the database, for the next poll. Pins are read apart from hides.
+    const limit = { "get /places": 7, "get /deals": 4, "get /deals/pins": 6 }[route] ?? 3;
     expect([route, server.statements.length - before <= limit]).toEqual([route, true]);
   }
   expect(server.statements.filter((statement) => /now\(\)|current_timestamp/i.test(statement))).toEqual([]);

@@ -311,6 +311,20 @@ test("pins equal a brute-force scan, and areas add up to it", async () => {
   expect(Math.min(...Object.values(seen))).toBeGreaterThan(0);
 });
 
+test("pins that one viewer's map has read are right for the next, a little to its side", () =>
+  check(40, search, fc.constantFrom(0.01, 0.2), async (first, reach) => {
+    for (const viewerIndex of [1, 2, 0]) {
+      const centre = { ...first.centre, lat: first.centre.lat * (1 - viewerIndex / 1e5) };
+      const { client, query, visible } = scan({ ...first, q: undefined, centre, viewerIndex });
+      const { bbox, inBox } = boxAt(centre, -reach, reach);
+      const groups = toSections(visible.filter(inBox), "newest", centre);
+      const expected = groups.map((deals) => toPin(deals, first.now));
+      expect((await client.read("/deals/pins", { ...query, bbox })).pins).toEqual(
+        expected.sort((a, b) => a.restaurantId - b.restaurantId),
+      );
+    }
+  }));
+
 test("a wide map's areas equal a brute-force scan where its sides cut through towns", async () => {
   const offsets = fc.constantFrom([0, 300], [-300, 0], [-0.1, 200], [-200, 0.1], [0, 359.95], [-180, 180]);
   const sumOf = (items, value) => items.reduce((sum, item) => sum + value(item), 0);

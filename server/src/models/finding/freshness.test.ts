@@ -6,6 +6,7 @@ import { startTestServer } from "../../testing/testServer";
 import { changeDeal } from "../dealState";
 import { sweep } from "../housekeeping";
 import { write } from "../transactions";
+import { createPollMemory } from "./pollMemory";
 
 // The clock starts at 7 AM on a Monday, on campus.
 const START = "2030-01-07T12:00:00Z";
@@ -23,6 +24,7 @@ beforeEach(async () => {
   [owner, moderator, device] = [await server.signInOwner(), await server.signInModerator(), server.device()];
 });
 
+const blankMemory = createPollMemory();
 const inMs = (ms) => new Date(server.clock.now().getTime() + ms).toISOString();
 
 /** Polls as an app does, and keeps the last answer. */
@@ -39,14 +41,23 @@ function openScreen(client, path, query) {
       else expect([response.status, response.headers.etag]).toEqual([304, last.headers.etag]);
       return { body: last.body, isNew, wasRead: !statements.at(-1).includes("isFresh") };
     },
-    // Under another address, so that it does not renew what the server remembers of this screen.
-    readAfresh: () => client.read(path, { ...query, afresh: true }),
+    // With a blank memory, so that it neither uses nor renews what the server remembers.
+    async readAfresh() {
+      const { pollMemory } = server.context;
+      const kept = { ...pollMemory };
+      Object.assign(pollMemory, blankMemory);
+      const body = await client.read(path, query);
+      Object.assign(pollMemory, kept);
+      blankMemory.pins.clear();
+      return body;
+    },
   };
 }
 
 const openScreens = () => [
   openScreen(student, "/deals", NEARBY),
   openScreen(student, "/deals/pins", NEARBY),
+  openScreen(device, "/deals/pins", NEARBY),
   openScreen(device, "/deals", { ...CAMPUS, radius: "all", q: "tacos today" }),
   openScreen(device, "/deals/pins", { ...NEARBY, onNow: true }),
   openScreen(server.guest, "/deals", { ...NEARBY, needsCheck: true }),
@@ -166,6 +177,28 @@ test("a poll skips its read while time passes and others write what it does not 
 
   server.clock.advance(10 * MINUTE_MS + 1);
   expect(await reads()).toEqual([true, true]);
+});
+
+test("maps near each other share one reading of the pins, and each keeps its own hides and blocks", async () => {
+  const deal = await poster.postDeal();
+  const postBeside = () => poster.postDeal({ restaurantId: deal.restaurant.id });
+  await postBeside();
+  await crowd[0].postDeal({ restaurant: { name: "Soup Stop", ...CAMPUS } });
+  await device.post("/hides", { dealId: deal.id }).expect(204);
+  await student.post("/blocks", { userId: poster.id }).expect(204);
+  const maps = [device, student, server.guest].map((client, nth) =>
+    openScreen(client, "/deals/pins", { ...NEARBY, lat: CAMPUS.lat + nth / 1000 }),
+  );
+  async function pollMaps() {
+    const [before, counts] = [server.statements.length, []];
+    for (const { poll } of maps) counts.push((await poll()).body.pins.map(({ count }) => count));
+    const scans = server.statements.slice(before).filter((text) => text.includes("cells.first"));
+    return { counts, scans: scans.length };
+  }
+  expect(await pollMaps()).toEqual({ counts: [[1, 1], [1], [2, 1]], scans: 1 });
+
+  await postBeside();
+  expect(await pollMaps()).toEqual({ counts: [[2, 1], [1], [3, 1]], scans: 1 });
 });
 
 // The embedded database runs one transaction at a time.

@@ -15,7 +15,7 @@ import type { Viewer } from "../visibility";
 import { cellRangesIn, inEachCellRange } from "./cells";
 import { passesFilters } from "./filters";
 import { degreesAcross, inBox } from "./geometry";
-import type { Moment, Scope, SentAnswer } from "./pollScope";
+import type { Moment, Reading, Scope } from "./pollScope";
 
 /** The filters that a deal can come to pass or fail as its hours begin or end, each by itself. */
 const filtersOnHours = (filters: DealFilters): DealFilters[] =>
@@ -97,12 +97,7 @@ async function hoursTurned(
   });
 }
 
-async function hasChanged(
-  context: Context,
-  viewer: Viewer,
-  { scope, readAt, moment }: SentAnswer,
-  now: Date,
-) {
+async function hasChanged(context: Context, viewer: Viewer, { scope, readAt, moment }: Reading, now: Date) {
   const [{ bounds, filters, hasPins }, { snapshot, time: then }] = [scope, moment];
   if (now < then || now > after(readAt, LONGEST_TRUSTED_MS)) return sql`true`;
   if (await hoursTurned(context, scope, then, now)) return sql`true`;
@@ -118,7 +113,7 @@ async function hasChanged(
 export async function checkFreshness(
   context: Context,
   viewer: Viewer,
-  last?: SentAnswer,
+  last?: Reading,
 ): Promise<{ moment: Moment; isFresh: boolean }> {
   const time = context.clock.now();
   const changed = last ? await hasChanged(context, viewer, last, time) : sql`true`;

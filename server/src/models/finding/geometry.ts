@@ -2,18 +2,14 @@
 import {
   type Bounds,
   boundsAround,
+  type Circle,
   EARTH_RADIUS_MILES,
   type Point,
-  type Radius,
 } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
 /** Keeps the very edge of a radius inside it, whichever way the arithmetic rounds. */
 const SLACK_MILES = 1e-9;
-
-export interface Circle extends Point {
-  radius: Radius;
-}
 
 export const GLOBE: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 

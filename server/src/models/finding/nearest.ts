@@ -1,9 +1,10 @@
+import type { Circle } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
 import { conditionFence, inlineNumber, subqueryFence } from "../../db/planner";
 import { allOf } from "../../db/sql";
 import type { SortKey } from "../paging";
-import { type Circle, inCircle, milesFrom } from "./geometry";
+import { inCircle, milesFrom } from "./geometry";
 import { inEachRing } from "./rings";
 
 export interface NearestSearch {

@@ -1,5 +1,6 @@
 // The orders of the list. None reads much more than the page that it fills.
 import type { SectionOrder } from "@student-deals/shared/contracts/finding";
+import type { Circle } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
 import { conditionFence, fullPageOr, inlineNumber, subqueryFence } from "../../db/planner";
@@ -7,7 +8,7 @@ import { isoTime } from "../../db/sql";
 import { isSerial } from "../ids";
 import { BY_TIME, type CursorFormat, readCursor } from "../paging";
 import { inEachCellBatch } from "./cells";
-import { boundsOf, type Circle, inCircle } from "./geometry";
+import { boundsOf, inCircle } from "./geometry";
 import type { Matches } from "./matching";
 import { nearestRestaurants } from "./nearest";
 

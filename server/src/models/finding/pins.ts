@@ -7,7 +7,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { conditionFence, inlineNumber } from "../../db/planner";
-import { queryRows, selectList, timeParam } from "../../db/sql";
+import { intArrayParam, queryRows, selectList, timeParam } from "../../db/sql";
 import { after } from "../../services/clock";
 import type { Viewer } from "../visibility";
 import { CELLS_PER_DEGREE, inEachCellRange } from "./cells";
@@ -52,7 +52,7 @@ function viewOf(viewer: Viewer, filters: AreaFilters, box: Bounds | undefined, n
 type View = ReturnType<typeof viewOf>;
 
 /** `toPin` of shared/rules/ranking.ts, for each restaurant. Gives no rows at all when there are more than `most`. */
-function pinsIn({ inEachPart, isInRadius }: View, most: number, now: Date) {
+function pinsIn({ inEachPart, isInRadius }: Omit<View, "degrees">, most: number, now: Date) {
   const bestFirst = sql`is_on desc, price_rank desc, deal_id desc`;
   const best = inEachPart(
     (listings) => sql`
@@ -97,6 +97,19 @@ function areasIn({ degrees, isInRadius, inEachPart }: View) {
   return sql`select ${middle(sql`lats`)} as lat, ${middle(sql`lngs`)} as lng, sum(deals)::int as count,
       min(price) as "lowestPriceCents"
     from ${summed} summed group by ${areaOf(sql`lats / deals`, sql`lngs / deals`)} order by 1, 2`;
+}
+
+/** Empty too where there are more than a map may have. */
+export function readPins({ db, clock }: Context, viewer: Viewer, filters: AreaFilters, box: Bounds) {
+  const now = clock.now();
+  return queryRows<Pin>(db, pinsIn(viewOf(viewer, filters, box, now), MAX_PINS, now));
+}
+
+export function readPinsAt({ db, clock }: Context, viewer: Viewer, filters: AreaFilters, ids: number[]) {
+  const now = clock.now();
+  const listings = sql`${matchingListings(viewer, filters, now)} match where restaurant_id = any(${intArrayParam(ids)})`;
+  const inEachPart = (query: (listings: SQL) => SQL) => sql`(${query(listings)})`;
+  return queryRows<Pin>(db, pinsIn({ inEachPart, isInRadius: sql`true` }, MAX_PINS, now));
 }
 
 export async function listPins(

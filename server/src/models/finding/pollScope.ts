@@ -18,9 +18,8 @@ export interface Moment {
   time: Date;
 }
 
-/** An answer that was sent, without its body. */
-export interface SentAnswer {
-  etag: string;
+/** All that is needed to tell whether an answer still holds. */
+export interface Reading {
   scope: Scope;
   readAt: Date;
   /** When it was last known to be right. */

@@ -1,9 +1,9 @@
 // Nearest first reads restaurants in rings around the centre, so that it need not measure them all.
-import { EARTH_RADIUS_MILES } from "@student-deals/shared/rules/geo";
+import { type Circle, EARTH_RADIUS_MILES } from "@student-deals/shared/rules/geo";
 import { type SQL, sql } from "drizzle-orm";
 
 import { conditionFence, inlineNumber, subqueryFence } from "../../db/planner";
-import { boxAround, type Circle, milesFrom, positionInBox } from "./geometry";
+import { boxAround, milesFrom, positionInBox } from "./geometry";
 
 /** Up to here a ring is read through the box around it. Farther out that box holds too much, so tiles are used. */
 const NEAR_MILES = 300;
