@@ -64,7 +64,7 @@ test("a pan asks once, 500 ms after it ends, with rounded coordinates, and redra
   expect(await marker.evaluate((element) => element.isConnected)).toBe(true);
 });
 
-test("quick taps on a zoom button all count", async () => {
+test("quick taps on a zoom button all count, and a pinch that snaps back holds up none", async () => {
   await campus.postDeal("Two tacos", { north: 0.4 });
   await campus.postDeal("Cheap latte", { at: "Bean Bar", north: -0.4, east: 0.2 });
   const phone = await campus.openPhone("/");
@@ -100,6 +100,19 @@ test("quick taps on a zoom button all count", async () => {
   // On a slow phone, taps fall within one frame.
   await tapZoom(["in", "out"]);
   await isOneStepCloser();
+
+  const box = (await phone.map.boundingBox())!;
+  const fingers = (reach: number) =>
+    [-reach, reach].map((x) => ({ x: box.x + box.width / 2 + x, y: box.y + box.height / 2 }));
+  const screen = await phone.device.newCDPSession(phone.page);
+  await screen.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: fingers(100) });
+  await screen.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: fingers(120) });
+  await eventually(async () => expect((await apart()) / before).toBeCloseTo(2.4, 1));
+  await screen.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: fingers(101) });
+  await isOneStepCloser();
+  await screen.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await tapZoom(["out"]);
+  await eventually(async () => expect((await apart()) / before).toBeCloseTo(1, 1));
 });
 
 test("old pins stay while new ones load, and a late answer never overwrites a newer one", async () => {

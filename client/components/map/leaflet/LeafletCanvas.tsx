@@ -67,10 +67,8 @@ export function LeafletCanvas({
     created
       .on("move", () => follow(created.getCenter(), created.getZoom()))
       // An animated zoom has no frames to report, but tells where it will end.
-      .on("zoomanim", ({ center, zoom }) => {
-        isZooming.current = true;
-        follow(center, zoom);
-      })
+      .on("zoomanim", ({ center, zoom }) => follow(center, zoom))
+      .on("zoomstart", () => (isZooming.current = true))
       .on("zoomend", () => (isZooming.current = false))
       .on("moveend", () => {
         // Reporting a stop on the way would make the next tap start from there.
@@ -84,6 +82,7 @@ export function LeafletCanvas({
     return () => {
       // Leaflet's zoom animation ends on a timer that `remove` does not cancel.
       Object.assign(created, { _animatingZoom: false }).remove();
+      isZooming.current = false;
     };
   }, []);
 
