@@ -14,7 +14,7 @@ import { isLive, searchDeals, visibilityOf } from "@/utils/visibility";
 
 import { idsOf, lookUpDeals } from "./deals";
 import { preparePins } from "./prepareDeals";
-import { ofKinds, queryClient } from "./queryClient";
+import { ofKinds, queryClient, refresh } from "./queryClient";
 
 /** As many calls as a browser makes at once. Past that, the whole area is asked for. */
 const MOST_RESTAURANTS_ASKED = 6;
@@ -39,37 +39,57 @@ export async function copyArea(centre: Point, signal: AbortSignal): Promise<null
   return null;
 }
 
-async function copyRestaurant(id: string, signal: AbortSignal) {
-  const { restaurant, deals } = await call(findingApi.atRestaurant, { path: { id }, query: {}, signal });
-  const here = deals.map((deal) => ({ ...deal, restaurant }));
-  await replaceDeals((at) => at.id === id, here, signal);
-}
-
 /** A count alone would miss an edit, or one deal that took the place of another. */
 const couldMake = (deals: Deal[] = [], pin?: Pin) =>
   deals.length === pin?.count &&
   deals.some(({ priceCents, category }) => priceCents === pin.priceCents && category === pin.category);
 
-/** The ids of the restaurants where the server's pins tell of a change that the copy lacks. */
-function changedRestaurants(pins: Pin[], filters: AreaFilters, box?: Box): string[] {
+/** The restaurants where the server's pins tell of a change that the copy lacks. */
+function changedRestaurants(pins: Pin[], filters: AreaFilters, box?: Box) {
   const { deals, area } = useDealStore.getState();
   const isCompared = (point: Point) => isInArea(point, area) && (!box || isInBox(point, box));
   const matches = searchDeals(deals, filters, visibilityOf(currentMarks(), Date.now()));
   const sent = new Map(pins.filter(isCompared).map((pin) => [pin.restaurantId, pin]));
   const groups = groupByRestaurant(matches.filter(({ restaurant }) => isCompared(restaurant)));
   const own = new Map(groups.map((group) => [group.restaurant.id, group.deals]));
-  return [...new Set([...sent.keys(), ...own.keys()])].filter((id) => !couldMake(own.get(id), sent.get(id)));
+  return [...new Set([...sent.keys(), ...own.keys()])]
+    .filter((id) => !couldMake(own.get(id), sent.get(id)))
+    .map((id) => ({ id, hasPin: sent.has(id) }));
 }
 
-/** One new deal reaches every open map on a campus, so a few changes must not each cost a whole area. */
-export async function catchUpArea(signal: AbortSignal, pins: Pin[], filters: AreaFilters, box?: Box) {
-  // At the start, the copy is about to be fetched anyway.
-  const hasCopy = queryClient.getQueriesData(ofKinds("area")).some(([, copied]) => copied !== undefined);
-  let changed = hasCopy ? changedRestaurants(pins, filters, box) : [];
-  if (changed.length > 0 && changed.length <= MOST_RESTAURANTS_ASKED) {
-    await Promise.allSettled(changed.map((id) => copyRestaurant(id, signal)));
-    changed = changedRestaurants(pins, filters, box);
+async function dealsAt(id: string, signal: AbortSignal): Promise<Deal[]> {
+  const { restaurant, deals } = await call(findingApi.atRestaurant, { path: { id }, query: {}, signal });
+  return deals.map((deal) => ({ ...deal, restaurant }));
+}
+
+async function copyRestaurants(changed: ReturnType<typeof changedRestaurants>, signal: AbortSignal) {
+  const fresh = await Promise.all(
+    changed.filter(({ hasPin }) => hasPin).map(({ id }) => dealsAt(id, signal)),
+  );
+  await replaceDeals((restaurant) => idsOf(changed).includes(restaurant.id), fresh.flat(), signal);
+  return null;
+}
+
+/**
+ * One new deal reaches every open map on a campus, so a few changes must not each cost a whole area. After a
+ * failure, the next poll compares again.
+ */
+export function catchUpArea(pins: Pin[], filters: AreaFilters, box?: Box): void {
+  const copies = queryClient.getQueryCache().findAll(ofKinds("area"));
+  // Otherwise the copy is being fetched anyway, or is about to be.
+  const copy = copies.find(({ state }) => state.data !== undefined && state.fetchStatus === "idle");
+  if (!copy) return;
+  const changed = changedRestaurants(pins, filters, box);
+  if (changed.length > MOST_RESTAURANTS_ASKED) void refresh("area");
+  else if (changed.length > 0) {
+    // As a query of the copy's account, which a change of account stops.
+    const [, account] = copy.queryKey;
+    queryClient
+      .query({
+        queryKey: ["restaurant", account, changed],
+        queryFn: ({ signal }) => copyRestaurants(changed, signal),
+        gcTime: 0,
+      })
+      .catch(() => undefined);
   }
-  if (changed.length > 0 && !signal.aborted)
-    void queryClient.invalidateQueries(ofKinds("area"), { cancelRefetch: false });
 }

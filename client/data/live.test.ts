@@ -141,8 +141,11 @@ test("an open map asks only for the restaurants that changed, and for its area w
   requestedPaths();
   const [wings] = await Promise.all([post("Wings"), voteGone(soup[0])]);
   await waitForPoll();
-  const changed = [wings, soup[0]].map(({ restaurant }) => `/restaurants/${restaurant.id}/deals`);
-  expect(requestedPaths()).toEqual(["/deals/lookup", "/deals/pins", ...changed.sort()]);
+  expect(requestedPaths()).toEqual([
+    "/deals/lookup",
+    "/deals/pins",
+    `/restaurants/${wings.restaurant.id}/deals`,
+  ]);
   // Within the area, the map shows the device's own deals.
   expect(screen.getAllByLabelText(/^Taco Spot, .*2 deals/)).not.toEqual([]);
   expect(dealsOnMap()).toBe(2);

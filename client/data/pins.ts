@@ -14,7 +14,7 @@ export const pinsQuery = (key: unknown[], filters: AreaFilters, bbox?: Box) => (
   queryKey: [...key, filters, bbox],
   queryFn: async ({ signal }: { signal: AbortSignal }) => {
     const answer = await call(findingApi.pins, { query: { ...filters, bbox }, signal });
-    if (answer.areas.length === 0) await catchUpArea(signal, answer.pins, filters, bbox);
+    if (answer.areas.length === 0) catchUpArea(answer.pins, filters, bbox);
     return answer;
   },
 });
