@@ -99,7 +99,7 @@ function areasIn({ degrees, isInRadius, inEachPart }: View) {
     from ${summed} summed group by ${areaOf(sql`lats / deals`, sql`lngs / deals`)} order by 1, 2`;
 }
 
-/** Empty too where there are more than a map may have. */
+/** The pins in a box, or none if there are more than a map may have. */
 export function readPins({ db, clock }: Context, viewer: Viewer, filters: AreaFilters, box: Bounds) {
   const now = clock.now();
   return queryRows<Pin>(db, pinsIn(viewOf(viewer, filters, box, now), MAX_PINS, now));

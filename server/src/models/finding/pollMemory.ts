@@ -24,7 +24,7 @@ export const createPollMemory = () => ({
   /** The pins of neighbourhoods, for all their viewers. */
   pins: new LRUCache<string, Reading & { pins: Pin[] }>({
     maxSize: MOST_PIN_BYTES,
-    sizeCalculation: ({ pins }) => BYTES.answer + BYTES.pin * pins.length,
+    sizeCalculation: ({ pins }, key) => BYTES.answer + key.length + BYTES.pin * pins.length,
     ttl: MINUTE_MS,
     ttlAutopurge: true,
   }),

@@ -29,6 +29,7 @@ function neighbourhoodOf(view: Bounds): Bounds {
 
 /** What a viewer with no hides or blocks sees there. It is read again once anything in it has changed. */
 async function everyonesPins(context: Context, asked: AreaFilters, bounds: Bounds, moment: Moment) {
+  // Without the viewer's own circle, which would make each key another.
   const filters = { ...asked, lat: 0, lng: 0, radius: "all" } as const;
   const key = JSON.stringify([bounds, filters]);
   const kept = context.pollMemory.pins.get(key);
@@ -47,16 +48,17 @@ async function withoutMarkedDeals(
   view: Bounds,
   pins: Pin[],
 ) {
+  // From the deals, since one that was removed a moment ago may still be in the pins.
   const marked = await queryRows<{ id: number }>(
     context.db,
-    sql`select distinct restaurant_id as id from listings
-      where deal_id = any(array(${hiddenOrBlockedDealIds(viewer)})) and ${conditionFence(inBox(view))}`,
+    sql`select distinct restaurants.id from deals join restaurants on restaurants.id = restaurant_id
+      where deals.id = any(array(${hiddenOrBlockedDealIds(viewer)})) and ${conditionFence(inBox(view))}`,
   );
   if (marked.length === 0) return pins;
-  const ids = marked.map(({ id }) => id);
-  const own = new Map<string, Pin | []>(ids.map((id) => [String(id), []]));
-  for (const pin of await readPinsAt(context, viewer, filters, ids)) own.set(pin.restaurantId, pin);
-  return pins.flatMap((pin) => own.get(pin.restaurantId) ?? pin);
+  const ids = new Set(marked.map(({ id }) => id));
+  const unmarked = pins.filter(({ restaurantId }) => !ids.has(Number(restaurantId)));
+  const own = await readPinsAt(context, viewer, filters, [...ids]);
+  return [...unmarked, ...own].sort((a, b) => Number(a.restaurantId) - Number(b.restaurantId));
 }
 
 /** The same answer as `listPins`. The moment is from before this read, and the context's clock stands at it. */
@@ -68,11 +70,12 @@ export async function listSharedPins(
 ) {
   const { bbox, ...filters } = query;
   const view = boundsInView(filters, boxOf(query));
+  const readAlone = () => listPins(context, viewer, filters, boxOf(query));
   // Searches seldom match one another.
-  const isShared = !filters.q && degreesAcross(view) <= WIDEST_SHARED_DEGREES;
-  const around = isShared ? await everyonesPins(context, filters, neighbourhoodOf(view), moment) : [];
-  // With none, there may be too many, and the view needs areas.
-  if (around.length === 0) return listPins(context, viewer, filters, boxOf(query));
-  const inView = around.filter((pin) => isInRadius(pin, filters) && (!bbox || isInBox(pin, bbox)));
-  return { pins: await withoutMarkedDeals(context, viewer, filters, view, inView), areas: [] };
+  if (filters.q || degreesAcross(view) > WIDEST_SHARED_DEGREES) return readAlone();
+  const around = await everyonesPins(context, filters, neighbourhoodOf(view), moment);
+  // There may be too many, and then the view needs areas.
+  if (around.length === 0) return readAlone();
+  const pins = await withoutMarkedDeals(context, viewer, filters, view, around);
+  return { pins: pins.filter((pin) => isInRadius(pin, filters) && (!bbox || isInBox(pin, bbox))), areas: [] };
 }
