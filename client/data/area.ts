@@ -12,7 +12,7 @@ import { groupByRestaurant } from "@/utils/dealGroups";
 import { without } from "@/utils/marks";
 import { isLive, searchDeals, visibilityOf } from "@/utils/visibility";
 
-import { idsOf, lookUpDeals } from "./deals";
+import { fetchDealsAt, idsOf, lookUpDeals } from "./deals";
 import { preparePins } from "./prepareDeals";
 import { ofKinds, queryClient, refresh } from "./queryClient";
 
@@ -57,16 +57,12 @@ function changedRestaurants(pins: Pin[], filters: AreaFilters, box?: Box) {
     .map((id) => ({ id, hasPin: sent.has(id) }));
 }
 
-async function dealsAt(id: string, signal: AbortSignal): Promise<Deal[]> {
-  const { restaurant, deals } = await call(findingApi.atRestaurant, { path: { id }, query: {}, signal });
-  return deals.map((deal) => ({ ...deal, restaurant }));
-}
-
 async function copyRestaurants(changed: ReturnType<typeof changedRestaurants>, signal: AbortSignal) {
-  const fresh = await Promise.all(
-    changed.filter(({ hasPin }) => hasPin).map(({ id }) => dealsAt(id, signal)),
+  const pages = await Promise.all(
+    changed.filter(({ hasPin }) => hasPin).map(({ id }) => fetchDealsAt(id, {}, signal)),
   );
-  await replaceDeals((restaurant) => idsOf(changed).includes(restaurant.id), fresh.flat(), signal);
+  const fresh = pages.flatMap(({ deals }) => deals);
+  await replaceDeals((restaurant) => idsOf(changed).includes(restaurant.id), fresh, signal);
   return null;
 }
 

@@ -1,3 +1,4 @@
+import type { QueryOf } from "@student-deals/shared/contracts/endpoint";
 import { findingApi } from "@student-deals/shared/contracts/finding";
 import { PAGE_SIZES } from "@student-deals/shared/rules/limits";
 
@@ -6,6 +7,16 @@ import { storeDeals } from "@/stores/deals";
 import { without } from "@/utils/marks";
 
 export const idsOf = (deals: { id: string }[]) => deals.map(({ id }) => id);
+
+/** A page of one restaurant's deals, each with its restaurant, as the store keeps them. */
+export async function fetchDealsAt(
+  id: string,
+  query: QueryOf<typeof findingApi.atRestaurant>,
+  signal: AbortSignal,
+) {
+  const page = await call(findingApi.atRestaurant, { path: { id }, query, signal });
+  return { ...page, deals: page.deals.map((deal) => ({ ...deal, restaurant: page.restaurant })) };
+}
 
 /** Learns the true state of these deals: changed, gone, or no longer there at all. */
 export async function lookUpDeals(ids: string[], signal?: AbortSignal): Promise<null> {

@@ -1,9 +1,8 @@
-import { findingApi } from "@student-deals/shared/contracts/finding";
 import type { DealFilters } from "@student-deals/shared/rules/filters";
 import { useMemo } from "react";
 
-import { call } from "@/api/call";
 import { isUnreachable } from "@/api/errors";
+import { fetchDealsAt } from "@/data/deals";
 import { useDealStore } from "@/stores/deals";
 import { newestFirst } from "@/utils/dealGroups";
 import { visibleMatches } from "@/utils/visibility";
@@ -14,10 +13,9 @@ import { useVisibilityContext } from "./useVisibilityContext";
 
 /** One restaurant's visible deals, newest first. Undefined until the device or the server has anything to say. */
 export function useRestaurantDeals(id: string, filters: DealFilters) {
-  const { pages, ...source } = useDealPages(useKey("restaurant", id, filters), async (cursor, signal) => {
-    const page = await call(findingApi.atRestaurant, { path: { id }, query: { ...filters, cursor }, signal });
-    return { ...page, deals: page.deals.map((deal) => ({ ...deal, restaurant: page.restaurant })) };
-  });
+  const { pages, ...source } = useDealPages(useKey("restaurant", id, filters), (cursor, signal) =>
+    fetchDealsAt(id, { ...filters, cursor }, signal),
+  );
   const answered = pages?.[0]?.restaurant;
   // The server's id wins, since the link of a restaurant that was merged leads to the other one.
   const restaurantId = answered?.id ?? id;
