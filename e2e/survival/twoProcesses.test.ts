@@ -17,15 +17,25 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
 const statusCounts = (responses) =>
   responses.reduce((counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }), {});
 
-testWith("postgres")("of many Gone votes through both, exactly three count", async () => {
-  const { servers, through } = await startTwo();
-  const deal = await (await servers[0].signIn()).postDeal();
-  const voters = await times(10, (index) => servers[index % 2].signIn());
+testWith("postgres")(
+  "of many Gone votes through both, exactly three count, and both drop the pin",
+  async () => {
+    const { servers, through } = await startTwo();
+    const deal = await (await servers[0].signIn()).postDeal();
+    const voters = await times(10, (index) => servers[index % 2].signIn());
+    const pinCounts = () =>
+      times(
+        2,
+        async (index) => (await voters[index].read("/deals/pins", { ...CAMPUS, radius: 5 })).pins.length,
+      );
+    expect(await pinCounts()).toEqual([1, 1]);
 
-  const votes = await times(10, (index) => through(index, voters[index]).vote(deal, "gone"));
-  expect(statusCounts(votes)).toEqual({ 200: 3, 409: 7 });
-  expect(votes.flatMap(({ body }) => body.goneCount ?? []).sort()).toEqual([1, 2, 3]);
-});
+    const votes = await times(10, (index) => through(index, voters[index]).vote(deal, "gone"));
+    expect(statusCounts(votes)).toEqual({ 200: 3, 409: 7 });
+    expect(votes.flatMap(({ body }) => body.goneCount ?? []).sort()).toEqual([1, 2, 3]);
+    expect(await pinCounts()).toEqual([0, 0]);
+  },
+);
 
 testWith("postgres")("one user's votes through both pay once", async () => {
   const { servers, through } = await startTwo();
