@@ -42,3 +42,16 @@ test("tiles that were kept from before an import give way to streets", async () 
   await phone.page.reload();
   await eventually(async () => expect(await tilesOn(phone)).toContain("clipPath"));
 });
+
+test("tiles that failed offline are drawn once the network is back", async () => {
+  const phone = await campus.openPhone("/");
+  const drawn = phone.page.locator(".leaflet-tile-loaded");
+  await expect(drawn.first()).toBeVisible();
+  await phone.device.setOffline(true);
+  await expect(phone.offlineBanner).toBeVisible();
+  await phone.tap("Zoom in");
+  await expect(drawn).toHaveCount(0);
+
+  await phone.device.setOffline(false);
+  await expect(drawn.first()).toBeVisible();
+});

@@ -18,6 +18,8 @@ export interface CanvasProps {
   search?: { centre: Point; radius: Radius; isDevice: boolean };
   /** They say which tiles the web map has. */
   settings?: AppSettings;
+  /** When this ends, the web map asks again for the tiles that failed. */
+  isOffline?: boolean;
   /** Called all through a move, so it must not cause a render. */
   onMove: (camera: Camera) => void;
   onSettle: (camera: Camera) => void;

@@ -6,6 +6,7 @@ import { palette } from "@/config";
 import { useMovingCamera } from "@/hooks/finding/useMovingCamera";
 import { useNearbyPins } from "@/hooks/finding/useNearbyPins";
 import { useAppSettings } from "@/hooks/useAppSettings";
+import { useUnreachable } from "@/stores/connection";
 import { useSearchLocation } from "@/stores/searchLocation";
 import type { Camera } from "@/utils/camera";
 
@@ -42,6 +43,7 @@ export function PinPlacer({ start, isApproximate, onPlace, onCancel }: PinPlacer
   );
   const { top, bottom } = useSafeAreaInsets();
   const settings = useAppSettings().data;
+  const isOffline = useUnreachable();
   const { place, device } = useSearchLocation();
   const centre = place ?? device;
   return (
@@ -62,6 +64,7 @@ export function PinPlacer({ start, isApproximate, onPlace, onCancel }: PinPlacer
               onMarkerPress={({ lat, lng }) => moveTo({ ...target(), lat, lng })}
               search={centre ? { centre, radius: "all", isDevice: !place } : undefined}
               settings={settings}
+              isOffline={isOffline}
               onMove={follow}
               onSettle={settle}
             />

@@ -1,7 +1,7 @@
 import { type AppSettings, BASEMAP_TILE_PX } from "@student-deals/shared/contracts/service";
 import { type Bounds, type Point, wrapLongitude } from "@student-deals/shared/rules/geo";
-import { latLngBounds, type Map as LeafletMap, tileLayer } from "leaflet";
-import { useEffect } from "react";
+import { latLngBounds, type Map as LeafletMap, type TileLayer, tileLayer } from "leaflet";
+import { useEffect, useRef } from "react";
 
 import { serverUrl } from "@/services/serverUrl";
 import { MAX_ZOOM } from "@/utils/camera";
@@ -16,9 +16,16 @@ const toLeaflet = ({ west, south, east, north }: Bounds) => latLngBounds([south,
 export const hasStreetsAt = (settings: AppSettings | undefined, { lat, lng }: Point) =>
   streetAreas(settings).some((area) => toLeaflet(area).contains([lat, wrapLongitude(lng)]));
 
+interface BasemapProps {
+  map: LeafletMap;
+  settings: AppSettings;
+  isOffline?: boolean;
+}
+
 /** The tiles under the markers, and the credit that OpenStreetMap's licence asks for wherever its data shows. */
-export function Basemap({ map, settings }: { map: LeafletMap; settings: AppSettings }) {
+export function Basemap({ map, settings, isOffline }: BasemapProps) {
   const { mapTileUrl, mapVersion = "0" } = settings;
+  const withGaps = useRef<TileLayer>(undefined);
   useEffect(() => {
     // The version keeps the browser and the service worker from showing tiles from before an import.
     const tiles = mapTileUrl
@@ -28,9 +35,16 @@ export function Basemap({ map, settings }: { map: LeafletMap; settings: AppSetti
           tileSize: BASEMAP_TILE_PX,
           zoomOffset: -1,
         });
-    tiles.addTo(map);
+    tiles.on("tileerror", () => (withGaps.current = tiles)).addTo(map);
     return () => void tiles.remove();
   }, [map, mapTileUrl, mapVersion]);
+
+  // Leaflet never asks again for a tile that failed.
+  useEffect(() => {
+    if (isOffline) return;
+    withGaps.current?.redraw();
+    withGaps.current = undefined;
+  }, [isOffline]);
 
   if (streetAreas(settings).length === 0) return null;
   return (

@@ -25,6 +25,7 @@ export function LeafletCanvas({
   selectedKey,
   search,
   settings,
+  isOffline,
   ...events
 }: CanvasProps) {
   const container = useRef<HTMLDivElement>(null);
@@ -111,7 +112,7 @@ export function LeafletCanvas({
       {map && settings && (
         // The markers come first: the browser draws each SVG tile on the main thread.
         <DeferredMount>
-          <Basemap map={map} settings={settings} />
+          <Basemap map={map} settings={settings} isOffline={isOffline} />
         </DeferredMount>
       )}
       {view && search && (

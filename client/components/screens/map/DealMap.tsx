@@ -13,6 +13,7 @@ import { useMapCamera } from "@/hooks/finding/useMapCamera";
 import { usePins } from "@/hooks/finding/usePins";
 import { useAppSettings } from "@/hooks/useAppSettings";
 import { useKey } from "@/hooks/useLiveQuery";
+import { useUnreachable } from "@/stores/connection";
 import { showFailure } from "@/stores/overlays";
 import { useSearchLocation } from "@/stores/searchLocation";
 import { cameraMovedBy, screenOffset, type Size } from "@/utils/camera";
@@ -42,6 +43,7 @@ export function DealMap({ known, centre, filters, size }: DealMapProps) {
   const { points, elsewhere, isCurrent, hasNoDeals, error, reload } = usePins(known, filters, box);
   const isDevice = useSearchLocation(({ place }) => place === null);
   const settings = useAppSettings().data;
+  const isOffline = useUnreachable();
   const nearMe = useSearchNearMe();
 
   const shownFilters = useRef(filters);
@@ -90,6 +92,7 @@ export function DealMap({ known, centre, filters, size }: DealMapProps) {
         selectedKey={selection?.key}
         search={{ centre, radius: filters.radius, isDevice }}
         settings={settings}
+        isOffline={isOffline}
         onMove={view.follow}
         onSettle={view.settle}
         onMarkerPress={pressMarker}
